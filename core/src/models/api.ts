@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { facilitySchema } from './facility';
+import { emailSchema, idSchema, instantSchema, textSchema } from './fields';
+import { scoreSchema, targetTypeSchema } from './rating';
+import { recordListsSchema, recordTypeSchema } from './records';
+import { billingPlanSchema, userSchema } from './user';
+
+export const problemSchema = z.object({ code: z.string(), message: z.string(), field: z.string().optional() });
+/** Why a rule or the server says no, in words for the driver. Also the body of every API error. */
+export type Problem = z.infer<typeof problemSchema>;
+
+export const passwordSchema = z.string().min(1, 'Enter your password.').max(200, 'Use at most 200 characters.');
+
+export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const passwordResetSchema = credentialsSchema.extend({
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(/^\d{8}$/, 'Enter the 8-digit code from the email.'),
+});
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+export const sessionSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const syncPageSchema = z.object({
+  user: userSchema,
+  /** Changed records, and the preloaded facilities that the page's stops and pins refer to. */
+  records: recordListsSchema,
+  /** A deleted stop takes its records with it, all but its claim. */
+  deleted: z.array(z.object({ type: recordTypeSchema, id: idSchema })),
+  cursor: z.int(),
+  more: z.boolean(),
+  serverTime: instantSchema,
+});
+export type SyncPage = z.infer<typeof syncPageSchema>;
+
+export const directoryPageSchema = z.object({
+  facilities: z.array(facilitySchema),
+  cursor: z.int(),
+  more: z.boolean(),
+});
+export type DirectoryPage = z.infer<typeof directoryPageSchema>;
+
+export const scoresQuerySchema = z.object({
+  /** "all" needs Pro. Without it a free driver gets their own, and a Pro driver all. */
+  scope: z.enum(['own', 'all']).optional(),
+  targetType: targetTypeSchema.optional(),
+  /** One of the caller's brokers, or a facility. */
+  targetId: idSchema.optional(),
+  q: textSchema(100).optional(),
+  offset: z.coerce.number().int().min(0).max(100_000).optional(),
+});
+export type ScoresQuery = z.infer<typeof scoresQuerySchema>;
+
+export const scoresPageSchema = z.object({ scores: z.array(scoreSchema), more: z.boolean() });
+export type ScoresPage = z.infer<typeof scoresPageSchema>;
+
+export const localBillingEventSchema = z.enum(['cancel', 'expire', 'grace', 'refund']);
+export type LocalBillingEvent = z.infer<typeof localBillingEventSchema>;
+
+export const receiptSchema = z.discriminatedUnion('store', [
+  z.object({ store: z.literal('local'), plan: billingPlanSchema }),
+  z.object({ store: z.literal('apple'), signedTransaction: textSchema(20_000).min(1) }),
+  z.object({ store: z.literal('google'), purchaseToken: textSchema(2_000).min(1) }),
+]);
+export type Receipt = z.infer<typeof receiptSchema>;
+
+/** The stores whose receipts this server accepts from this caller. */
+export const billingStoresSchema = z.object({ stores: z.array(z.enum(['apple', 'google', 'local'])) });
+export type BillingStores = z.infer<typeof billingStoresSchema>;

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { isTimeZone } from '../wall-time';
+import { freeMinSchema, idSchema, instantSchema, orNull, rateCentsSchema, textSchema, versionsSchema } from './fields';
+
+export const stopStateSchema = z.enum(['planned', 'arrived', 'docked', 'completed', 'departed', 'cancelled']);
+export type StopState = z.infer<typeof stopStateSchema>;
+
+export const skippableKindSchema = z.enum(['dockIn', 'completed']);
+export type SkippableKind = z.infer<typeof skippableKindSchema>;
+
+export const stopSchema = z.object({
+  id: idSchema,
+  facilityId: orNull(idSchema),
+  brokerId: orNull(idSchema),
+  type: z.enum(['pickup', 'delivery']),
+  /** Null for first come, first served. */
+  appointmentAt: orNull(instantSchema),
+  loadNo: textSchema(60).default(''),
+  rateConNo: textSchema(60).default(''),
+  freeMin: freeMinSchema,
+  rateCents: rateCentsSchema,
+  /** Only "cancelled" is a choice; every other state follows from the stamps. */
+  state: stopStateSchema.default('planned'),
+  createdAt: instantSchema,
+  /** False after "I'm here now", until the driver has confirmed appointment, free time and rate. */
+  termsConfirmed: z.boolean().default(true),
+  skipped: z.array(skippableKindSchema).max(2).default([]),
+  /** Stands in for the facility's zone while the stop has neither facility nor position. */
+  phoneTimeZone: orNull(z.string().max(60).refine(isTimeZone, 'Must be an IANA time zone.')),
+  versions: versionsSchema.default({}),
+});
+export type Stop = z.infer<typeof stopSchema>;
+
+export const stopWriteSchema = stopSchema.partial({ createdAt: true });
+export type StopWrite = z.infer<typeof stopWriteSchema>;
+
+export const STOP_FIELDS = [
+  'facilityId',
+  'brokerId',
+  'type',
+  'appointmentAt',
+  'loadNo',
+  'rateConNo',
+  'freeMin',
+  'rateCents',
+  'state',
+  'termsConfirmed',
+  'skipped',
+] as const;

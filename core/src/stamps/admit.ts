@@ -1,0 +1,97 @@
+import { MAX_STAMP_EDITS, STAMP_FIELDS, type Problem, type Stamp, type StampEdit } from '../models';
+import { toInstant } from '../time';
+import { hasVersions, mergeWrite, revise } from '../versions';
+import { fitTypedTime, orderProblem } from './order';
+import { STAMP_LABELS, standingStamps } from './standing';
+
+export const MAX_STAMPS_PER_STOP = 50;
+
+/** `stamp` is the write as it now stands; `changed` is every stamp to store, and is empty for a replay. */
+export type Admission = { stamp: Stamp; changed: Stamp[] } | { problem: Problem };
+
+export interface AdmissionTime {
+  nowMs: number;
+  /** How far ahead of `nowMs` a typed time may lie, for the difference between two clocks. */
+  toleranceMs?: number;
+}
+
+/** The one rule for writing a stamp to a stop that has `stamps`, on the phone and on the server. */
+export function admitStamp(stamps: readonly Stamp[], write: Stamp, time: AdmissionTime): Admission {
+  const stored = stamps.find((stamp) => stamp.id === write.id);
+  const others = stamps.filter((stamp) => stamp !== stored);
+  return stored ? admitChange(stored, others, write, time) : admitNew(others, write, time);
+}
+
+/** The write that moves a stamp to a typed time. */
+export function editedStamp(stamp: Stamp, at: string, stamps: readonly Stamp[], nowMs: number): Stamp {
+  const fitted = fitTypedTime(stamp.kind, at, stamps);
+  if (fitted === stamp.at) return stamp;
+  return {
+    ...revise(stamp, { at: fitted }, nowMs),
+    originalAt: stamp.originalAt ?? stamp.at,
+    edits: joinEdits(stamp.edits, [{ at: fitted, editedAt: toInstant(nowMs) }]),
+  };
+}
+
+function admitNew(others: readonly Stamp[], write: Stamp, time: AdmissionTime): Admission {
+  if (others.length >= MAX_STAMPS_PER_STOP) {
+    return { problem: { code: 'too_many_stamps', message: `A stop keeps at most ${MAX_STAMPS_PER_STOP} stamps.` } };
+  }
+  const isTyped = write.enteredLater || write.originalAt !== null;
+  const inFuture = isTyped && futureProblem(write, time);
+  if (inFuture) return { problem: inFuture };
+
+  const at = isTyped ? fitTypedTime(write.kind, write.at, others) : write.at;
+  const hasRival = write.kind in standingStamps(others);
+  const problem = orderProblem(write.kind, at, others);
+  // A phone checks the order before it writes, so its stamp can only clash with another phone's.
+  if (problem && !hasRival && write.deviceId === null) return { problem };
+  const stamp = { ...write, at, setAside: write.setAside || hasRival || problem !== null };
+  return { stamp, changed: [stamp] };
+}
+
+function admitChange(stored: Stamp, others: readonly Stamp[], write: Stamp, time: AdmissionTime): Admission {
+  if (stored.kind !== write.kind) {
+    return { problem: { code: 'stamp_kind', field: 'kind', message: "A stamp's kind can't be changed." } };
+  }
+  const merged = mergeWrite(stored, changesIn(write, stored), STAMP_FIELDS, time.nowMs);
+  const isMoved = merged.at !== stored.at;
+  const isChosen = stored.setAside && !merged.setAside;
+  const at = isMoved ? fitTypedTime(merged.kind, merged.at, others) : merged.at;
+
+  const unlisted = isMoved && !write.edits.some((edit) => edit.at === merged.at);
+  // An edit that lost to another phone's newer one still joins the history.
+  const edits = joinEdits(stored.edits, write.edits, unlisted ? [{ at, editedAt: toInstant(time.nowMs) }] : []);
+  if (merged === stored && JSON.stringify(edits) === JSON.stringify(stored.edits)) {
+    return { stamp: stored, changed: [] };
+  }
+  const stamp = { ...merged, at, edits, originalAt: stored.originalAt ?? (edits.length > 0 ? stored.at : null) };
+
+  const problem =
+    (isMoved ? futureProblem(stamp, time) : null) ??
+    ((isMoved || isChosen) && !stamp.setAside ? orderProblem(stamp.kind, at, others) : null);
+  if (problem) return { problem };
+  const replaced = isChosen ? others.filter((other) => other.kind === stamp.kind && !other.setAside) : [];
+  return { stamp, changed: [stamp, ...replaced.map((other) => revise(other, { setAside: true }, time.nowMs))] };
+}
+
+/** Without versions, a time that the stamp has had before can only be told for a replay by its history. */
+function changesIn(write: Stamp, stored: Stamp): Partial<Stamp> {
+  // A stamp is set aside only by choosing another, so a kind is never left with none.
+  if (hasVersions(write)) return { ...write, setAside: write.setAside ? undefined : false };
+  const isReplay = write.at === stored.originalAt || stored.edits.some((edit) => edit.at === write.at);
+  return { at: isReplay ? undefined : write.at, confirmedFar: write.confirmedFar || undefined };
+}
+
+function joinEdits(...lists: StampEdit[][]): StampEdit[] {
+  const byKey = new Map(lists.flat().map(({ at, editedAt }) => [editedAt + at, { at, editedAt }]));
+  return [...byKey.entries()]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([, edit]) => edit)
+    .slice(-MAX_STAMP_EDITS);
+}
+
+function futureProblem(stamp: Stamp, { nowMs, toleranceMs = 0 }: AdmissionTime): Problem | null {
+  if (Date.parse(stamp.at) <= nowMs + toleranceMs) return null;
+  return { code: 'stamp_in_future', field: 'at', message: `${STAMP_LABELS[stamp.kind]} can't be in the future.` };
+}
