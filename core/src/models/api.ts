@@ -3,7 +3,7 @@ import { facilitySchema } from './facility';
 import { emailSchema, idSchema, instantSchema, textSchema } from './fields';
 import { scoreSchema, targetTypeSchema } from './rating';
 import { recordListsSchema, recordTypeSchema } from './records';
-import { billingPlanSchema, userSchema } from './user';
+import { userSchema } from './user';
 
 export const problemSchema = z.object({ code: z.string(), message: z.string(), field: z.string().optional() });
 /** Why a rule or the server says no, in words for the driver. Also the body of every API error. */
@@ -57,17 +57,3 @@ export type ScoresQuery = z.infer<typeof scoresQuerySchema>;
 
 export const scoresPageSchema = z.object({ scores: z.array(scoreSchema), more: z.boolean() });
 export type ScoresPage = z.infer<typeof scoresPageSchema>;
-
-export const localBillingEventSchema = z.enum(['cancel', 'expire', 'grace', 'refund']);
-export type LocalBillingEvent = z.infer<typeof localBillingEventSchema>;
-
-export const receiptSchema = z.discriminatedUnion('store', [
-  z.object({ store: z.literal('local'), plan: billingPlanSchema }),
-  z.object({ store: z.literal('apple'), signedTransaction: textSchema(20_000).min(1) }),
-  z.object({ store: z.literal('google'), purchaseToken: textSchema(2_000).min(1) }),
-]);
-export type Receipt = z.infer<typeof receiptSchema>;
-
-/** The stores whose receipts this server accepts from this caller. */
-export const billingStoresSchema = z.object({ stores: z.array(z.enum(['apple', 'google', 'local'])) });
-export type BillingStores = z.infer<typeof billingStoresSchema>;

@@ -1,5 +1,6 @@
 export * from './api';
 export * from './attachment';
+export * from './billing';
 export * from './broker';
 export * from './claim';
 export * from './facility';

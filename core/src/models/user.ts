@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { subscriptionSchema } from './billing';
 import {
   emailSchema,
   freeMinSchema,
@@ -12,18 +13,6 @@ import {
 export const DEFAULT_FREE_MIN = 120;
 /** Stands until Profile setup, where the driver confirms or replaces it. */
 export const DEFAULT_RATE_CENTS = 5_000;
-
-export const billingPlanSchema = z.enum(['monthly', 'yearly']);
-export type BillingPlan = z.infer<typeof billingPlanSchema>;
-
-/** Describes the subscription for Profile. Access is decided by `plan` and `proExpiresAt` alone. */
-export const subscriptionSchema = z.object({
-  store: z.enum(['apple', 'google', 'local']),
-  plan: billingPlanSchema,
-  status: z.enum(['pending', 'trial', 'active', 'cancelled', 'grace', 'hold', 'paused', 'expired', 'refunded']),
-  isTest: z.boolean(),
-});
-export type Subscription = z.infer<typeof subscriptionSchema>;
 
 /** The part of the account that the driver may change. */
 export const profileSchema = z.object({
