@@ -1,1 +1,4 @@
-export {};
+export * from './invoice';
+export * from './invoice-html';
+export * from './markup';
+export * from './paper';
