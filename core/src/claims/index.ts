@@ -1,1 +1,3 @@
-export {};
+export * from './advance-notice';
+export * from './notices';
+export * from './writes';

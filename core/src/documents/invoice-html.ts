@@ -1,6 +1,8 @@
+import { ATTACHMENT_LABELS } from '../attachments';
 import { formatCoordinates, formatMoney, formatPlural } from '../format';
 import { googleMapsUrl } from '../geo';
-import type { Invoice, InvoiceProof } from './invoice';
+import { attachmentKindSchema } from '../models';
+import { invoiceReference, type Invoice, type InvoiceProof } from './invoice';
 import { element, type Content } from './markup';
 import {
   inlineText,
@@ -29,19 +31,20 @@ const NOTE: TextStyle = { size: 8, color: 'muted' };
 const STRONG: TextStyle = { size: 10, bold: true };
 /** More would push the invoice past one page, so they get a page of their own. */
 const MOST_LINKS_ON_FIRST_PAGE = 3;
-const PHOTO_HEIGHT = 620;
+const PHOTO_HEIGHT = 600;
 
 /** "123456" is labelled; "DOT 123456" says what it is already. */
 const authority = (number: string | null, label: string): Content =>
   paragraph(number && (/^\d/.test(number) ? `${label} ${number}` : number));
 
-function masthead({ number, date, replacesDate, loadNo, amountCents }: Invoice): Content {
+function masthead(invoice: Invoice): Content {
+  const { date, replacesDate, amountCents } = invoice;
   return sideBySide(
     [
       70,
       [
         paragraph('Detention invoice', { size: 20, bold: true, color: 'green' }),
-        paragraph(`Invoice ${number} · Load ${loadNo}`, STRONG),
+        paragraph(invoiceReference(invoice), STRONG),
         paragraph([`Invoice date ${date}`, replacesDate && ` · Replaces the invoice of ${replacesDate}`]),
       ],
     ],
@@ -80,18 +83,17 @@ function parties({ carrier, broker, facility, stopType }: Invoice): Content {
 }
 
 function loadDetails({ loadNo, rateConNo, appointment, advanceNotice }: Invoice): Content {
-  const notice = advanceNotice && [paragraph(advanceNotice.sent), paragraph(`to ${advanceNotice.to}`, NOTE)];
   return [
     sectionTitle('Load'),
     ruledTable(
       [
-        { title: 'Load no.', percent: 20 },
-        { title: 'Rate confirmation', percent: 24 },
-        { title: 'Appointment', percent: 28 },
-        { title: notice ? 'Advance notice sent' : undefined, percent: 28 },
+        { title: 'Load number', percent: 26 },
+        { title: 'Rate confirmation', percent: 37 },
+        { title: 'Appointment', percent: 37 },
       ],
-      [[loadNo, rateConNo || 'Not given', appointment ?? 'None: first come, first served', notice]],
+      [[loadNo, rateConNo || 'Not given', appointment ?? 'None: first come, first served']],
     ),
+    paragraph(advanceNotice && `Advance notice sent ${advanceNotice.sent} to ${advanceNotice.to}.`, { above: 4 }),
   ];
 }
 
@@ -154,10 +156,18 @@ function proofLinks(proofs: InvoiceProof[]): Content {
   );
 }
 
+function proofCount(proofs: InvoiceProof[]): Content {
+  const counts = attachmentKindSchema.options.flatMap((kind) => {
+    const { length } = proofs.filter((proof) => proof.kind === kind);
+    return length > 0 ? [formatPlural(length, ATTACHMENT_LABELS[kind])] : [];
+  });
+  return paragraph(`The next page links to ${counts.join(' and ')}.`);
+}
+
 /** Every page is made to name the load itself, since not every renderer repeats a header. */
 export function invoiceHtml(invoice: Invoice, { photos = {}, map }: InvoiceImages = {}): string {
   const { number, loadNo, proofs, carrier } = invoice;
-  const reference = `Invoice ${number} · Load ${loadNo}`;
+  const reference = invoiceReference(invoice);
   const laterPage = (title: string, ...content: Content[]): Content =>
     newPage(paragraph(title, { size: 14, bold: true, color: 'green' }), paragraph(reference, STRONG), content);
   const linksFit = proofs.length <= MOST_LINKS_ON_FIRST_PAGE;
@@ -172,10 +182,7 @@ export function invoiceHtml(invoice: Invoice, { photos = {}, map }: InvoiceImage
       loadDetails(invoice),
       stampTable(invoice),
       sideBySide([48.2, stopMap(invoice, map)], [3.8, null], [48, charges(invoice)]),
-      proofs.length > 0 && [
-        sectionTitle('Proof'),
-        linksFit ? proofLinks(proofs) : paragraph(`The next page links to ${formatPlural(proofs.length, 'file')}.`),
-      ],
+      proofs.length > 0 && [sectionTitle('Proof'), linksFit ? proofLinks(proofs) : proofCount(proofs)],
       paragraph(`Please pay ${carrier.name} directly, and quote invoice ${number} and load ${loadNo}.`, { above: 10 }),
       !linksFit && laterPage('Proof', proofLinks(proofs)),
       proofs.map(({ attachmentId, label, url }) => {

@@ -16,6 +16,7 @@ import { STAMP_LABELS, standingStamps } from '../stamps/standing';
 import { describePosition, timeCaveats } from '../stamps/wording';
 import { toInstant } from '../time';
 import { stopTimeZone } from '../time-zone';
+import { oneLine } from './markup';
 
 export interface InvoiceStamp {
   label: string;
@@ -67,6 +68,10 @@ export interface InvoiceOptions {
 
 export function carrierName({ company, name, replyEmail }: Pick<User, 'company' | 'name' | 'replyEmail'>): string {
   return company || name || replyEmail;
+}
+
+export function invoiceReference({ number, loadNo }: Pick<Invoice, 'number' | 'loadNo'>): string {
+  return oneLine(`Invoice ${number} · Load ${loadNo}`);
 }
 
 export function invoiceFileName({ number, loadNo }: Pick<Invoice, 'number' | 'loadNo'>): string {

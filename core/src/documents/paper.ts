@@ -16,7 +16,7 @@ export const PAPER_COLORS = {
 } as const;
 
 /** US Letter, in points. */
-export const PAPER = { margin: 36, textWidth: 540, fontSize: 9, lineHeight: 1.3, cellX: 6, cellY: 3 } as const;
+export const PAPER = { margin: 36, textWidth: 540, fontSize: 9, lineHeight: 1.3, cellX: 6, cellY: 2.5 } as const;
 
 const STYLE_SHEET = `
 @page { size: letter; margin: ${PAPER.margin}pt }
@@ -72,7 +72,7 @@ export function inlineText(content: Content, style: TextStyle): Markup {
 }
 
 export function sectionTitle(title: string): Content {
-  return paragraph(title.toUpperCase(), { size: 7.5, bold: true, color: 'green', above: 12 });
+  return paragraph(title.toUpperCase(), { size: 7.5, bold: true, color: 'green', above: 10 });
 }
 
 /** Printed in full, because a phone's PDF may lose the link behind the text. */

@@ -20,9 +20,9 @@ export interface SiteLayout {
   metersPerUnit: number;
 }
 
-export const SITE_FRAME = { width: 260, height: 156, footer: 20, badgeRadius: 6.5 } as const;
+export const SITE_FRAME = { width: 260, height: 140, footer: 20, badgeRadius: 6.5 } as const;
 
-const EDGE = 30;
+const EDGE = 26;
 /** Any closer, and the scatter of GPS would look like movement. */
 const LEAST_METERS_PER_UNIT = 0.6;
 const LONGEST_SCALE_BAR = 70;

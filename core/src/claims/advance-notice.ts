@@ -1,0 +1,60 @@
+import { calculateDetention } from '../detention';
+import { carrierName } from '../documents/invoice';
+import { formatDateTime, formatMinutes, formatMoney } from '../format';
+import type { AdvanceNotice, Problem, StopDetail, User } from '../models';
+import { standingStamps } from '../stamps/standing';
+import { stopTimeZone } from '../time-zone';
+
+/** An email in our fixed wording. */
+export interface Letter {
+  subject: string;
+  paragraphs: string[];
+  /** Shown as a small table after the first paragraph. */
+  facts?: [label: string, value: string][];
+}
+
+export function advanceNoticeProblem({ stop, stamps }: StopDetail): Problem | null {
+  if (stop.state === 'cancelled') return { code: 'stop_cancelled', message: 'This stop is cancelled.' };
+  if (!standingStamps(stamps).arrived) {
+    return { code: 'not_arrived', message: 'Stamp Arrived before sending an advance notice.' };
+  }
+  if (stop.termsConfirmed) return null;
+  return { code: 'terms_unconfirmed', message: 'Confirm the appointment, free time and rate first.' };
+}
+
+export function latestAdvanceNotice(notices: readonly AdvanceNotice[]): AdvanceNotice | null {
+  return notices.reduce<AdvanceNotice | null>(
+    (latest, notice) => (latest && latest.createdAt > notice.createdAt ? latest : notice),
+    null,
+  );
+}
+
+/** Null before Arrived. It is worded for the moment it leaves, which may be long after the tap. */
+export function advanceNoticeLetter(detail: StopDetail, user: User, nowMs: number): Letter | null {
+  const { stop, facility } = detail;
+  const { arrived, departed } = standingStamps(detail.stamps);
+  if (!arrived) return null;
+  const timeZone = stopTimeZone(detail);
+  const { freeEndsMs } = calculateDetention(stop, arrived.at, nowMs);
+  const freeEnds = formatDateTime(freeEndsMs, timeZone);
+  const place = facility?.name ?? `the ${stop.type === 'pickup' ? 'shipper' : 'receiver'}`;
+  const facts: [string, string | null][] = [
+    ['Carrier', [carrierName(user), user.mcNumber].filter(Boolean).join(', ')],
+    ['Load', stop.loadNo],
+    ['Rate confirmation', stop.rateConNo],
+    ['Facility', facility && `${facility.name}, ${facility.city}, ${facility.state}`],
+    ['Appointment', stop.appointmentAt && formatDateTime(stop.appointmentAt, timeZone)],
+    ['Arrived', formatDateTime(arrived.at, timeZone)],
+    ['Departed', departed ? formatDateTime(departed.at, timeZone) : null],
+    ['Free time', formatMinutes(stop.freeMin)],
+  ];
+  return {
+    subject: `Advance notice of detention${stop.loadNo && `: load ${stop.loadNo}`} at ${place}`,
+    paragraphs: [
+      `Our truck ${departed ? 'waited' : 'is waiting'} at ${place}. Free time ${freeEndsMs > nowMs ? 'ends' : 'ended'} ${freeEnds}. ` +
+        `From then on, detention applies at ${formatMoney(stop.rateCents)} an hour, billed to the minute.`,
+      'Please reply to confirm that you have this notice.',
+    ],
+    facts: facts.flatMap(([label, value]) => (value ? [[label, value]] : [])),
+  };
+}

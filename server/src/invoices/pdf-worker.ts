@@ -1,0 +1,51 @@
+import { PAPER, PAPER_COLORS } from '@detention/core';
+import htmlToPdfmake from 'html-to-pdfmake';
+import { JSDOM } from 'jsdom';
+import { createRequire } from 'node:module';
+import pdfmake from 'pdfmake';
+import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
+
+const RULE_WIDTH = 0.5;
+
+const fontFile = (face: string): string =>
+  createRequire(import.meta.url).resolve(`pdfmake/fonts/Roboto/Roboto-${face}.ttf`);
+
+const tableLayout = (padX: number, padY: number, ruleWidth: number): CustomTableLayout => ({
+  hLineWidth: (index) => (index === 0 ? 0 : ruleWidth),
+  hLineColor: () => PAPER_COLORS.rule,
+  vLineWidth: () => 0,
+  paddingLeft: () => padX,
+  paddingRight: () => padX,
+  paddingTop: () => padY,
+  paddingBottom: () => padY,
+});
+
+// Roboto covers Latin with its accents, Vietnamese, Greek and Cyrillic.
+const roboto = { normal: fontFile('Regular'), bold: fontFile('Medium') };
+pdfmake.setFonts({ Roboto: roboto });
+pdfmake.setTableLayouts({ beside: tableLayout(0, 0, 0), ruled: tableLayout(PAPER.cellX, PAPER.cellY, RULE_WIDTH) });
+pdfmake.setUrlAccessPolicy(() => false);
+pdfmake.setLocalAccessPolicy((path) => Object.values(roboto).includes(path));
+
+const { window } = new JSDOM('');
+
+export default async function renderPdf({ html, title }: { html: string; title: string }): Promise<Uint8Array> {
+  const content = htmlToPdfmake(html, { window, defaultStyles: { table: null, th: null, a: null } });
+  return pdfmake
+    .createPdf({
+      info: { title, creator: 'Detention Pay' },
+      pageSize: 'LETTER',
+      pageMargins: PAPER.margin,
+      // pdfmake multiplies the font's own line, which for Roboto is 1.17 of its size.
+      defaultStyle: { fontSize: PAPER.fontSize, lineHeight: PAPER.lineHeight / 1.17, color: PAPER_COLORS.ink },
+      content: content as Content,
+      footer: (page, pages) => ({
+        text: `${title} · Page ${page} of ${pages}`,
+        margin: [PAPER.margin, 8],
+        alignment: 'right',
+        fontSize: 7.5,
+        color: PAPER_COLORS.muted,
+      }),
+    })
+    .getBuffer();
+}
