@@ -1,0 +1,43 @@
+import type { BillingPlan, Subscription } from '@detention/core';
+import type { Standing } from '../standing';
+
+/** Google's answer about one purchase token. */
+export interface GoogleReading {
+  /** Drawn before asking, so a slow answer can't overwrite a later one. */
+  turn: number;
+  plan: BillingPlan;
+  status: Subscription['status'];
+  endsMs: number | null;
+  orderId: string | null;
+  isTest: boolean;
+}
+
+/** All that Google has said about one purchase token. A single answer has this shape too. */
+export interface GoogleFacts {
+  store: 'google';
+  reading: GoogleReading | null;
+  refundedOrderIds: string[];
+  /** A plan change or a new sign-up gave the subscription another token. */
+  isReplaced: boolean;
+}
+
+export const NO_GOOGLE_FACTS: GoogleFacts = { store: 'google', reading: null, refundedOrderIds: [], isReplaced: false };
+
+const ENTITLING: Subscription['status'][] = ['trial', 'active', 'cancelled', 'grace'];
+
+/** Keeps the latest reading and every refund, so order and repetition make no difference. */
+export function mergeGoogleFacts(known: GoogleFacts, heard: GoogleFacts): GoogleFacts {
+  return {
+    store: 'google',
+    reading: (heard.reading?.turn ?? 0) > (known.reading?.turn ?? 0) ? heard.reading : known.reading,
+    refundedOrderIds: [...new Set([...known.refundedOrderIds, ...heard.refundedOrderIds])].sort(),
+    isReplaced: known.isReplaced || heard.isReplaced,
+  };
+}
+
+export function googleStanding({ reading, refundedOrderIds, isReplaced }: GoogleFacts): Standing | null {
+  if (!reading || isReplaced) return null;
+  const { plan, endsMs, orderId, isTest } = reading;
+  const status = orderId !== null && refundedOrderIds.includes(orderId) ? 'refunded' : reading.status;
+  return { store: 'google', plan, status, isTest, endsMs, entitles: ENTITLING.includes(status) };
+}
