@@ -1,0 +1,37 @@
+import type { Subscription, User } from '@detention/core';
+import { bigint, boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, revisionColumn, versionsColumn } from '../db/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  passwordHash: text().notNull(),
+  name: text().notNull().default(''),
+  company: text(),
+  mcNumber: text(),
+  remitTo: text(),
+  replyEmail: text().notNull(),
+  defaultFreeMin: integer().notNull(),
+  defaultRateCents: integer().notNull(),
+  autoDetect: boolean().notNull().default(false),
+  reminders: boolean().notNull().default(false),
+  plan: text().$type<User['plan']>().notNull().default('free'),
+  proExpiresAt: instant(),
+  firstInvoiceSentAt: instant(),
+  subscription: jsonb().$type<Subscription>(),
+  createdAt: instant().notNull(),
+  /** Counts the account's writing transactions. */
+  revision: bigint({ mode: 'number' }).notNull().default(0),
+  ...versionsColumn,
+});
+export type UserRow = typeof users.$inferSelect;
+
+/** Rows with this column go when the account is deleted. */
+export const ownerColumn = {
+  ownerId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+};
+
+/** What every synced record has. Its table also needs an index on (ownerId, revision). */
+export const syncedColumns = { id: uuid().primaryKey(), ...ownerColumn, ...revisionColumn };

@@ -1,0 +1,68 @@
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { toInstant, type Session } from '@detention/core';
+import { desc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { users, type UserRow } from '../account/tables';
+import { toUser } from '../account/user';
+import type { AccountWrite } from '../account/write-account';
+import type { Context } from '../context';
+import { signedOut } from '../http/errors';
+import { sessions } from './tables';
+import type { Tokens } from './tokens';
+
+const MAX_SESSIONS_PER_ACCOUNT = 50;
+
+export interface Sessions {
+  begin(write: AccountWrite): Promise<Session>;
+  refresh(refreshToken: string): Promise<Session>;
+  end(refreshToken: string): Promise<void>;
+}
+
+const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
+
+function holding(refreshToken: string): SQL | undefined {
+  const hash = hashOf(refreshToken);
+  return or(eq(sessions.tokenHash, hash), eq(sessions.previousTokenHash, hash));
+}
+
+export function createSessions({ db, clock }: Context, tokens: Tokens): Sessions {
+  const toSession = async (id: string, refreshToken: string, user: UserRow): Promise<Session> => ({
+    accessToken: await tokens.signAccess(id),
+    refreshToken,
+    user: toUser(user),
+  });
+
+  return {
+    async begin({ tx, user }) {
+      const surplus = tx
+        .select({ id: sessions.id })
+        .from(sessions)
+        .where(eq(sessions.ownerId, user.id))
+        .orderBy(desc(sessions.usedAt))
+        .offset(MAX_SESSIONS_PER_ACCOUNT - 1);
+      await tx.delete(sessions).where(inArray(sessions.id, surplus));
+      const id = randomUUID();
+      const refreshToken = randomBytes(32).toString('base64url');
+      await tx
+        .insert(sessions)
+        .values({ id, ownerId: user.id, tokenHash: hashOf(refreshToken), usedAt: toInstant(clock()) });
+      return toSession(id, refreshToken, user);
+    },
+
+    // The successor follows from the token, so a repeated or late request can't replace the one the phone holds.
+    async refresh(refreshToken) {
+      const successor = tokens.derive('next refresh token', refreshToken);
+      const [session] = await db
+        .update(sessions)
+        .set({ tokenHash: hashOf(successor), previousTokenHash: hashOf(refreshToken), usedAt: toInstant(clock()) })
+        .where(holding(refreshToken))
+        .returning();
+      const [user] = session ? await db.select().from(users).where(eq(users.id, session.ownerId)) : [];
+      if (!session || !user) throw signedOut();
+      return toSession(session.id, successor, user);
+    },
+
+    async end(refreshToken) {
+      await db.delete(sessions).where(holding(refreshToken));
+    },
+  };
+}

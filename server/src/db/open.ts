@@ -1,0 +1,12 @@
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import type { Database } from './types';
+
+export async function openDatabase(config: Config, log: Logger): Promise<Database> {
+  if (config.DATABASE_URL) {
+    const { openPostgres } = await import('./postgres');
+    return openPostgres(config.DATABASE_URL, config.DATABASE_POOL_SIZE, log);
+  }
+  const { openEmbedded } = await import('./embedded');
+  return openEmbedded(config.DATA_DIR, log);
+}

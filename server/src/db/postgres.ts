@@ -1,0 +1,36 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { OperatorError } from '../operator-error';
+import { MIGRATIONS_DIR } from '../paths';
+import { DRIZZLE_OPTIONS, type Database, type Db } from './types';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+export async function openPostgres(url: string, poolSize: number, log: Logger): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: url, max: poolSize, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
+  // The pool does not listen to a connection that is lent out, and an unheard error would end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  try {
+    await migrateAlone(pool);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+  return { db: drizzle(pool, DRIZZLE_OPTIONS) as unknown as Db, close: () => pool.end() };
+}
+
+async function migrateAlone(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Could not connect to the database at DATABASE_URL: ${error.message || error.code}`);
+  });
+  try {
+    await client.query("select pg_advisory_lock(hashtext('detention-pay migrations'))");
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    // Closing the connection gives the lock back.
+    client.release(true);
+  }
+}

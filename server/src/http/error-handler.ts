@@ -1,0 +1,33 @@
+import type { Problem } from '@detention/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from './errors';
+
+const UNREADABLE: Problem = { code: 'bad_request', message: 'The request could not be read.' };
+const NOT_JSON: Problem = { code: 'bad_request', message: 'The body must be valid JSON.' };
+const SERVER_FAULT: Problem = { code: 'server_error', message: 'The server had a problem. Try again in a moment.' };
+export const NO_SUCH_ROUTE: Problem = { code: 'not_found', message: 'There is nothing at this address.' };
+
+const PROBLEMS_BY_CODE: Record<string, Problem> = {
+  FST_ERR_CTP_INVALID_JSON_BODY: NOT_JSON,
+  FST_ERR_CTP_EMPTY_JSON_BODY: NOT_JSON,
+  FST_ERR_CTP_BODY_TOO_LARGE: { code: 'too_large', message: 'The request is too large.' },
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: { code: 'bad_request', message: 'This call does not take that Content-Type.' },
+};
+
+export function describeFailure(error: FastifyError): { status: number; problem: Problem } {
+  if (error instanceof ApiError) return { status: error.statusCode, problem: error.problem };
+  const [fault] = error.validation ?? [];
+  if (fault) {
+    const field = fault.instancePath.slice(1).replaceAll('/', '.').slice(0, 100) || undefined;
+    return { status: 400, problem: { code: 'invalid', message: fault.message ?? UNREADABLE.message, field } };
+  }
+  const status = error.statusCode ?? 500;
+  if (status >= 500) return { status: 500, problem: SERVER_FAULT };
+  return { status, problem: PROBLEMS_BY_CODE[error.code] ?? UNREADABLE };
+}
+
+export function answerFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, problem } = describeFailure(error);
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  void reply.code(status).type('application/json').send(JSON.stringify(problem));
+}

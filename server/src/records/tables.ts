@@ -1,0 +1,172 @@
+import type {
+  Attachment,
+  Facility,
+  LocationIssue,
+  RecordType,
+  SkippableKind,
+  StampEdit,
+  StampKind,
+  Stop,
+  TargetType,
+} from '@detention/core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { ownerColumn, syncedColumns, users } from '../account/tables';
+import { instant, revisionColumn, versionsColumn } from '../db/columns';
+
+export const facilities = pgTable(
+  'facilities',
+  {
+    id: uuid().primaryKey(),
+    /** Null for a preloaded facility, whose revision is then the directory's and not an account's. */
+    ownerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    ...revisionColumn,
+    /** Tells a preloaded facility again in a later import. */
+    importKey: text().unique(),
+    name: text().notNull(),
+    address: text().notNull(),
+    city: text().notNull(),
+    state: text().notNull(),
+    type: text().$type<Facility['type']>().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    pinApproximate: boolean().notNull().default(false),
+    source: text().$type<Facility['source']>().notNull(),
+    ...versionsColumn,
+  },
+  (table) => [
+    index().on(table.ownerId, table.revision),
+    index('facilities_directory_index')
+      .on(table.revision)
+      .where(sql`owner_id is null`),
+  ],
+);
+
+export const pins = pgTable(
+  'pins',
+  {
+    ...syncedColumns,
+    facilityId: uuid()
+      .notNull()
+      .references(() => facilities.id, { onDelete: 'cascade' }),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    setAt: instant().notNull(),
+  },
+  (table) => [index().on(table.ownerId, table.revision), index().on(table.facilityId, table.ownerId)],
+);
+
+export const brokers = pgTable(
+  'brokers',
+  { ...syncedColumns, name: text().notNull(), email: text().notNull(), mcNumber: text(), ...versionsColumn },
+  (table) => [index().on(table.ownerId, table.revision)],
+);
+
+export const stops = pgTable(
+  'stops',
+  {
+    ...syncedColumns,
+    facilityId: uuid().references(() => facilities.id),
+    brokerId: uuid().references(() => brokers.id),
+    type: text().$type<Stop['type']>().notNull(),
+    appointmentAt: instant(),
+    loadNo: text().notNull(),
+    rateConNo: text().notNull(),
+    freeMin: integer().notNull(),
+    rateCents: integer().notNull(),
+    state: text().$type<Stop['state']>().notNull(),
+    createdAt: instant().notNull(),
+    termsConfirmed: boolean().notNull(),
+    skipped: jsonb().$type<SkippableKind[]>().notNull(),
+    phoneTimeZone: text(),
+    ...versionsColumn,
+  },
+  (table) => [index().on(table.ownerId, table.revision), index().on(table.facilityId), index().on(table.brokerId)],
+);
+
+/** Rows with this column go when the stop is deleted. */
+export const stopColumn = {
+  stopId: uuid()
+    .notNull()
+    .references(() => stops.id, { onDelete: 'cascade' }),
+};
+
+export const stamps = pgTable(
+  'stamps',
+  {
+    ...syncedColumns,
+    ...stopColumn,
+    kind: text().$type<StampKind>().notNull(),
+    at: instant().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    accuracyM: doublePrecision(),
+    distanceFromPinM: doublePrecision(),
+    confirmedFar: boolean().notNull(),
+    locationIssue: text().$type<LocationIssue>(),
+    enteredLater: boolean().notNull(),
+    originalAt: instant(),
+    edits: jsonb().$type<StampEdit[]>().notNull(),
+    clockOffsetMs: bigint({ mode: 'number' }),
+    backwardsClockAt: instant(),
+    deviceId: uuid(),
+    setAside: boolean().notNull(),
+    ...versionsColumn,
+  },
+  (table) => [index().on(table.ownerId, table.revision), index().on(table.stopId)],
+);
+
+export const attachments = pgTable(
+  'attachments',
+  {
+    ...syncedColumns,
+    ...stopColumn,
+    kind: text().$type<Attachment['kind']>().notNull(),
+    mime: text().$type<Attachment['mime']>().notNull(),
+    linkToken: text().notNull().unique(),
+    storageKey: text().notNull(),
+    sizeBytes: integer().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.ownerId, table.revision), index().on(table.stopId)],
+);
+
+export const ratings = pgTable(
+  'ratings',
+  {
+    ...syncedColumns,
+    ...stopColumn,
+    targetType: text().$type<TargetType>().notNull(),
+    targetId: uuid().notNull(),
+    stars: integer().notNull(),
+    comment: text(),
+    ...versionsColumn,
+  },
+  (table) => [
+    index().on(table.ownerId, table.revision),
+    unique().on(table.stopId, table.targetType),
+    index().on(table.targetId),
+  ],
+);
+
+/** Keyed by owner too, so that one account's deletion can't block another's id. */
+export const tombstones = pgTable(
+  'tombstones',
+  { ...ownerColumn, type: text().$type<RecordType>().notNull(), id: uuid().notNull(), ...revisionColumn },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.id, table.type] }),
+    index().on(table.ownerId, table.revision),
+  ],
+);

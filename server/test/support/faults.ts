@@ -1,0 +1,38 @@
+import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+export interface Fault {
+  /** Waits this long, or for this promise, before anything else. */
+  delay?: number | Promise<unknown>;
+  /** Cuts the connection before the server sees the request, or after it has committed. */
+  drop?: 'before' | 'after';
+  /** Answers with this status and does nothing. */
+  refuse?: number;
+}
+
+export type FaultPicker = (request: {
+  method: string;
+  path: string;
+  headers: IncomingMessage['headers'];
+}) => Fault | undefined | null | false;
+
+export function withFaults(handle: RequestListener, picker: () => FaultPicker | null) {
+  return async (request: IncomingMessage, response: ServerResponse) => {
+    const { method = 'GET', url = '/', headers } = request;
+    const { delay, drop, refuse } = picker()?.({ method, path: url.split('?')[0]!, headers }) || {};
+    if (delay) await (typeof delay === 'number' ? sleep(delay) : delay);
+    if (drop === 'before') return void request.socket.destroy();
+    if (refuse) {
+      response.writeHead(refuse, { 'content-type': 'application/json' });
+      return void response.end(JSON.stringify({ code: 'refused', message: 'The server refused this.' }));
+    }
+    if (drop === 'after') {
+      const writeHead = response.writeHead.bind(response);
+      response.writeHead = ((...head: Parameters<typeof writeHead>) => {
+        request.socket.destroy();
+        return writeHead(...head);
+      }) as typeof writeHead;
+    }
+    handle(request, response);
+  };
+}
