@@ -1,1 +1,7 @@
-export {};
+export * from './coordinates';
+export * from './days';
+export * from './report-csv';
+export * from './reports';
+export * from './scores';
+export * from './search';
+export * from './words';
