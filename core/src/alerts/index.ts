@@ -1,1 +1,3 @@
-export {};
+export * from './ids';
+export * from './reminders';
+export * from './zone';

@@ -1,12 +1,6 @@
-type Unsubscribe = () => void;
+import type { Alert, Zone } from '@detention/core';
 
-/** A notification that is waiting for its time. */
-export interface Pending {
-  id: string;
-  title: string;
-  body: string;
-  atMs: number;
-}
+type Unsubscribe = () => void;
 
 /** On-device notifications. What a tap opens follows from the id. */
 export interface Notifier {
@@ -16,27 +10,19 @@ export interface Notifier {
   cancel(id: string): Promise<void>;
   /** Readies this phone to show notifications. No push service is involved. */
   registerDevice(): Promise<void>;
-  pending(): Promise<Pending[]>;
+  /** Those that are waiting for their time. */
+  pending(): Promise<Alert[]>;
   /** The ids of those that were delivered and that the driver has not cleared. */
   showing(): Promise<string[]>;
   /** Reports each tap once, including the one that launched the app. */
   onTap(listener: (id: string) => void): Unsubscribe;
-}
-
-/** The circle around one stop's pin, with what the prompts need while the app is closed. */
-export interface WatchedZone {
-  stopId: string;
-  facilityName: string;
-  lat: number;
-  lng: number;
-  hasArrived: boolean;
-  /** When the driver's plan stops covering auto-detect, or null if it has no end. */
-  untilMs: number | null;
+  /** Only where the app has to draw its notifications itself: reports those to show, oldest first. */
+  onInApp?(listener: (alerts: Alert[]) => void): Unsubscribe;
 }
 
 /** Watches one zone and prompts on a crossing. It has no way to write a stamp. */
 export interface Geofence {
-  watch(zone: WatchedZone): Promise<void>;
+  watch(zone: Zone): Promise<void>;
   stop(): Promise<void>;
 }
 

@@ -1,0 +1,79 @@
+import { formatTime } from '../format';
+import { metersBetween, sitePin, type Position } from '../geo';
+import type { StopDetail } from '../models';
+import { isActive, isOnSite, stopState } from '../stamps/standing';
+import { stopTimeZone } from '../time-zone';
+import { alertId, type Alert } from './ids';
+
+export const ZONE_RADIUS_METERS = 213;
+const LEAST_EXIT_MARGIN_METERS = 30;
+
+/** The circle around one stop's pin, with all that a prompt needs while the app is closed. */
+export interface Zone extends Position {
+  stopId: string;
+  facilityName: string;
+  timeZone: string;
+  hasArrived: boolean;
+  /** When the driver's plan stops covering auto-detect, or null if it has no end. */
+  untilMs: number | null;
+}
+
+export type Side = 'inside' | 'outside';
+
+export interface ZoneWatch {
+  zone: Zone;
+  /** Null until the first report, which only says where the truck already was. */
+  side: Side | null;
+}
+
+/** Null when the stop is over or has no exact pin. */
+export function zoneOf(detail: StopDetail, untilMs: number): Zone | null {
+  const state = stopState(detail.stop, detail.stamps);
+  const pin = sitePin(detail);
+  if (!pin || !detail.facility || !isActive(state)) return null;
+  return {
+    stopId: detail.stop.id,
+    facilityName: detail.facility.name,
+    timeZone: stopTimeZone(detail),
+    lat: pin.lat,
+    lng: pin.lng,
+    hasArrived: isOnSite(state),
+    untilMs: untilMs === Infinity ? null : untilMs,
+  };
+}
+
+/** Changes with the stop and with its pin. */
+export function zoneKey({ stopId, lat, lng }: Zone): string {
+  return `${stopId}@${lat},${lng}`;
+}
+
+/** Watching the same circle again keeps the side, so the report that follows is no crossing. */
+export function watchZone(previous: ZoneWatch | null, zone: Zone): ZoneWatch {
+  return { zone, side: previous && zoneKey(previous.zone) === zoneKey(zone) ? previous.side : null };
+}
+
+/** The id of the one prompt that makes sense for the stop as it stands. */
+export function promptIdOf({ stopId, hasArrived }: Zone): string {
+  return alertId(hasArrived ? 'logDeparted' : 'logArrived', stopId);
+}
+
+/** The prompt for a report that the truck is on `side`, if that is news and calls for a stamp. */
+export function promptFor({ zone, side: before }: ZoneWatch, side: Side, nowMs: number): Alert | null {
+  const hasCrossed = before !== null && before !== side;
+  const callsForStamp = side === (zone.hasArrived ? 'outside' : 'inside');
+  if (!hasCrossed || !callsForStamp || nowMs >= (zone.untilMs ?? Infinity)) return null;
+  const [title, verb] = zone.hasArrived ? ['Log Departed?', 'left'] : ['Log Arrived?', 'reached'];
+  return {
+    id: promptIdOf(zone),
+    atMs: nowMs,
+    title,
+    body: `You ${verb} ${zone.facilityName} at ${formatTime(nowMs, zone.timeZone)}. Nothing is logged until you tap.`,
+  };
+}
+
+/** For where no system watches the zone. Null when the fix can't tell, so jitter at the fence is no crossing. */
+export function sideOfFix(zone: Position, fix: Position, accuracyM: number): Side | null {
+  const meters = metersBetween(zone, fix);
+  if (meters > ZONE_RADIUS_METERS + Math.max(accuracyM, LEAST_EXIT_MARGIN_METERS)) return 'outside';
+  return meters <= ZONE_RADIUS_METERS && accuracyM <= ZONE_RADIUS_METERS ? 'inside' : null;
+}

@@ -1,0 +1,91 @@
+import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+import { firebaseFiles, hasFirebase } from './build-settings';
+import type { BuildFeatures } from './device/build-features';
+import { version } from './package.json';
+
+const GREEN = '#2A6E3F';
+const appId = process.env.APP_ID || 'com.detentionpay.app';
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY || undefined;
+
+const features: BuildFeatures = {
+  mapPlatforms: [...(androidGoogleMapsApiKey ? ['android'] : []), ...(iosGoogleMapsApiKey ? ['ios'] : [])],
+  mapInPdf: process.env.MAP_IN_PDF === '1',
+  crashlytics: hasFirebase,
+};
+
+const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
+  // Firebase's Swift packages refuse static frameworks, so it comes through CocoaPods.
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
+];
+
+const config: ExpoConfig = {
+  name: 'Detention Pay',
+  slug: 'detention-pay',
+  scheme: 'detentionpay',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/app-icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    googleServicesFile: firebaseFiles.ios,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    googleServicesFile: firebaseFiles.android,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: GREEN,
+    },
+    // A restored backup would give two phones one device id and one outbox. The server restores an account.
+    allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_EXTERNAL_STORAGE'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: GREEN },
+  plugins: [
+    'expo-dev-client',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: GREEN }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Each stamp records where you were, as proof for the broker.',
+        locationAlwaysAndWhenInUsePermission:
+          'Auto-detect asks you to log Arrived and Departed as you reach and leave the dock, even with the app closed.',
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Take photos of the signed BOL for your invoice.',
+        photosPermission: 'Attach BOL photos and ELD screenshots to your invoice.',
+        microphonePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    ...(hasFirebase ? firebasePlugins : []),
+  ],
+  experiments: { reactCompiler: true },
+  extra: { features },
+};
+
+// expo-notifications always asks for the push entitlement. Every notification here is local.
+export default withEntitlementsPlist(config, (entitlements) => {
+  delete entitlements.modResults['aps-environment'];
+  return entitlements;
+});

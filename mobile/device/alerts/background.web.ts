@@ -1,0 +1,2 @@
+// A page has no background task. It watches the position while it is open.
+export {};

@@ -1,0 +1,32 @@
+import { promptFor, promptIdOf, watchZone, zoneKey, type Side, type Zone, type ZoneWatch } from '@detention/core';
+import { Mutex } from 'async-mutex';
+import { keyValue } from '../key-value';
+import { notifier } from './notifier';
+
+const WATCH_KEY = 'zone-watch';
+
+// The side is on disk, because a crossing can start the app from nothing. Reports can come in bursts.
+const mutex = new Mutex();
+const load = async (): Promise<ZoneWatch | null> => JSON.parse((await keyValue.get(WATCH_KEY)) ?? 'null');
+const save = (watch: ZoneWatch): Promise<void> => keyValue.set(WATCH_KEY, JSON.stringify(watch));
+
+export function rememberZone(zone: Zone): Promise<void> {
+  return mutex.runExclusive(async () => save(watchZone(await load(), zone)));
+}
+
+export function forgetZone(): Promise<void> {
+  return mutex.runExclusive(() => keyValue.remove(WATCH_KEY));
+}
+
+/** `key` names the circle that the report is about, which may have been replaced since. */
+export function reportSide(key: string, side: Side): Promise<void> {
+  return mutex.runExclusive(async () => {
+    const watch = await load();
+    if (!watch || zoneKey(watch.zone) !== key || watch.side === side) return;
+    await save({ ...watch, side });
+    const prompt = promptFor(watch, side, Date.now());
+    // Crossing back makes an unanswered prompt untrue.
+    if (!prompt) return notifier.cancel(promptIdOf(watch.zone));
+    return notifier.schedule(prompt.id, new Date(prompt.atMs), prompt.title, prompt.body);
+  });
+}

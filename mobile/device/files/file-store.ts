@@ -1,0 +1,43 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { toPrintableDataUri } from '../photos/jpeg';
+import type { FileStore, StoredFile } from '../ports';
+import { DOWNLOAD_LIMIT_MS, fileNameOf } from './naming';
+
+// Worked out on each use, since iOS moves the app's folder at every update.
+const folder = (): Directory => new Directory(Paths.document, 'attachments');
+const placeOf = (file: StoredFile): File => new File(folder(), fileNameOf(file));
+
+function localUri(file: StoredFile): string | null {
+  const place = placeOf(file);
+  return place.exists ? place.uri : null;
+}
+
+async function download(file: StoredFile, url: string): Promise<string> {
+  const cached = new File(Paths.cache, fileNameOf(file));
+  await File.downloadFileAsync(url, cached, { idempotent: true, signal: AbortSignal.timeout(DOWNLOAD_LIMIT_MS) });
+  return cached.uri;
+}
+
+export const files: FileStore = {
+  async keep(file, picked) {
+    folder().create({ intermediates: true, idempotent: true });
+    await new File(picked.uri).copy(placeOf(file), { overwrite: true });
+  },
+  uri: async (file) => localUri(file),
+  async uploadPart(file) {
+    const uri = localUri(file);
+    // React Native's FormData streams the file from this description, and Android needs the full type.
+    return uri === null ? null : ({ uri, name: fileNameOf(file), type: file.mime } as unknown as Blob);
+  },
+  async printableDataUri(file, remoteUrl) {
+    try {
+      return await toPrintableDataUri(localUri(file) ?? (await download(file, remoteUrl)));
+    } catch {
+      return null;
+    }
+  },
+  async remove(file) {
+    const place = placeOf(file);
+    if (place.exists) place.delete();
+  },
+};

@@ -1,0 +1,4 @@
+export { DateTimeInput } from './DateTimeInput';
+export { HtmlView } from './HtmlView';
+export type { DateTimeInputProps, HtmlViewProps, MapMarker, SiteMapProps } from './props';
+export { hasNativeMap, putsMapInPdf, SiteMap } from './SiteMap';
