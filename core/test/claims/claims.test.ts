@@ -1,0 +1,194 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  advanceNoticeLetter,
+  advanceNoticeProblem,
+  afterNoticeFailed,
+  afterNoticeSent,
+  applyClaimSend,
+  applyClaimStatus,
+  areNoticesPaused,
+  DAY_MS,
+  dueNotice,
+  HOUR_MS,
+  isClaimSend,
+  shortfallCents,
+  toInstant,
+  type Claim,
+  type ClaimSend,
+  type ClaimWrite,
+  type StopDetail,
+} from '../../src';
+import { aDetail, aUser, chicago } from '../builders';
+
+const DAY_0 = Date.parse(chicago('14:00'));
+const day = (days: number) => DAY_0 + days * DAY_MS;
+const detail = aDetail();
+const dearer = { ...detail, stop: { ...detail.stop, rateCents: 10_000 } };
+const id = detail.stop.id;
+
+const trySend = (claim: Claim | null, fields: Partial<ClaimSend> = {}, nowMs = DAY_0, stop: StopDetail = detail) =>
+  applyClaimSend(id, { ...stop, claim }, { stopId: id, to: 'ap@broker.example', ...fields }, nowMs);
+
+function send(...args: Parameters<typeof trySend>) {
+  const outcome = trySend(...args);
+  if ('problem' in outcome) throw new Error(outcome.problem.code);
+  return outcome.claim;
+}
+
+const sent = afterNoticeSent(send(null), DAY_0, false);
+
+describe('the notice schedule', () => {
+  it('falls on days 3, 7 and 14 after notice 1 really left, and then ends', () => {
+    let claim = afterNoticeSent(send(null, {}, day(-2)), DAY_0, false);
+    const dates = [];
+    while (claim.nextNoticeAt) {
+      dates.push(claim.nextNoticeAt);
+      claim = afterNoticeSent(claim, Date.parse(claim.nextNoticeAt), false);
+    }
+    expect(dates).toEqual([3, 7, 14].map((days) => toInstant(day(days))));
+    expect(claim.noticesSent).toBe(4);
+  });
+
+  it('never sends early, closer than 48 hours or more than four times, whenever the server is up', () => {
+    fc.assert(
+      fc.property(fc.array(fc.integer({ min: 1, max: 500 }), { maxLength: 40 }), (gapsInHours) => {
+        let [claim, nowMs] = [sent, DAY_0];
+        for (const hours of gapsInHours) {
+          nowMs += hours * HOUR_MS;
+          if (dueNotice(claim, nowMs)?.dueMs === nowMs) claim = afterNoticeSent(claim, nowMs, false);
+        }
+        const times = claim.history.map(({ sentAt }) => Date.parse(sentAt));
+        expect(times.length).toBeLessThanOrEqual(4);
+        times.slice(1).forEach((time, index) => {
+          expect(time).toBeGreaterThanOrEqual(day([3, 7, 14][index]));
+          expect(time - times[index]).toBeGreaterThanOrEqual(48 * HOUR_MS);
+        });
+      }),
+    );
+  });
+
+  it('pauses without Pro', () => {
+    const user = aUser({ plan: 'pro', proExpiresAt: toInstant(day(2)) });
+    expect([1, 2].map((days) => areNoticesPaused(sent, user, day(days)))).toEqual([false, true]);
+  });
+});
+
+describe('sending', () => {
+  it('takes the amount from the stamps, and refuses another', () => {
+    expect(send(null)).toMatchObject({ amountCents: 22_500, billableMin: 180, noticesSent: 0, delivery: 'queued' });
+    expect(trySend(null, { amountCents: 22_501 })).toMatchObject({ problem: { code: 'amount_changed' } });
+  });
+
+  it('refuses a stop with nothing billable, and a second claim', () => {
+    const short = aDetail({ arrived: '08:00', departed: '10:00' });
+    expect(trySend(null, {}, DAY_0, short)).toMatchObject({ problem: { code: 'nothing_billable' } });
+    expect(trySend({ ...sent, id: 'another' })).toMatchObject({ problem: { code: 'claim_exists' } });
+  });
+
+  it('schedules nothing for a self-sent invoice until it is emailed, and keeps its billing date', () => {
+    const own = send(null, { selfSentAt: toInstant(day(1)) });
+    expect(own).toMatchObject({ selfSent: true, sentAt: toInstant(DAY_0), nextNoticeAt: null });
+    expect(dueNotice(own, day(30))).toBeNull();
+    expect(afterNoticeSent(send(own, {}, day(5)), day(5), false)).toMatchObject({
+      selfSent: false,
+      billedAt: toInstant(DAY_0),
+      nextNoticeAt: toInstant(day(8)),
+    });
+  });
+
+  it('restarts the notices for a corrected invoice only', () => {
+    expect(trySend(sent, {}, day(1), dearer)).toEqual({ claim: sent, effect: 'none' });
+    expect(afterNoticeSent(send(sent, { corrected: true }, day(1), dearer), day(1), false)).toMatchObject({
+      amountCents: 30_000,
+      noticesSent: 1,
+      nextNoticeAt: toInstant(day(4)),
+      history: [{ amountCents: 22_500 }, { amountCents: 30_000 }],
+    });
+  });
+
+  it('retries a refused follow-up at the new address, with the invoice as it was sent', () => {
+    const retried = send(afterNoticeFailed(sent, 'No such user'), { to: 'new@broker.example' }, day(4), dearer);
+    expect(retried).toMatchObject({ to: 'new@broker.example', amountCents: 22_500, failure: null });
+    expect(dueNotice(retried, day(4))).toEqual({ notice: 2, dueMs: day(4) });
+  });
+});
+
+describe('closing', () => {
+  it('clears the next date, and an undo brings it back', () => {
+    const paid = applyClaimStatus(sent, { status: 'paid', paidCents: 20_000 }, day(1));
+    expect(paid).toMatchObject({ nextNoticeAt: null, closedAt: toInstant(day(1)) });
+    expect(shortfallCents(paid)).toBe(2_500);
+    expect(applyClaimStatus(paid, { status: 'open' }, day(2))).toEqual({ ...sent, version: day(2) });
+  });
+
+  it('refuses a corrected invoice on a closed claim', () => {
+    const denied = applyClaimStatus(sent, { status: 'denied' }, day(1));
+    const outcome = trySend(denied, { corrected: true, version: day(2) }, day(2), dearer);
+    expect(outcome).toMatchObject({ problem: { code: 'claim_closed' } });
+  });
+});
+
+describe('any run of writes and deliveries', () => {
+  const to = fc.constantFrom('a@broker.example', 'b@broker.example');
+  const write = fc.oneof(
+    fc.record(
+      { stopId: fc.constant(id), to, corrected: fc.boolean(), selfSentAt: fc.constant(toInstant(DAY_0)) },
+      { requiredKeys: ['stopId', 'to'] },
+    ),
+    fc.record({ status: fc.constantFrom('open', 'paid', 'denied'), paidCents: fc.constantFrom(100, 22_500) }),
+  );
+  const steps = fc.array(
+    fc.record({ write, stop: fc.constantFrom(detail, dearer), mail: fc.constantFrom('sent', 'failed', 'waiting') }),
+    { maxLength: 15 },
+  );
+
+  function apply(claim: Claim | null, change: ClaimWrite, stop: StopDetail, nowMs: number) {
+    if (!isClaimSend(change)) return claim && applyClaimStatus(claim, change, nowMs);
+    const outcome = applyClaimSend(id, { ...stop, claim }, change, nowMs);
+    return 'claim' in outcome ? outcome.claim : claim;
+  }
+
+  it.each([true, false])('is not changed by replays, and owes no mail once closed (versions: %s)', (versioned) => {
+    fc.assert(
+      fc.property(steps, (run) => {
+        let claim: Claim | null = null;
+        run.forEach(({ write: unversioned, stop, mail }, index) => {
+          const nowMs = day(index * 2);
+          const change = versioned ? { ...unversioned, version: nowMs } : unversioned;
+          claim = apply(claim, change, stop, nowMs);
+          expect(apply(claim, change, stop, nowMs + 1)).toBe(claim);
+          if (!claim) return;
+          const due = dueNotice(claim, nowMs);
+          if (claim.status !== 'open' || claim.selfSent) expect([due, claim.nextNoticeAt]).toEqual([null, null]);
+          if (due?.dueMs === nowMs && mail === 'failed') claim = afterNoticeFailed(claim, 'Refused');
+          if (due?.dueMs === nowMs && mail === 'sent') {
+            claim = afterNoticeSent(claim, nowMs, false);
+            expect(apply(claim, change, stop, nowMs + 2)).toBe(claim);
+          }
+          expect(claim.noticesSent).toBeLessThanOrEqual(4);
+        });
+      }),
+    );
+  });
+});
+
+describe('the advance notice', () => {
+  const waiting = aDetail({ arrived: '07:40' });
+
+  it('says when free time ends, or that it has, and at what rate', () => {
+    const opening = (time: string) => advanceNoticeLetter(waiting, aUser(), Date.parse(chicago(time)))?.paragraphs[0];
+    expect(opening('09:30')).toContain('Free time ends Jan 5, 2027, 10:00 AM CST');
+    expect(opening('10:30')).toContain('Free time ended Jan 5, 2027, 10:00 AM CST');
+    expect(opening('09:30')).toContain('$75.00 an hour');
+  });
+
+  it('needs Arrived and confirmed terms', () => {
+    const stops = [waiting, aDetail({}), aDetail({ arrived: '08:00' }, { termsConfirmed: false })];
+    expect(stops.map((stop) => advanceNoticeProblem(stop)?.code)).toEqual([
+      undefined,
+      'not_arrived',
+      'terms_unconfirmed',
+    ]);
+  });
+});
