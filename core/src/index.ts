@@ -18,6 +18,7 @@ export * from './stamps/wording';
 export * from './time';
 export * from './time-zone';
 export * from './trusted-time';
+export * from './typed-numbers';
 export * from './us-states';
 export * from './versions';
 export * from './wall-time';
