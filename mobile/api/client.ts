@@ -1,0 +1,86 @@
+import { sessionSchema } from '@detention/core';
+import { create, type AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
+import type { Tokens, TokenVault } from '@/device/ports';
+import { NoAnswer, Refusal, toApiError } from './errors';
+
+const TIMEOUT_MS = 20_000;
+
+/** Sends a request and checks the answer. Rejects with `Refusal` or `NoAnswer`. */
+export type Client = <Answer>(request: AxiosRequestConfig, answer: z.ZodType<Answer>) => Promise<Answer>;
+
+export function createPublicClient(serverUrl: string, signal?: AbortSignal): Client {
+  const http = create({ baseURL: serverUrl, timeout: TIMEOUT_MS, signal });
+  return async (request, answer) => {
+    const response = await http.request(request).catch((error: unknown) => Promise.reject(toApiError(error)));
+    const parsed = answer.safeParse(response.data);
+    if (!parsed.success) throw new NoAnswer();
+    return parsed.data;
+  };
+}
+
+interface AccountClientOptions {
+  serverUrl: string;
+  userId: string;
+  vault: TokenVault;
+  /** Aborted at sign-out, after which nothing is sent and no token is stored. */
+  signal: AbortSignal;
+  onSessionEnded(): void;
+}
+
+export function createAccountClient({
+  serverUrl,
+  userId,
+  vault,
+  signal,
+  onSessionEnded,
+}: AccountClientOptions): Client {
+  const send = createPublicClient(serverUrl, signal);
+  let tokens: Tokens | null = null;
+  let refreshing: Promise<Tokens> | null = null;
+
+  function endSession(): never {
+    if (!signal.aborted) onSessionEnded();
+    throw new Refusal({ code: 'signed_out', message: 'Sign in again to go on.' }, 401);
+  }
+
+  async function currentTokens(): Promise<Tokens> {
+    const stored = tokens ?? (await vault.read().catch(() => Promise.reject(new NoAnswer())));
+    tokens ??= stored;
+    return tokens?.userId === userId ? tokens : endSession();
+  }
+
+  async function refresh({ refreshToken }: Tokens): Promise<Tokens> {
+    const session = await send({ method: 'POST', url: '/auth/refresh', data: { refreshToken } }, sessionSchema).catch(
+      (error: unknown) => (isUnauthorized(error) ? endSession() : Promise.reject(error)),
+    );
+    if (signal.aborted) throw new NoAnswer();
+    const renewed = { userId, accessToken: session.accessToken, refreshToken: session.refreshToken };
+    await vault.write(renewed);
+    tokens = renewed;
+    return renewed;
+  }
+
+  /** Requests that were refused together share one refresh. */
+  function tokensAfter(expired: Tokens): Promise<Tokens> {
+    if (tokens && tokens !== expired) return Promise.resolve(tokens);
+    refreshing ??= refresh(expired).finally(() => (refreshing = null));
+    return refreshing;
+  }
+
+  return async (request, answer) => {
+    const sendWith = ({ accessToken }: Tokens): Promise<z.infer<typeof answer>> =>
+      send({ ...request, headers: { Authorization: `Bearer ${accessToken}` } }, answer);
+    const used = await currentTokens();
+    try {
+      return await sendWith(used);
+    } catch (error) {
+      if (!isUnauthorized(error)) throw error;
+      return sendWith(await tokensAfter(used));
+    }
+  };
+}
+
+function isUnauthorized(error: unknown): boolean {
+  return error instanceof Refusal && error.status === 401;
+}

@@ -1,0 +1,46 @@
+import { problemSchema, type Problem } from '@detention/core';
+import { isAxiosError } from 'axios';
+
+/** A rule or the server said no, in words fit to show. */
+export class Refusal extends Error {
+  constructor(
+    readonly problem: Problem,
+    /** The HTTP status, when it was the server. */
+    readonly status?: number,
+  ) {
+    super(problem.message);
+  }
+}
+
+export class NoAnswer extends Error {
+  constructor() {
+    super("Can't reach the server. Check your signal and try again.");
+  }
+}
+
+/** Only a body in the API's own shape is the server's word: truck-stop Wi-Fi answers with a sign-in page. */
+export function toApiError(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  const body: unknown = error.response?.data;
+  const problem = problemSchema.safeParse(body instanceof ArrayBuffer ? parseJsonBytes(body) : body).data;
+  if (problem) return new Refusal(problem, error.response?.status);
+  // A proxy in front of the server refuses an oversized body with a page of its own.
+  if (error.response?.status === 413)
+    return new Refusal({ code: 'too_large', message: 'This is too large to send.' }, 413);
+  return new NoAnswer();
+}
+
+function parseJsonBytes(bytes: ArrayBuffer): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    return null;
+  }
+}
+
+/** True when sending the same request again would be refused again. */
+export function isFinalRefusal(error: unknown): error is Refusal {
+  if (!(error instanceof Refusal)) return false;
+  const { status = 400 } = error;
+  return status < 500 && ![401, 408, 429].includes(status);
+}

@@ -1,0 +1,7 @@
+import type { Foundation } from './foundation';
+
+export type Alerts = object;
+
+export function createAlerts(_foundation: Foundation): Alerts {
+  return {};
+}

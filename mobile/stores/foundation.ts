@@ -1,0 +1,9 @@
+import type { ProfileStore } from './profile';
+import type { StopsStore } from './stops';
+import type { Workspace } from './workspace';
+
+/** What each feature's store is given. */
+export interface Foundation extends Workspace {
+  profile: ProfileStore;
+  stops: StopsStore;
+}

@@ -1,0 +1,84 @@
+import type { StopDetail, User } from '@detention/core';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createContext, use, useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Account } from './account';
+import type { Access } from './profile';
+import type { SessionStore } from './session';
+import { stopIdOf, type UnsentChange } from './unsent';
+import { LOCAL_QUERY } from './workspace';
+
+export const SessionContext = createContext<SessionStore | null>(null);
+export const AccountContext = createContext<Account | null>(null);
+
+export function useSession(): SessionStore {
+  const session = use(SessionContext);
+  if (!session) throw new Error('No session has been opened above this screen.');
+  return session;
+}
+
+export function useAccount(): Account {
+  const account = use(AccountContext);
+  if (!account) throw new Error('This screen needs a signed-in account.');
+  return account;
+}
+
+export function useUser(): User {
+  return useStore(useAccount().profile.store, (state) => state.user);
+}
+
+export function useEntitlement(): Access {
+  return useStore(useAccount().profile.store, (state) => state.access);
+}
+
+/** Undefined while loading, and null for a stop that does not exist. */
+export function useStopDetail(stopId: string | null | undefined): StopDetail | null | undefined {
+  const { stops } = useAccount();
+  useEffect(() => (stopId ? stops.watch(stopId) : undefined), [stops, stopId]);
+  return useStore(stops.store, (state) => (stopId ? state.details[stopId] : null));
+}
+
+/** The changes that the server has not confirmed: all of them, or one stop's. */
+export function useUnsent(stopId?: string): UnsentChange[] {
+  return useStore(
+    useAccount().outbox.store,
+    useShallow(({ entries }) => entries.filter((entry) => !stopId || stopIdOf(entry) === stopId)),
+  );
+}
+
+/** False when the last try did not reach the server. */
+export function useIsReachable(): boolean {
+  return useStore(useAccount().sync.store, (state) => state.reachable !== false);
+}
+
+/** Reads this phone's records, and again after each change while the screen is in front. */
+export function useLocalQuery<Result>(key: unknown[], read: () => Promise<Result>): UseQueryResult<Result> {
+  return useQuery({ queryKey: [LOCAL_QUERY, ...key], queryFn: read, staleTime: Infinity, subscribed: useIsFocused() });
+}
+
+const PAGE_SIZE = 40;
+
+export type LocalPages<Item> = UseInfiniteQueryResult<InfiniteData<Item[]>>;
+
+/** A long list, read a page at a time as it is scrolled. */
+export function useLocalPages<Item>(
+  key: string,
+  readPage: (limit: number, after?: Item) => Promise<Item[]>,
+): LocalPages<Item> {
+  return useInfiniteQuery({
+    queryKey: [LOCAL_QUERY, key],
+    queryFn: ({ pageParam }) => readPage(PAGE_SIZE, (pageParam as Item | null) ?? undefined),
+    initialPageParam: null as unknown,
+    getNextPageParam: (page: Item[]) => (page.length === PAGE_SIZE ? page.at(-1) : undefined),
+    staleTime: Infinity,
+    subscribed: useIsFocused(),
+  });
+}

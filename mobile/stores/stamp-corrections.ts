@@ -1,0 +1,60 @@
+import {
+  admitStamp,
+  editedStamp,
+  revise,
+  standingStamps,
+  type SkippableKind,
+  type Stamp,
+  type StampKind,
+  type StopDetail,
+} from '@detention/core';
+import { Refusal } from '@/api/errors';
+import type { Foundation } from './foundation';
+import { newStamp } from './new-records';
+
+/** Each rejects with a `Refusal` when the stamps would be out of order or in the future. */
+export interface StampCorrections {
+  /** Edits the stamp of this kind, or types in one that was forgotten. */
+  setTime(stopId: string, kind: StampKind, at: string): Promise<void>;
+  skip(stopId: string, kind: SkippableKind): Promise<void>;
+  /** Makes a stamp that was set aside the one that counts. */
+  choose(stopId: string, stampId: string): Promise<void>;
+}
+
+export function createStampCorrections(foundation: Foundation): StampCorrections {
+  const { device, outbox, stops } = foundation;
+
+  async function save({ stamps }: StopDetail, write: Stamp): Promise<void> {
+    const admission = admitStamp(stamps, write, { nowMs: device.clock() });
+    if ('problem' in admission) throw new Refusal(admission.problem);
+    if (admission.changed.length > 0) await outbox.add([{ type: 'stamp', record: admission.stamp }]);
+  }
+
+  return {
+    setTime: (stopId, kind, at) =>
+      stops.act(stopId, (detail) => {
+        const stamp = standingStamps(detail.stamps)[kind];
+        if (stamp) return save(detail, editedStamp(stamp, at, detail.stamps, device.clock()));
+        // Checked with no device id, since here a clash with another stamp is the driver's to mend.
+        const typed = newStamp(foundation, { stopId, kind, at, enteredLater: true });
+        const admission = admitStamp(detail.stamps, { ...typed, deviceId: null }, { nowMs: device.clock() });
+        if ('problem' in admission) throw new Refusal(admission.problem);
+        return save(detail, typed);
+      }),
+    skip: (stopId, kind) =>
+      stops.act(stopId, ({ stop }) => {
+        const skipped = [...new Set([...stop.skipped, kind])];
+        return outbox.add([{ type: 'stop', record: revise(stop, { skipped }, device.clock()) }]);
+      }),
+    choose: (stopId, stampId) =>
+      stops.act(stopId, async (detail) => {
+        const stamp = detail.stamps.find(({ id }) => id === stampId);
+        if (!stamp) return;
+        // Newer than every rival's choice, so that it also stands here before the server has answered.
+        const afterMs = Math.max(device.clock(), ...detail.stamps.map(({ versions }) => (versions.setAside ?? 0) + 1));
+        const setAside = { ...stamp, setAside: true };
+        const stamps = detail.stamps.map((each) => (each === stamp ? setAside : each));
+        await save({ ...detail, stamps }, revise(setAside, { setAside: false }, afterMs));
+      }),
+  };
+}

@@ -1,0 +1,137 @@
+import {
+  canTap,
+  metersFromPin,
+  SECOND_MS,
+  sitePin,
+  timeOfTap,
+  type Stamp,
+  type StampKind,
+  type StopDetail,
+} from '@detention/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { OutboxEntry, Write } from '@/sync/outbox';
+import { parentIdOf } from '@/sync/rows';
+import type { Foundation } from './foundation';
+import { newStamp, newStop } from './new-records';
+import type { PinCheck } from './pin-check';
+
+export const UNDO_WINDOW_MS = 6 * SECOND_MS;
+/** The next button appears under the finger, so it ignores the second half of a double tap. */
+export const DOUBLE_TAP_MS = 700;
+
+export interface StampingState {
+  /** Stamps that are on disk and waiting for GPS. */
+  locatingIds: string[];
+  undoable: Stamp | null;
+  /** True just after a tap, while the buttons rest. */
+  resting: boolean;
+}
+
+export interface Stamping {
+  store: StoreApi<StampingState>;
+  /** Resolves once the stamp is on disk, before GPS is asked. Null when that button is not the one to tap. */
+  tap(stopId: string, kind: StampKind): Promise<Stamp | null>;
+  /** Starts a stop with nothing but Arrived. */
+  arriveNow(): Promise<Stamp | null>;
+  undo(): Promise<void>;
+}
+
+export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stamping {
+  const { device, outbox, stops, serverClock, signal } = foundation;
+  const store = createStore<StampingState>(() => ({ locatingIds: [], undoable: null, resting: false }));
+  const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+  const unsent = (): OutboxEntry[] => outbox.store.getState().entries;
+  const entryOf = (stamp: Stamp): OutboxEntry | undefined => unsent().find(({ record }) => record.id === stamp.id);
+
+  async function once(write: (tappedMs: number) => Promise<Stamp | null>): Promise<Stamp | null> {
+    if (store.getState().resting) return null;
+    const tappedMs = device.clock();
+    store.setState({ resting: true });
+    try {
+      return await write(tappedMs);
+    } finally {
+      void pause(DOUBLE_TAP_MS).then(() => store.setState({ resting: false }));
+    }
+  }
+
+  async function stampAt(
+    { stop, stamps }: Pick<StopDetail, 'stop' | 'stamps'>,
+    kind: StampKind,
+    tappedMs: number,
+    before: Write[] = [],
+  ): Promise<Stamp> {
+    const clockOffsetMs = serverClock.store.getState().offsetMs;
+    const stamp = newStamp(foundation, { stopId: stop.id, kind, ...timeOfTap(kind, tappedMs, stamps), clockOffsetMs });
+    store.setState(({ locatingIds }) => ({ locatingIds: [...locatingIds, stamp.id] }));
+    await outbox.add([...before, { type: 'stamp', record: stamp, held: true }]);
+    device.haptic('stamp');
+    store.setState({ undoable: stamp });
+    stops.choose(stop.id);
+    void finish(stamp, [stamp.id, ...before.map(({ record }) => record.id)]);
+    return stamp;
+  }
+
+  /** Whatever goes wrong after the tap, the stamp is released as it stands. */
+  async function finish(stamp: Stamp, heldIds: string[]): Promise<void> {
+    const undoWindow = pause(UNDO_WINDOW_MS).then(() => {
+      if (store.getState().undoable === stamp) store.setState({ undoable: null });
+    });
+    await Promise.all([undoWindow, addPosition(stamp).catch(device.reportError)]);
+    outbox.release(({ record }) => heldIds.includes(record.id));
+  }
+
+  async function addPosition(stamp: Stamp): Promise<void> {
+    const isWanted = (): boolean => !signal.aborted && entryOf(stamp) !== undefined;
+    try {
+      const fix = await device.locate();
+      if (!isWanted()) return;
+      await stops.act(stamp.stopId, (detail) =>
+        outbox.amend(stamp.id, { ...fix, distanceFromPinM: metersFromPin(fix, sitePin(detail)) }),
+      );
+    } finally {
+      store.setState(({ locatingIds }) => ({ locatingIds: locatingIds.filter((id) => id !== stamp.id) }));
+    }
+    if (stamp.kind !== 'arrived' || !isWanted()) return;
+    const detail = await stops.act(stamp.stopId, async (current) => current);
+    if (!(await pinCheck.run(detail, { cancelsStamp: true }))) await takeBack(stamp);
+  }
+
+  /** Removes a held stamp with all that rests on it: later stamps, the pin it set, a stop that it began. */
+  async function takeBack(stamp: Stamp): Promise<void> {
+    if (store.getState().undoable === stamp) store.setState({ undoable: null });
+    if (!entryOf(stamp)?.held) return;
+    await stops.act(stamp.stopId, async ({ stop }) => {
+      const own = entryOf(stamp);
+      if (own?.type !== 'stamp' || !own.held) return;
+      const beganStop = stamp.kind === 'arrived' && !stop.termsConfirmed && !stop.facilityId;
+      const isOwnPin = (entry: OutboxEntry): boolean =>
+        entry.type === 'pin' && entry.record.lat === own.record.lat && entry.record.lng === own.record.lng;
+      await outbox.discard((entry) => {
+        if (parentIdOf(entry) !== stamp.stopId) return entry.seq > own.seq && isOwnPin(entry);
+        return beganStop || (entry.seq >= own.seq && entry.type === 'stamp' && isBuiltOn(entry.record, stamp));
+      });
+    });
+    if (stamp.kind === 'arrived') pinCheck.withdraw(stamp.stopId);
+  }
+
+  return {
+    store,
+    tap: (stopId, kind) =>
+      once((tappedMs) =>
+        stops.act(stopId, async (detail) => (canTap(detail, kind) ? stampAt(detail, kind, tappedMs) : null)),
+      ),
+    arriveNow: () =>
+      once((tappedMs) => {
+        const stop = newStop(foundation, { termsConfirmed: false });
+        return stampAt({ stop, stamps: [] }, 'arrived', tappedMs, [{ type: 'stop', record: stop, held: true }]);
+      }),
+    async undo() {
+      const { undoable } = store.getState();
+      if (undoable) await takeBack(undoable);
+    },
+  };
+}
+
+function isBuiltOn(later: Stamp, stamp: Stamp): boolean {
+  return later.id === stamp.id || stamp.kind === 'arrived';
+}

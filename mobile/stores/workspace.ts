@@ -1,0 +1,90 @@
+import type { Attachment, Stamp } from '@detention/core';
+import { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createAccountClient, type Client } from '@/api/client';
+import type { Device } from '@/device/ports';
+import type { Database } from '@/sync/database';
+import { startSyncEngine, type SyncEngine } from '@/sync/engine';
+import { openOutbox, type Outbox } from '@/sync/outbox';
+import { createRecords, type Records } from '@/sync/records';
+import { createSettings, type Settings } from '@/sync/settings';
+import { openServerClock, type ServerClock } from './server-clock';
+
+/** The first part of the key of every query that reads this phone's records. */
+export const LOCAL_QUERY = 'local';
+
+/** One signed-in account's storage and connection, on which every store is built. */
+export interface Workspace {
+  device: Device;
+  userId: string;
+  deviceId: string;
+  /** Aborted at sign-out. */
+  signal: AbortSignal;
+  /** Runs at sign-out. */
+  onClose(cleanUp: () => void): void;
+  client: Client;
+  database: Database;
+  /** This account's own, kept on this phone only. */
+  settings: Settings;
+  records: Records;
+  outbox: Outbox;
+  sync: SyncEngine;
+  serverClock: ServerClock;
+  queries: QueryClient;
+  /** The stamp of this phone that the server last set aside for another phone's. */
+  conflicts: StoreApi<{ setAside: Stamp | null }>;
+  /** The listener runs after any record changes, and the write that caused it waits for it: keep it short. */
+  onRecordsChange(listener: () => Promise<void> | void): void;
+}
+
+export interface WorkspaceOptions extends Pick<Workspace, 'device' | 'userId' | 'deviceId' | 'database' | 'signal'> {
+  onSessionEnded(): void;
+}
+
+export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptions): Promise<Workspace> {
+  const { device, userId, database, signal } = given;
+  const onClose: Workspace['onClose'] = (cleanUp) => signal.addEventListener('abort', cleanUp);
+  const settings = createSettings(database, userId);
+  const client = createAccountClient({ ...given, serverUrl: device.serverUrl, vault: device.vault, onSessionEnded });
+  const queries = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } });
+  onClose(() => queries.clear());
+  const conflicts: Workspace['conflicts'] = createStore(() => ({ setAside: null as Stamp | null }));
+  const listeners: (() => Promise<void> | void)[] = [];
+
+  async function onChange(removedFiles: Attachment[]): Promise<void> {
+    for (const file of removedFiles) device.files.remove(file).catch(device.reportError);
+    if (signal.aborted) return;
+    await Promise.all(listeners.map((listener) => listener()));
+    void queries.invalidateQueries({ queryKey: [LOCAL_QUERY] });
+  }
+
+  const serverClock = await openServerClock(device, settings, signal);
+  const outbox = await openOutbox({ database, owner: userId, onChange });
+  const sync = await startSyncEngine({
+    ...given,
+    owner: userId,
+    settings,
+    outbox,
+    client,
+    onChange,
+    onServerTime: serverClock.hear,
+    onAnswer(entry, answer) {
+      if (entry.type !== 'stamp' || answer?.type !== 'stamp') return;
+      if (answer.record.setAside && !entry.record.setAside) conflicts.setState({ setAside: answer.record });
+    },
+  });
+
+  return {
+    ...given,
+    onClose,
+    client,
+    settings,
+    records: createRecords(database, userId),
+    outbox,
+    sync,
+    serverClock,
+    queries,
+    conflicts,
+    onRecordsChange: (listener) => void listeners.push(listener),
+  };
+}

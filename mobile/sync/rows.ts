@@ -1,0 +1,36 @@
+import { isActive, type RecordOf, type RecordType, type User } from '@detention/core';
+import type { SqlValue } from '@/device/ports';
+
+export type LocalType = RecordType | 'user';
+export type LocalRecordOf<Type extends LocalType> = Type extends RecordType ? RecordOf<Type> : User;
+
+/** A record with its type, such that checking `type` narrows `record`. */
+export type Typed = { [Type in LocalType]: { type: Type; record: LocalRecordOf<Type> } }[LocalType];
+
+/** The stop that a record belongs to, the facility of a pin, or else the record itself. */
+export function parentIdOf({ record }: Typed): string {
+  if ('stopId' in record) return record.stopId;
+  return 'setAt' in record ? record.facilityId : record.id;
+}
+
+/** Only the types that screens list have one. */
+function sortKeyOf({ type, record }: Typed): string | null {
+  if (type === 'stop' || type === 'claim') return record.createdAt + record.id;
+  if (type === 'broker' || type === 'facility') return record.name.toLowerCase();
+  return type === 'pin' ? record.setAt : null;
+}
+
+export const ROW_COLUMNS = 'type, id, parent_id, sort_key, active, data';
+
+export function rowValues(typed: Typed): SqlValue[] {
+  const active = typed.type === 'stop' && isActive(typed.record.state) ? 1 : null;
+  return [typed.type, typed.record.id, parentIdOf(typed), sortKeyOf(typed), active, JSON.stringify(typed.record)];
+}
+
+export function parseRow({ type, data }: { type: string; data: string }): Typed {
+  return { type, record: JSON.parse(data) } as Typed;
+}
+
+export function recordsOfType<Type extends LocalType>(list: readonly Typed[], type: Type): LocalRecordOf<Type>[] {
+  return list.filter((typed) => typed.type === type).map((typed) => typed.record as LocalRecordOf<Type>);
+}

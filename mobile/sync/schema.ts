@@ -1,0 +1,40 @@
+/**
+ * One entry per format version, applied in order. A released entry is never changed.
+ *
+ * `records` holds only what the server has confirmed and `outbox` only what it has not, so a pull
+ * can't overwrite unsent work, and discarding an entry uncovers the server's copy. Screens read
+ * `latest`, which lays the second over the first.
+ */
+export const MIGRATIONS = [
+  `
+  CREATE TABLE records (
+    owner TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL,
+    parent_id TEXT NOT NULL, sort_key TEXT, active INTEGER, data TEXT NOT NULL,
+    PRIMARY KEY (id, type, owner)
+  );
+  CREATE INDEX records_by_parent ON records (parent_id);
+  CREATE INDEX records_in_order ON records (owner, type, sort_key) WHERE sort_key IS NOT NULL;
+  CREATE INDEX records_active ON records (owner) WHERE active = 1;
+
+  CREATE TABLE outbox (
+    seq INTEGER PRIMARY KEY AUTOINCREMENT,
+    owner TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL,
+    parent_id TEXT NOT NULL, sort_key TEXT, active INTEGER, data TEXT NOT NULL,
+    removes INTEGER NOT NULL, request TEXT, failure TEXT
+  );
+  CREATE INDEX outbox_by_record ON outbox (id);
+
+  CREATE VIEW latest AS
+    SELECT owner, type, id, parent_id, sort_key, active, data, 0 AS seq FROM records r
+    WHERE NOT EXISTS (SELECT 1 FROM outbox o WHERE o.id = r.id AND o.type = r.type AND o.owner = r.owner)
+    UNION ALL
+    SELECT owner, type, id, parent_id, sort_key, active, data, seq FROM outbox o
+    WHERE NOT removes AND NOT EXISTS (
+      SELECT 1 FROM outbox n WHERE n.id = o.id AND n.type = o.type AND n.owner = o.owner AND n.seq > o.seq
+    );
+
+  CREATE TABLE deleted_stops (owner TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (owner, id));
+
+  CREATE TABLE settings (owner TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL, PRIMARY KEY (owner, key));
+  `,
+];

@@ -1,0 +1,31 @@
+import type { SqlConnection } from '@/device/ports';
+import type { Database } from './database';
+
+/** The owner of settings that belong to the phone, whoever is signed in. */
+export const THIS_PHONE = '';
+
+/** JSON values that stay on this phone. */
+export interface Settings {
+  get<Value>(key: string): Promise<Value | null>;
+  /** Null removes the key. */
+  set(key: string, value: unknown): Promise<void>;
+}
+
+export function writeSetting(sql: SqlConnection, owner: string, key: string, value: unknown): Promise<void> {
+  return value === null
+    ? sql.run('DELETE FROM settings WHERE owner = ? AND key = ?', [owner, key])
+    : sql.run('INSERT OR REPLACE INTO settings VALUES (?, ?, ?)', [owner, key, JSON.stringify(value)]);
+}
+
+export function createSettings(database: Database, owner: string): Settings {
+  return {
+    async get(key) {
+      const [row] = await database.all<{ value: string }>('SELECT value FROM settings WHERE owner = ? AND key = ?', [
+        owner,
+        key,
+      ]);
+      return row ? JSON.parse(row.value) : null;
+    },
+    set: (key, value) => database.use((sql) => writeSetting(sql, owner, key, value)),
+  };
+}
