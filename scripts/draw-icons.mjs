@@ -1,4 +1,5 @@
 // Draws mobile/assets. Run it by hand after changing the mark: node scripts/draw-icons.mjs
+import { Buffer } from 'node:buffer';
 import { mkdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
