@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."google_turns" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -37,6 +38,25 @@ CREATE TABLE "sessions" (
 	"used_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash"),
 	CONSTRAINT "sessions_previousTokenHash_unique" UNIQUE("previous_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "store_purchases" (
+	"store" text NOT NULL,
+	"key" text NOT NULL,
+	"facts" jsonb NOT NULL,
+	"owner_id" uuid,
+	"owner_paid_ms" bigint,
+	"next_check_at" timestamp with time zone,
+	CONSTRAINT "store_purchases_store_key_pk" PRIMARY KEY("store","key")
+);
+--> statement-breakpoint
+CREATE TABLE "test_purchases" (
+	"owner_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"status" text NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"reported_ids" uuid[] NOT NULL,
+	CONSTRAINT "test_purchases_owner_id_pk" PRIMARY KEY("owner_id")
 );
 --> statement-breakpoint
 CREATE TABLE "advance_notices" (
@@ -209,6 +229,8 @@ CREATE TABLE "tombstones" (
 --> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_purchases" ADD CONSTRAINT "store_purchases_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_purchases" ADD CONSTRAINT "test_purchases_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "advance_notices" ADD CONSTRAINT "advance_notices_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "advance_notices" ADD CONSTRAINT "advance_notices_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -229,6 +251,8 @@ ALTER TABLE "stops" ADD CONSTRAINT "stops_broker_id_brokers_id_fk" FOREIGN KEY (
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "password_resets_owner_id_index" ON "password_resets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "store_purchases_owner_id_index" ON "store_purchases" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "store_purchases_next_check_at_index" ON "store_purchases" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "advance_notices_owner_id_revision_index" ON "advance_notices" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "advance_notices_stop_id_index" ON "advance_notices" USING btree ("stop_id");--> statement-breakpoint
 CREATE INDEX "claims_owner_id_revision_index" ON "claims" USING btree ("owner_id","revision");--> statement-breakpoint

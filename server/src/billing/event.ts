@@ -13,8 +13,6 @@ export interface PurchaseEvent {
   buyer: { accountId: string; paidMs: number } | null;
   /** An earlier purchase that this one carries on from. */
   follows?: { key: string; replaces: boolean };
-  /** When to ask the store again unprompted. */
-  recheckMs?: number | null;
 }
 
 export function mergeFacts(known: StoreFacts, heard: StoreFacts): StoreFacts {

@@ -1,4 +1,4 @@
-import type { BillingPlan, Subscription } from '@detention/core';
+import { DAY_MS, MINUTE_MS, type BillingPlan, type Subscription } from '@detention/core';
 import type { Standing } from '../standing';
 
 /** Google's answer about one purchase token. */
@@ -10,6 +10,8 @@ export interface GoogleReading {
   endsMs: number | null;
   orderId: string | null;
   isTest: boolean;
+  /** Set until Google hears that the driver got what they paid for. It refunds them after three days. */
+  productToAcknowledge: string | null;
 }
 
 /** All that Google has said about one purchase token. A single answer has this shape too. */
@@ -40,4 +42,14 @@ export function googleStanding({ reading, refundedOrderIds, isReplaced }: Google
   const { plan, endsMs, orderId, isTest } = reading;
   const status = orderId !== null && refundedOrderIds.includes(orderId) ? 'refunded' : reading.status;
   return { store: 'google', plan, status, isTest, endsMs, entitles: ENTITLING.includes(status) };
+}
+
+export const RETRY_MS = 5 * MINUTE_MS;
+
+/** When to ask Google again unprompted, so that neither a failed call nor a lost notification costs a driver Pro. */
+export function nextCheckMs(facts: GoogleFacts, nowMs: number): number | null {
+  const standing = googleStanding(facts);
+  if (!standing || standing.status === 'expired' || standing.status === 'refunded') return null;
+  if (!standing.entitles) return nowMs + DAY_MS;
+  return Math.max(nowMs + RETRY_MS, facts.reading?.productToAcknowledge ? 0 : (standing.endsMs ?? 0));
 }
