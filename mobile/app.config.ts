@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 import { firebaseFiles, hasFirebase } from './build-settings';
 import type { BuildFeatures } from './device/build-features';
 import { version } from './package.json';
@@ -84,8 +84,13 @@ const config: ExpoConfig = {
   extra: { features },
 };
 
-// expo-notifications always asks for the push entitlement. Every notification here is local.
-export default withEntitlementsPlist(config, (entitlements) => {
+// expo-notifications always asks for push, and expo-task-manager for background fetch. The app uses neither.
+const withoutPush = withEntitlementsPlist(config, (entitlements) => {
   delete entitlements.modResults['aps-environment'];
   return entitlements;
+});
+
+export default withInfoPlist(withoutPush, (plist) => {
+  plist.modResults.UIBackgroundModes = ['location'];
+  return plist;
 });
