@@ -54,3 +54,8 @@ export function formatDayNumber(day: DayNumber): string {
 export function formatDayRange(first: DayNumber, last: DayNumber): string {
   return `${formatDayNumber(first)} – ${formatDate(last * DAY_MS, 'UTC')}`;
 }
+
+/** "Jan" */
+export function formatMonth(day: DayNumber): string {
+  return formatDayNumber(day).slice(0, 3);
+}

@@ -11,12 +11,13 @@ import {
   reportablePeriod,
   taxReport,
   taxReportCsv,
+  taxReportHtml,
   toInstant,
   weeklyReport,
   weeklyReportCsv,
   type Claim,
 } from '../../src';
-import { chicago } from '../builders';
+import { aUser, chicago } from '../builders';
 
 const CHICAGO = 'America/Chicago';
 const aClaim = (fields: Partial<Claim>) =>
@@ -133,5 +134,13 @@ describe('reports', () => {
   it.each(['=1+1', '+1', '-2+3', '@SUM(A1)', '=1\n+1'])('keep %j as text in the CSV', (brokerName) => {
     const csv = taxReportCsv(taxReport(dateClaims([aClaim({ brokerName })], CHICAGO), 2027));
     expect(rowsOf(csv)[1][2]).toBe(`'${brokerName}`);
+  });
+
+  it('keep markup as text in the printed report', () => {
+    const report = taxReport(dateClaims([aClaim({ brokerName: '<img src=x>' })], CHICAGO), 2027);
+    const html = taxReportHtml(report, aUser({ company: '<b>Co</b>' }), CHICAGO);
+    expect(html).toContain('&lt;img src=x&gt;');
+    expect(html).toContain('$225.00');
+    expect(html).not.toMatch(/<img|<b>/);
   });
 });
