@@ -1,4 +1,74 @@
+import {
+  createFacilitySearch,
+  directoryEntry,
+  directoryPageSchema,
+  facilityTypeSchema,
+  stateCodeSchema,
+  textSchema,
+  toStateCode,
+  type DirectoryPage,
+  type FacilityQuery,
+  type FacilitySearch,
+} from '@detention/core';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Context } from '../context';
+import type { Db } from '../db/types';
 import type { App } from '../http/types';
+import { toFacility } from '../records/models';
+import { facilities } from '../records/tables';
+import { directoryRevision, isPreloaded } from './shared-rows';
 
-export function registerDirectoryRoutes(app: App, context: Context): void {}
+const PAGE_SIZE = 1_000;
+const SEARCH_LIMIT = 100;
+
+const querySchema = z.object({
+  since: z.coerce.number().int().min(0).default(0),
+  q: textSchema(100).optional(),
+  state: textSchema(40).overwrite(toStateCode).pipe(stateCodeSchema).optional(),
+  type: z.string().toLowerCase().pipe(facilityTypeSchema).optional(),
+});
+
+async function pageSince(db: Db, since: number): Promise<DirectoryPage> {
+  const rows = await db
+    .select()
+    .from(facilities)
+    .where(and(isPreloaded, gt(facilities.revision, since)))
+    .orderBy(facilities.revision)
+    .limit(PAGE_SIZE + 1);
+  const page = rows.slice(0, PAGE_SIZE);
+  // A cursor below `since` tells a phone that the directory was restored from a backup.
+  const cursor = page.at(-1)?.revision ?? Math.min(since, await directoryRevision(db));
+  return { facilities: page.map(toFacility), cursor, more: rows.length > PAGE_SIZE };
+}
+
+async function searchOver(db: Db, condition: SQL): Promise<FacilitySearch> {
+  const rows = await db.select().from(facilities).where(condition);
+  return createFacilitySearch(rows.map((row) => directoryEntry(toFacility(row))));
+}
+
+export function registerDirectoryRoutes(app: App, { db }: Context): void {
+  // The app searches its own copy, so this is built only if another client asks.
+  let shared: { revision: number; search: FacilitySearch } | undefined;
+
+  async function search(ownerId: string, query: FacilityQuery): Promise<DirectoryPage> {
+    const revision = await directoryRevision(db);
+    if (shared?.revision !== revision) shared = { revision, search: await searchOver(db, isPreloaded) };
+    const own = await searchOver(db, eq(facilities.ownerId, ownerId));
+    const found = [...own(query, SEARCH_LIMIT + 1), ...shared.search(query, SEARCH_LIMIT + 1)];
+    return { facilities: found.slice(0, SEARCH_LIMIT), cursor: 0, more: found.length > SEARCH_LIMIT };
+  }
+
+  app.get(
+    '/facilities',
+    {
+      schema: {
+        summary: 'Page the preloaded directory, or search it together with your own facilities',
+        querystring: querySchema,
+        response: { 200: directoryPageSchema },
+      },
+    },
+    ({ user, query: { since, ...query } }) =>
+      Object.keys(query).length > 0 ? search(user.id, query) : pageSince(db, since),
+  );
+}
