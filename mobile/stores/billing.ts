@@ -1,7 +1,94 @@
+import type { BillingPlan, LocalBillingEvent } from '@detention/core';
+import { getBillingStores, getUser, postTestEvent } from '@/api/billing';
+import { NoAnswer } from '@/api/errors';
+import type { PlanOffer } from '@/device/billing/port';
+import { messageOf } from './errors';
 import type { Foundation } from './foundation';
+import { watchForPro } from './pro-retries';
+import { createReceipts, type Receipts } from './receipts';
 
-export type BillingStore = object;
+/** Why nothing can be bought just now. */
+export type Obstacle = { kind: 'offline' | 'unavailable' } | { kind: 'failed'; message: string };
 
-export function createBillingStore(_foundation: Foundation): BillingStore {
-  return {};
+export type Offer = { kind: 'plans'; plans: PlanOffer[] } | Obstacle;
+
+export type BillingOutcome =
+  | { kind: 'pro' | 'cancelled' | 'pending' | 'nothingToRestore' }
+  /** Paid for, and kept on this phone until the server has heard of it. */
+  | { kind: 'unreported' }
+  | Obstacle;
+
+/** Nothing here rejects but `playTestEvent`: every way that it can go is an outcome. */
+export interface BillingStore extends Pick<Receipts, 'store' | 'recheck'> {
+  loadOffer(): Promise<Offer>;
+  purchase(plan: BillingPlan): Promise<BillingOutcome>;
+  restore(): Promise<BillingOutcome>;
+  playTestEvent(event: LocalBillingEvent): Promise<void>;
+}
+
+function toObstacle(error: unknown): Obstacle {
+  return error instanceof NoAnswer ? { kind: 'offline' } : { kind: 'failed', message: messageOf(error) };
+}
+
+export function createBillingStore(foundation: Foundation): BillingStore {
+  const { device, client, profile, sync, userId } = foundation;
+  const receipts = createReceipts(foundation);
+  watchForPro(foundation, receipts);
+
+  async function isStoreAccepted(): Promise<boolean> {
+    return (await getBillingStores(client)).stores.includes(device.billing.store);
+  }
+
+  /** Not a sync, which would keep the driver waiting on photo uploads. */
+  async function refreshPlan(): Promise<void> {
+    await sync.acceptUser(await getUser(client));
+  }
+
+  /** What stands already, if it makes buying pointless. */
+  function standing(): BillingOutcome | null {
+    const { user, access } = profile.store.getState();
+    if (access.isPro) return { kind: 'pro' };
+    if (receipts.store.getState().unreported.length > 0) return { kind: 'unreported' };
+    return user.subscription?.status === 'pending' ? { kind: 'pending' } : null;
+  }
+
+  async function loadOffer(): Promise<Offer> {
+    if (!(await isStoreAccepted())) return { kind: 'unavailable' };
+    const plans = await device.billing.getPlans();
+    return plans.length > 0 ? { kind: 'plans', plans } : { kind: 'unavailable' };
+  }
+
+  async function purchase(plan: BillingPlan): Promise<BillingOutcome> {
+    // Money is taken only when the server is there to honour it, and not from a driver who has already paid.
+    const [isAccepted] = await Promise.all([isStoreAccepted(), refreshPlan()]);
+    const already = standing();
+    if (already) return already;
+    if (!isAccepted) return { kind: 'unavailable' };
+
+    const outcome = await device.billing.purchase(plan, userId);
+    if (outcome.kind === 'cancelled' || outcome.kind === 'failed') return outcome;
+    if (outcome.receipt) await receipts.keep(outcome.receipt);
+    if (outcome.kind === 'pending')
+      return profile.store.getState().access.isPro ? { kind: 'pro' } : { kind: 'pending' };
+    return standing() ?? { kind: 'failed', message: 'The store shows this subscription as ended.' };
+  }
+
+  async function restore(): Promise<BillingOutcome> {
+    const refusal = await receipts.report(await device.billing.restore());
+    // The account may have Pro from another phone's store.
+    await refreshPlan();
+    const already = standing();
+    if (already) return already;
+    if (refusal) throw refusal;
+    return { kind: 'nothingToRestore' };
+  }
+
+  return {
+    store: receipts.store,
+    recheck: receipts.recheck,
+    loadOffer: () => loadOffer().catch(toObstacle),
+    purchase: (plan) => purchase(plan).catch(toObstacle),
+    restore: () => restore().catch(toObstacle),
+    playTestEvent: async (event) => sync.acceptUser(await postTestEvent(client, event)),
+  };
 }
