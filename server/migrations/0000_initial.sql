@@ -77,6 +77,8 @@ CREATE TABLE "claims" (
 	"owner_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
 	"stop_id" uuid NOT NULL,
+	"broker_id" uuid,
+	"facility_id" uuid,
 	"amount_cents" bigint NOT NULL,
 	"billable_min" integer NOT NULL,
 	"sent_at" timestamp with time zone,
@@ -99,16 +101,30 @@ CREATE TABLE "claims" (
 	"broker_name" text NOT NULL,
 	"facility_name" text NOT NULL,
 	"version" bigint NOT NULL,
-	CONSTRAINT "claims_stopId_unique" UNIQUE("stop_id")
+	CONSTRAINT "claims_stopId_ownerId_unique" UNIQUE("stop_id","owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "recent_sends" (
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sent_invoices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"stop_id" uuid NOT NULL,
+	"invoice" jsonb NOT NULL,
+	CONSTRAINT "sent_invoices_stopId_unique" UNIQUE("stop_id")
 );
 --> statement-breakpoint
 CREATE TABLE "mails" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
-	"to" text NOT NULL,
-	"subject" text NOT NULL,
-	"text" text NOT NULL,
-	"due_at" timestamp with time zone NOT NULL
+	"stop_id" uuid,
+	"topic" jsonb NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "attachments" (
@@ -234,7 +250,11 @@ ALTER TABLE "test_purchases" ADD CONSTRAINT "test_purchases_owner_id_users_id_fk
 ALTER TABLE "advance_notices" ADD CONSTRAINT "advance_notices_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "advance_notices" ADD CONSTRAINT "advance_notices_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recent_sends" ADD CONSTRAINT "recent_sends_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_invoices" ADD CONSTRAINT "sent_invoices_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_invoices" ADD CONSTRAINT "sent_invoices_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mails" ADD CONSTRAINT "mails_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mails" ADD CONSTRAINT "mails_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "brokers" ADD CONSTRAINT "brokers_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -256,7 +276,12 @@ CREATE INDEX "store_purchases_next_check_at_index" ON "store_purchases" USING bt
 CREATE INDEX "advance_notices_owner_id_revision_index" ON "advance_notices" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "advance_notices_stop_id_index" ON "advance_notices" USING btree ("stop_id");--> statement-breakpoint
 CREATE INDEX "claims_owner_id_revision_index" ON "claims" USING btree ("owner_id","revision");--> statement-breakpoint
+CREATE INDEX "claims_owner_id_broker_id_index" ON "claims" USING btree ("owner_id","broker_id");--> statement-breakpoint
+CREATE INDEX "claims_owner_id_facility_id_index" ON "claims" USING btree ("owner_id","facility_id");--> statement-breakpoint
+CREATE INDEX "recent_sends_owner_id_index" ON "recent_sends" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "sent_invoices_owner_id_index" ON "sent_invoices" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "mails_owner_id_index" ON "mails" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "mails_stop_id_index" ON "mails" USING btree ("stop_id");--> statement-breakpoint
 CREATE INDEX "mails_due_at_index" ON "mails" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "attachments_owner_id_revision_index" ON "attachments" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "attachments_stop_id_index" ON "attachments" USING btree ("stop_id");--> statement-breakpoint

@@ -10,16 +10,13 @@ export interface Letter {
   subject: string;
   paragraphs: string[];
   /** Shown as a small table after the first paragraph. */
-  facts?: [label: string, value: string][];
+  facts: [label: string, value: string][];
 }
 
-export function advanceNoticeProblem({ stop, stamps }: StopDetail): Problem | null {
-  if (stop.state === 'cancelled') return { code: 'stop_cancelled', message: 'This stop is cancelled.' };
-  if (!standingStamps(stamps).arrived) {
-    return { code: 'not_arrived', message: 'Stamp Arrived before sending an advance notice.' };
-  }
-  if (stop.termsConfirmed) return null;
-  return { code: 'terms_unconfirmed', message: 'Confirm the appointment, free time and rate first.' };
+type Fact = [label: string, value: string | null];
+
+export function knownFacts(facts: Fact[]): Letter['facts'] {
+  return facts.flatMap(([label, value]) => (value ? [[label, value]] : []));
 }
 
 export function latestAdvanceNotice(notices: readonly AdvanceNotice[]): AdvanceNotice | null {
@@ -29,16 +26,20 @@ export function latestAdvanceNotice(notices: readonly AdvanceNotice[]): AdvanceN
   );
 }
 
-/** Null before Arrived. It is worded for the moment it leaves, which may be long after the tap. */
-export function advanceNoticeLetter(detail: StopDetail, user: User, nowMs: number): Letter | null {
+/** The notice, or why it can't be sent. It is worded for the moment it leaves, which may be long after the tap. */
+export function advanceNoticeLetter(detail: StopDetail, user: User, nowMs: number): Letter | Problem {
   const { stop, facility } = detail;
   const { arrived, departed } = standingStamps(detail.stamps);
-  if (!arrived) return null;
+  if (stop.state === 'cancelled') return { code: 'stop_cancelled', message: 'This stop is cancelled.' };
+  if (!arrived) return { code: 'not_arrived', message: 'Stamp Arrived before sending an advance notice.' };
+  if (!stop.termsConfirmed) {
+    return { code: 'terms_unconfirmed', message: 'Confirm the appointment, free time and rate first.' };
+  }
   const timeZone = stopTimeZone(detail);
   const { freeEndsMs } = calculateDetention(stop, arrived.at, nowMs);
   const freeEnds = formatDateTime(freeEndsMs, timeZone);
   const place = facility?.name ?? `the ${stop.type === 'pickup' ? 'shipper' : 'receiver'}`;
-  const facts: [string, string | null][] = [
+  const facts: Fact[] = [
     ['Carrier', [carrierName(user), user.mcNumber].filter(Boolean).join(', ')],
     ['Load', stop.loadNo],
     ['Rate confirmation', stop.rateConNo],
@@ -55,6 +56,6 @@ export function advanceNoticeLetter(detail: StopDetail, user: User, nowMs: numbe
         `From then on, detention applies at ${formatMoney(stop.rateCents)} an hour, billed to the minute.`,
       'Please reply to confirm that you have this notice.',
     ],
-    facts: facts.flatMap(([label, value]) => (value ? [[label, value]] : [])),
+    facts: knownFacts(facts),
   };
 }

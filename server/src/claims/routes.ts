@@ -1,4 +1,69 @@
+import {
+  advanceNoticeSchema,
+  advanceNoticeWriteSchema,
+  claimSchema,
+  claimSendSchema,
+  claimStatusChangeSchema,
+  idSchema,
+  isClaimSend,
+} from '@detention/core';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import { writeAccount } from '../account/write-account';
 import type { Context } from '../context';
+import { notFound } from '../http/errors';
 import type { App } from '../http/types';
+import { hurryMail } from '../mail/queue';
+import { toAdvanceNotice, toClaim } from './models';
+import { advanceNotices, claims } from './tables';
+import { queueAdvanceNotice } from './write-advance-notice';
+import { changeClaimStatus, sendClaim } from './write-claim';
 
-export function registerClaimRoutes(app: App, context: Context): void {}
+// A whole claim sent back with status "paid" is a close, and must not pass for a send.
+const claimWriteSchema = z.union([
+  claimSendSchema.extend({ status: z.literal('open').optional() }),
+  claimStatusChangeSchema,
+]);
+
+export function registerClaimRoutes(app: App, context: Context): void {
+  const { db } = context;
+
+  app.put(
+    '/claims/:id',
+    {
+      schema: {
+        summary: "Send a stop's invoice, or close or reopen its claim",
+        params: z.object({ id: idSchema }),
+        body: claimWriteSchema,
+        response: { 200: claimSchema },
+      },
+    },
+    async ({ user, params: { id }, body }) => {
+      const mailId = await writeAccount(db, user.id, (write) =>
+        isClaimSend(body) ? sendClaim(context, write, id, body) : changeClaimStatus(context, write, id, body),
+      );
+      if (mailId) await hurryMail(context, mailId);
+      const [claim] = await db.select().from(claims).where(eq(claims.id, id));
+      if (!claim) throw notFound('claim');
+      return toClaim(claim);
+    },
+  );
+
+  app.post(
+    '/advance-notices',
+    {
+      schema: {
+        summary: 'Tell the broker when free time ends',
+        body: advanceNoticeWriteSchema,
+        response: { 200: advanceNoticeSchema },
+      },
+    },
+    async ({ user, body }) => {
+      const mailId = await writeAccount(db, user.id, (write) => queueAdvanceNotice(context, write, body));
+      if (mailId) await hurryMail(context, mailId);
+      const [notice] = await db.select().from(advanceNotices).where(eq(advanceNotices.id, body.id));
+      if (!notice) throw notFound('advance notice');
+      return toAdvanceNotice(notice);
+    },
+  );
+}

@@ -1,6 +1,6 @@
-import type { Claim, ClaimStatus, Delivery } from '@detention/core';
-import { bigint, boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { syncedColumns } from '../account/tables';
+import type { Claim, ClaimStatus, Delivery, Invoice } from '@detention/core';
+import { bigint, boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { ownerColumn, syncedColumns } from '../account/tables';
 import { instant } from '../db/columns';
 import { stopColumn } from '../records/tables';
 
@@ -25,7 +25,10 @@ export const claims = pgTable(
   {
     ...syncedColumns,
     /** No foreign key: a closed claim outlives its stop. */
-    stopId: uuid().notNull().unique(),
+    stopId: uuid().notNull(),
+    /** As invoiced, for the scores. These too outlive what they name. */
+    brokerId: uuid(),
+    facilityId: uuid(),
     amountCents: bigint({ mode: 'number' }).notNull(),
     billableMin: integer().notNull(),
     sentAt: instant(),
@@ -48,5 +51,31 @@ export const claims = pgTable(
     facilityName: text().notNull(),
     version: bigint({ mode: 'number' }).notNull(),
   },
-  (table) => [index().on(table.ownerId, table.revision)],
+  (table) => [
+    index().on(table.ownerId, table.revision),
+    unique().on(table.stopId, table.ownerId),
+    index().on(table.ownerId, table.brokerId),
+    index().on(table.ownerId, table.facilityId),
+  ],
+);
+export type ClaimRow = typeof claims.$inferSelect;
+
+/** The invoice that a claim's notices attach. A corrected invoice replaces the row, under a new id. */
+export const sentInvoices = pgTable(
+  'sent_invoices',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ...ownerColumn,
+    ...stopColumn,
+    invoice: jsonb().$type<Invoice>().notNull(),
+  },
+  (table) => [index().on(table.ownerId), unique().on(table.stopId)],
+);
+export type SentInvoiceRow = typeof sentInvoices.$inferSelect;
+
+/** The last day's sends. Apart from the stops, so that deleting those gives no allowance back. */
+export const recentSends = pgTable(
+  'recent_sends',
+  { ...ownerColumn, kind: text().notNull(), at: instant().notNull() },
+  (table) => [index().on(table.ownerId)],
 );

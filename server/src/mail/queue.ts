@@ -1,9 +1,12 @@
-import { toInstant } from '@detention/core';
+import { once } from 'node:events';
+import { SECOND_MS, toInstant } from '@detention/core';
 import type { Context } from '../context';
 import type { Db } from '../db/types';
 import { mails } from './tables';
 
 export const MAIL_JOB = 'mail';
+
+const LONGEST_WAIT_MS = 5 * SECOND_MS;
 
 export interface PlainMail {
   ownerId: string;
@@ -12,6 +15,15 @@ export interface PlainMail {
   text: string;
 }
 
-export async function queueMail({ clock }: Context, tx: Db, mail: PlainMail): Promise<void> {
-  await tx.insert(mails).values({ ...mail, dueAt: toInstant(clock()) });
+export async function queueMail({ clock }: Context, tx: Db, { ownerId, ...message }: PlainMail): Promise<void> {
+  await tx.insert(mails).values({ ownerId, topic: { kind: 'plain', ...message }, dueAt: toInstant(clock()) });
+}
+
+/** The event that follows each attempt at a message. */
+export const mailTried = (mailId: string): string => `${MAIL_JOB}:${mailId}`;
+
+/** Wakes the mailer and waits a moment for it, so that an answer can usually say how the message fared. */
+export async function hurryMail({ jobAlarms }: Context, mailId: string): Promise<void> {
+  if (!jobAlarms.emit(MAIL_JOB)) return;
+  await once(jobAlarms, mailTried(mailId), { signal: AbortSignal.timeout(LONGEST_WAIT_MS) }).catch(() => undefined);
 }

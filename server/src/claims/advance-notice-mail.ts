@@ -1,0 +1,35 @@
+import { advanceNoticeLetter, carrierName, toInstant } from '@detention/core';
+import { eq } from 'drizzle-orm';
+import { toUser } from '../account/user';
+import type { Context } from '../context';
+import { letterMessage } from '../mail/letter';
+import type { Correspondent } from '../mail/types';
+import { loadStopDetail } from '../records/stop-detail';
+import { advanceNotices } from './tables';
+
+export function advanceNoticeMail(context: Context, noticeId: string): Correspondent {
+  const thisNotice = eq(advanceNotices.id, noticeId);
+  return {
+    async compose({ tx, user, revision }) {
+      const [notice] = await tx.select().from(advanceNotices).where(thisNotice);
+      if (!notice) return null;
+      const detail = await loadStopDetail(context, tx, user.id, notice.stopId);
+      const letter = advanceNoticeLetter(detail, toUser(user), context.clock());
+      if ('subject' in letter) {
+        return letterMessage(notice.to, letter, { name: carrierName(user), address: user.replyEmail });
+      }
+      await tx.update(advanceNotices).set({ status: 'failed', failure: letter.message, revision }).where(thisNotice);
+      return null;
+    },
+    async record({ tx, revision }, outcome) {
+      const fate =
+        'failure' in outcome
+          ? { status: 'failed' as const }
+          : { status: 'sent' as const, sentAt: toInstant(context.clock()) };
+      await tx
+        .update(advanceNotices)
+        .set({ ...fate, ...outcome, revision })
+        .where(thisNotice);
+    },
+  };
+}
