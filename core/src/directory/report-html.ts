@@ -23,10 +23,8 @@ function reportPage(
     title,
     paragraph(title, { size: 18, bold: true, color: 'green' }),
     paragraph([carrier.company, carrier.name, carrier.mcNumber].filter(Boolean).join(' · '), { size: 11 }),
-    paragraph(`${formatDayRange(total.firstDay, total.lastDay)}, in ${timeZone} time. ${REPORT_BASIS}`, {
-      color: 'muted',
-      above: 3,
-    }),
+    paragraph(`${formatDayRange(total.firstDay, total.lastDay)}, in ${timeZone} time`, { color: 'muted', above: 3 }),
+    paragraph(REPORT_BASIS, { color: 'muted' }),
     sideBySide([30, figure('Billed', total.billedCents)], [70, figure('Paid', total.paidCents)]),
     tables,
   );
