@@ -1,7 +1,92 @@
+import { alertSubject, isActive, isOnSite, stopState, type Alert } from '@detention/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  createAlertPermissions,
+  TOGGLE_FEATURES,
+  type AlertPermissions,
+  type Obstacle,
+  type Toggle,
+} from './alert-permissions';
+import { startAlertSchedule } from './alert-schedule';
 import type { Foundation } from './foundation';
 
-export type Alerts = object;
+const OFFER_KEY = 'remindersOfferAnswered';
 
-export function createAlerts(_foundation: Foundation): Alerts {
-  return {};
+export interface AlertTarget {
+  screen: 'LogStop' | 'AdvanceNotice' | 'StopSummary';
+  stopId: string;
+}
+
+export interface AlertsState {
+  /** The notifications that the app draws itself, as it does in a browser. */
+  inApp: Alert[];
+  /** Where a tapped notification leads, until the navigator has gone there. */
+  target: AlertTarget | null;
+  /** True until the driver has said yes or no to reminders on this phone. */
+  mayOffer: boolean;
+}
+
+export interface Alerts {
+  store: StoreApi<AlertsState>;
+  permissions: AlertPermissions;
+  /** Asks for what the toggle needs, and saves it only with all of that given. Null means that it is on. */
+  turnOn(toggle: Toggle, explainAlways?: () => Promise<boolean>): Promise<Obstacle | 'locked' | null>;
+  turnOff(toggle: Toggle): Promise<void>;
+  endOffer(): void;
+  open(alertId: string): void;
+  dismiss(alertId: string): void;
+  clearTarget(): void;
+  /** Resolves once the phone holds what it should. */
+  settled(): Promise<void>;
+}
+
+export function createAlerts(foundation: Foundation): Alerts {
+  const { device, profile, stops, records, settings, onClose } = foundation;
+  const store = createStore<AlertsState>(() => ({ inApp: [], target: null, mayOffer: false }));
+  const permissions = createAlertPermissions(device.permissions);
+
+  /** The stop may have moved on since the notification was made, or be another account's. */
+  async function findTarget(alertId: string): Promise<AlertTarget | null> {
+    const subject = alertSubject(alertId);
+    const [detail] = subject ? await records.details([subject.stopId]) : [];
+    if (!subject || !detail) return null;
+    const { kind, stopId } = subject;
+    const state = stopState(detail.stop, detail.stamps);
+    if (!isActive(state)) return { screen: 'StopSummary', stopId };
+    stops.choose(stopId);
+    return { screen: kind === 'noticeDue' && isOnSite(state) ? 'AdvanceNotice' : 'LogStop', stopId };
+  }
+
+  function open(alertId: string): void {
+    findTarget(alertId).then((target) => store.setState({ target }), device.reportError);
+  }
+
+  function endOffer(): void {
+    store.setState({ mayOffer: false });
+    settings.set(OFFER_KEY, true).catch(device.reportError);
+  }
+
+  settings.get(OFFER_KEY).then((isAnswered) => store.setState({ mayOffer: !isAnswered }), device.reportError);
+  onClose(device.notifier.onTap(open));
+  if (device.notifier.onInApp) onClose(device.notifier.onInApp((inApp) => store.setState({ inApp })));
+
+  return {
+    store,
+    permissions,
+    async turnOn(toggle, explainAlways) {
+      if (!profile.canUse(TOGGLE_FEATURES[toggle])) return 'locked';
+      const obstacle = await permissions.ask(toggle, explainAlways);
+      if (!obstacle) await profile.save({ [toggle]: true });
+      return obstacle;
+    },
+    async turnOff(toggle) {
+      if (toggle === 'reminders') endOffer();
+      await profile.save({ [toggle]: false });
+    },
+    endOffer,
+    open,
+    dismiss: (alertId) => void device.notifier.cancel(alertId).catch(device.reportError),
+    clearTarget: () => store.setState({ target: null }),
+    settled: startAlertSchedule(foundation, permissions),
+  };
 }

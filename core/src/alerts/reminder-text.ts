@@ -1,5 +1,5 @@
 import type { Detention } from '../detention';
-import { formatMinutes, formatMoney, formatRate, formatTimeNear, type Moment } from '../format';
+import { formatMinutes, formatMoney, formatRate, formatTime, formatTimeNear, type Moment } from '../format';
 import type { StopDetail } from '../models';
 import { standingStamps } from '../stamps/standing';
 import { stopTimeZone } from '../time-zone';
@@ -15,35 +15,39 @@ export function reminderText(
   const { stop, stamps, facility } = detail;
   const timeZone = stopTimeZone(detail);
   const time = (moment: Moment): string => formatTimeNear(moment, atMs, timeZone);
-  const place = facility?.name ?? 'Your stop';
-  const rate = formatRate(stop.rateCents);
+  const say = (title: string, rest: string): Pick<Alert, 'title' | 'body'> => ({
+    title,
+    body: facility ? `${facility.name}. ${rest}` : rest,
+  });
+  const sayAppointment = (rest: string): Pick<Alert, 'title' | 'body'> =>
+    say(`Appointment at ${time(stop.appointmentAt ?? atMs)}`, rest);
   const { arrived } = standingStamps(stamps);
-  const appointmentTitle = `Appointment at ${time(stop.appointmentAt ?? atMs)}`;
-  if (!arrived || !detention) return { title: appointmentTitle, body: `${place}. Tap Arrived when you get there.` };
+  if (!arrived || !detention) return sayAppointment('Tap Arrived when you get there.');
 
-  const freeEnds = time(detention.freeEndsMs);
+  const { freeEndsMs, payCents, billableMin } = detention;
+  const rate = formatRate(stop.rateCents);
   switch (kind) {
     case 'appointmentSoon':
     case 'appointment':
-      return { title: appointmentTitle, body: `${place}. Free time runs from then until ${freeEnds}.` };
+      return sayAppointment(`Free time runs from then until ${time(freeEndsMs)}.`);
     case 'onSite':
-      return { title: `On site since ${time(arrived.at)}`, body: `${place}. Free until ${freeEnds}, then ${rate}.` };
+      return say(`On site since ${time(arrived.at)}`, `Free until ${time(freeEndsMs)}, then ${rate}.`);
     case 'noticeDue':
-      return {
-        title: `Free time ends at ${freeEnds}`,
-        body: `${place}. Send the advance notice now: brokers deny claims without one.`,
-      };
+      return say(
+        `Free time ends at ${time(freeEndsMs)}`,
+        'Send the advance notice now: brokers deny claims without one.',
+      );
     case 'freeTimeOver':
-      return { title: `Free time ended at ${freeEnds}`, body: `${place}. Detention is running at ${rate}.` };
+      return say(`Free time ended at ${time(freeEndsMs)}`, `Detention is running at ${rate}.`);
     case 'hourlyTotal':
-      return {
-        title: `${formatMoney(detention.payCents)} owed so far`,
-        body: `${place}. ${formatMinutes(detention.billableMin)} billable as of ${time(atMs)}.`,
-      };
+      return say(
+        `${formatMoney(payCents)} owed so far`,
+        `${formatMinutes(billableMin)} billable as of ${formatTime(atMs, timeZone)}.`,
+      );
     case 'stillOpen':
-      return {
-        title: 'Still on site?',
-        body: `${place} has been open since ${time(arrived.at)}. If you left, enter your Departed time.`,
-      };
+      return say(
+        'Still on site?',
+        `This stop has been open since ${time(arrived.at)}. If you left, enter your Departed time.`,
+      );
   }
 }

@@ -1,0 +1,64 @@
+import { allowedUntilMs, MINUTE_MS, planReminders, zoneOf } from '@detention/core';
+import { Mutex } from 'async-mutex';
+import { obstacleTo, TOGGLE_FEATURES, type AlertPermissions, type Grants, type Toggle } from './alert-permissions';
+import { createReconciler, NOTHING, type Wanted } from './alert-reconciler';
+import type { Foundation } from './foundation';
+
+function wantedNow({ device, profile, stops, serverClock }: Foundation, grants: Grants): Wanted {
+  if (grants.notifications !== 'granted') return NOTHING;
+  const nowMs = device.clock();
+  const { user } = profile.store.getState();
+  const { details, activeIds, currentId } = stops.store.getState();
+  // The plan ends by the server's clock and alarms go by the phone's. Whole minutes keep the result steady.
+  const phoneAheadMs = Math.round((nowMs - serverClock.now()) / MINUTE_MS) * MINUTE_MS;
+
+  function onUntilMs(toggle: Toggle): number {
+    const feature = TOGGLE_FEATURES[toggle];
+    const isOn = user[toggle] && !obstacleTo(toggle, grants) && profile.canUse(feature);
+    return isOn ? allowedUntilMs(feature, user) + phoneAheadMs : -Infinity;
+  }
+
+  const active = activeIds.flatMap((id) => details[id] ?? []);
+  const current = active.find(({ stop }) => stop.id === currentId);
+  const zoneUntilMs = onUntilMs('autoDetect');
+  return {
+    ...planReminders(active, { nowMs, dockRemindersUntilMs: onUntilMs('reminders') }),
+    zone: current && zoneUntilMs > nowMs ? zoneOf(current, zoneUntilMs) : null,
+  };
+}
+
+/** Keeps the phone in step with the stops, the profile and the permissions. The result waits until it is. */
+export function startAlertSchedule(foundation: Foundation, permissions: AlertPermissions): () => Promise<void> {
+  const { device, profile, stops, signal, onClose } = foundation;
+  const reconcile = createReconciler(device);
+  const mutex = new Mutex();
+  let isQueued = false;
+  let mustRenew = true;
+
+  async function runOnce(): Promise<void> {
+    isQueued = false;
+    const renew = mustRenew;
+    mustRenew = false;
+    if (signal.aborted) return reconcile(NOTHING, false);
+    if (renew) await device.notifier.registerDevice();
+    await reconcile(wantedNow(foundation, await permissions.refresh()), renew);
+  }
+
+  /** A burst of changes makes one run, and nothing waits for it. */
+  function update(): void {
+    if (isQueued) return;
+    isQueued = true;
+    mutex.runExclusive(runOnce).catch(device.reportError);
+  }
+
+  for (const store of [stops.store, profile.store, permissions.store]) onClose(store.subscribe(update));
+  onClose(
+    device.onForeground(() => {
+      mustRenew = true;
+      update();
+    }),
+  );
+  onClose(update);
+  update();
+  return () => mutex.waitForUnlock();
+}
