@@ -243,6 +243,36 @@ CREATE TABLE "tombstones" (
 	CONSTRAINT "tombstones_owner_id_id_type_pk" PRIMARY KEY("owner_id","id","type")
 );
 --> statement-breakpoint
+CREATE TABLE "score_pools" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"opaque_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"target_type" text NOT NULL,
+	"name" text,
+	"detail" text,
+	"public_target_id" uuid,
+	"words" text,
+	"star_sum" integer NOT NULL,
+	"rating_count" integer NOT NULL,
+	"claims_sent" integer NOT NULL,
+	"claims_paid" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "score_shares" (
+	"owner_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"pool_id" uuid NOT NULL,
+	"seniority" bigserial NOT NULL,
+	"name" text NOT NULL,
+	"detail" text,
+	"public_target_id" uuid,
+	"star_sum" integer NOT NULL,
+	"rating_count" integer NOT NULL,
+	"claims_sent" integer NOT NULL,
+	"claims_paid" integer NOT NULL,
+	CONSTRAINT "score_shares_owner_id_target_id_target_type_pk" PRIMARY KEY("owner_id","target_id","target_type")
+);
+--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_purchases" ADD CONSTRAINT "store_purchases_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -269,6 +299,7 @@ ALTER TABLE "stops" ADD CONSTRAINT "stops_owner_id_users_id_fk" FOREIGN KEY ("ow
 ALTER TABLE "stops" ADD CONSTRAINT "stops_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "stops_broker_id_brokers_id_fk" FOREIGN KEY ("broker_id") REFERENCES "public"."brokers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_shares" ADD CONSTRAINT "score_shares_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "password_resets_owner_id_index" ON "password_resets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "store_purchases_owner_id_index" ON "store_purchases" USING btree ("owner_id");--> statement-breakpoint
@@ -297,4 +328,7 @@ CREATE INDEX "stamps_stop_id_index" ON "stamps" USING btree ("stop_id");--> stat
 CREATE INDEX "stops_owner_id_revision_index" ON "stops" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "stops_facility_id_index" ON "stops" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "stops_broker_id_index" ON "stops" USING btree ("broker_id");--> statement-breakpoint
-CREATE INDEX "tombstones_owner_id_revision_index" ON "tombstones" USING btree ("owner_id","revision");
+CREATE INDEX "tombstones_owner_id_revision_index" ON "tombstones" USING btree ("owner_id","revision");--> statement-breakpoint
+CREATE INDEX "score_pools_words_id_index" ON "score_pools" USING btree ("words","id");--> statement-breakpoint
+CREATE INDEX "score_pools_target_type_words_id_index" ON "score_pools" USING btree ("target_type","words","id");--> statement-breakpoint
+CREATE INDEX "score_shares_pool_id_seniority_index" ON "score_shares" USING btree ("pool_id","seniority") WHERE rating_count > 0;

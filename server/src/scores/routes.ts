@@ -1,4 +1,114 @@
+import {
+  canUse,
+  queryWords,
+  scoreFigures,
+  scoresPageSchema,
+  scoresQuerySchema,
+  type Score,
+  type ScoresPage,
+  type ScoresQuery,
+  type TargetType,
+} from '@detention/core';
+import { and, eq, inArray, isNotNull, like, type SQLWrapper } from 'drizzle-orm';
+import { requireFeature } from '../account/require-feature';
 import type { Context } from '../context';
+import type { Db } from '../db/types';
+import { notFound } from '../http/errors';
 import type { App } from '../http/types';
+import { stops } from '../records/tables';
+import { scorePools } from './tables';
+import { loadTargets, targetWords, type Target } from './targets';
 
-export function registerScoreRoutes(app: App, context: Context): void {}
+const PAGE_SIZE = 50;
+const NO_TOTALS = { starSum: 0, ratingCount: 0, claimsSent: 0, claimsPaid: 0 };
+
+function perType<Ids>(
+  only: TargetType | undefined,
+  idsOf: (type: TargetType) => Ids,
+): Partial<Record<TargetType, Ids>> {
+  return only ? { [only]: idsOf(only) } : { broker: idsOf('broker'), facility: idsOf('facility') };
+}
+
+/** The brokers and facilities at which the driver has a departed stop. */
+function ownTargets(db: Db, ownerId: string, { targetType, targetId }: ScoresQuery): Promise<Target[]> {
+  const departedAt = (type: TargetType): SQLWrapper => {
+    const id = type === 'broker' ? stops.brokerId : stops.facilityId;
+    return db
+      .select({ id })
+      .from(stops)
+      .where(and(eq(stops.ownerId, ownerId), eq(stops.state, 'departed'), targetId ? eq(id, targetId) : undefined));
+  };
+  return loadTargets(db, ownerId, perType(targetType, departedAt));
+}
+
+/** Under the names that the driver knows them by. */
+async function scoresOf(db: Db, targets: Target[], { q = '', offset = 0 }: ScoresQuery): Promise<ScoresPage> {
+  const needles = queryWords(q).map((word) => ` ${word}`);
+  const matches = targets
+    .map((target) => ({ ...target, words: targetWords(target) }))
+    .filter(({ words }) => needles.every((needle) => words.includes(needle)))
+    .sort((a, b) => (a.words + a.targetId < b.words + b.targetId ? -1 : 1));
+  const page = matches.slice(offset, offset + PAGE_SIZE);
+  const poolIds = page.map(({ poolId }) => poolId);
+  const pools = await db.select().from(scorePools).where(inArray(scorePools.id, poolIds));
+  const scores = page.map(({ targetType, targetId, name, detail, poolId }): Score => {
+    const totals = pools.find(({ id }) => id === poolId) ?? NO_TOTALS;
+    return { targetType, targetId, name, detail, ...scoreFigures(totals) };
+  });
+  return { scores, more: matches.length > offset + PAGE_SIZE };
+}
+
+async function publishedScores(
+  db: Db,
+  own: Target[],
+  { targetType, q = '', offset = 0 }: ScoresQuery,
+): Promise<ScoresPage> {
+  // A query word is only letters and digits, so it holds no wildcard.
+  const wordsMatch = queryWords(q).map((word) => like(scorePools.words, `% ${word}%`));
+  const pools = await db
+    .select()
+    .from(scorePools)
+    .where(and(isNotNull(scorePools.words), targetType && eq(scorePools.targetType, targetType), ...wordsMatch))
+    .orderBy(scorePools.words, scorePools.id)
+    .offset(offset)
+    .limit(PAGE_SIZE + 1);
+  const ownIds = new Map(own.map(({ poolId, targetId }) => [poolId, targetId]));
+  const scores = pools.slice(0, PAGE_SIZE).map((pool): Score => ({
+    targetType: pool.targetType,
+    targetId: ownIds.get(pool.id) ?? pool.publicTargetId ?? pool.opaqueId,
+    name: pool.name ?? '',
+    detail: pool.detail,
+    ...scoreFigures(pool),
+  }));
+  return { scores, more: pools.length > PAGE_SIZE };
+}
+
+export function registerScoreRoutes(app: App, context: Context): void {
+  const { db, clock } = context;
+  app.get(
+    '/scores',
+    {
+      schema: {
+        summary: 'Broker Pay Scores and Dock Scores: your own, or with Pro all that are rated',
+        querystring: scoresQuerySchema,
+        response: { 200: scoresPageSchema },
+      },
+    },
+    async ({ user, query }) => {
+      const { targetId, targetType, scope = canUse('allScores', user, clock()) ? 'all' : 'own' } = query;
+      if (scope === 'all') requireFeature(context, user, 'allScores');
+      const own = await ownTargets(db, user.id, query);
+      if (!targetId) return scope === 'all' ? publishedScores(db, own, query) : scoresOf(db, own, query);
+      if (own.length > 0) return scoresOf(db, own, query);
+
+      requireFeature(context, user, 'allScores');
+      const named = await loadTargets(
+        db,
+        user.id,
+        perType(targetType, () => [targetId]),
+      );
+      if (named.length === 0) throw notFound(targetType ?? 'broker or facility', 'targetId');
+      return scoresOf(db, named, query);
+    },
+  );
+}
