@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Command } from 'commander';
 import { readConfig } from './config';
 import { openContext, type Context } from './context';

@@ -1,46 +1,88 @@
-import { credentialsSchema, DEFAULT_FREE_MIN, DEFAULT_RATE_CENTS, sessionSchema, toInstant } from '@detention/core';
+import {
+  credentialsSchema,
+  DEFAULT_FREE_MIN,
+  DEFAULT_RATE_CENTS,
+  sessionSchema,
+  toInstant,
+  type Problem,
+} from '@detention/core';
 import { z } from 'zod';
 import { users } from '../account/tables';
+import { lockAccount } from '../account/write-account';
 import type { Context } from '../context';
 import { ApiError } from '../http/errors';
+import { costlyPublicRoute } from '../http/guards';
+import { NO_CONTENT } from '../http/openapi';
 import type { App } from '../http/types';
+import { checkCredentials, wrongCredentials } from './credentials';
 import { requireStrongPassword } from './passwords';
 import { createSessions } from './sessions';
 import type { Tokens } from './tokens';
 
+const EMAIL_TAKEN: Problem = {
+  code: 'email_taken',
+  field: 'email',
+  message: 'That email already has an account. Sign in instead.',
+};
+
+const refreshTokenSchema = z.object({ refreshToken: z.string() });
+
 export function registerAuthRoutes(app: App, context: Context, tokens: Tokens): void {
   const { db, clock, passwords } = context;
   const sessions = createSessions(context, tokens);
-  const config = { public: true };
+  const config = costlyPublicRoute(context);
   const response = { 200: sessionSchema };
-  app.post('/auth/signup', { config, schema: { body: credentialsSchema, response } }, async ({ body }) => {
-    requireStrongPassword(body.password, body.email);
-    const passwordHash = await passwords.hash(body.password);
-    return db.transaction(async (tx) => {
-      const [user] = await tx
-        .insert(users)
-        .values({
-          email: body.email,
-          passwordHash,
-          replyEmail: body.email,
-          defaultFreeMin: DEFAULT_FREE_MIN,
-          defaultRateCents: DEFAULT_RATE_CENTS,
-          createdAt: toInstant(clock()),
-        })
-        .onConflictDoNothing()
-        .returning();
-      if (!user)
-        throw new ApiError(409, {
-          code: 'email_taken',
-          field: 'email',
-          message: 'That email already has an account. Sign in instead.',
-        });
-      return sessions.begin({ tx, user, revision: user.revision });
-    });
-  });
+
+  app.post(
+    '/auth/signup',
+    { config, schema: { summary: 'Create an account', body: credentialsSchema, response } },
+    async ({ body: { email, password } }) => {
+      requireStrongPassword(password, email);
+      const account = {
+        email,
+        passwordHash: await passwords.hash(password),
+        replyEmail: email,
+        defaultFreeMin: DEFAULT_FREE_MIN,
+        defaultRateCents: DEFAULT_RATE_CENTS,
+        createdAt: toInstant(clock()),
+      };
+      return db.transaction(async (tx) => {
+        const [user] = await tx.insert(users).values(account).onConflictDoNothing().returning();
+        if (!user) throw new ApiError(409, EMAIL_TAKEN);
+        return sessions.begin(tx, user);
+      });
+    },
+  );
+
+  app.post(
+    '/auth/login',
+    { config, schema: { summary: 'Sign in', body: credentialsSchema, response } },
+    async ({ body, ip }) => {
+      const { id, passwordHash } = await checkCredentials(context, tokens, body, ip);
+      return db.transaction(async (tx) => {
+        const write = await lockAccount(tx, id);
+        // The password may have been reset while it was being checked.
+        if (write?.user.passwordHash !== passwordHash) throw wrongCredentials();
+        return sessions.begin(tx, write.user);
+      });
+    },
+  );
+
   app.post(
     '/auth/refresh',
-    { config, schema: { body: z.object({ refreshToken: z.string() }), response } },
+    {
+      config: { public: true },
+      schema: { summary: 'Trade a refresh token for new tokens', body: refreshTokenSchema, response },
+    },
     ({ body }) => sessions.refresh(body.refreshToken),
+  );
+
+  app.post(
+    '/auth/logout',
+    { config: { public: true }, schema: { summary: 'End a session', body: refreshTokenSchema, response: NO_CONTENT } },
+    async ({ body }, reply) => {
+      await sessions.end(body.refreshToken);
+      return reply.code(204).send();
+    },
   );
 }

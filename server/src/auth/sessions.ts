@@ -3,8 +3,8 @@ import { toInstant, type Session } from '@detention/core';
 import { desc, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { users, type UserRow } from '../account/tables';
 import { toUser } from '../account/user';
-import type { AccountWrite } from '../account/write-account';
 import type { Context } from '../context';
+import type { Db } from '../db/types';
 import { signedOut } from '../http/errors';
 import { sessions } from './tables';
 import type { Tokens } from './tokens';
@@ -12,7 +12,7 @@ import type { Tokens } from './tokens';
 const MAX_SESSIONS_PER_ACCOUNT = 50;
 
 export interface Sessions {
-  begin(write: AccountWrite): Promise<Session>;
+  begin(tx: Db, user: UserRow): Promise<Session>;
   refresh(refreshToken: string): Promise<Session>;
   end(refreshToken: string): Promise<void>;
 }
@@ -32,7 +32,7 @@ export function createSessions({ db, clock }: Context, tokens: Tokens): Sessions
   });
 
   return {
-    async begin({ tx, user }) {
+    async begin(tx, user) {
       const surplus = tx
         .select({ id: sessions.id })
         .from(sessions)

@@ -1,5 +1,5 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { ownerColumn } from '../account/tables';
+import { ownerColumn, users } from '../account/tables';
 import { instant } from '../db/columns';
 
 export const sessions = pgTable(
@@ -15,14 +15,18 @@ export const sessions = pgTable(
   (table) => [index().on(table.ownerId)],
 );
 
-export const passwordResets = pgTable(
-  'password_resets',
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    ...ownerColumn,
-    codeHash: text().notNull(),
-    createdAt: instant().notNull(),
-    attempts: integer().notNull().default(0),
-  },
-  (table) => [index().on(table.ownerId)],
-);
+export const passwordResets = pgTable('password_resets', {
+  ownerId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  codeHash: text().notNull(),
+  expiresAt: instant().notNull(),
+  guesses: integer().notNull(),
+});
+
+/** In the database so that every instance counts together. The key is a keyed hash, never an email or address. */
+export const attempts = pgTable('attempts', {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  expiresAt: instant().notNull(),
+});

@@ -9,7 +9,7 @@ export interface Tokens {
   /** The session's id, or null for a token that is forged or has expired. */
   verifyAccess(token: string): Promise<string | null>;
   /** Always the same for the same input, and unguessable without the secret. */
-  derive(purpose: 'next refresh token' | 'reset code', input: string): string;
+  derive(purpose: 'next refresh token' | 'reset code' | 'attempts', input: string): string;
 }
 
 export async function createTokens(secret: string, clock: Clock): Promise<Tokens> {

@@ -14,7 +14,12 @@ const PROBLEMS_BY_CODE: Record<string, Problem> = {
   FST_ERR_CTP_INVALID_MEDIA_TYPE: { code: 'bad_request', message: 'This call does not take that Content-Type.' },
 };
 
-export function describeFailure(error: FastifyError): { status: number; problem: Problem } {
+interface Failure {
+  status: number;
+  problem: Problem;
+}
+
+function describeFailure(error: FastifyError): Failure {
   if (error instanceof ApiError) return { status: error.statusCode, problem: error.problem };
   const [fault] = error.validation ?? [];
   if (fault) {
@@ -26,8 +31,14 @@ export function describeFailure(error: FastifyError): { status: number; problem:
   return { status, problem: PROBLEMS_BY_CODE[error.code] ?? UNREADABLE };
 }
 
+/** What to tell the client. A fault of the server's own is logged, and the client learns nothing of it. */
+export function reportFailure(error: FastifyError, request: FastifyRequest): Failure {
+  const failure = describeFailure(error);
+  if (failure.problem === SERVER_FAULT) request.log.error({ err: error }, 'request failed');
+  return failure;
+}
+
 export function answerFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, problem } = describeFailure(error);
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
-  void reply.code(status).type('application/json').send(JSON.stringify(problem));
+  const { status, problem } = reportFailure(error, request);
+  void reply.code(status).header('cache-control', 'no-store').type('application/json').send(JSON.stringify(problem));
 }

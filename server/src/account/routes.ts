@@ -1,0 +1,43 @@
+import { mergeWrite, PROFILE_FIELDS, profileWriteSchema, userSchema } from '@detention/core';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { NO_CONTENT } from '../http/openapi';
+import type { App } from '../http/types';
+import { deleteAccount } from './delete-account';
+import { requireFeature } from './require-feature';
+import { users } from './tables';
+import { toUser } from './user';
+import { writeAccount } from './write-account';
+
+export function registerAccountRoutes(app: App, context: Context): void {
+  const response = { 200: userSchema };
+
+  app.get('/me', { schema: { summary: 'The account', response } }, ({ user }) => toUser(user));
+
+  app.put(
+    '/me',
+    { schema: { summary: 'Change the profile', body: profileWriteSchema, response } },
+    ({ user: { id }, body }) =>
+      writeAccount(context.db, id, async ({ tx, user }) => {
+        const stored = toUser(user);
+        const merged = mergeWrite(stored, body, PROFILE_FIELDS, context.clock());
+        if (merged.autoDetect && !stored.autoDetect) requireFeature(context, user, 'autoDetect');
+        if (merged.reminders && !stored.reminders) requireFeature(context, user, 'dockReminders');
+        const profile = Object.fromEntries(PROFILE_FIELDS.map((field) => [field, merged[field]]));
+        await tx
+          .update(users)
+          .set({ ...profile, versions: merged.versions })
+          .where(eq(users.id, id));
+        return merged;
+      }),
+  );
+
+  app.delete(
+    '/me',
+    { schema: { summary: 'Delete the account and all that it holds', response: NO_CONTENT } },
+    async ({ user }, reply) => {
+      await deleteAccount(context, user.id);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,17 @@
+import { MINUTE_MS, toInstant } from '@detention/core';
+import { lte } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Job } from '../jobs';
+import { attempts, passwordResets } from './tables';
+
+export function authCleanupJob({ db, clock }: Context): Job {
+  return {
+    name: 'auth cleanup',
+    everyMs: 10 * MINUTE_MS,
+    async run() {
+      const now = toInstant(clock());
+      await db.delete(attempts).where(lte(attempts.expiresAt, now));
+      await db.delete(passwordResets).where(lte(passwordResets.expiresAt, now));
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import type { SyncPage } from '@detention/core';
+import { and, eq, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import type { UserRow } from '../account/tables';
+import { toAdvanceNotice, toClaim } from '../claims/models';
+import { advanceNotices, claims } from '../claims/tables';
+import type { Context } from '../context';
+import type { Db } from '../db/types';
+import { toAttachment, toBroker, toFacility, toPin, toRating, toStamp, toStop } from '../records/models';
+import { attachments, brokers, facilities, pins, ratings, stamps, stops, tombstones } from '../records/tables';
+
+export const SYNC_PAGE_RECORDS = 1_000;
+
+const SOURCES = { facilities, pins, brokers, stops, stamps, attachments, advanceNotices, claims, ratings, tombstones };
+type SourceName = keyof typeof SOURCES;
+
+/**
+ * The changes after revision `since`, up to the revision that `user` was read at. Those are all committed, and a
+ * row that changes meanwhile moves past the page and comes with a later one, so no snapshot is needed.
+ */
+export async function readChanges(
+  { db, publicUrl }: Context,
+  user: UserRow,
+  since: number,
+): Promise<Pick<SyncPage, 'records' | 'deleted' | 'cursor'>> {
+  const { cursor, changedSources } = await planPage(db, user, since);
+
+  async function read<Name extends SourceName>(name: Name): Promise<(typeof SOURCES)[Name]['$inferSelect'][]> {
+    if (!changedSources.includes(name)) return [];
+    const table = SOURCES[name as SourceName];
+    const rows = await db
+      .select()
+      .from(table)
+      .where(changedBetween(name, user.id, since, cursor))
+      .orderBy(table.revision);
+    return rows as (typeof SOURCES)[Name]['$inferSelect'][];
+  }
+
+  const stop = (await read('stops')).map(toStop);
+  const pin = (await read('pins')).map(toPin);
+  const facility = [...(await read('facilities')), ...(await preloadedAmong(db, [...stop, ...pin]))].map(toFacility);
+  return {
+    records: {
+      facility,
+      pin,
+      broker: (await read('brokers')).map(toBroker),
+      stop,
+      stamp: (await read('stamps')).map(toStamp),
+      attachment: (await read('attachments')).map((row) => toAttachment(row, publicUrl)),
+      advanceNotice: (await read('advanceNotices')).map(toAdvanceNotice),
+      claim: (await read('claims')).map(toClaim),
+      rating: (await read('ratings')).map(toRating),
+    },
+    deleted: (await read('tombstones')).map(({ type, id }) => ({ type, id })),
+    cursor,
+  };
+}
+
+function changedBetween(name: SourceName, ownerId: string, after: number, upTo: number): SQL | undefined {
+  const table = SOURCES[name];
+  return and(eq(table.ownerId, ownerId), gt(table.revision, after), lte(table.revision, upTo));
+}
+
+/** Finds the revision that fills a page. A page never splits a revision, so it may run a little over. */
+async function planPage(
+  db: Db,
+  user: UserRow,
+  since: number,
+): Promise<{ cursor: number; changedSources: SourceName[] }> {
+  if (since === user.revision) return { cursor: since, changedSources: [] };
+  const firstChanges = (Object.keys(SOURCES) as SourceName[]).map(
+    (name) => sql`(
+      select ${name}::text as source, revision from ${SOURCES[name]}
+      where ${changedBetween(name, user.id, since, user.revision)} order by revision limit ${SYNC_PAGE_RECORDS})`,
+  );
+  const { rows } = await db.execute<{ last: string | null; sources: SourceName[] | null }>(sql`
+    with changes as (${sql.join(firstChanges, sql` union all `)})
+    select (select revision::text from changes order by changes.revision offset ${SYNC_PAGE_RECORDS - 1} limit 1) as last,
+      (select array_agg(distinct source) from changes) as sources`);
+  return { cursor: Number(rows[0]?.last ?? user.revision), changedSources: rows[0]?.sources ?? [] };
+}
+
+async function preloadedAmong(
+  db: Db,
+  records: { facilityId: string | null }[],
+): Promise<(typeof facilities.$inferSelect)[]> {
+  const ids = [...new Set(records.flatMap(({ facilityId }) => facilityId ?? []))];
+  if (ids.length === 0) return [];
+  return db
+    .select()
+    .from(facilities)
+    .where(and(inArray(facilities.id, ids), isNull(facilities.ownerId)));
+}
