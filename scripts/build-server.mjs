@@ -1,5 +1,5 @@
 // Bundles the server into dist/server. The root package's dependencies stay outside the bundle.
-import { readFileSync, rmSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
@@ -12,7 +12,6 @@ await build({
   absWorkingDir: root,
   entryPoints: { cli: 'server/src/cli.ts', 'pdf-worker': 'server/src/invoices/pdf-worker.ts' },
   outdir,
-  outExtension: { '.js': '.mjs' },
   bundle: true,
   platform: 'node',
   target: 'node20',
@@ -24,3 +23,4 @@ await build({
   },
   logLevel: 'warning',
 });
+writeFileSync(`${outdir}/package.json`, JSON.stringify({ type: 'module' }));

@@ -11,9 +11,9 @@ const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 const NOBODY = 65534;
 
 function findBinDir() {
-  const debian = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).sort((a, b) => b - a) : [];
+  const debian = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).sort((a, b) => Number(b) - Number(a)) : [];
   const folders = [
-    ...process.env.PATH.split(delimiter),
+    ...(process.env.PATH ?? '').split(delimiter),
     ...debian.map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
   ];
   const found = folders.find((folder) => existsSync(join(folder, 'initdb')));
@@ -24,18 +24,22 @@ function findBinDir() {
 export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
-  const { port } = probe.address();
+  const { port } = /** @type {import('node:net').AddressInfo} */ (probe.address());
   await once(probe.close(), 'close');
   return port;
 }
 
-/** A new PostgreSQL cluster in a temporary folder, on a free loopback port. `settings` are like "fsync=off". */
+/**
+ * A new PostgreSQL cluster in a temporary folder, on a free loopback port.
+ * @param {string[]} settings such as "fsync=off"
+ */
 export async function startPostgres(settings = []) {
   const binDir = findBinDir();
   const folder = mkdtempSync(join(tmpdir(), 'detention-postgres-'));
   // PostgreSQL refuses to run as root.
   const user = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
-  if (user.uid) chownSync(folder, user.uid, user.gid);
+  if (user.uid) chownSync(folder, NOBODY, NOBODY);
+  /** @type {(program: string, ...args: string[]) => Promise<unknown>} */
   const run = (program, ...args) =>
     promisify(execFile)(join(binDir, program), ['-D', 'data', ...args], { cwd: folder, ...user });
 
@@ -60,7 +64,7 @@ export async function startPostgres(settings = []) {
 
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
-    /** The mode "immediate" is a crash, with recovery at the next start. */
+    /** @param {'fast' | 'immediate'} mode "immediate" is a crash, with recovery at the next start. */
     async restart(mode) {
       await run('pg_ctl', 'stop', '-m', mode);
       await start();

@@ -9,7 +9,7 @@ if (!command) throw new Error('Usage: node scripts/with-postgres.mjs <command> [
 const postgres = await startPostgres(['fsync=off']);
 try {
   const child = spawn(command, args, { stdio: 'inherit', env: { ...process.env, TEST_DATABASE_URL: postgres.url } });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
+  process.on('SIGINT', () => child.kill('SIGINT')).on('SIGTERM', () => child.kill('SIGTERM'));
   const [exitCode] = await once(child, 'exit');
   process.exitCode = exitCode ?? 1;
 } finally {

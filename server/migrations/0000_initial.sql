@@ -160,7 +160,6 @@ CREATE TABLE "facilities" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
 	"revision" bigint NOT NULL,
-	"import_key" text,
 	"name" text NOT NULL,
 	"address" text NOT NULL,
 	"city" text NOT NULL,
@@ -170,8 +169,7 @@ CREATE TABLE "facilities" (
 	"lng" double precision,
 	"pin_approximate" boolean DEFAULT false NOT NULL,
 	"source" text NOT NULL,
-	"versions" jsonb DEFAULT '{}'::jsonb NOT NULL,
-	CONSTRAINT "facilities_importKey_unique" UNIQUE("import_key")
+	"versions" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "pins" (
@@ -335,8 +333,8 @@ CREATE INDEX "ratings_target_id_index" ON "ratings" USING btree ("target_id");--
 CREATE INDEX "stamps_owner_id_revision_index" ON "stamps" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "stamps_stop_id_index" ON "stamps" USING btree ("stop_id");--> statement-breakpoint
 CREATE INDEX "stops_owner_id_revision_index" ON "stops" USING btree ("owner_id","revision");--> statement-breakpoint
-CREATE INDEX "stops_facility_id_index" ON "stops" USING btree ("facility_id");--> statement-breakpoint
-CREATE INDEX "stops_broker_id_index" ON "stops" USING btree ("broker_id");--> statement-breakpoint
+CREATE INDEX "stops_facility_id_owner_id_index" ON "stops" USING btree ("facility_id","owner_id");--> statement-breakpoint
+CREATE INDEX "stops_broker_id_owner_id_index" ON "stops" USING btree ("broker_id","owner_id");--> statement-breakpoint
 CREATE INDEX "tombstones_owner_id_revision_index" ON "tombstones" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "score_pools_words_id_index" ON "score_pools" USING btree ("words","id");--> statement-breakpoint
 CREATE INDEX "score_pools_target_type_words_id_index" ON "score_pools" USING btree ("target_type","words","id");--> statement-breakpoint

@@ -12,14 +12,14 @@ import { writeAccount } from './write-account';
 export function registerAccountRoutes(app: App, context: Context): void {
   const response = { 200: userSchema };
 
-  app.get('/me', { schema: { summary: 'The account', response } }, ({ user }) => toUser(user));
+  app.get('/me', { schema: { summary: 'The account', response } }, ({ user }) => toUser(user, context.clock()));
 
   app.put(
     '/me',
     { schema: { summary: 'Change the profile', body: profileWriteSchema, response } },
     ({ user: { id }, body }) =>
       writeAccount(context.db, id, async ({ tx, user }) => {
-        const stored = toUser(user);
+        const stored = toUser(user, context.clock());
         const merged = mergeWrite(stored, body, PROFILE_FIELDS, context.clock());
         if (merged.autoDetect && !stored.autoDetect) requireFeature(context, user, 'autoDetect');
         if (merged.reminders && !stored.reminders) requireFeature(context, user, 'dockReminders');

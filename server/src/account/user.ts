@@ -1,7 +1,8 @@
-import { userSchema, type User } from '@detention/core';
+import { hasPro, userSchema, type User } from '@detention/core';
 import { pickModel } from '../db/pick-model';
 import type { UserRow } from './tables';
 
-export function toUser(row: UserRow): User {
-  return pickModel(userSchema, row);
+/** The plan reads "free" from the moment that Pro expires, with no job to change the row. */
+export function toUser(row: UserRow, nowMs = 0): User {
+  return pickModel(userSchema, { ...row, plan: hasPro(row, nowMs) ? 'pro' : 'free' });
 }

@@ -28,7 +28,7 @@ export function createSessions({ db, clock }: Context, tokens: Tokens): Sessions
   const toSession = async (id: string, refreshToken: string, user: UserRow): Promise<Session> => ({
     accessToken: await tokens.signAccess(id),
     refreshToken,
-    user: toUser(user),
+    user: toUser(user, clock()),
   });
 
   return {

@@ -33,8 +33,6 @@ export const facilities = pgTable(
     /** Null for a preloaded facility, whose revision is then the directory's and not an account's. */
     ownerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     ...revisionColumn,
-    /** Tells a preloaded facility again in a later import. */
-    importKey: text().unique(),
     name: text().notNull(),
     address: text().notNull(),
     city: text().notNull(),
@@ -93,7 +91,11 @@ export const stops = pgTable(
     phoneTimeZone: text(),
     ...versionsColumn,
   },
-  (table) => [index().on(table.ownerId, table.revision), index().on(table.facilityId), index().on(table.brokerId)],
+  (table) => [
+    index().on(table.ownerId, table.revision),
+    index().on(table.facilityId, table.ownerId),
+    index().on(table.brokerId, table.ownerId),
+  ],
 );
 
 /** Rows with this column go when the stop is deleted. */

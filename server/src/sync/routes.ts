@@ -25,7 +25,7 @@ export function registerSyncRoutes(app: App, context: Context): void {
       return {
         ...changes,
         more: changes.cursor < user.revision,
-        user: toUser(user),
+        user: toUser(user, context.clock()),
         serverTime: toInstant(context.clock()),
       };
     },
