@@ -31,14 +31,8 @@ tr { break-inside: avoid }
 svg, img { display: block; max-width: 100% }
 svg { width: 100%; height: auto }
 @media screen {
-  body { max-width: ${PAPER.textWidth}pt; margin: auto; padding: 12pt }
-  .new-page { margin-top: 18pt; padding-top: 18pt; border-top: 1pt dashed ${PAPER_COLORS.rule} }
-}
-@media screen and (max-width: 520px) {
-  .beside, .beside > tbody, .beside > tbody > tr, .beside > tbody > tr > td { display: block }
-  .beside > colgroup { display: none }
-  .beside > tbody > tr > td div { text-align: left !important }
-  .ruled > * > tr > * { padding: ${PAPER.cellY}pt }
+  body { max-width: ${PAPER.textWidth}pt; margin: auto; padding: ${PAPER.margin}pt }
+  .new-page { margin-top: ${PAPER.margin}pt; padding-top: ${PAPER.margin}pt; border-top: 1pt dashed ${PAPER_COLORS.rule} }
 }`;
 
 export interface TextStyle {
@@ -106,7 +100,7 @@ function tableOf(layout: 'beside' | 'ruled', percents: number[], headerRows: num
   return element('table', attributes, element('colgroup', {}, columns), parts);
 }
 
-/** Blocks side by side, each with its percentage of the width. A narrow screen stacks them. */
+/** Blocks side by side, each with its percentage of the width. */
 export function sideBySide(...blocks: [percent: number, content: Content][]): Markup {
   const cells = blocks.map(([, content]) => element('td', {}, content));
   const percents = blocks.map(([percent]) => percent);
@@ -149,7 +143,6 @@ export function newPage(...content: Content[]): Markup {
 export function paperDocument(title: string, ...body: Content[]): string {
   const head = [
     element('meta', { charset: 'utf-8' }),
-    element('meta', { name: 'viewport', content: 'width=device-width, initial-scale=1' }),
     element('title', {}, title),
     element('style', {}, { html: STYLE_SHEET }),
   ];

@@ -58,7 +58,7 @@ export async function saveClaim(
     await tx.update(users).set({ firstInvoiceSentAt: claim.sentAt }).where(eq(users.id, user.id));
   }
   const mailId = await queueDueNotice(write, claim, nowMs);
-  const scored = ['sentAt', 'selfSent', 'status', 'brokerId', 'facilityId'] as const;
+  const scored = ['sentAt', 'status', 'brokerId', 'facilityId'] as const;
   if (scored.some((field) => saved[field] !== stored?.[field])) {
     const targetIds = [saved, stored ?? saved].flatMap(({ brokerId, facilityId }) => [brokerId, facilityId]);
     await recountScores(tx, user.id, targetIds);

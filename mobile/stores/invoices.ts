@@ -1,0 +1,66 @@
+import {
+  buildInvoice,
+  invoiceFileName,
+  invoiceHtml,
+  proofUrl,
+  type Attachment,
+  type Invoice,
+  type InvoiceImages,
+  type StopDetail,
+} from '@detention/core';
+import { NoAnswer } from '@/api/errors';
+import { getInvoicePdf } from '@/api/invoices';
+import type { OutputAction } from '@/device/ports';
+import { parentIdOf } from '@/sync/rows';
+import type { Foundation } from './foundation';
+
+export interface Invoices {
+  /** Throws unless `invoiceBlockers` is empty. */
+  build(detail: StopDetail): Invoice;
+  /** The BOL photos, sized for the page. */
+  photos(attachments: readonly Attachment[]): Promise<NonNullable<InvoiceImages['photos']>>;
+  /** `map` goes into the phone's own PDF only. */
+  output(action: OutputAction, detail: StopDetail, map?: string | null): Promise<void>;
+}
+
+export function createInvoices({ device, client, outbox, profile, sync, serverClock, userId }: Foundation): Invoices {
+  const build: Invoices['build'] = (detail) =>
+    buildInvoice(detail, profile.store.getState().user, { serverUrl: device.serverUrl, nowMs: serverClock.now() });
+
+  const photos: Invoices['photos'] = async (attachments) => {
+    const printable: Record<string, string | null> = {};
+    // One at a time: twenty decoded photos at once would not fit in a phone's memory.
+    for (const photo of attachments.filter(({ kind }) => kind === 'bol')) {
+      printable[photo.id] = await device.files.printableDataUri(photo, proofUrl(device.serverUrl, photo));
+    }
+    return printable;
+  };
+
+  /** Only when the server has all that the preview shows. */
+  async function serversCopy({ stop }: StopDetail): Promise<ArrayBuffer> {
+    const printedIds = [stop.id, stop.facilityId, stop.brokerId, userId];
+    const isBehind = (): boolean =>
+      outbox.store.getState().entries.some((entry) => printedIds.includes(parentIdOf(entry)));
+    if (isBehind()) await sync.syncNow();
+    if (isBehind()) throw new NoAnswer();
+    return getInvoicePdf(client, stop.id);
+  }
+
+  return {
+    build,
+    photos,
+    async output(action, detail, map) {
+      const invoice = build(detail);
+      const ownCopy = {
+        fileName: invoiceFileName(invoice),
+        html: async () => invoiceHtml(invoice, { photos: await photos(detail.attachments), map }),
+      };
+      try {
+        await device.documents.outputPdf(action, { ...ownCopy, fromServer: () => serversCopy(detail) });
+      } catch (error) {
+        if (!(error instanceof NoAnswer)) throw error;
+        await device.documents.outputPdf(action, ownCopy);
+      }
+    },
+  };
+}
