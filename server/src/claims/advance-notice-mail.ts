@@ -14,7 +14,8 @@ export function advanceNoticeMail(context: Context, noticeId: string): Correspon
       const [notice] = await tx.select().from(advanceNotices).where(thisNotice);
       if (!notice) return null;
       const detail = await loadStopDetail(context, tx, user.id, notice.stopId);
-      const letter = advanceNoticeLetter(detail, toUser(user), context.clock());
+      const nowMs = context.clock();
+      const letter = advanceNoticeLetter(detail, toUser(user, nowMs), nowMs);
       if ('subject' in letter) {
         return letterMessage(notice.to, letter, { name: carrierName(user), address: user.replyEmail });
       }

@@ -14,9 +14,10 @@ import type { Context } from '../context';
 import { notFound } from '../http/errors';
 import type { App } from '../http/types';
 import { hurryMail } from '../mail/queue';
+import { addDeleteRoute } from '../records/record-routes';
 import { toAdvanceNotice, toClaim } from './models';
 import { advanceNotices, claims } from './tables';
-import { queueAdvanceNotice } from './write-advance-notice';
+import { queueAdvanceNotice, removeAdvanceNotice } from './write-advance-notice';
 import { changeClaimStatus, sendClaim } from './write-claim';
 
 // A whole claim sent back with status "paid" is a close, and must not pass for a send.
@@ -66,4 +67,6 @@ export function registerClaimRoutes(app: App, context: Context): void {
       return toAdvanceNotice(notice);
     },
   );
+
+  addDeleteRoute(app, context, 'advanceNotice', removeAdvanceNotice);
 }

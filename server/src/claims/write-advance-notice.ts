@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { advanceNoticeLetter, toInstant, type AdvanceNoticeWrite } from '@detention/core';
+import { and, eq } from 'drizzle-orm';
 import { toUser } from '../account/user';
 import type { AccountWrite } from '../account/write-account';
 import type { Context } from '../context';
-import { ApiError, idTaken } from '../http/errors';
+import { ApiError, deleted, idTaken, notFound } from '../http/errors';
 import { mails } from '../mail/tables';
+import { addTombstone, isDeleted } from '../records/ownership';
 import { loadStopDetail } from '../records/stop-detail';
 import { countSend } from './daily-limit';
 import { advanceNotices } from './tables';
@@ -19,7 +21,8 @@ export async function queueAdvanceNotice(
   const nowMs = context.clock();
   const detail = await loadStopDetail(context, tx, user.id, stopId);
   if (detail.advanceNotices.some((notice) => notice.id === id)) return null;
-  const letter = advanceNoticeLetter(detail, toUser(user), nowMs);
+  if (await isDeleted(tx, user.id, 'advanceNotice', id)) throw deleted('advance notice');
+  const letter = advanceNoticeLetter(detail, toUser(user, nowMs), nowMs);
   if ('message' in letter) throw new ApiError(422, letter);
   await countSend(write, 'advanceNotice', nowMs);
 
@@ -34,4 +37,12 @@ export async function queueAdvanceNotice(
   const topic = { kind: 'advanceNotice', noticeId: id } as const;
   await tx.insert(mails).values({ id: mailId, ownerId: user.id, stopId, topic, dueAt: now });
   return mailId;
+}
+
+/** Takes it off the invoice, and stops its mail if that has not left. */
+export async function removeAdvanceNotice(write: AccountWrite, id: string): Promise<void> {
+  const { tx, user } = write;
+  await tx.delete(advanceNotices).where(and(eq(advanceNotices.id, id), eq(advanceNotices.ownerId, user.id)));
+  if ((await tx.$count(advanceNotices, eq(advanceNotices.id, id))) > 0) throw notFound('advance notice');
+  await addTombstone(write, 'advanceNotice', id);
 }

@@ -44,7 +44,7 @@ export async function sendClaim(
   if (isEmailed) await countSend(write, 'invoice', nowMs);
   if (outcome.effect === 'retry') return saveClaim(write, outcome.claim, stored, nowMs);
 
-  const invoice = buildInvoice(detail, toUser(user), { serverUrl: context.publicUrl, nowMs, reissue: true });
+  const invoice = buildInvoice(detail, toUser(user, nowMs), { serverUrl: context.publicUrl, nowMs, reissue: true });
   await tx.delete(sentInvoices).where(eq(sentInvoices.stopId, send.stopId));
   if (isEmailed) await tx.insert(sentInvoices).values({ ownerId: user.id, stopId: send.stopId, invoice });
   const { brokerId, facilityId } = detail.stop;

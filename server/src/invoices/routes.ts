@@ -23,7 +23,8 @@ export function registerInvoiceRoutes(app: App, context: Context): void {
       if ([...rendering].filter(({ userId }) => userId === user.id).length >= MOST_RENDERS_PER_ACCOUNT) {
         throw tooManyRequests('Your other invoices are still being made. Try again in a moment.');
       }
-      const invoice = buildInvoice(detail, toUser(user), { serverUrl: context.publicUrl, nowMs: context.clock() });
+      const nowMs = context.clock();
+      const invoice = buildInvoice(detail, toUser(user, nowMs), { serverUrl: context.publicUrl, nowMs });
       const turn = { userId: user.id };
       rendering.add(turn);
       const pdf = await renderInvoice(context, id, invoice).finally(() => rendering.delete(turn));
