@@ -44,7 +44,7 @@ export function registerBillingRoutes(app: App, context: Context): void {
   async function currentUser(userId: string): Promise<User> {
     const [row] = await context.db.select().from(users).where(eq(users.id, userId));
     if (!row) throw signedOut();
-    return toUser(row);
+    return toUser(row, context.clock());
   }
 
   app.get(
