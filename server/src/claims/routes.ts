@@ -14,7 +14,6 @@ import type { Context } from '../context';
 import { notFound } from '../http/errors';
 import type { App } from '../http/types';
 import { hurryMail } from '../mail/queue';
-import { addDeleteRoute } from '../records/record-routes';
 import { toAdvanceNotice, toClaim } from './models';
 import { advanceNotices, claims } from './tables';
 import { queueAdvanceNotice, removeAdvanceNotice } from './write-advance-notice';
@@ -68,5 +67,12 @@ export function registerClaimRoutes(app: App, context: Context): void {
     },
   );
 
-  addDeleteRoute(app, context, 'advanceNotice', removeAdvanceNotice);
+  app.delete(
+    '/advance-notices/:id',
+    { schema: { summary: 'Withdraw the advance notice', params: z.object({ id: idSchema }) } },
+    async ({ user, params }, reply) => {
+      await writeAccount(db, user.id, (write) => removeAdvanceNotice(write, params.id));
+      return reply.code(204).send();
+    },
+  );
 }
