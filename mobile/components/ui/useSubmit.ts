@@ -1,0 +1,48 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Refusal } from '@/stores/errors';
+import { confirm } from './Dialog';
+import { showError } from './toast';
+
+interface Options {
+  /** Asks before the driver leaves with unsaved typing. Defaults to true. */
+  guardsLeaving?: boolean;
+}
+
+/** The press handler for a form's button. A refusal that names one of its fields is shown at that field. */
+export function useSubmit<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  save: (values: Output) => Promise<void>,
+  { guardsLeaving = true }: Options = {},
+): () => Promise<void> {
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const isSaving = useRef(false);
+
+  usePreventRemove(guardsLeaving && isDirty, async ({ data }) => {
+    const mayLeave =
+      isSaving.current ||
+      (await confirm({
+        title: 'Leave without saving?',
+        label: 'Discard changes',
+        kind: 'danger',
+        dismiss: 'Keep editing',
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  function showRefusal(error: unknown): void {
+    const field = error instanceof Refusal ? error.problem.field : undefined;
+    if (!(error instanceof Refusal) || !field || !(field in form.getValues())) return showError(error);
+    form.setError(field as FieldPath<Values>, { message: error.message }, { shouldFocus: true });
+  }
+
+  return () =>
+    form.handleSubmit(async (values) => {
+      if (isSaving.current) return;
+      isSaving.current = true;
+      await save(values).catch(showRefusal);
+      isSaving.current = false;
+    })();
+}
