@@ -1,0 +1,63 @@
+import type { Credentials } from '@detention/core';
+import type { TestServer } from '@detention/server/testing';
+import type { Device } from '@/device/ports';
+import { openSession } from '@/stores/session';
+import { createFakeDevice, createHardware } from './fake-device';
+
+/** The app's real stores, outbox and SQL on a fake phone, signed in to the test server. */
+export async function startPhone(server: TestServer, { email, password }: Credentials, parts: Partial<Device> = {}) {
+  const hardware = createHardware(server.url, server.clock.now);
+
+  async function launch() {
+    let isAlive = true;
+    const { promise: killed, resolve } = withResolvers();
+    const session = await openSession({ ...createFakeDevice(hardware, () => isAlive), ...parts });
+    const kill = () => {
+      isAlive = false;
+      session.close();
+      resolve();
+    };
+    return { session, kill, killed, isAlive: () => isAlive };
+  }
+
+  let run = await launch();
+  await run.session.signIn({ email, password });
+
+  const phone = {
+    hardware,
+    get session() {
+      return run.session;
+    },
+    get account() {
+      return run.session.store.getState().account!;
+    },
+    get unsent() {
+      return phone.account.outbox.store.getState().entries;
+    },
+    /** Resolves when this run of the app is killed. Whatever it was awaiting never does. */
+    get killed() {
+      return run.killed;
+    },
+    isAlive: () => run.isAlive(),
+    kill: () => run.kill(),
+    async restart() {
+      run.kill();
+      run = await launch();
+    },
+    detail: async (stopId: string) => (await phone.account.records.details([stopId]))[0]!,
+    /** Two passes, since an upload can free a send that was waiting for it. */
+    async sync() {
+      await phone.account.sync.syncNow();
+      await phone.account.sync.syncNow();
+    },
+  };
+  return phone;
+}
+
+function withResolvers() {
+  let resolve!: () => void;
+  const promise = new Promise<void>((done) => (resolve = done));
+  return { promise, resolve };
+}
+
+export type Phone = Awaited<ReturnType<typeof startPhone>>;
