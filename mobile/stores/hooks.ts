@@ -1,4 +1,4 @@
-import type { StopDetail, User } from '@detention/core';
+import type { RecordOf, RecordType, StopDetail, User } from '@detention/core';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
@@ -81,4 +81,14 @@ export function useLocalPages<Item>(
     staleTime: Infinity,
     subscribed: useIsFocused(),
   });
+}
+
+/** Undefined while loading, and null without an id or a record. */
+export function useRecord<Type extends RecordType>(
+  type: Type,
+  id: string | null | undefined,
+): RecordOf<Type> | null | undefined {
+  const { records } = useAccount();
+  const { data } = useLocalQuery([type, id], async () => (id ? records.get(type, id) : null));
+  return id ? data : null;
 }

@@ -1,11 +1,13 @@
 import {
   brokerSchema,
+  facilityTimeZone,
   FIRST_VERSIONS,
   HOUR_MS,
   revise,
   standingStamps,
   stopDeletionProblem,
   type Broker,
+  type Facility,
   type Stop,
 } from '@detention/core';
 import { Refusal } from '@/api/errors';
@@ -28,6 +30,8 @@ export interface Planning {
   update(stopId: string, changes: Partial<StopPlan & Pick<Stop, 'termsConfirmed'>>): Promise<void>;
   setCancelled(stopId: string, cancelled: boolean): Promise<void>;
   remove(stopId: string): Promise<void>;
+  /** A facility with the zone in which its appointments are typed. */
+  place(facilityId: string | null): Promise<{ facility: Facility; timeZone: string } | null>;
   saveBroker(details: BrokerDetails, existing?: Broker | null): Promise<string>;
 }
 
@@ -81,6 +85,10 @@ export function createPlanning(foundation: Foundation, pinCheck: PinCheck): Plan
         );
         pinCheck.withdraw(stopId);
       }),
+    async place(facilityId) {
+      const { facility, ownPin } = await records.site(facilityId);
+      return facility && { facility, timeZone: facilityTimeZone(facility, ownPin) };
+    },
     async saveBroker(details, existing) {
       const broker = existing
         ? revise(existing, details, device.clock())

@@ -1,6 +1,8 @@
 import {
   admitStamp,
   editedStamp,
+  floorTo,
+  MINUTE_MS,
   revise,
   standingStamps,
   type SkippableKind,
@@ -34,6 +36,8 @@ export function createStampCorrections(foundation: Foundation): StampCorrections
     setTime: (stopId, kind, at) =>
       stops.act(stopId, (detail) => {
         const stamp = standingStamps(detail.stamps)[kind];
+        // Saving the minute that is already there is no edit.
+        if (stamp && floorTo(Date.parse(stamp.at), MINUTE_MS) === Date.parse(at)) return Promise.resolve();
         if (stamp) return save(detail, editedStamp(stamp, at, detail.stamps, device.clock()));
         // Checked with no device id, since here a clash with another stamp is the driver's to mend.
         const typed = newStamp(foundation, { stopId, kind, at, enteredLater: true });

@@ -6,18 +6,18 @@ import { MIGRATIONS } from './schema';
 export interface Database {
   all<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
   /** Several statements with nothing in between, but no transaction. */
-  use<Result>(work: (sql: SqlConnection) => Promise<Result>): Promise<Result>;
+  exclusively<Result>(work: (sql: SqlConnection) => Promise<Result>): Promise<Result>;
   transaction<Result>(work: (sql: SqlConnection) => Promise<Result>): Promise<Result>;
 }
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   const mutex = new Mutex();
-  const use: Database['use'] = (work) => mutex.runExclusive(() => work(connection));
+  const exclusively: Database['exclusively'] = (work) => mutex.runExclusive(() => work(connection));
   const database: Database = {
-    use,
-    all: (sql, params) => use(() => connection.all(sql, params)),
+    exclusively,
+    all: (sql, params) => exclusively(() => connection.all(sql, params)),
     transaction: (work) =>
-      use(async () => {
+      exclusively(async () => {
         await connection.exec('BEGIN IMMEDIATE');
         try {
           const result = await work(connection);

@@ -106,7 +106,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
       if (signal.aborted) return;
       acceptedUsers += 1;
       lastUser = '';
-      await database.use((sql) => storeConfirmed(sql, owner, [{ type: 'user', record: user }]));
+      await database.exclusively((sql) => storeConfirmed(sql, owner, [{ type: 'user', record: user }]));
       await onChange([]);
     },
   };

@@ -128,7 +128,7 @@ export async function openOutbox({ database, owner, onChange }: OutboxOptions): 
     async setFailure(matches, failure) {
       const targets = matching(matches);
       if (targets.length === 0) return;
-      await database.use((sql) =>
+      await database.exclusively((sql) =>
         sql.run(`UPDATE outbox SET failure = ? WHERE seq IN (${placeholders(targets)})`, [
           toJson(failure),
           ...targets.map(({ seq }) => seq),

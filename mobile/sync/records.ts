@@ -2,6 +2,7 @@ import type { RecordOf, RecordType, Stop, StopDetail, User } from '@detention/co
 import { placeholders, type Database } from './database';
 import { parentIdOf, parseRow, recordsOfType, type Typed } from './rows';
 
+type Site = Pick<StopDetail, 'facility' | 'ownPin'>;
 type ListedType = 'stop' | 'claim' | 'broker' | 'facility' | 'pin';
 
 /** What the driver sees: the server's records with this phone's unsent changes laid over them. */
@@ -13,6 +14,7 @@ export interface Records {
   page<Type extends 'stop' | 'claim'>(type: Type, limit: number, after?: RecordOf<Type>): Promise<RecordOf<Type>[]>;
   /** In the order of `stopIds`, without those that don't exist. */
   details(stopIds: readonly string[]): Promise<StopDetail[]>;
+  site(facilityId: string | null): Promise<Site>;
   /** Every planned or open stop, and maybe some whose Departed the server has yet to hear of. */
   activeStopIds(): Promise<string[]>;
   /** The account as the server last gave it, without unsent changes. */
@@ -65,6 +67,7 @@ export function createRecords(database: Database, owner: string): Records {
         ]),
       );
     },
+    site: async (facilityId) => siteIn([...(await byParent(facilityId ? [facilityId] : [])).values()].flat()),
     async activeStopIds() {
       const rows = await database.all<{ id: string }>('SELECT id FROM latest WHERE owner = ? AND active = 1', [owner]);
       return rows.map((row) => row.id);
@@ -76,12 +79,15 @@ export function createRecords(database: Database, owner: string): Records {
 const oldestFirst = <Item extends { createdAt: string }>(items: Item[]): Item[] =>
   items.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 
-function assembleDetail(stop: Stop, related: Typed[]): StopDetail {
+function siteIn(related: Typed[]): Site {
   const pins = recordsOfType(related, 'pin').sort((a, b) => Date.parse(b.setAt) - Date.parse(a.setAt));
+  return { facility: recordsOfType(related, 'facility')[0] ?? null, ownPin: pins[0] ?? null };
+}
+
+function assembleDetail(stop: Stop, related: Typed[]): StopDetail {
   return {
     stop,
-    facility: recordsOfType(related, 'facility')[0] ?? null,
-    ownPin: pins[0] ?? null,
+    ...siteIn(related),
     broker: recordsOfType(related, 'broker')[0] ?? null,
     stamps: recordsOfType(related, 'stamp'),
     attachments: oldestFirst(recordsOfType(related, 'attachment')),

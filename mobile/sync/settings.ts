@@ -26,6 +26,6 @@ export function createSettings(database: Database, owner: string): Settings {
       ]);
       return row ? JSON.parse(row.value) : null;
     },
-    set: (key, value) => database.use((sql) => writeSetting(sql, owner, key, value)),
+    set: (key, value) => database.exclusively((sql) => writeSetting(sql, owner, key, value)),
   };
 }

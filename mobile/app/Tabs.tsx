@@ -1,0 +1,35 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { ClaimsScreen } from '@/components/Claims/ClaimsScreen';
+import { LogStopScreen } from '@/components/LogStop/LogStopScreen';
+import { ReportsScreen } from '@/components/Reports/ReportsScreen';
+import type { TabRoutes } from '@/components/routes';
+import { ScoresScreen } from '@/components/Scores/ScoresScreen';
+import { StopsScreen } from '@/components/Stops/StopsScreen';
+import { TabBar, type TabLook } from '@/components/ui/TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const LOOKS: Record<keyof TabRoutes, TabLook> = {
+  LogStop: { label: 'Log Stop', icon: 'timer-outline' },
+  Stops: { label: 'Stops', icon: 'list-outline' },
+  Claims: { label: 'Claims', icon: 'receipt-outline' },
+  Scores: { label: 'Scores', icon: 'star-outline' },
+  Reports: { label: 'Reports', icon: 'bar-chart-outline' },
+};
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} looks={LOOKS} />}
+      detachInactiveScreens
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="LogStop" component={LogStopScreen} />
+      <Tab.Screen name="Stops" component={StopsScreen} />
+      <Tab.Screen name="Claims" component={ClaimsScreen} />
+      <Tab.Screen name="Scores" component={ScoresScreen} />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,45 @@
+import { stampKindSchema } from '@detention/core';
+import type { LinkingOptions } from '@react-navigation/native';
+import type { Routes } from '@/components/routes';
+
+const flag = (value: string): boolean => value === 'true';
+const PICKING = { pick: flag };
+
+/** Everything is under /app, so that no page of the browser build shares a path with the API. */
+export const LINKING: LinkingOptions<Routes> = {
+  prefixes: ['detentionpay://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          LogStop: 'app/log',
+          Stops: 'app/stops',
+          Claims: 'app/claims',
+          Scores: 'app/scores',
+          Reports: 'app/reports',
+        },
+      },
+      Profile: 'app/profile',
+      EditProfile: 'app/profile/edit',
+      Sync: 'app/sync',
+      PlanStop: 'app/plan',
+      Brokers: { path: 'app/brokers', parse: PICKING },
+      BrokerForm: { path: 'app/broker', parse: PICKING },
+      Facilities: { path: 'app/facilities', parse: { ...PICKING, lat: Number, lng: Number } },
+      FacilityForm: { path: 'app/facility', parse: PICKING },
+      StopSummary: 'app/stops/:stopId',
+      Stamp: {
+        path: 'app/stops/:stopId/stamps/:kind',
+        parse: { kind: (kind) => stampKindSchema.catch('arrived').parse(kind) },
+      },
+      Photo: 'app/stops/:stopId/photos/:attachmentId',
+      AdvanceNotice: 'app/stops/:stopId/notice',
+      InvoicePreview: 'app/stops/:stopId/invoice',
+      SendInvoice: { path: 'app/stops/:stopId/send', parse: { selfSent: flag } },
+      ClaimDetail: 'app/claims/:claimId',
+      MarkPaid: 'app/claims/:claimId/paid',
+      Paywall: { path: 'app/pro', parse: { amountCents: Number } },
+    },
+  },
+};

@@ -1,0 +1,69 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { AdvanceNoticeScreen } from '@/components/AdvanceNotice/AdvanceNoticeScreen';
+import { CredentialsScreen } from '@/components/Auth/CredentialsScreen';
+import { ResetPasswordScreen } from '@/components/Auth/ResetPasswordScreen';
+import { BrokerFormScreen } from '@/components/Brokers/BrokerFormScreen';
+import { BrokersScreen } from '@/components/Brokers/BrokersScreen';
+import { ClaimDetailScreen } from '@/components/Claims/ClaimDetailScreen';
+import { MarkPaidScreen } from '@/components/Claims/MarkPaidScreen';
+import { FacilitiesScreen } from '@/components/Facilities/FacilitiesScreen';
+import { FacilityFormScreen } from '@/components/Facilities/FacilityFormScreen';
+import { InvoicePreviewScreen } from '@/components/Invoice/InvoicePreviewScreen';
+import { SendInvoiceScreen } from '@/components/Invoice/SendInvoiceScreen';
+import { PaywallScreen } from '@/components/Paywall/PaywallScreen';
+import { PhotoScreen } from '@/components/Photos/PhotoScreen';
+import { PlanStopScreen } from '@/components/PlanStop/PlanStopScreen';
+import { ProfileFormScreen } from '@/components/Profile/ProfileFormScreen';
+import { ProfileScreen } from '@/components/Profile/ProfileScreen';
+import { StampScreen } from '@/components/Stamps/StampScreen';
+import { StopSummaryScreen } from '@/components/StopSummary/StopSummaryScreen';
+import { SyncScreen } from '@/components/Sync/SyncScreen';
+import type { Routes } from '@/components/routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+const OWN_HEADERS = { headerShown: false };
+
+export function SignedOutStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={OWN_HEADERS}>
+      <Stack.Screen name="SignIn" component={CredentialsScreen} />
+      <Stack.Screen name="SignUp" component={CredentialsScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function SetupStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={OWN_HEADERS}>
+      <Stack.Screen name="ProfileSetup" component={ProfileFormScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function MainStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={OWN_HEADERS}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="EditProfile" component={ProfileFormScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="PlanStop" component={PlanStopScreen} />
+      <Stack.Screen name="Brokers" component={BrokersScreen} />
+      <Stack.Screen name="BrokerForm" component={BrokerFormScreen} />
+      <Stack.Screen name="Facilities" component={FacilitiesScreen} />
+      <Stack.Screen name="FacilityForm" component={FacilityFormScreen} />
+      <Stack.Screen name="StopSummary" component={StopSummaryScreen} />
+      <Stack.Screen name="Stamp" component={StampScreen} />
+      <Stack.Screen name="Photo" component={PhotoScreen} />
+      <Stack.Screen name="AdvanceNotice" component={AdvanceNoticeScreen} />
+      <Stack.Screen name="InvoicePreview" component={InvoicePreviewScreen} />
+      <Stack.Screen name="SendInvoice" component={SendInvoiceScreen} />
+      <Stack.Screen name="ClaimDetail" component={ClaimDetailScreen} />
+      <Stack.Screen name="MarkPaid" component={MarkPaidScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function AlertsCard(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,52 @@
+import { credentialsSchema } from '@detention/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useStore } from 'zustand';
+import type { ScreenProps } from '@/components/routes';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EMAIL_INPUT, FormText } from '@/components/ui/TextField';
+import { useSubmit } from '@/components/ui/useSubmit';
+import { useSession } from '@/stores/hooks';
+import { AuthFrame } from './AuthFrame';
+import { PasswordField } from './PasswordField';
+
+/** Sign-in and Sign-up. */
+export function CredentialsScreen({ route, navigation }: ScreenProps<'SignIn' | 'SignUp'>): ReactElement {
+  const isNew = route.name === 'SignUp';
+  const session = useSession();
+  const wasEnded = useStore(session.store, (state) => state.wasEnded);
+  const form = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email: '', password: '' } });
+  const submit = useSubmit(form, isNew ? session.signUp : session.signIn, { guardsLeaving: false });
+  return (
+    <AuthFrame message={isNew ? 'Create your free account.' : 'Stamp the wait. Get paid for it.'}>
+      {wasEnded && !isNew && (
+        <Banner title="You were signed out" message="Sign in again. Anything unsent is still on this phone." />
+      )}
+      <FormText
+        control={form.control}
+        name="email"
+        label="Email"
+        {...EMAIL_INPUT}
+        autoComplete="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField control={form.control} name="password" label="Password" isNew={isNew} onSubmit={submit} />
+      <Button label={isNew ? 'Create account' : 'Sign in'} onPress={submit} />
+      {isNew ? (
+        <Button kind="quiet" label="I already have an account" onPress={() => navigation.goBack()} />
+      ) : (
+        <>
+          <Button kind="secondary" label="Sign up" onPress={() => navigation.navigate('SignUp')} />
+          <Button
+            kind="quiet"
+            label="Forgot your password?"
+            onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+          />
+        </>
+      )}
+    </AuthFrame>
+  );
+}

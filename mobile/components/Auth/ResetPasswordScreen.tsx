@@ -1,0 +1,54 @@
+import { emailSchema, passwordResetSchema } from '@detention/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import type { ScreenProps } from '@/components/routes';
+import { Button } from '@/components/ui/Button';
+import { EMAIL_INPUT, FormText } from '@/components/ui/TextField';
+import { showToast } from '@/components/ui/toast';
+import { useSubmit } from '@/components/ui/useSubmit';
+import { useSession } from '@/stores/hooks';
+import { AuthFrame } from './AuthFrame';
+import { PasswordField } from './PasswordField';
+
+export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPassword'>): ReactElement {
+  const session = useSession();
+  const [hasAsked, setAsked] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(passwordResetSchema),
+    defaultValues: { email: route.params?.email ?? '', code: '', password: '' },
+  });
+  const submit = useSubmit(form, session.resetPassword, { guardsLeaving: false });
+
+  async function askForCode(): Promise<void> {
+    if (!(await form.trigger('email'))) return;
+    await session.requestResetCode(emailSchema.parse(form.getValues('email')));
+    if (hasAsked) showToast({ title: 'A new code is on its way' });
+    setAsked(true);
+  }
+
+  return (
+    <AuthFrame
+      message={
+        hasAsked
+          ? 'If that address has an account, we emailed it a code.'
+          : 'We will email you a code to set a new password.'
+      }
+    >
+      <FormText control={form.control} name="email" label="Email" {...EMAIL_INPUT} autoComplete="email" />
+      {hasAsked && (
+        <>
+          <FormText control={form.control} name="code" label="Code" inputMode="numeric" autoComplete="one-time-code" />
+          <PasswordField control={form.control} name="password" label="New password" isNew onSubmit={submit} />
+          <Button label="Set password and sign in" onPress={submit} />
+        </>
+      )}
+      <Button
+        kind={hasAsked ? 'secondary' : 'primary'}
+        label={hasAsked ? 'Send another code' : 'Email me a code'}
+        onPress={askForCode}
+      />
+      <Button kind="quiet" label="Back to sign-in" onPress={() => navigation.goBack()} />
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import { brokerSchema, type Broker } from '@detention/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { returnToPlan, useAppNavigation, type ScreenProps } from '@/components/routes';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { CODE_INPUT, EMAIL_INPUT, FormText } from '@/components/ui/TextField';
+import { useSubmit } from '@/components/ui/useSubmit';
+import { useAccount, useRecord } from '@/stores/hooks';
+
+const formSchema = brokerSchema.pick({ name: true, email: true, mcNumber: true });
+
+export function BrokerFormScreen({ route }: ScreenProps<'BrokerForm'>): ReactElement {
+  const broker = useRecord('broker', route.params?.brokerId);
+  if (broker !== undefined) return <BrokerForm broker={broker} pick={route.params?.pick} />;
+  return (
+    <Screen title="Edit broker">
+      <Skeleton cards={1} />
+    </Screen>
+  );
+}
+
+function BrokerForm({ broker, pick }: { broker: Broker | null; pick?: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const { planning } = useAccount();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    values: { name: broker?.name ?? '', email: broker?.email ?? '', mcNumber: broker?.mcNumber ?? '' },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const submit = useSubmit(form, async (details) => {
+    const brokerId = await planning.saveBroker({ ...details, mcNumber: details.mcNumber || null }, broker);
+    if (pick) returnToPlan(navigation, { brokerId });
+    else navigation.goBack();
+  });
+  return (
+    <Screen title={broker ? 'Edit broker' : 'Add broker'} footer={<Button label="Save broker" onPress={submit} />}>
+      <Card>
+        <FormText control={form.control} name="name" label="Broker name" autoCapitalize="words" />
+        <FormText
+          control={form.control}
+          name="email"
+          label="Broker email"
+          hint="Notices and invoices go here."
+          {...EMAIL_INPUT}
+          autoComplete="off"
+        />
+        <FormText control={form.control} name="mcNumber" label="MC number (optional)" {...CODE_INPUT} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { returnToPlan, type ScreenProps } from '@/components/routes';
+import { joinWords } from '@/components/shared/stop-words';
+import { Button } from '@/components/ui/Button';
+import { Card, ListCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Row';
+import { ListScreen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { TextField } from '@/components/ui/TextField';
+import { useAccount, useLocalQuery } from '@/stores/hooks';
+
+const FITS_WITHOUT_SEARCH = 6;
+
+export function BrokersScreen({ route, navigation }: ScreenProps<'Brokers'>): ReactElement {
+  const pick = route.params?.pick;
+  const { records } = useAccount();
+  const { data: brokers } = useLocalQuery(['brokers'], () => records.list('broker'));
+  const [search, setSearch] = useState('');
+  const wanted = search.trim().toLowerCase();
+  const matches = brokers?.filter(({ name, email, mcNumber }) =>
+    joinWords(name, email, mcNumber).toLowerCase().includes(wanted),
+  );
+  return (
+    <ListScreen
+      title={pick ? 'Choose the broker' : 'Brokers'}
+      items={matches ?? []}
+      keyOf={({ id }) => id}
+      renderItem={({ id: brokerId, name, email, mcNumber }) => (
+        <ListCard
+          onPress={() =>
+            pick ? returnToPlan(navigation, { brokerId }) : navigation.navigate('BrokerForm', { brokerId })
+          }
+        >
+          <Row icon="people-outline" title={name} subtitle={joinWords(email, mcNumber)} />
+        </ListCard>
+      )}
+      footer={<Button label="Add broker" icon="add" onPress={() => navigation.navigate('BrokerForm', { pick })} />}
+      empty={
+        brokers ? (
+          <EmptyState
+            icon="people-outline"
+            title={wanted ? 'No broker matches' : 'No brokers yet'}
+            message="Add the broker from your rate confirmation."
+          />
+        ) : (
+          <Skeleton />
+        )
+      }
+    >
+      {brokers && brokers.length > FITS_WITHOUT_SEARCH && (
+        <Card>
+          <TextField
+            label="Search brokers"
+            value={search}
+            onChangeText={setSearch}
+            inputMode="search"
+            autoCorrect={false}
+          />
+        </Card>
+      )}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { formatTimeNear, isOnSite, stopState, stopTimeZone, type StopDetail } from '@detention/core';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { RemindersOffer } from '@/components/Alerts/RemindersOffer';
+import { useAppNavigation } from '@/components/routes';
+import { ProfileButton } from '@/components/shared/ProfileButton';
+import { facilityName, joinWords, loadLabel, STOP_TYPE_LABELS } from '@/components/shared/stop-words';
+import { StopWarnings } from '@/components/Stamps/StopWarnings';
+import { UndoButton } from '@/components/Stamps/UndoButton';
+import { SyncLine } from '@/components/Sync/SyncLine';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useClockValue } from '@/components/ui/useClockValue';
+import { useAccount, useUnsent } from '@/stores/hooks';
+import { ForgotButton } from './ForgotButton';
+import { LiveTotals } from './LiveTotals';
+import { OnSiteActions } from './OnSiteActions';
+import { OtherStops } from './OtherStops';
+import { StampButton } from './StampButton';
+import { StampSteps } from './StampSteps';
+
+export function LogStopScreen(): ReactElement {
+  const detail = useStore(useAccount().stops.store, ({ details, currentId }) => details[currentId ?? '']);
+  // The key scrolls back to the buttons when another stop takes the screen.
+  return detail ? <CurrentStop key={detail.stop.id} detail={detail} /> : <NoStop />;
+}
+
+function NoStop(): ReactElement {
+  const navigation = useAppNavigation();
+  const { stamping, sync } = useAccount();
+  const hasUnsent = useUnsent().length > 0;
+  return (
+    <Screen title="Log Stop" back={false} actions={<ProfileButton />} onRefresh={sync.syncNow}>
+      <EmptyState
+        icon="calendar-outline"
+        title="No stop planned"
+        message="Plan your next pickup or delivery, and it will be ready here."
+        action={{ label: 'Plan a stop', onPress: () => navigation.navigate('PlanStop') }}
+      />
+      <Card title="Already at the dock?">
+        <StampButton label="I'm here now" onPress={stamping.arriveNow} />
+        <Text variant="small" color="secondary" center>
+          Stamps Arrived at once. Add the details while you wait.
+        </Text>
+      </Card>
+      {hasUnsent && <SyncLine />}
+    </Screen>
+  );
+}
+
+function CurrentStop({ detail }: { detail: StopDetail }): ReactElement {
+  const navigation = useAppNavigation();
+  const { sync } = useAccount();
+  const { stop, stamps } = detail;
+  const timeZone = stopTimeZone(detail);
+  const appointment = useClockValue(
+    (nowMs) => stop.appointmentAt && `Appt ${formatTimeNear(stop.appointmentAt, nowMs, timeZone)}`,
+  );
+  const openSummary = (): void => navigation.navigate('StopSummary', { stopId: stop.id });
+  return (
+    <Screen
+      title={facilityName(detail)}
+      eyebrow={
+        stop.termsConfirmed
+          ? joinWords(STOP_TYPE_LABELS[stop.type], loadLabel(detail), appointment ?? 'No appointment')
+          : 'The clock is running'
+      }
+      back={false}
+      actions={
+        <UndoButton stopId={stop.id}>
+          <ProfileButton />
+        </UndoButton>
+      }
+      onRefresh={sync.syncNow}
+    >
+      <LiveTotals detail={detail} timeZone={timeZone} />
+      <StampSteps detail={detail} timeZone={timeZone} />
+      {stamps.some(({ setAside }) => setAside) && (
+        <Banner
+          icon="phone-portrait-outline"
+          title="Two phones stamped this stop"
+          message="Check that the right stamps count."
+          action={{ label: 'Check', onPress: openSummary }}
+        />
+      )}
+      <StopWarnings detail={detail} />
+      {isOnSite(stopState(stop, stamps)) && <OnSiteActions detail={detail} timeZone={timeZone} />}
+      <SyncLine stopId={stop.id} />
+      <RemindersOffer />
+      <Card>
+        <ForgotButton detail={detail} />
+        <Row
+          icon="document-text-outline"
+          title="Stop Summary"
+          subtitle="Photos, map, edit or cancel"
+          onPress={openSummary}
+        />
+      </Card>
+      <OtherStops />
+    </Screen>
+  );
+}

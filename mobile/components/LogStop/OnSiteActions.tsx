@@ -1,0 +1,51 @@
+import { attachmentRoom, formatTime, MAX_PHOTOS_PER_STOP, standingStamps, type StopDetail } from '@detention/core';
+import type { ReactElement } from 'react';
+import { AdvanceNoticeButton } from '@/components/AdvanceNotice/AdvanceNoticeButton';
+import { useAddPhotos } from '@/components/Photos/useAddPhotos';
+import { useAppNavigation } from '@/components/routes';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Row';
+import { Tag } from '@/components/ui/Tag';
+import { useStore } from 'zustand';
+import { useAccount } from '@/stores/hooks';
+
+export function OnSiteActions({ detail, timeZone }: { detail: StopDetail; timeZone: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const { stamping } = useAccount();
+  const resting = useStore(stamping.store, (state) => state.resting);
+  const stopId = detail.stop.id;
+  const addPhotos = useAddPhotos(stopId);
+  const { checkin, completed } = standingStamps(detail.stamps);
+  const photoCount = MAX_PHOTOS_PER_STOP - attachmentRoom('bol', detail.attachments);
+  const hasSignedBol = detail.attachments.some(
+    ({ kind, createdAt }) => kind === 'bol' && createdAt >= (completed?.at ?? ''),
+  );
+  return (
+    <>
+      {completed && !hasSignedBol && (
+        <Banner
+          icon="create-outline"
+          title="Get in and out times signed"
+          message="Ask the dock to write both on the BOL before you leave."
+          action={{ label: 'Photo', onPress: addPhotos }}
+        />
+      )}
+      <Columns>
+        <Button
+          kind="secondary"
+          icon={checkin ? 'checkmark-circle' : 'log-in-outline'}
+          label={checkin ? `In ${formatTime(checkin.at, timeZone, { zone: false })}` : 'Check-in'}
+          disabled={resting}
+          onPress={() =>
+            checkin ? navigation.navigate('Stamp', { stopId, kind: 'checkin' }) : stamping.tap(stopId, 'checkin')
+          }
+        />
+        <Button kind="secondary" icon="camera-outline" label="BOL photo" onPress={addPhotos}>
+          {photoCount > 0 && <Tag label={String(photoCount)} />}
+        </Button>
+      </Columns>
+      <AdvanceNoticeButton detail={detail} />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function PlanCard(): ReactElement | null {
+  return null;
+}

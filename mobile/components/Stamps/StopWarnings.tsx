@@ -1,0 +1,60 @@
+import {
+  describeClockOffset,
+  detentionSoFar,
+  isActive,
+  lateArrivalWeakness,
+  stopState,
+  type StopDetail,
+} from '@detention/core';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useAppNavigation } from '@/components/routes';
+import { Banner } from '@/components/ui/Banner';
+import { useAccount } from '@/stores/hooks';
+
+function missingDetails({ stop, facility, broker }: StopDetail): string[] {
+  return [
+    !facility && 'facility',
+    !stop.termsConfirmed && 'appointment and terms',
+    !broker && 'broker',
+    !stop.loadNo && 'load number',
+  ].filter((name) => name !== false);
+}
+
+/** What could cost the driver this stop's pay, while there is still time to mend it. */
+export function StopWarnings({ detail }: { detail: StopDetail }): ReactElement {
+  const navigation = useAppNavigation();
+  const { serverClock } = useAccount();
+  const clockOffset = useStore(serverClock.store, ({ offsetMs }) => offsetMs && describeClockOffset(offsetMs));
+  const state = stopState(detail.stop, detail.stamps);
+  const detention = detentionSoFar(detail, 0);
+  const late = detention && lateArrivalWeakness(detention);
+  const missing = detention && state !== 'cancelled' ? missingDetails(detail) : [];
+  return (
+    <>
+      {missing.length > 0 && (
+        <Banner
+          icon="create-outline"
+          title="Add the details"
+          message={`The invoice needs: ${missing.join(', ')}.`}
+          action={{ label: 'Add', onPress: () => navigation.push('PlanStop', { stopId: detail.stop.id }) }}
+        />
+      )}
+      {late && <Banner icon="time-outline" title={late.title} message={late.message} />}
+      {!!clockOffset && isActive(state) && (
+        <Banner
+          icon="time-outline"
+          title={`This phone's clock is ${clockOffset}`}
+          message="Stamps use it, and the invoice will say so. Turn on automatic time in Settings."
+        />
+      )}
+      {detail.stamps.some(({ backwardsClockAt }) => backwardsClockAt) && (
+        <Banner
+          icon="time-outline"
+          title="The phone's clock ran backwards"
+          message="A stamp took the time of the one before it. Tap it to put in the right time."
+        />
+      )}
+    </>
+  );
+}

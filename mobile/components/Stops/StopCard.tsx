@@ -1,0 +1,57 @@
+import {
+  finalDetention,
+  formatDateTime,
+  formatMoney,
+  standingStamps,
+  stopState,
+  stopTimeZone,
+  type StopDetail,
+} from '@detention/core';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '@/components/routes';
+import { facilityName, joinWords, loadLabel, STATE_TAGS } from '@/components/shared/stop-words';
+import { useSyncStatus } from '@/components/Sync/useSyncStatus';
+import { ListCard } from '@/components/ui/Card';
+import { Row, Wrap } from '@/components/ui/Row';
+import { Tag, type TagProps } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+
+const CLAIM_TAGS: Record<'open' | 'paid' | 'denied', TagProps> = {
+  open: { label: 'Invoiced' },
+  paid: { label: 'Paid' },
+  denied: { label: 'Denied', tone: 'red' },
+};
+
+export function StopCard({ detail }: { detail: StopDetail }): ReactElement {
+  const navigation = useAppNavigation();
+  const { stop, stamps, claim, broker } = detail;
+  const sync = useSyncStatus(stop.id);
+  const state = stopState(stop, stamps);
+  const payCents = state === 'departed' ? finalDetention(detail)?.payCents : undefined;
+  const when = standingStamps(stamps).arrived?.at ?? stop.appointmentAt;
+  return (
+    <ListCard onPress={() => navigation.navigate('StopSummary', { stopId: stop.id })}>
+      <Row title={facilityName(detail)} subtitle={when && formatDateTime(when, stopTimeZone(detail))}>
+        {payCents !== undefined && (
+          <Text variant="figure" color={payCents > 0 ? 'green' : 'secondary'}>
+            {formatMoney(payCents)}
+          </Text>
+        )}
+      </Row>
+      <Wrap>
+        <Tag
+          {...(claim
+            ? CLAIM_TAGS[claim.status]
+            : payCents
+              ? { label: 'To invoice', tone: 'amber' }
+              : STATE_TAGS[state])}
+        />
+        {!sync.isSynced && <Tag label={sync.label} tone={sync.tone} icon={sync.icon} />}
+        {stamps.some(({ setAside }) => setAside) && <Tag label="Two phones" tone="amber" />}
+        <Text variant="small" color="secondary" numberOfLines={1}>
+          {joinWords(loadLabel(detail), broker?.name)}
+        </Text>
+      </Wrap>
+    </ListCard>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '@/components/routes';
+import { Banner } from '@/components/ui/Banner';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useIsReachable } from '@/stores/hooks';
+import { useSyncStatus } from './useSyncStatus';
+
+export function SyncLine({ stopId }: { stopId?: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const { label, icon, firstFailure, isSynced } = useSyncStatus(stopId);
+  const isReachable = useIsReachable();
+  const open = (): void => navigation.navigate('Sync');
+  if (firstFailure)
+    return <Banner tone="red" title={label} message={firstFailure} action={{ label: 'Review', onPress: open }} />;
+  return (
+    <Touchable onPress={open} style={styles.line}>
+      <Icon name={icon} size={16} color="secondary" />
+      <Text variant="small" color="secondary" style={styles.words}>
+        {isSynced || isReachable ? label : `${label}. Sends when there is signal.`}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  words: { flexShrink: 1 },
+});
