@@ -9,6 +9,8 @@ export interface DirectoryEntry {
   facility: Facility;
   /** What the search reads. Slow to make for a whole directory, so the phone keeps it on disk. */
   text: string;
+  /** The driver's own pin, which outranks the facility's. */
+  pin?: Position;
 }
 
 export interface FacilityQuery {
@@ -44,7 +46,8 @@ function byDistance(entries: readonly DirectoryEntry[], near: Position): Directo
   const unpinned = 1e8;
   // Distance and place share one number, so the engine sorts natively, with no comparison function.
   const keys = new Float64Array(entries.length);
-  entries.forEach(({ facility: { lat, lng } }, place) => {
+  entries.forEach(({ facility, pin }, place) => {
+    const { lat, lng } = pin ?? facility;
     const cosine =
       lat === null || lng === null
         ? null
