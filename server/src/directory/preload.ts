@@ -2,7 +2,7 @@ import { inArray } from 'drizzle-orm';
 import type { Context } from '../context';
 import { facilities } from '../records/tables';
 import { savePlaces, writeDirectory, type SharedPlace } from './shared-rows';
-import pinned from './starter/pinned.json';
+import pinned from './starter/pinned.json' with { type: 'json' };
 
 const STARTER = pinned as SharedPlace[];
 

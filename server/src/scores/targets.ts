@@ -1,6 +1,6 @@
 import { brokerPool, facilityPool, searchWords, US_STATES, type ScorePool, type TargetType } from '@detention/core';
 import { and, eq, inArray, or, type SQLWrapper } from 'drizzle-orm';
-import publicMailDomains from 'email-providers/all.json';
+import publicMailDomains from 'email-providers/all.json' with { type: 'json' };
 import { v5 as uuidFromName } from 'uuid';
 import type { Db } from '../db/types';
 import { isPreloaded } from '../directory/shared-rows';
