@@ -8,7 +8,6 @@ const CELL = `padding:6px 16px 6px 0;border-bottom:1px solid ${rule};vertical-al
 export function letterMessage(to: string, letter: Letter, carrier: NonNullable<Message['onBehalfOf']>): Message {
   const { subject, paragraphs, facts } = letter;
   const [opening = '', ...rest] = paragraphs;
-  const closing = [...rest, `Thank you, ${carrier.name}`];
   const footer = `Sent for the carrier by Detention Pay. Replies go to ${carrier.address}.`;
   const factLines = facts.map(([label, value]) => oneLine(`${label}: ${value}`)).join('\n');
   const factRows = facts.map(([label, value]) =>
@@ -19,13 +18,16 @@ export function letterMessage(to: string, letter: Letter, carrier: NonNullable<M
     { style: `font:15px/1.5 Helvetica,Arial,sans-serif;color:${ink};max-width:600px` },
     element('p', {}, opening),
     element('table', { style: 'border-collapse:collapse;font-size:15px' }, factRows),
-    closing.map((text) => element('p', {}, text)),
+    rest.map((text) => element('p', {}, text)),
+    element('p', {}, 'Thank you,', element('br', {}), carrier.name),
     element('p', { style: `font-size:12px;color:${muted}` }, footer),
   );
   return {
     to,
     subject,
-    text: [oneLine(opening), factLines, ...closing.map(oneLine), footer].join('\n\n'),
+    text: [oneLine(opening), factLines, ...rest.map(oneLine), `Thank you,\n${oneLine(carrier.name)}`, footer].join(
+      '\n\n',
+    ),
     html: `<!DOCTYPE html>${element('html', { lang: 'en' }, body).html}`,
     onBehalfOf: carrier,
   };

@@ -41,10 +41,15 @@ it('fits 20 grainy photos in a mail, with the load number on every page', async 
     .jpeg()
     .toBuffer();
   expect(grainy.length * 20).toBeGreaterThan(2 * PHOTO_BUDGET_BYTES);
-  for (let count = 0; count < 20; count++) okBody(await uploadFile(driver, { stopId: stop.id }, grainy));
+  // Each is cropped differently, since a PDF stores equal pictures once.
+  for (let left = 0; left < 20; left++) {
+    const photo = await sharp(grainy).extract({ left, top: 0, width: 1180, height: 1600 }).toBuffer();
+    okBody(await uploadFile(driver, { stopId: stop.id }, photo));
+  }
 
   const { bytes } = await invoiceOf(stop.id);
   const pages = await pdfPages(bytes);
+  expect(bytes.length).toBeGreaterThan(PHOTO_BUDGET_BYTES / 3);
   expect(bytes.length).toBeLessThan(PHOTO_BUDGET_BYTES + 200_000);
   expect(pages.filter((page) => page.includes('Load 48213'))).toHaveLength(22);
   expect(pages[1].match(/\/proof\/[\w-]{22,}/g)).toHaveLength(20);
