@@ -1,14 +1,13 @@
 import { buildFeatures } from './build-features';
 
-// Importing Firebase throws in a build that left it out. Once loaded, it also reports uncaught errors.
-const loading = buildFeatures.crashlytics
-  ? import('@react-native-firebase/crashlytics').then(({ getCrashlytics, recordError }) => {
-      const crashlytics = getCrashlytics();
-      return (error: Error) => recordError(crashlytics, error);
-    })
+// Loading Firebase throws in a build that left it out. Where it is in, it must load now to catch uncaught errors.
+const firebase: typeof import('@react-native-firebase/crashlytics') | null = buildFeatures.crashlytics
+  ? // eslint-disable-next-line @typescript-eslint/no-require-imports
+    require('@react-native-firebase/crashlytics')
   : null;
+const crashlytics = firebase?.getCrashlytics();
 
 export function reportError(error: unknown): void {
   console.error(error);
-  loading?.then((record) => record(error instanceof Error ? error : new Error(String(error)))).catch(console.error);
+  if (crashlytics) firebase?.recordError(crashlytics, error instanceof Error ? error : new Error(String(error)));
 }

@@ -1,0 +1,70 @@
+// Importing this puts a fake in place of each native package. They copy documented behaviour, quirks included.
+import { randomUUID } from 'node:crypto';
+import { disk, fakeFileSystem, fakeImageManipulator } from './fake-files';
+import { fakeLocation, fakeTaskManager } from './fake-location';
+import { fakeNotifications } from './fake-notifications';
+import { fakeKeyValueStore, fakeSecureStore, fakeSqlite } from './fake-storage';
+import { answerFor, newProcess, phone, prompt } from './phone';
+
+export const natives = {
+  'expo-location': fakeLocation,
+  'expo-task-manager': fakeTaskManager,
+  'expo-notifications': fakeNotifications,
+  'expo-sqlite': fakeSqlite,
+  'expo-sqlite/kv-store': fakeKeyValueStore,
+  'expo-secure-store': fakeSecureStore,
+  'expo-file-system': fakeFileSystem,
+  'expo-image-manipulator': fakeImageManipulator,
+  'expo-image-picker': {
+    UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+    CameraType: { back: 'back' },
+    async requestCameraPermissionsAsync() {
+      prompt('camera');
+      return answerFor('camera');
+    },
+    launchCameraAsync: jest.fn(),
+    launchImageLibraryAsync: jest.fn(),
+    getPendingResultAsync: jest.fn(async (): Promise<object | null> => null),
+  },
+  'expo-document-picker': { getDocumentAsync: jest.fn() },
+  'expo-print': {
+    printToFileAsync: jest.fn(async ({ html }: { html: string }) => {
+      const uri = `file:///Caches/Print/${randomUUID()}.pdf`;
+      disk.set(uri, `PDF of ${html}`);
+      return { uri };
+    }),
+  },
+  'expo-sharing': { shareAsync: jest.fn() },
+  'expo-crypto': { randomUUID },
+  'expo-haptics': { NotificationFeedbackType: {}, notificationAsync: async () => undefined },
+  'expo-constants': { expoConfig: {} as object },
+  '@react-native-community/netinfo': { configure: jest.fn(), addEventListener: () => () => undefined },
+  'react-native': {
+    Platform: {
+      Version: 34,
+      get OS() {
+        return phone.system;
+      },
+    },
+    Linking: { openSettings: jest.fn(), sendIntent: jest.fn() },
+    AppState: {
+      addEventListener(_event: string, listener: (state: string) => void) {
+        const { foregroundListeners } = phone.process;
+        foregroundListeners.add(listener);
+        return { remove: () => foregroundListeners.delete(listener) };
+      },
+    },
+  },
+};
+
+// Expo loads its fetch on first use, and needs the whole of React Native for that.
+void globalThis.fetch;
+for (const [name, fake] of Object.entries(natives)) jest.doMock(name, () => fake);
+
+/** Starts the app's code anew, as its entry file does. Whatever ran before is dead, with no chance to tidy up. */
+export function startProcess() {
+  jest.resetModules();
+  phone.process = newProcess();
+  jest.requireActual('@/device/alerts/background');
+  return jest.requireActual<typeof import('@/device')>('@/device').device;
+}
