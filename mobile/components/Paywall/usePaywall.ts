@@ -1,21 +1,22 @@
 import type { GatedFeature } from '@detention/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useAppNavigation } from '@/components/routes';
-import { useAccount } from '@/stores/hooks';
+import { showError, showToast } from '@/components/ui/toast';
+import { useAccount, useEntitlement } from '@/stores/hooks';
+
+type Action = () => unknown;
 
 /** Runs `action` now if the plan allows the feature. Otherwise opens the Paywall, and runs it after a purchase. */
-export type Gate = (feature: GatedFeature, action: () => unknown, context?: { amountCents?: number }) => unknown;
+export type Gate = (feature: GatedFeature, action: Action, context?: { amountCents?: number }) => unknown;
 
-let waitingAction: (() => unknown) | null = null;
+/** What the driver was doing when the Paywall opened. Route params must be plain data, so it waits here. */
+let waitingAction: Action | null = null;
 
-/** What the driver was doing when the Paywall opened. Gives it once. */
-export function takeWaitingAction(): (() => unknown) | null {
-  const action = waitingAction;
-  waitingAction = null;
-  return action;
-}
-
-function waitForPurchase(action: () => unknown): void {
+function replaceWaitingAction(action: Action | null): Action | null {
+  const previous = waitingAction;
   waitingAction = action;
+  return previous;
 }
 
 export function usePaywall(): Gate {
@@ -23,7 +24,25 @@ export function usePaywall(): Gate {
   const navigation = useAppNavigation();
   return (feature, action, context) => {
     if (profile.canUse(feature)) return action();
-    waitForPurchase(action);
+    replaceWaitingAction(action);
     return navigation.navigate('Paywall', { feature, ...context });
   };
+}
+
+/** For the Paywall: closes it and resumes the action once Pro is on, by whatever way it came. */
+export function useResumeWithPro(): void {
+  const navigation = useAppNavigation();
+  const { isPro } = useEntitlement();
+  const isFocused = useIsFocused();
+
+  // Closing the Paywall drops the action, so that a later purchase does not set it off.
+  useEffect(() => navigation.addListener('beforeRemove', () => void replaceWaitingAction(null)), [navigation]);
+
+  useEffect(() => {
+    if (!isPro || !isFocused) return;
+    const action = replaceWaitingAction(null);
+    navigation.goBack();
+    showToast({ title: 'Pro is on', icon: 'checkmark-circle-outline' });
+    Promise.resolve().then(action).catch(showError);
+  }, [isPro, isFocused, navigation]);
 }
