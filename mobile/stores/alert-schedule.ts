@@ -51,14 +51,17 @@ export function startAlertSchedule(foundation: Foundation, permissions: AlertPer
     mutex.runExclusive(runOnce).catch(device.reportError);
   }
 
-  for (const store of [stops.store, profile.store, permissions.store]) onClose(store.subscribe(update));
-  onClose(
+  const stopListening = [
+    ...[stops.store, profile.store, permissions.store].map((store) => store.subscribe(update)),
     device.onForeground(() => {
       mustRenew = true;
       update();
     }),
-  );
-  onClose(update);
+  ];
+  onClose(() => {
+    stopListening.forEach((stop) => stop());
+    update();
+  });
   update();
   return () => mutex.waitForUnlock();
 }

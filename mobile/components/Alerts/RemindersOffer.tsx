@@ -1,5 +1,34 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Columns, Row } from '@/components/ui/Row';
+import { useAccount, useUser } from '@/stores/hooks';
+import { AlertWarnings } from './AlertWarnings';
+import { useAlertToggles } from './useAlertToggles';
 
-export function RemindersOffer(): ReactElement | null {
-  return null;
+/** Offers what the plan allows, once. It never leads to the Paywall in the middle of a stop. */
+export function RemindersOffer(): ReactElement {
+  const { alerts } = useAccount();
+  const { reminders: isWanted } = useUser();
+  const { reminders, lacksNotifications, turnOn, allowNotifications } = useAlertToggles();
+  const mayOffer = useStore(alerts.store, (state) => state.mayOffer);
+  const hasOffer = mayOffer && (reminders.isLocked ? lacksNotifications : !isWanted);
+  const offer = reminders.isLocked
+    ? { subtitle: 'Get a reminder when a stop is still open after 12 hours.', accept: allowNotifications }
+    : { subtitle: 'Know when free time ends, and see your total every hour.', accept: () => turnOn('reminders') };
+  return (
+    <>
+      <AlertWarnings />
+      {hasOffer && (
+        <Card>
+          <Row icon="notifications-outline" title="Want reminders?" subtitle={offer.subtitle} />
+          <Columns>
+            <Button kind="quiet" label="No thanks" onPress={alerts.endOffer} />
+            <Button kind="secondary" label="Turn on" onPress={offer.accept} />
+          </Columns>
+        </Card>
+      )}
+    </>
+  );
 }
