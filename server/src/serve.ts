@@ -1,20 +1,18 @@
 import type { AddressInfo } from 'node:net';
+import { SECOND_MS } from '@detention/core';
 import { buildApp } from './app';
 import { backgroundJobs } from './background';
 import type { Context } from './context';
 import { preloadDirectory } from './directory/preload';
 import { OperatorError } from './operator-error';
 
-/** Serves until SIGINT or SIGTERM, then lets running requests and jobs finish. A second signal ends it at once. */
+const SHUTDOWN_LIMIT_MS = 15 * SECOND_MS;
+
+/** Serves until SIGINT or SIGTERM, then lets running requests and jobs finish. */
 export async function serve(context: Context): Promise<void> {
   const { config, log } = context;
-  const stopRequested = new Promise<void>((resolve) => {
-    const stop = (): void => {
-      process.off('SIGINT', stop).off('SIGTERM', stop);
-      resolve();
-    };
-    process.on('SIGINT', stop).on('SIGTERM', stop);
-  });
+  // The listeners stay, because under npm one Ctrl-C arrives twice.
+  const stopRequested = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   await preloadDirectory(context);
   const app = await buildApp(context);
   await app.ready();
@@ -32,5 +30,12 @@ export async function serve(context: Context): Promise<void> {
 
   await stopRequested;
   log.info('stopping');
+  setTimeout(() => {
+    log.error('gave up waiting for requests and jobs to finish');
+    process.exit(1);
+  }, SHUTDOWN_LIMIT_MS).unref();
+  // Node closes only the connections that are idle now, and would keep the busy ones alive afterwards.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
   await Promise.all([app.close(), jobs.stop()]);
+  clearInterval(sweep);
 }

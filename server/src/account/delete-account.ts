@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { removeFiledMail } from '../mail/post';
 import { withdrawScores } from '../scores/recount';
 import { removeFilesNow, scheduleRemoval } from '../storage/removals';
 import { users } from './tables';
@@ -13,4 +14,5 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     await scheduleRemoval(tx, userId, context.clock());
   });
   await removeFilesNow(context, userId);
+  await removeFiledMail(context.config, userId);
 }

@@ -1,0 +1,63 @@
+import { syncPageSchema, toInstant } from '@detention/core';
+import { aBroker, aDetail, aStop } from '@detention/core/testing';
+import { expect, it } from 'vitest';
+import { writeAccount } from '../../src/account/write-account';
+import { brokers, stops } from '../../src/records/tables';
+import { saveStop } from '../support';
+import { fullAccount } from '../support/full-account';
+import { pullPages } from '../support/inspect';
+import { sharedServer } from '../support/shared-server';
+
+const server = sharedServer();
+
+it("restores every kind of record, in exactly the models' shape", async () => {
+  const { driver } = await fullAccount(server);
+  const { body } = await driver.get('/sync');
+  expect(syncPageSchema.parse(body)).toStrictEqual(body);
+  expect(Object.entries(body.records).filter(([, list]) => (list as []).length === 0)).toEqual([]);
+  expect(body).toMatchObject({ more: false, user: { id: driver.id }, serverTime: toInstant(server.clock.now()) });
+});
+
+it('pages without splitting a revision, and gives each record once', async () => {
+  const driver = await server.signUp();
+  for (let batch = 0; batch < 8; batch++) {
+    await writeAccount(server.db, driver.id, async ({ tx, revision }) => {
+      const owned = { ownerId: driver.id, revision };
+      await tx.insert(stops).values(Array.from({ length: 200 }, () => ({ ...aStop(), ...owned })));
+      await tx.insert(brokers).values(Array.from({ length: 100 }, () => ({ ...aBroker(), ...owned })));
+    });
+  }
+  const pages = (await pullPages(driver)).map(({ records }) =>
+    [...records.stop, ...records.broker].map(({ id }) => id),
+  );
+  expect(pages.map((ids) => ids.length)).toEqual([1200, 1200]);
+  expect(new Set(pages.flat()).size).toBe(2400);
+});
+
+it('misses nothing that is written while a phone pulls', async () => {
+  const driver = await server.signUp();
+  const details = Array.from({ length: 12 }, () => aDetail());
+  let isWriting = true;
+  const writes = Promise.all(details.map((detail) => saveStop(driver, detail))).finally(() => (isWriting = false));
+  const seen = new Map<string, string>();
+  for (let cursor = 0, isLast = false; !isLast;) {
+    isLast = !isWriting;
+    for (const page of await pullPages(driver, cursor)) {
+      for (const { id, state } of page.records.stop) seen.set(id, state);
+      for (const { id, at } of page.records.stamp) seen.set(id, at);
+      cursor = page.cursor;
+    }
+  }
+  await writes;
+  const expected = details.flatMap(({ stop, stamps }) => [
+    [stop.id, 'departed'],
+    ...stamps.map(({ id, at }) => [id, at]),
+  ]);
+  expect(Object.fromEntries(seen)).toEqual(Object.fromEntries(expected));
+});
+
+it('starts over for a cursor from before a restored backup', async () => {
+  const driver = await server.signUp();
+  await saveStop(driver);
+  expect((await driver.get('/sync?since=9999')).body).toEqual((await driver.get('/sync')).body);
+});
