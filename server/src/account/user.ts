@@ -3,6 +3,6 @@ import { pickModel } from '../db/pick-model';
 import type { UserRow } from './tables';
 
 /** The plan reads "free" from the moment that Pro expires, with no job to change the row. */
-export function toUser(row: UserRow, nowMs = 0): User {
+export function toUser(row: UserRow, nowMs: number): User {
   return pickModel(userSchema, { ...row, plan: hasPro(row, nowMs) ? 'pro' : 'free' });
 }

@@ -2,7 +2,7 @@ import { problemSchema } from '@detention/core';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import type { App } from './types';
 
 export const NO_CONTENT = { 204: z.undefined().describe('Done') };
@@ -11,7 +11,7 @@ export async function describeApi(app: App): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Detention Pay API', version },
+      info: { title: 'Detention Pay API', version: manifest.version },
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform({ schema = {}, route, ...rest }) {

@@ -18,7 +18,7 @@ export async function openS3Storage(bucketUrl: string, config: Config): Promise<
   async function send(method: string, path: string, body?: Buffer): Promise<Buffer | null> {
     const response = await client.fetch(`${bucketUrl}/${path}`, {
       method,
-      body,
+      body: body && new Uint8Array(body),
       signal: AbortSignal.timeout(MINUTE_MS),
     });
     const answer = Buffer.from(await response.arrayBuffer());
