@@ -21,6 +21,7 @@ const HAPTICS = { stamp: Haptics.NotificationFeedbackType.Success, warning: Hapt
 export const device: Device = {
   serverUrl,
   clock: () => Date.now(),
+  wait: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
   timeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
   newId: randomUUID,
   // Short enough to type from a printed invoice: a UUID's 122 random bits, and 16 more.
