@@ -7,7 +7,8 @@ const DOLLAR_SUFFIX = /(\$|usd)?((\/|per|an)(h|hr|hour))?$/;
 /** Cents from "$75", "75.00", " 75 ", "75,50", "1,250" or "75/hr"; null for anything else. */
 export function parseDollars(text: string): number | null {
   const match = DOLLARS.exec(text.toLowerCase().replace(/\s/g, '').replace(DOLLAR_SUFFIX, ''));
-  if (!match || !/\d/.test(text)) return null;
+  // "7 5" could be 75 or 7.50.
+  if (!match || !/\d/.test(text) || /\d\s+\d/.test(text)) return null;
   const [, signBefore, signAfter, whole = '', afterPoint, afterComma] = match;
   const cents = Number(whole.replace(/,/g, '')) * 100 + Number((afterPoint ?? afterComma ?? '').padEnd(2, '0'));
   return signBefore || signAfter ? -cents : cents;
