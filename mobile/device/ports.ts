@@ -84,6 +84,7 @@ type Unsubscribe = () => void;
 export interface Device {
   serverUrl: string;
   clock: Clock;
+  wait(ms: number): Promise<void>;
   timeZone(): string;
   newId(): string;
   newLinkToken(): string;

@@ -67,10 +67,16 @@ export function createPinCheck(foundation: Foundation): PinCheck {
       if (!stamp || !position || !detail.facility) return;
       const meters = movesPin ? 0 : metersFromPin(stamp, sitePin(detail));
       const outcome = { distanceFromPinM: meters, confirmedFar: isFarFromPin(meters) };
+      const isHeld = outbox.store.getState().entries.some(({ heldFor }) => heldFor === stampId);
       const writes: Write[] = movesPin
-        ? [{ type: 'pin', record: newPin(foundation, detail.facility.id, detail, position) }]
+        ? [
+            {
+              type: 'pin',
+              record: newPin(foundation, detail.facility.id, detail, position),
+              heldFor: isHeld ? stampId : undefined,
+            },
+          ]
         : [];
-      const isHeld = outbox.store.getState().entries.some(({ record, held }) => record.id === stampId && held);
       if (isHeld) await outbox.amend(stampId, outcome);
       else writes.push({ type: 'stamp', record: revise(stamp, outcome, device.clock()) });
       if (writes.length > 0) await outbox.add(writes);

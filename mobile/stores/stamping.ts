@@ -39,9 +39,9 @@ export interface Stamping {
 export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stamping {
   const { device, outbox, stops, serverClock, signal } = foundation;
   const store = createStore<StampingState>(() => ({ locatingIds: [], undoable: null, resting: false }));
-  const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
   const unsent = (): OutboxEntry[] => outbox.store.getState().entries;
-  const entryOf = (stamp: Stamp): OutboxEntry | undefined => unsent().find(({ record }) => record.id === stamp.id);
+  /** The undo window may end while an undo is still being written, and must not release that stamp. */
+  const takenBack = new WeakSet<Stamp>();
 
   async function once(write: (tappedMs: number) => Promise<Stamp | null>): Promise<Stamp | null> {
     if (store.getState().resting) return null;
@@ -50,7 +50,7 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
     try {
       return await write(tappedMs);
     } finally {
-      void pause(DOUBLE_TAP_MS).then(() => store.setState({ resting: false }));
+      void device.wait(DOUBLE_TAP_MS).then(() => store.setState({ resting: false }));
     }
   }
 
@@ -63,25 +63,27 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
     const clockOffsetMs = serverClock.store.getState().offsetMs;
     const stamp = newStamp(foundation, { stopId: stop.id, kind, ...timeOfTap(kind, tappedMs, stamps), clockOffsetMs });
     store.setState(({ locatingIds }) => ({ locatingIds: [...locatingIds, stamp.id] }));
-    await outbox.add([...before, { type: 'stamp', record: stamp, held: true }]);
+    const writes: Write[] = [...before, { type: 'stamp', record: stamp }];
+    await outbox.add(writes.map((write) => ({ ...write, heldFor: stamp.id })));
     device.haptic('stamp');
     store.setState({ undoable: stamp });
     stops.choose(stop.id);
-    void finish(stamp, [stamp.id, ...before.map(({ record }) => record.id)]);
+    void finish(stamp);
     return stamp;
   }
 
   /** Whatever goes wrong after the tap, the stamp is released as it stands. */
-  async function finish(stamp: Stamp, heldIds: string[]): Promise<void> {
-    const undoWindow = pause(UNDO_WINDOW_MS).then(() => {
+  async function finish(stamp: Stamp): Promise<void> {
+    const undoWindow = device.wait(UNDO_WINDOW_MS).then(() => {
       if (store.getState().undoable === stamp) store.setState({ undoable: null });
     });
     await Promise.all([undoWindow, addPosition(stamp).catch(device.reportError)]);
-    outbox.release(({ record }) => heldIds.includes(record.id));
+    if (!takenBack.has(stamp)) outbox.release(stamp.id);
   }
 
   async function addPosition(stamp: Stamp): Promise<void> {
-    const isWanted = (): boolean => !signal.aborted && entryOf(stamp) !== undefined;
+    const isWanted = (): boolean =>
+      !signal.aborted && !takenBack.has(stamp) && unsent().some(({ heldFor }) => heldFor === stamp.id);
     try {
       const fix = await device.locate();
       if (!isWanted()) return;
@@ -99,18 +101,16 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
   /** Removes a held stamp with all that rests on it: later stamps, the pin it set, a stop that it began. */
   async function takeBack(stamp: Stamp): Promise<void> {
     if (store.getState().undoable === stamp) store.setState({ undoable: null });
-    if (!entryOf(stamp)?.held) return;
-    await stops.act(stamp.stopId, async ({ stop }) => {
-      const own = entryOf(stamp);
-      if (own?.type !== 'stamp' || !own.held) return;
-      const beganStop = stamp.kind === 'arrived' && !stop.termsConfirmed && !stop.facilityId;
-      const isOwnPin = (entry: OutboxEntry): boolean =>
-        entry.type === 'pin' && entry.record.lat === own.record.lat && entry.record.lng === own.record.lng;
-      await outbox.discard((entry) => {
-        if (parentIdOf(entry) !== stamp.stopId) return entry.seq > own.seq && isOwnPin(entry);
-        return beganStop || (entry.seq >= own.seq && entry.type === 'stamp' && isBuiltOn(entry.record, stamp));
-      });
-    });
+    const first = unsent().find(({ heldFor }) => heldFor === stamp.id);
+    if (!first || takenBack.has(stamp)) return;
+    const restsOnIt = (entry: OutboxEntry): boolean => {
+      if (entry.seq < first.seq || parentIdOf(entry) !== stamp.stopId) return false;
+      return (
+        first.type === 'stop' || (entry.type === 'stamp' && (stamp.kind === 'arrived' || entry.record.id === stamp.id))
+      );
+    };
+    takenBack.add(stamp);
+    await stops.act(stamp.stopId, () => outbox.discard((entry) => entry.heldFor === stamp.id || restsOnIt(entry)));
     if (stamp.kind === 'arrived') pinCheck.withdraw(stamp.stopId);
   }
 
@@ -123,15 +123,11 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
     arriveNow: () =>
       once((tappedMs) => {
         const stop = newStop(foundation, { termsConfirmed: false });
-        return stampAt({ stop, stamps: [] }, 'arrived', tappedMs, [{ type: 'stop', record: stop, held: true }]);
+        return stampAt({ stop, stamps: [] }, 'arrived', tappedMs, [{ type: 'stop', record: stop }]);
       }),
     async undo() {
       const { undoable } = store.getState();
       if (undoable) await takeBack(undoable);
     },
   };
-}
-
-function isBuiltOn(later: Stamp, stamp: Stamp): boolean {
-  return later.id === stamp.id || stamp.kind === 'arrived';
 }

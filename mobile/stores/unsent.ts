@@ -18,7 +18,7 @@ export interface Unsent {
   keepAsNewStop(stopId: string): Promise<void>;
 }
 
-export function createUnsent({ device, outbox, stops, sync }: Foundation): Unsent {
+export function createUnsent({ device, outbox, records, stops, sync }: Foundation): Unsent {
   async function copyFile(attachment: Attachment, stopId: string): Promise<Write[]> {
     const uri = await device.files.uri(attachment);
     if (!uri) return [];
@@ -32,6 +32,10 @@ export function createUnsent({ device, outbox, stops, sync }: Foundation): Unsen
     retry: (matches) => outbox.setFailure((entry) => entry.failure !== null && matches(entry), null),
     async discard(change) {
       await outbox.discard((entry) => isSameRecord(entry, change) && entry.seq >= change.seq);
+      // With no copy on the server, there is nothing left for its stamps or pins to belong to.
+      const { type, record } = change;
+      if (type !== 'user' && !(await records.get(type, record.id)))
+        await outbox.discard((entry) => parentIdOf(entry) === record.id && entry.type !== type);
       void sync.syncNow();
     },
     keepAsNewStop: (oldId) =>

@@ -9,8 +9,8 @@ import { parseRow, recordsOfType, ROW_COLUMNS, rowValues, type Typed } from './r
 export type Write = Typed & {
   removes?: boolean;
   request?: ClaimWrite | AdvanceNoticeWrite;
-  /** Not sent until released. Never stored, so a restart releases it. */
-  held?: boolean;
+  /** Not sent until the stamp with this id is released. Never stored, so a restart releases it. */
+  heldFor?: string;
 };
 
 export type OutboxEntry = Write & { seq: number; failure: Problem | null };
@@ -27,7 +27,7 @@ export interface Outbox {
   add(writes: Write[], replaces?: Match): Promise<void>;
   /** Changes a record in each of its entries. Only for held ones, which the server can't have seen. */
   amend(id: string, changes: object): Promise<void>;
-  release(matches: Match): void;
+  release(stampId: string): void;
   discard(matches: Match): Promise<void>;
   /** Null makes failed entries ready to send again. */
   setFailure(matches: Match, failure: Problem | null): Promise<void>;
@@ -124,7 +124,11 @@ export async function openOutbox({ database, owner, onChange }: OutboxOptions): 
       patch(targets, amended);
       await onChange([]);
     },
-    release: (matches) => patch(matching(matches), (entry) => ({ ...entry, held: false })),
+    release: (stampId) =>
+      patch(
+        matching(({ heldFor }) => heldFor === stampId),
+        (entry) => ({ ...entry, heldFor: undefined }),
+      ),
     async setFailure(matches, failure) {
       const targets = matching(matches);
       if (targets.length === 0) return;

@@ -42,7 +42,7 @@ export function nextToSend(
   return entries.find(
     (entry, index) =>
       laneOf(entry) === lane &&
-      !entry.held &&
+      !entry.heldFor &&
       !entry.failure &&
       !passedOver.has(entry.seq) &&
       !entries.slice(0, index).some((earlier) => waitsFor(entry, earlier)),

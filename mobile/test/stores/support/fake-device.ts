@@ -19,6 +19,8 @@ export function createHardware(serverUrl: string, clock: () => number) {
     isKeychainLocked: false,
     files: new Map<string, Blob>(),
     locate: async () => GOOD_FIX,
+    /** Ends the waits that are under way, such as the undo window. They never end by themselves. */
+    waits: [] as { ms: number; end: () => void }[],
     /** What the next picker gives. */
     picks: [] as Blob[],
     reportedErrors: [] as unknown[],
@@ -63,6 +65,7 @@ export function createFakeDevice(hardware: Hardware, isAlive: () => boolean): De
   return {
     serverUrl: hardware.serverUrl,
     clock: () => hardware.clock(),
+    wait: (ms) => new Promise((end) => hardware.waits.push({ ms, end })),
     timeZone: () => 'America/Chicago',
     newId: randomUUID,
     newLinkToken: () => randomBytes(16).toString('hex'),

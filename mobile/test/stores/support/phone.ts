@@ -1,4 +1,5 @@
-import type { Credentials } from '@detention/core';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Credentials, StampKind } from '@detention/core';
 import type { TestServer } from '@detention/server/testing';
 import type { Device } from '@/device/ports';
 import { openSession } from '@/stores/session';
@@ -45,6 +46,21 @@ export async function startPhone(server: TestServer, { email, password }: Creden
       run = await launch();
     },
     detail: async (stopId: string) => (await phone.account.records.details([stopId]))[0]!,
+    /** Ends the app's waits of up to this length, and lets it react. */
+    async pass(upToMs = Infinity) {
+      await nextTurn();
+      for (const { ms, end } of hardware.waits.splice(0)) {
+        if (ms <= upToMs) end();
+        else hardware.waits.push({ ms, end });
+      }
+      await nextTurn();
+    },
+    /** A tap, with its fix and undo window over. */
+    async stamp(stopId: string, kind: StampKind) {
+      const stamp = await phone.account.stamping.tap(stopId, kind);
+      await phone.pass();
+      return stamp!;
+    },
     /** Two passes, since an upload can free a send that was waiting for it. */
     async sync() {
       await phone.account.sync.syncNow();
