@@ -43,7 +43,9 @@ export interface WorkspaceOptions extends Pick<Workspace, 'device' | 'userId' | 
 
 export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptions): Promise<Workspace> {
   const { device, userId, database, signal } = given;
-  const onClose: Workspace['onClose'] = (cleanUp) => signal.addEventListener('abort', cleanUp);
+  const cleanUps: (() => void)[] = [];
+  const onClose: Workspace['onClose'] = (cleanUp) => (signal.aborted ? cleanUp() : void cleanUps.push(cleanUp));
+  signal.addEventListener('abort', () => cleanUps.forEach((cleanUp) => cleanUp()));
   const settings = createSettings(database, userId);
   const client = createAccountClient({ ...given, serverUrl: device.serverUrl, vault: device.vault, onSessionEnded });
   const queries = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } });
