@@ -7,7 +7,6 @@ const BANNERS: Record<Exclude<BillingOutcome['kind'], 'pro'>, ComponentProps<typ
   cancelled: {
     title: 'Purchase cancelled',
     message: 'You were not charged.',
-    tone: 'neutral',
     icon: 'close-circle-outline',
   },
   pending: {
@@ -23,7 +22,6 @@ const BANNERS: Record<Exclude<BillingOutcome['kind'], 'pro'>, ComponentProps<typ
   nothingToRestore: {
     title: 'Nothing to restore',
     message: 'No running subscription was found for this account.',
-    tone: 'neutral',
     icon: 'search-outline',
   },
   offline: { title: 'No signal', message: 'You need signal to subscribe or restore.', icon: 'cloud-offline-outline' },

@@ -54,7 +54,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       {outcome && outcome.kind !== offer?.kind && <OutcomeBanner outcome={outcome} />}
       {chosen && (
         <>
-          <Button label={button} disabled={isBusy} onPress={() => purchase(chosen.plan)} />
+          <Button
+            label={button}
+            disabled={isBusy || outcome?.kind === 'unreported'}
+            onPress={() => purchase(chosen.plan)}
+          />
           <Text variant="small" color="secondary" center>
             {device.billing.store === 'local' ? TEST_TERMS : renewalTerms(chosen)}
           </Text>

@@ -19,7 +19,7 @@ export interface PlanStatus {
   problem: { title: string; message: string } | null;
 }
 
-const PAYMENT_FAILED = 'Your payment did not go through';
+const PAYMENT_FAILED = 'Payment failed';
 
 function proDetail(subscription: Subscription | null, date: string): string {
   if (subscription?.status === 'trial') return `Free trial. First payment on ${date}`;
