@@ -2,13 +2,11 @@ import {
   advanceNoticeLetter,
   applyClaimSend,
   applyClaimStatus,
-  canUse,
   finalDetention,
   isClaimOutdated,
   nextVersion,
   toInstant,
   type AdvanceNotice,
-  type Claim,
   type ClaimSend,
   type ClaimStatusChange,
   type Problem,
@@ -25,9 +23,6 @@ const ALREADY_SENT: Problem = { code: 'already_sent', field: 'to', message: 'Thi
 /** Each action is on disk when it resolves, and reaches the server through the outbox. */
 export interface Claims {
   invoices: Invoices;
-  get(id: string): Promise<Claim | null>;
-  /** Newest first. */
-  page(limit: number, after?: Claim): Promise<Claim[]>;
   /** Emails the invoice as it now stands: a first send, a retry or a correction. Gives the claim's id. */
   send(stopId: string, to: string): Promise<string>;
   markSelfSent(stopId: string): Promise<string>;
@@ -67,11 +62,9 @@ export function createClaims(foundation: Foundation): Claims {
 
   return {
     invoices: createInvoices(foundation),
-    get: (id) => records.get('claim', id),
-    page: (limit, after) => records.page('claim', limit, after),
     discardRefused,
     async send(stopId, to) {
-      if (!canUse('sendInvoice', profile.store.getState().user, serverClock.now())) throw new Refusal(NEEDS_PRO);
+      if (!profile.canUse('sendInvoice')) throw new Refusal(NEEDS_PRO);
       // A refused follow-up goes on where it stopped. Anything else starts again from notice 1.
       return queueSend(stopId, (detail) => ({
         to,

@@ -7,6 +7,7 @@ import {
   type Invoice,
   type InvoiceImages,
   type StopDetail,
+  type User,
 } from '@detention/core';
 import { NoAnswer } from '@/api/errors';
 import { getInvoicePdf } from '@/api/invoices';
@@ -16,7 +17,7 @@ import type { Foundation } from './foundation';
 
 export interface Invoices {
   /** Throws unless `invoiceBlockers` is empty. */
-  build(detail: StopDetail): Invoice;
+  build(detail: StopDetail, user: User): Invoice;
   /** The BOL photos, sized for the page. */
   photos(attachments: readonly Attachment[]): Promise<NonNullable<InvoiceImages['photos']>>;
   /** `map` goes into the phone's own PDF only. */
@@ -24,8 +25,8 @@ export interface Invoices {
 }
 
 export function createInvoices({ device, client, outbox, profile, sync, serverClock, userId }: Foundation): Invoices {
-  const build: Invoices['build'] = (detail) =>
-    buildInvoice(detail, profile.store.getState().user, { serverUrl: device.serverUrl, nowMs: serverClock.now() });
+  const build: Invoices['build'] = (detail, user) =>
+    buildInvoice(detail, user, { serverUrl: device.serverUrl, nowMs: serverClock.now() });
 
   const photos: Invoices['photos'] = async (attachments) => {
     const printable: Record<string, string | null> = {};
@@ -50,7 +51,7 @@ export function createInvoices({ device, client, outbox, profile, sync, serverCl
     build,
     photos,
     async output(action, detail, map) {
-      const invoice = build(detail);
+      const invoice = build(detail, profile.store.getState().user);
       const ownCopy = {
         fileName: invoiceFileName(invoice),
         html: async () => invoiceHtml(invoice, { photos: await photos(detail.attachments), map }),

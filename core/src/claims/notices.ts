@@ -1,4 +1,3 @@
-import { canUse, type Entitlement } from '../entitlement';
 import type { Claim } from '../models';
 import { DAY_MS, HOUR_MS, toInstant } from '../time';
 
@@ -36,8 +35,8 @@ export function rescheduled(claim: Claim, nowMs: number): Claim {
 }
 
 /** Follow-ups wait, and lose nothing, while the driver has no Pro. */
-export function areNoticesPaused(claim: Claim, entitlement: Entitlement, nowMs: number): boolean {
-  return claim.nextNoticeAt !== null && !canUse('followUpNotices', entitlement, nowMs);
+export function areNoticesPaused(claim: Claim, canFollowUp: boolean): boolean {
+  return claim.nextNoticeAt !== null && !canFollowUp;
 }
 
 export function afterNoticeSent(claim: Claim, nowMs: number, undelivered: boolean): Claim {

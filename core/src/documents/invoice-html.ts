@@ -83,6 +83,7 @@ function parties({ carrier, broker, facility, stopType }: Invoice): Content {
 }
 
 function loadDetails({ loadNo, rateConNo, appointment, advanceNotice }: Invoice): Content {
+  const fate = advanceNotice?.undelivered ? ', but not delivered' : '';
   return [
     sectionTitle('Load'),
     ruledTable(
@@ -93,7 +94,9 @@ function loadDetails({ loadNo, rateConNo, appointment, advanceNotice }: Invoice)
       ],
       [[loadNo, rateConNo || 'Not given', appointment ?? 'None: first come, first served']],
     ),
-    paragraph(advanceNotice && `Advance notice sent ${advanceNotice.sent} to ${advanceNotice.to}.`, { above: 4 }),
+    paragraph(advanceNotice && `Advance notice sent ${advanceNotice.sent} to ${advanceNotice.to}${fate}.`, {
+      above: 4,
+    }),
   ];
 }
 

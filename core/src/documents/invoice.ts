@@ -51,7 +51,7 @@ export interface Invoice {
   stopType: 'Pickup' | 'Delivery';
   stopDate: string;
   appointment: string | null;
-  advanceNotice: { sent: string; to: string } | null;
+  advanceNotice: { sent: string; to: string; undelivered: boolean } | null;
   stamps: InvoiceStamp[];
   math: DetentionLine[];
   pin: SitePin | null;
@@ -115,9 +115,9 @@ function invoiceProofs({ attachments }: StopDetail, serverUrl: string): InvoiceP
 
 function firstAdvanceNotice({ advanceNotices }: StopDetail, timeZone: string): Invoice['advanceNotice'] {
   const [first] = advanceNotices
-    .flatMap(({ sentAt, to, undelivered }) => (sentAt === null || undelivered ? [] : [{ sentAt, to }]))
-    .sort((a, b) => Date.parse(a.sentAt) - Date.parse(b.sentAt));
-  return first ? { sent: formatDateTime(first.sentAt, timeZone), to: first.to } : null;
+    .flatMap(({ sentAt, to, undelivered }) => (sentAt === null ? [] : [{ sentAt, to, undelivered }]))
+    .sort((a, b) => Number(a.undelivered) - Number(b.undelivered) || Date.parse(a.sentAt) - Date.parse(b.sentAt));
+  return first ? { sent: formatDateTime(first.sentAt, timeZone), to: first.to, undelivered: first.undelivered } : null;
 }
 
 /** Throws unless `invoiceBlockers` is empty. */

@@ -68,9 +68,9 @@ describe('the notice schedule', () => {
     );
   });
 
-  it('pauses without Pro', () => {
-    const user = aUser({ plan: 'pro', proExpiresAt: toInstant(day(2)) });
-    expect([1, 2].map((days) => areNoticesPaused(sent, user, day(days)))).toEqual([false, true]);
+  it('pauses follow-ups without Pro, but not a first notice that was already accepted', () => {
+    expect([areNoticesPaused(sent, true), areNoticesPaused(sent, false)]).toEqual([false, true]);
+    expect(areNoticesPaused(send(null), false)).toBe(false);
   });
 });
 

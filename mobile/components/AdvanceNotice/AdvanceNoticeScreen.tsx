@@ -1,6 +1,96 @@
+import {
+  advanceNoticeLetter,
+  advanceNoticeWriteSchema,
+  floorTo,
+  MINUTE_MS,
+  type Letter,
+  type StopDetail,
+} from '@detention/core';
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAppNavigation, type ScreenProps } from '@/components/routes';
+import { stopSubtitle } from '@/components/shared/stop-words';
+import { WithStop } from '@/components/shared/WithStop';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { EMAIL_INPUT, FormText } from '@/components/ui/TextField';
+import { useClockValue } from '@/components/ui/useClockValue';
+import { useSubmit } from '@/components/ui/useSubmit';
+import { useAccount, useUser } from '@/stores/hooks';
+import { useNoticeStatus } from './useNoticeStatus';
 
-export function AdvanceNoticeScreen(): ReactElement {
-  return <Screen title="Advance notice" />;
+const TITLE = 'Advance notice';
+const formSchema = advanceNoticeWriteSchema.pick({ to: true });
+
+export function AdvanceNoticeScreen({ route }: ScreenProps<'AdvanceNotice'>): ReactElement {
+  return (
+    <WithStop stopId={route.params.stopId} title={TITLE}>
+      {(detail) => <Notice detail={detail} />}
+    </WithStop>
+  );
+}
+
+function Notice({ detail }: { detail: StopDetail }): ReactElement {
+  const navigation = useAppNavigation();
+  const minuteMs = useClockValue((nowMs) => floorTo(nowMs, MINUTE_MS));
+  const letter = advanceNoticeLetter(detail, useUser(), minuteMs);
+  if ('subject' in letter) return <NoticeForm detail={detail} letter={letter} />;
+  const action =
+    letter.code === 'terms_unconfirmed'
+      ? { label: 'Add the details', onPress: () => navigation.push('PlanStop', { stopId: detail.stop.id }) }
+      : { label: 'Go to Log Stop', onPress: () => navigation.popTo('Tabs', { screen: 'LogStop' }) };
+  return (
+    <Screen title={TITLE} subtitle={stopSubtitle(detail)}>
+      <EmptyState icon="mail-outline" tone="amber" title="Not ready to send" message={letter.message} action={action} />
+    </Screen>
+  );
+}
+
+function NoticeForm({ detail, letter }: { detail: StopDetail; letter: Letter }): ReactElement {
+  const navigation = useAppNavigation();
+  const { claims } = useAccount();
+  const { replyEmail } = useUser();
+  const status = useNoticeStatus(detail);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { to: status?.to ?? detail.broker?.email ?? '' },
+  });
+  const submit = useSubmit(form, async ({ to }) => {
+    await claims.sendAdvanceNotice(detail.stop.id, to);
+    navigation.popTo('Tabs', { screen: 'LogStop' });
+  });
+  const isRepeat = !!status && status.tone !== 'red';
+  const label = isRepeat ? 'Send another notice' : status ? 'Retry' : 'Send notice';
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={stopSubtitle(detail)}
+      footer={
+        <Button kind={isRepeat ? 'secondary' : 'primary'} icon="paper-plane-outline" label={label} onPress={submit} />
+      }
+    >
+      {status && <Banner icon="mail-outline" tone={status.tone} title={status.label} message={status.message} />}
+      <Card>
+        <FormText
+          control={form.control}
+          name="to"
+          label="Broker email"
+          hint={`Replies go to ${replyEmail}.`}
+          {...EMAIL_INPUT}
+          autoComplete="off"
+        />
+      </Card>
+      <Card title="What it says">
+        <Text>{letter.paragraphs[0]}</Text>
+        <Text variant="small" color="secondary">
+          {letter.facts.map((fact) => fact.join(': ')).join('\n')}
+        </Text>
+      </Card>
+    </Screen>
+  );
 }

@@ -2,6 +2,7 @@ import {
   afterNoticeFailed,
   afterNoticeSent,
   areNoticesPaused,
+  canUse,
   dueNotice,
   HOUR_MS,
   invoiceFileName,
@@ -52,7 +53,7 @@ export function claimNoticeMail(context: Context, invoiceId: string, notice: num
       const found = await findInvoiced(tx, invoiceId);
       if (!found || dueNotice(found.row, clock())?.notice !== notice) return null;
       const { sent, row } = found;
-      if (areNoticesPaused(row, user, clock())) return { notBeforeMs: clock() + PAUSE_MS };
+      if (areNoticesPaused(row, canUse('followUpNotices', user, clock()))) return { notBeforeMs: clock() + PAUSE_MS };
       const carrier = { name: sent.invoice.carrier.name, address: user.replyEmail };
       return {
         ...letterMessage(row.to, claimLetter(sent.invoice, notice), carrier),
