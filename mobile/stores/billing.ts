@@ -46,10 +46,8 @@ export function createBillingStore(foundation: Foundation): BillingStore {
 
   /** What stands already, if it makes buying pointless. */
   function standing(): BillingOutcome | null {
-    const { user, access } = profile.store.getState();
-    if (access.isPro) return { kind: 'pro' };
-    if (receipts.store.getState().unreported.length > 0) return { kind: 'unreported' };
-    return user.subscription?.status === 'pending' ? { kind: 'pending' } : null;
+    if (profile.store.getState().access.isPro) return { kind: 'pro' };
+    return receipts.store.getState().unreported.length > 0 ? { kind: 'unreported' } : null;
   }
 
   async function loadOffer(): Promise<Offer> {
@@ -80,7 +78,8 @@ export function createBillingStore(foundation: Foundation): BillingStore {
     const already = standing();
     if (already) return already;
     if (refusal) throw refusal;
-    return { kind: 'nothingToRestore' };
+    const isPending = profile.store.getState().user.subscription?.status === 'pending';
+    return { kind: isPending ? 'pending' : 'nothingToRestore' };
   }
 
   return {
