@@ -27,7 +27,7 @@ test('acceptance check 2: 08:00 to 13:00 with 120 free minutes at $75 is 180 min
   await expect(app.testId('Owed so far')).toHaveText('$90.00');
   await app.shot('docked');
   await app.stamp('Completed', '12:45');
-  await app.sees('Get in and out times signed');
+  await app.sees('Get the times signed');
   await expect(app.button('Departed')).toBeInViewport({ ratio: 1 });
   await app.shot('completed');
   await app.stamp('Departed', '13:00');

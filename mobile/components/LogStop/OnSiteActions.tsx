@@ -26,8 +26,8 @@ export function OnSiteActions({ detail, timeZone }: { detail: StopDetail; timeZo
       {completed && !hasSignedBol && (
         <Banner
           icon="create-outline"
-          title="Get in and out times signed"
-          message="Ask the dock to write both on the BOL before you leave."
+          title="Get the times signed"
+          message="In and out, on the BOL."
           action={{ label: 'Photo', onPress: addPhotos }}
         />
       )}

@@ -105,6 +105,7 @@ function PlanForm(source: PlanSource): ReactElement {
             render={({ field, fieldState }) => (
               <ZonedTimeField
                 label="Appointment time"
+                hint={facility || editing ? undefined : 'Local time at the facility'}
                 value={field.value}
                 onChange={field.onChange}
                 timeZone={timeZone}

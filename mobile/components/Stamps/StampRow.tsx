@@ -54,14 +54,14 @@ export function StampRow({ detail, kind, timeZone }: Props): ReactElement {
         <Wrap>
           <Text variant="strong">{STAMP_LABELS[kind]}</Text>
           {stamp?.originalAt && <Tag label="edited" tone="amber" />}
+          <Text variant="figure" color={stamp ? 'text' : 'green'} style={styles.time}>
+            {stamp ? formatTimeNear(stamp.at, standing.arrived?.at ?? stamp.at, timeZone, { zone: false }) : 'Add'}
+          </Text>
         </Wrap>
         <Text variant="small" color={isWeak ? 'amber' : 'secondary'}>
           {!stamp ? 'Not recorded' : isLocating ? 'Time saved. Finding GPS…' : describePosition(stamp, pin)}
         </Text>
       </View>
-      <Text variant="figure" color={stamp ? 'text' : 'green'} style={styles.time}>
-        {stamp ? formatTimeNear(stamp.at, standing.arrived?.at ?? stamp.at, timeZone, { zone: false }) : 'Add'}
-      </Text>
     </Touchable>
   );
 }
@@ -97,5 +97,5 @@ const useStyles = makeStyles((colors) => ({
   },
   done: { backgroundColor: colors.green, borderColor: colors.green },
   words: { flex: 1 },
-  time: { maxWidth: '32%', textAlign: 'right' },
+  time: { flexGrow: 1, textAlign: 'right' },
 }));

@@ -1,5 +1,6 @@
 import { STAMP_LABELS } from '@detention/core';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -14,33 +15,32 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Sits in the header for a few seconds after a stamp, far from where a second tap would land. */
+/** Sits in the header for a few seconds after a stamp: far from a second tap, and moving nothing as it goes. */
 export function UndoButton({ stopId, onUndone, children }: Props): ReactElement {
   const styles = useStyles();
   const { stamping } = useAccount();
   const stamp = useStore(stamping.store, (state) => state.undoable);
-  if (stamp?.stopId !== stopId) return <>{children}</>;
   return (
-    <Touchable
-      aria-label={`Undo ${STAMP_LABELS[stamp.kind]}`}
-      onPress={() => stamping.undo().then(onUndone)}
-      style={styles.pill}
-    >
-      <Icon name="arrow-undo" size={18} color="headerFrom" />
-      <Text variant="strong" color="headerFrom" maxFontSizeMultiplier={1.2}>
-        Undo
-      </Text>
-    </Touchable>
+    <View style={styles.place}>
+      {stamp?.stopId === stopId ? (
+        <Touchable
+          aria-label={`Undo ${STAMP_LABELS[stamp.kind]}`}
+          onPress={() => stamping.undo().then(onUndone)}
+          style={styles.button}
+        >
+          <Icon name="arrow-undo" size={20} color="amber" />
+          <Text variant="tab" color="amber" maxFontSizeMultiplier={1.2}>
+            Undo
+          </Text>
+        </Touchable>
+      ) : (
+        children
+      )}
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: 12,
-    borderRadius: SIZES.target / 2,
-    backgroundColor: colors.onHeader,
-  },
+  place: { width: SIZES.target },
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: 14, backgroundColor: colors.amberTint },
 }));

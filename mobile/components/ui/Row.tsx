@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SIZES, type ColorName, type Tone } from '@/styles/theme';
+import type { ColorName, Tone } from '@/styles/theme';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type PressHandler } from './Touchable';
@@ -44,7 +44,7 @@ export function Row({ title, subtitle, icon, tone, children, onPress }: RowProps
 export function Line({ label, value, color }: { label: string; value: string; color?: ColorName }): ReactElement {
   return (
     <View style={styles.line}>
-      <Text style={styles.shrink}>{label}</Text>
+      <Text style={styles.label}>{label}</Text>
       <Text variant="figure" color={color} style={styles.value}>
         {value}
       </Text>
@@ -73,9 +73,9 @@ export function Wrap({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   grow: { flex: 1, minWidth: 0 },
-  shrink: { flexShrink: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SIZES.gap },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  label: { flexShrink: 1, fontSize: 14 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 4 },
+  value: { flexGrow: 1, flexShrink: 1, fontSize: 15, textAlign: 'right' },
   columns: { flexDirection: 'row' },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
 });

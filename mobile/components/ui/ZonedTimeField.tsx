@@ -5,7 +5,7 @@ import { Chips } from './Chips';
 import { DateTimeField } from './DateTimeField';
 import type { FieldWords } from './Field';
 
-interface Props extends Omit<FieldWords, 'hint'> {
+interface Props extends FieldWords {
   value: TypedTime;
   onChange(value: TypedTime): void;
   timeZone: string;
@@ -21,7 +21,7 @@ export function ZonedTimeField({ value, onChange, timeZone, ...words }: Props): 
     <>
       <DateTimeField
         {...words}
-        hint={`Local time at the facility (${zone})`}
+        hint={words.hint ?? `Local time at the facility (${zone})`}
         value={wall}
         onChange={(typed) => onChange({ wall: typed, pass: null })}
         timeZone={timeZone}
