@@ -1,7 +1,157 @@
+import {
+  createFacilitySearch,
+  directoryEntry,
+  facilitySchema,
+  FIRST_VERSIONS,
+  HOUR_MS,
+  positionOf,
+  revise,
+  type Facility,
+  type FacilitySearch,
+  type Pin,
+  type Position,
+  type StopDetail,
+} from '@detention/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { NoAnswer, Refusal } from '@/api/errors';
+import { storeConfirmed } from '@/sync/confirmed';
+import type { Write } from '@/sync/outbox';
+import { createDirectoryCopy } from './directory-copy';
 import type { Foundation } from './foundation';
+import { newPin } from './new-records';
 
-export type Directory = object;
+const CHECK_EVERY_MS = 6 * HOUR_MS;
+const RECENT_STOPS = 20;
+const RECENT_FACILITIES = 5;
+const ROUGHEST_PIN_METERS = 200;
 
-export function createDirectory(_foundation: Foundation): Directory {
-  return {};
+const NO_POSITION = { code: 'no_position', message: "Can't get your location. Check that it is on and allowed." };
+const ROUGH_POSITION = {
+  code: 'rough_position',
+  message: 'Your location is too rough for a pin. Turn on precise location, or try outside.',
+};
+
+export type FacilityDetails = Pick<Facility, 'name' | 'address' | 'city' | 'state' | 'type'> & { pin: Position | null };
+
+/** The directory as this driver sees it, in order and ready for typing. */
+export interface DirectoryView {
+  search: FacilitySearch;
+  recentIds: string[];
+  /** The driver's newest pin for each facility that has one. */
+  ownPins: Map<string, Pin>;
+  hasSharedList: boolean;
+}
+
+export interface Directory {
+  /** `edition` goes up whenever an open view is out of date. */
+  store: StoreApi<{ edition: number }>;
+  /** Nearest first from `here`. Without it, recent ones first and then those near the last stamp. */
+  open(here: Position | null): Promise<DirectoryView>;
+  /** Fetches what is new in the shared list. Never rejects. */
+  update(): Promise<void>;
+  /** Keeps a picked facility among the account's records, so that its stop opens with no signal. */
+  keep(facility: Facility): Promise<void>;
+  /** One of the driver's own facilities, with the pin that stands. */
+  own(facilityId: string): Promise<{ facility: Facility; pin: Position | null } | null>;
+  /** Where the phone is. With `exact`, refuses a fix too rough to be a pin. */
+  locate(options?: { exact: boolean }): Promise<Position>;
+  save(details: FacilityDetails, existing?: Facility | null): Promise<Facility>;
+}
+
+export function createDirectory(foundation: Foundation): Directory {
+  const { device, database, userId, records, outbox, sync, signal, onClose } = foundation;
+  const store = createStore(() => ({ edition: 0 }));
+  const nextEdition = (): void => store.setState(({ edition }) => ({ edition: edition + 1 }));
+  const copy = createDirectoryCopy(foundation);
+  let checkedAtMs = -Infinity;
+
+  const readOwnPins = async (): Promise<Map<string, Pin>> =>
+    new Map((await records.list('pin')).map((pin) => [pin.facilityId, pin]));
+
+  async function keepAll(facilities: Facility[]): Promise<void> {
+    if (facilities.length === 0 || signal.aborted) return;
+    const typed = facilities.map((record) => ({ type: 'facility' as const, record }));
+    await database.exclusively((sql) => storeConfirmed(sql, userId, typed));
+    // Nothing is sent, but screens must read their records again.
+    await outbox.add([]);
+  }
+
+  async function refreshKept(changed: Facility[]): Promise<void> {
+    const keptIds = new Set((await records.list('facility')).map(({ id }) => id));
+    await keepAll(changed.filter(({ id }) => keptIds.has(id)));
+  }
+
+  async function update(): Promise<void> {
+    checkedAtMs = device.clock();
+    try {
+      if (await copy.update(refreshKept)) nextEdition();
+    } catch (error) {
+      checkedAtMs = -Infinity;
+      if (!(error instanceof NoAnswer || error instanceof Refusal || signal.aborted)) device.reportError(error);
+    }
+  }
+
+  // The driver's own records go first: this only follows a round of the sync that got through.
+  onClose(
+    sync.store.subscribe(({ reachable }) => {
+      if (reachable && Math.abs(device.clock() - checkedAtMs) > CHECK_EVERY_MS) void update();
+    }),
+  );
+
+  async function open(here: Position | null): Promise<DirectoryView> {
+    const [shared, kept, stops, ownPins] = await Promise.all([
+      copy.entries(),
+      records.list('facility'),
+      records.page('stop', RECENT_STOPS),
+      readOwnPins(),
+    ]);
+    const usedIds = new Set(stops.flatMap(({ facilityId }) => facilityId ?? []));
+    const recentIds = here ? [] : [...usedIds].slice(0, RECENT_FACILITIES);
+    const lastStamps = (await records.details(stops.map(({ id }) => id))).flatMap(({ stamps }) => stamps);
+    const near = here ?? lastStamps.map(positionOf).find(Boolean);
+    const keptIds = new Set(kept.map(({ id }) => id));
+    const entries = [
+      ...kept.map((facility) => ({ ...directoryEntry(facility), pin: ownPins.get(facility.id) })),
+      ...shared.filter(({ facility }) => !keptIds.has(facility.id)),
+    ];
+    const search = createFacilitySearch(entries, { firstIds: recentIds, near });
+    return { search, recentIds, ownPins, hasSharedList: shared.length > 0 };
+  }
+
+  async function save({ pin, ...fields }: FacilityDetails, existing?: Facility | null): Promise<Facility> {
+    const changes = { ...fields, lat: pin?.lat ?? null, lng: pin?.lng ?? null };
+    const record = existing
+      ? revise(existing, changes, device.clock())
+      : facilitySchema.parse({ id: device.newId(), versions: FIRST_VERSIONS, ...changes });
+    const writes: Write[] = [{ type: 'facility', record }];
+    // A pin that was set on arrival outranks the facility's own, so it has to move too.
+    const ownPin = (await readOwnPins()).get(record.id);
+    if (ownPin && pin && (pin.lat !== ownPin.lat || pin.lng !== ownPin.lng)) {
+      writes.push({ type: 'pin', record: newPin(foundation, record.id, { ownPin } as StopDetail, pin) });
+    }
+    await outbox.add(writes);
+    nextEdition();
+    return record;
+  }
+
+  return {
+    store,
+    open,
+    update,
+    save,
+    keep: (facility) => keepAll(facility.source === 'preloaded' ? [facility] : []),
+    async own(facilityId) {
+      const facility = await records.get('facility', facilityId);
+      if (facility?.source !== 'user') return null;
+      return { facility, pin: positionOf((await readOwnPins()).get(facilityId) ?? facility) };
+    },
+    async locate(options) {
+      const fix = await device.locate();
+      const position = positionOf(fix);
+      const isRough = fix.locationIssue === 'approximate' || (fix.accuracyM ?? 0) > ROUGHEST_PIN_METERS;
+      if (!position) throw new Refusal(NO_POSITION);
+      if (options?.exact && isRough) throw new Refusal(ROUGH_POSITION);
+      return position;
+    },
+  };
 }

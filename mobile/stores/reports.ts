@@ -1,7 +1,47 @@
+import {
+  dateClaims,
+  dayFinder,
+  isoDay,
+  taxReportCsv,
+  taxReportHtml,
+  weeklyReportCsv,
+  weeklyReportHtml,
+  type DatedClaim,
+  type DayNumber,
+  type TaxReport,
+  type WeeklyReport,
+} from '@detention/core';
 import type { Foundation } from './foundation';
 
-export type Reports = object;
+export type Report = WeeklyReport | TaxReport;
 
-export function createReports(_foundation: Foundation): Reports {
-  return {};
+export interface Ledger {
+  claims: DatedClaim[];
+  today: DayNumber;
+}
+
+export interface Reports {
+  /** Every claim on this phone, dated in the phone's zone. */
+  readLedger(): Promise<Ledger>;
+  share(report: Report, format: 'csv' | 'pdf'): Promise<void>;
+}
+
+export function createReports({ device, records, profile }: Foundation): Reports {
+  return {
+    async readLedger() {
+      const timeZone = device.timeZone();
+      return { claims: dateClaims(await records.list('claim'), timeZone), today: dayFinder(timeZone)(device.clock()) };
+    },
+    share(report, format) {
+      const isTax = 'year' in report;
+      const fileName = `detention-${isTax ? `tax-report-${report.year}` : `weeks-to-${isoDay(report.total.lastDay)}`}.${format}`;
+      if (format === 'csv') {
+        return device.documents.outputCsv('share', fileName, isTax ? taxReportCsv(report) : weeklyReportCsv(report));
+      }
+      const heading = [profile.store.getState().user, device.timeZone()] as const;
+      const html = async (): Promise<string> =>
+        isTax ? taxReportHtml(report, ...heading) : weeklyReportHtml(report, ...heading);
+      return device.documents.outputPdf('share', { fileName, html });
+    },
+  };
 }

@@ -1,6 +1,111 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { positionOf, type Facility, type FacilityType } from '@detention/core';
+import { useState, type ReactElement } from 'react';
+import { returnToPlan, type ScreenProps } from '@/components/routes';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderButton } from '@/components/ui/Header';
+import { ListScreen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { TextField } from '@/components/ui/TextField';
+import { messageOf } from '@/stores/errors';
+import { useAccount, useIsReachable } from '@/stores/hooks';
+import { TYPE_OPTIONS } from './facility-types';
+import { FacilityCard } from './FacilityCard';
+import { useDirectory } from './useDirectory';
 
-export function FacilitiesScreen(): ReactElement {
-  return <Screen title="Facilities" />;
+const PAGE_SIZE = 30;
+const FILTERS = [{ value: undefined, label: 'All' }, ...TYPE_OPTIONS];
+
+export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'>): ReactElement {
+  const { pick, lat = null, lng = null } = route.params ?? {};
+  const { directory } = useAccount();
+  const isReachable = useIsReachable();
+  const [here, setHere] = useState(positionOf({ lat, lng }));
+  const [query, setQuery] = useState<{ q: string; type?: FacilityType; limit: number }>({ q: '', limit: PAGE_SIZE });
+  const { data: view, error, refetch } = useDirectory(here);
+  const found = view?.search(query, query.limit) ?? [];
+
+  async function choose(facility: Facility): Promise<void> {
+    const facilityId = facility.id;
+    await directory.keep(facility);
+    if (pick) returnToPlan(navigation, { facilityId });
+    else navigation.navigate(facility.source === 'user' ? 'FacilityForm' : 'PlanStop', { facilityId });
+  }
+
+  function emptyState(): ReactElement {
+    if (error) {
+      const action = { label: 'Try again', onPress: refetch };
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="red"
+          title="The directory did not open"
+          message={messageOf(error)}
+          action={action}
+        />
+      );
+    }
+    if (!view) return <Skeleton />;
+    return (
+      <EmptyState icon="business-outline" title="No facility matches" message="Try fewer words, or add it below." />
+    );
+  }
+
+  return (
+    <ListScreen
+      title={pick ? 'Choose the facility' : 'Facilities'}
+      subtitle={here ? 'Nearest first' : undefined}
+      actions={
+        <HeaderButton
+          icon="locate-outline"
+          label="Nearest first"
+          onPress={async () => setHere(await directory.locate())}
+        />
+      }
+      items={found}
+      // A row is a place in the list, so a keystroke only changes the text of rows that are there.
+      keyOf={(facility) => String(found.indexOf(facility))}
+      renderItem={(facility) =>
+        view ? <FacilityCard facility={facility} view={view} here={here} onPress={choose} /> : <></>
+      }
+      onEndReached={() => found.length === query.limit && setQuery({ ...query, limit: query.limit + PAGE_SIZE })}
+      empty={emptyState()}
+      footer={
+        <Button
+          kind="secondary"
+          label="Add facility"
+          icon="add"
+          onPress={() => navigation.navigate('FacilityForm', { pick, name: found.length === 0 ? query.q.trim() : '' })}
+        />
+      }
+    >
+      <Card>
+        <TextField
+          label="Search facilities"
+          placeholder="Name, city or state"
+          value={query.q}
+          onChangeText={(q) => setQuery({ ...query, q, limit: PAGE_SIZE })}
+          inputMode="search"
+          autoCorrect={false}
+          maxLength={100}
+        />
+        <Chips
+          label="Facility type"
+          options={FILTERS}
+          value={query.type}
+          onChange={(type) => setQuery({ ...query, type, limit: PAGE_SIZE })}
+        />
+      </Card>
+      {view && !view.hasSharedList && !isReachable && (
+        <Banner
+          icon="cloud-offline-outline"
+          title="Only your own facilities for now"
+          message="The full directory comes with your next signal."
+        />
+      )}
+    </ListScreen>
+  );
 }

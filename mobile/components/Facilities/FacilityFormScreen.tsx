@@ -1,6 +1,101 @@
+import {
+  facilitySchema,
+  formatCoordinates,
+  parseCoordinates,
+  stateCodeSchema,
+  toStateCode,
+  type Facility,
+  type Position,
+} from '@detention/core';
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { returnToPlan, useAppNavigation, type Routes, type ScreenProps } from '@/components/routes';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
+import { Columns } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { CODE_INPUT, FormText } from '@/components/ui/TextField';
+import { useSubmit } from '@/components/ui/useSubmit';
+import { useAccount, useLocalQuery } from '@/stores/hooks';
+import { TYPE_OPTIONS } from './facility-types';
+import { PinField } from './PinField';
 
-export function FacilityFormScreen(): ReactElement {
-  return <Screen title="Add facility" />;
+const formSchema = facilitySchema.pick({ name: true, address: true, city: true, type: true }).extend({
+  state: z.string().transform(toStateCode).pipe(stateCodeSchema),
+  pin: z.string().transform((text, context) => {
+    const pin = text.trim() === '' ? null : parseCoordinates(text);
+    if (!pin || 'lat' in pin) return pin;
+    context.addIssue(pin.message);
+    return z.NEVER;
+  }),
+});
+
+export function FacilityFormScreen({ route }: ScreenProps<'FacilityForm'>): ReactElement {
+  const { directory } = useAccount();
+  const facilityId = route.params?.facilityId;
+  const { data: own } = useLocalQuery(['own facility', facilityId], async () =>
+    facilityId ? directory.own(facilityId) : null,
+  );
+  if (own !== undefined || !facilityId) return <FacilityForm {...route.params} {...own} />;
+  return (
+    <Screen title="Edit facility">
+      <Skeleton cards={2} />
+    </Screen>
+  );
+}
+
+type Props = NonNullable<Routes['FacilityForm']> & { facility?: Facility; pin?: Position | null };
+
+function FacilityForm({ facility, pin = null, pick, name = '' }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const { directory } = useAccount();
+  const pinText = pin ? formatCoordinates(pin) : '';
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    values: { name, address: '', city: '', state: '', type: 'dock' as const, ...facility, pin: pinText },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control } = form;
+  const submit = useSubmit(form, async (details) => {
+    // The text is rounded, and a pin that was left alone must not move.
+    const { id } = await directory.save(form.getValues('pin') === pinText ? { ...details, pin } : details, facility);
+    if (pick) returnToPlan(navigation, { facilityId: id });
+    else navigation.goBack();
+  });
+  return (
+    <Screen
+      title={facility ? 'Edit facility' : 'Add facility'}
+      subtitle="It stays in your own directory"
+      footer={<Button label="Save facility" onPress={submit} />}
+    >
+      <Card>
+        <FormText control={control} name="name" label="Facility name" autoCapitalize="words" />
+        <FormText control={control} name="address" label="Street address (optional)" autoCapitalize="words" />
+        <Columns>
+          <FormText control={control} name="city" label="City" autoCapitalize="words" />
+          <FormText control={control} name="state" label="State" {...CODE_INPUT} />
+        </Columns>
+        <Controller
+          control={control}
+          name="type"
+          render={({ field }) => (
+            <Chips label="Type" options={TYPE_OPTIONS} value={field.value} onChange={field.onChange} />
+          )}
+        />
+      </Card>
+      <Card title="Pin at the gate">
+        <Controller
+          control={control}
+          name="pin"
+          render={({ field, fieldState }) => (
+            <PinField ref={field.ref} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+          )}
+        />
+      </Card>
+    </Screen>
+  );
 }

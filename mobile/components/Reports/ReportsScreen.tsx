@@ -1,7 +1,125 @@
-import type { ReactElement } from 'react';
+import { floorTo, formatMoney, HOUR_MS, REPORT_BASIS } from '@detention/core';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { Columns } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useClockValue } from '@/components/ui/useClockValue';
+import { useAccount, useLocalQuery } from '@/stores/hooks';
+import type { Ledger } from '@/stores/reports';
+import { SIZES } from '@/styles/theme';
+import { BarChart } from './BarChart';
+import { reportPage, type ReportKind } from './report-page';
+import { TotalsTable } from './TotalsTable';
+
+const KINDS = [
+  { value: 'weekly', label: 'Weekly' },
+  { value: 'tax', label: 'Tax year' },
+] as const;
 
 export function ReportsScreen(): ReactElement {
-  return <Screen title="Reports" back={false} actions={<ProfileButton />} />;
+  const navigation = useAppNavigation();
+  const { reports, sync } = useAccount();
+  // The app stays open for days, and "this week" has to move on.
+  const hour = useClockValue((nowMs) => floorTo(nowMs, HOUR_MS));
+  const { data: ledger } = useLocalQuery(['ledger', hour], reports.readLedger);
+  return (
+    <Screen
+      title="Reports"
+      subtitle="Detention billed and paid"
+      back={false}
+      actions={<ProfileButton />}
+      onRefresh={sync.syncNow}
+    >
+      {!ledger ? (
+        <Skeleton />
+      ) : ledger.claims.length > 0 ? (
+        <ReportPages ledger={ledger} />
+      ) : (
+        <EmptyState
+          icon="bar-chart-outline"
+          title="Nothing billed yet"
+          message="Send an invoice, or record that you sent it yourself. Your weekly totals and tax report then show here."
+          action={{ label: 'Go to your stops', onPress: () => navigation.navigate('Tabs', { screen: 'Stops' }) }}
+        />
+      )}
+    </Screen>
+  );
 }
+
+function ReportPages({ ledger }: { ledger: Ledger }): ReactElement {
+  const { reports } = useAccount();
+  const [{ kind, step }, show] = useState({ kind: 'weekly' as ReportKind, step: 0 });
+  const { report, title, periods, periodHeading, nameOf, labelOf, hasEarlier, hasLater } = reportPage(
+    ledger,
+    kind,
+    step,
+  );
+  return (
+    <>
+      <Card>
+        <Chips<ReportKind>
+          label="Report"
+          options={KINDS}
+          value={kind}
+          onChange={(next) => show({ kind: next, step: 0 })}
+        />
+        <View style={styles.pager}>
+          <Arrow direction="back" isEnabled={hasEarlier} onPress={() => show({ kind, step: step - 1 })} />
+          <Text variant="strong" center role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </Text>
+          <Arrow direction="forward" isEnabled={hasLater} onPress={() => show({ kind, step: step + 1 })} />
+        </View>
+        <BarChart periods={periods} labelOf={labelOf} />
+      </Card>
+      <Columns>
+        <StatTile icon="document-text-outline" label="Billed" value={formatMoney(report.total.billedCents)} />
+        <StatTile icon="cash-outline" label="Paid" color="green" value={formatMoney(report.total.paidCents)} />
+      </Columns>
+      <Columns>
+        <Button kind="secondary" icon="share-outline" label="Export CSV" onPress={() => reports.share(report, 'csv')} />
+        <Button kind="secondary" icon="share-outline" label="Export PDF" onPress={() => reports.share(report, 'pdf')} />
+      </Columns>
+      <TotalsTable heading={periodHeading} periods={periods} nameOf={nameOf} />
+      <Text variant="small" color="secondary" center>
+        {REPORT_BASIS}
+      </Text>
+    </>
+  );
+}
+
+interface ArrowProps {
+  direction: 'back' | 'forward';
+  isEnabled: boolean;
+  onPress(): void;
+}
+
+function Arrow({ direction, isEnabled, onPress }: ArrowProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={direction === 'back' ? 'Earlier' : 'Later'}
+      disabled={!isEnabled}
+      onPress={onPress}
+      style={styles.arrow}
+    >
+      <Icon name={`chevron-${direction}`} size={24} color={isEnabled ? 'green' : 'border'} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center', marginVertical: -6 },
+  title: { flex: 1 },
+  arrow: { width: SIZES.target, alignItems: 'center', justifyContent: 'center' },
+});

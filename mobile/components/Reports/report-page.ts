@@ -1,0 +1,60 @@
+import {
+  formatDayNumber,
+  formatDayRange,
+  formatMonth,
+  reportablePeriod,
+  taxReport,
+  weeklyReport,
+  yearOfDay,
+  type PeriodTotals,
+} from '@detention/core';
+import type { Ledger, Report } from '@/stores/reports';
+
+const WEEKS_SHOWN = 8;
+
+export type ReportKind = 'weekly' | 'tax';
+
+export interface ReportPage {
+  report: Report;
+  title: string;
+  periods: PeriodTotals[];
+  periodHeading: string;
+  nameOf(period: PeriodTotals): string;
+  /** Short enough for a bar. */
+  labelOf(period: PeriodTotals): string;
+  hasEarlier: boolean;
+  hasLater: boolean;
+}
+
+type Layout = Omit<ReportPage, 'hasEarlier' | 'hasLater'>;
+
+function weeksPage({ claims, today }: Ledger, step: number): Layout {
+  const report = weeklyReport(claims, today + step * WEEKS_SHOWN * 7, WEEKS_SHOWN);
+  return {
+    report,
+    title: formatDayRange(report.total.firstDay, report.total.lastDay),
+    periods: report.weeks,
+    periodHeading: 'Week of',
+    nameOf: ({ firstDay }) => formatDayNumber(firstDay),
+    labelOf: ({ firstDay }) => formatDayNumber(firstDay).replace(' ', '\n'),
+  };
+}
+
+function yearPage({ claims, today }: Ledger, step: number): Layout {
+  const report = taxReport(claims, yearOfDay(today) + step);
+  return {
+    report,
+    title: `Tax year ${report.year}`,
+    periods: report.months,
+    periodHeading: 'Month',
+    nameOf: ({ firstDay }) => formatMonth(firstDay),
+    labelOf: ({ firstDay }) => formatMonth(firstDay).slice(0, 1),
+  };
+}
+
+/** Step 0 holds today, and -1 is the page before. */
+export function reportPage(ledger: Ledger, kind: ReportKind, step: number): ReportPage {
+  const page = kind === 'weekly' ? weeksPage(ledger, step) : yearPage(ledger, step);
+  const { firstDay, lastDay } = reportablePeriod(ledger.claims, ledger.today);
+  return { ...page, hasEarlier: firstDay < page.report.total.firstDay, hasLater: lastDay > page.report.total.lastDay };
+}
