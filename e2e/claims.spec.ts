@@ -1,0 +1,204 @@
+import { aDetail } from '@detention/core/testing';
+import { okBody, saveStop, type TestDriver } from '@detention/server/testing';
+import { smtpError, startInbox, type Inbox } from '../server/test/mail/inbox';
+import { test as base, expect, type App } from './support';
+import { onDay, openFinishedStop, seesLine } from './support/invoicing';
+
+const BROKER = 'ap@broker.example';
+
+const test = base.extend<{ inbox: Inbox }>({
+  inbox: async ({ browserName: _ }, provide) => {
+    const inbox = await startInbox();
+    await provide(inbox);
+    await inbox.close();
+  },
+  settings: ({ inbox }, provide) => provide({ SMTP_URL: inbox.url }),
+});
+
+async function sendFromSummary(app: App) {
+  await app.tap('Preview invoice');
+  await app.tap('Send to broker');
+  await expect(app.field('Broker email')).toHaveValue(BROKER);
+  await app.shot('send');
+  await app.tap('Send $225.00 invoice');
+}
+
+async function sendByApi(app: App, driver: TestDriver) {
+  await app.setTime(onDay(0));
+  const { stop } = await saveStop(driver);
+  okBody(await driver.put(`/claims/${stop.id}`, { stopId: stop.id, to: BROKER }));
+  return stop;
+}
+
+async function openClaim(app: App, driver: TestDriver) {
+  await app.signIn(driver);
+  await app.tab('Claims');
+  await app.tap(/^Example Freight/);
+}
+
+test('acceptance check 7: "Send to broker" opens the Paywall for a free driver, and goes on after a purchase', async ({
+  app,
+  driver,
+}) => {
+  await openFinishedStop(app, driver);
+  await app.tap('Preview invoice');
+  await app.tap('Send to broker');
+  await app.sees('Send it with Pro');
+  await app.tap(/^Subscribe/);
+  await expect(app.field('Broker email')).toHaveValue(BROKER);
+});
+
+test('acceptance check 8: an invoice sent on day 0 shows 1 notice sent and the next on day 3', async ({
+  app,
+  driver,
+  server,
+  inbox,
+}) => {
+  await server.grantPro(driver);
+  await openFinishedStop(app, driver);
+  await sendFromSummary(app);
+  await seesLine(app, 'Notices sent', '1 of 4');
+  await seesLine(app, 'Next notice', 'Jan 8, 2027');
+  await expect(app.button('Plan the next stop')).toBeVisible();
+  await app.shot('claim');
+  expect(inbox.mailTo(BROKER).map(({ attachments }) => attachments.length)).toEqual([1]);
+
+  await app.open('/app/claims');
+  await app.sees('1 notice sent · Next on Jan 8');
+  await app.shot('claims');
+});
+
+test('acceptance check 9: marking a claim paid after 2 notices clears the next date and ends the notices', async ({
+  app,
+  driver,
+  server,
+  inbox,
+}) => {
+  await server.grantPro(driver);
+  await sendByApi(app, driver);
+  await server.runJobs();
+  await app.setTime(onDay(3));
+  await server.runJobs();
+  await openClaim(app, driver);
+  await seesLine(app, 'Notices sent', '2 of 4');
+  await seesLine(app, 'Next notice', 'Jan 12, 2027');
+
+  await app.tap('Mark paid');
+  await app.field('Amount received').fill('a lot');
+  await app.field('Date received').fill('2027-01-09');
+  await app.tap('Save payment');
+  await app.sees('Enter dollars, like 75 or 62.50.');
+  await app.sees("The date can't be in the future.");
+  await app.field('Amount received').fill('$200');
+  await app.field('Date received').fill('2027-01-07');
+  await app.sees('$25.00 short');
+  await app.shot('mark-paid');
+  await app.tap('Save payment');
+  await seesLine(app, 'Next notice', 'None');
+  await seesLine(app, 'Paid on', 'Jan 7, 2027');
+  await seesLine(app, 'Short by', '$25.00');
+  await app.shot('paid');
+
+  await expect.poll(async () => okBody(await driver.get('/sync?since=0')).records.claim[0].status).toBe('paid');
+  for (const days of [7, 14, 30]) {
+    await app.setTime(onDay(days));
+    await server.runJobs();
+  }
+  expect(inbox.mailTo(BROKER)).toHaveLength(2);
+});
+
+test('a send is queued offline, fails at a wrong address, and goes once that is corrected', async ({
+  app,
+  driver,
+  server,
+  inbox,
+}) => {
+  inbox.hooks.onRecipient = (address) => address === BROKER && Promise.reject(smtpError(550, 'No such user'));
+  await server.grantPro(driver);
+  await openFinishedStop(app, driver);
+  await app.setSignal(false);
+  await sendFromSummary(app);
+  await app.sees('It goes to the broker when you have signal.');
+  await app.shot('queued');
+
+  await app.setSignal(true);
+  await app.sees('550 No such user');
+  await app.shot('failed');
+  await app.tap(/^Retry/);
+  await app.field('Broker email').fill('billing at broker');
+  await app.tap('Send $225.00 invoice');
+  await app.sees('Enter an email address like name@example.com.');
+  await app.shot('send-again');
+  await app.field('Broker email').fill('Billing@Broker.example ');
+  await app.tap('Send $225.00 invoice');
+  await seesLine(app, 'Notices sent', '1 of 4');
+  expect(inbox.mailTo('billing@broker.example')).toHaveLength(1);
+});
+
+test('a changed stop offers a corrected invoice, and a mistaken close can be undone', async ({
+  app,
+  driver,
+  server,
+  inbox,
+}) => {
+  await server.grantPro(driver);
+  const stop = await sendByApi(app, driver);
+  await server.runJobs();
+  await app.setTime(onDay(1));
+  okBody(await driver.post('/stops', { ...stop, rateCents: 10_000 }));
+  await openClaim(app, driver);
+  await app.sees('The stop has changed');
+  await app.shot('outdated');
+  await app.tap(/^Check/);
+  await app.tap('Send corrected invoice');
+  await app.tap('Send $300.00 invoice');
+  await expect(app.testId('Claim amount')).toHaveText('$300.00');
+  await seesLine(app, 'Next notice', 'Jan 9, 2027');
+  expect(inbox.mailTo(BROKER)[1].subject).toContain('$300.00');
+
+  await app.setSignal(false);
+  await app.tap('Mark denied');
+  await app.tap('Yes, it was denied');
+  await app.sees('A notice may still go out before this phone reconnects.');
+  await app.shot('denied');
+  await app.tap('Reopen');
+  await app.tap('Yes, reopen it');
+  await seesLine(app, 'Next notice', 'Jan 9, 2027');
+});
+
+test('a claim says that its notices are paused once Pro has ended', async ({ app, driver, server }) => {
+  await server.grantPro(driver, onDay(1));
+  await sendByApi(app, driver);
+  await server.runJobs();
+  await app.setTime(onDay(4));
+  await openClaim(app, driver);
+  await seesLine(app, 'Next notice', 'Paused');
+  await app.shot('paused');
+  await app.tap(/^Get Pro/);
+  await app.tap(/^Subscribe/);
+  await expect(app.text('Notices are paused')).toBeHidden();
+});
+
+test('an advance notice shows Queued, Failed and Sent on Log Stop', async ({ app, driver, inbox }) => {
+  inbox.hooks.onRecipient = () => Promise.reject(smtpError(550, 'Mailbox full'));
+  await app.setTime('09:31');
+  await saveStop(driver, aDetail({ arrived: '08:00' }));
+  await app.signIn(driver);
+  await app.tap('Advance notice');
+  await app.sees('Free time ends Jan 5, 2027, 10:00 AM CST');
+  await app.shot('notice');
+  await app.setSignal(false);
+  await app.tap('Send notice');
+  await app.text('The broker has not been told yet.').scrollIntoViewIfNeeded();
+  await app.shot('notice-queued');
+
+  await app.setSignal(true);
+  await app.tap('Advance notice Failed');
+  await app.sees('550 Mailbox full');
+  await app.shot('notice-failed');
+  inbox.hooks.onRecipient = () => undefined;
+  await app.setTime('09:40');
+  await app.tap('Retry');
+  await expect(app.button('Advance notice Sent 9:40 AM')).toBeVisible();
+  expect(inbox.mailTo(BROKER).map(({ replyTo }) => replyTo?.value[0].address)).toEqual([driver.email]);
+});
