@@ -2,7 +2,6 @@ import { positionOf, type Facility, type FacilityType } from '@detention/core';
 import { useState, type ReactElement } from 'react';
 import { returnToPlan, type ScreenProps } from '@/components/routes';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -35,6 +34,8 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
     else navigation.navigate(facility.source === 'user' ? 'FacilityForm' : 'PlanStop', { facilityId });
   }
 
+  const add = (): void => navigation.navigate('FacilityForm', { pick, name: found.length === 0 ? query.q.trim() : '' });
+
   function emptyState(): ReactElement {
     if (error) {
       const action = { label: 'Try again', onPress: refetch };
@@ -50,20 +51,29 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
     }
     if (!view) return <Skeleton />;
     return (
-      <EmptyState icon="business-outline" title="No facility matches" message="Try fewer words, or add it below." />
+      <EmptyState
+        icon="business-outline"
+        title="No facility matches"
+        message="Try fewer words, or add it yourself."
+        action={{ label: 'Add this facility', onPress: add }}
+      />
     );
   }
 
   return (
     <ListScreen
-      title={pick ? 'Choose the facility' : 'Facilities'}
-      subtitle={here ? 'Nearest first' : undefined}
+      title="Facilities"
+      subtitle={here ? 'Nearest first' : pick ? 'Choose one, or add it' : undefined}
+      // In the header, since a footer above the keyboard would leave no room for the matches.
       actions={
-        <HeaderButton
-          icon="locate-outline"
-          label="Nearest first"
-          onPress={async () => setHere(await directory.locate())}
-        />
+        <>
+          <HeaderButton
+            icon="locate-outline"
+            label="Nearest first"
+            onPress={async () => setHere(await directory.locate())}
+          />
+          <HeaderButton icon="add" label="Add facility" onPress={add} />
+        </>
       }
       items={found}
       // A row is a place in the list, so a keystroke only changes the text of rows that are there.
@@ -73,14 +83,6 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
       }
       onEndReached={() => found.length === query.limit && setQuery({ ...query, limit: query.limit + PAGE_SIZE })}
       empty={emptyState()}
-      footer={
-        <Button
-          kind="secondary"
-          label="Add facility"
-          icon="add"
-          onPress={() => navigation.navigate('FacilityForm', { pick, name: found.length === 0 ? query.q.trim() : '' })}
-        />
-      }
     >
       <Card>
         <TextField

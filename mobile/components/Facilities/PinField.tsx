@@ -22,6 +22,19 @@ export function PinField({ ref, value, error, onChange }: Props): ReactElement {
   const setPin = (position: Position): void => onChange(formatCoordinates(position));
   return (
     <>
+      <TextField
+        ref={ref}
+        label="Coordinates or map link (optional)"
+        placeholder="41.5250, -88.0817"
+        hint={
+          'lat' in typed ? `Pin at ${formatCoordinates(typed)}` : 'Leave it empty, and the pin is set when you arrive.'
+        }
+        value={value}
+        error={error}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <Button
         kind="secondary"
         icon="locate-outline"
@@ -38,19 +51,6 @@ export function PinField({ ref, value, error, onChange }: Props): ReactElement {
           style={styles.map}
         />
       )}
-      <TextField
-        ref={ref}
-        label="Coordinates or map link (optional)"
-        placeholder="41.5250, -88.0817"
-        hint={
-          'lat' in typed ? `Pin at ${formatCoordinates(typed)}` : 'Leave it empty, and the pin is set when you arrive.'
-        }
-        value={value}
-        error={error}
-        onChangeText={onChange}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
     </>
   );
 }
