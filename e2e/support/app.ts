@@ -64,6 +64,12 @@ export function driveApp(page: Page, server: TestServer) {
       await expect(app.button(new RegExp(`^${label} (?!.*Time saved)`))).toBeAttached();
     },
 
+    async chooseFiles(button: string, files: { name: string; mimeType: string; buffer: Buffer }[]) {
+      const choosing = page.waitForEvent('filechooser');
+      await app.tap(button);
+      await (await choosing).setFiles(files);
+    },
+
     /** Saves a picture, for looking at, when SHOTS names a folder. */
     async shot(name: string) {
       const folder = process.env.SHOTS;
