@@ -5,7 +5,9 @@ import type { Client } from './client';
 const INVOICE_TIMEOUT_MS = 90_000;
 
 // Truck-stop Wi-Fi answers with a sign-in page, which must not be saved as the invoice.
-const pdfSchema = z.instanceof(ArrayBuffer).refine((bytes) => new TextDecoder().decode(bytes.slice(0, 5)) === '%PDF-');
+const pdfSchema = z.custom<ArrayBuffer>(
+  (bytes) => String.fromCharCode(...new Uint8Array((bytes as ArrayBuffer).slice(0, 5))) === '%PDF-',
+);
 
 export function getInvoicePdf(client: Client, stopId: string): Promise<ArrayBuffer> {
   const url = `/stops/${stopId}/invoice.pdf`;

@@ -62,16 +62,19 @@ function NoticeForm({ detail, letter }: { detail: StopDetail; letter: Letter }):
   });
   const submit = useSubmit(form, async ({ to }) => {
     await claims.sendAdvanceNotice(detail.stop.id, to);
-    navigation.popTo('Tabs', { screen: 'LogStop' });
+    form.reset({ to });
   });
-  const isRepeat = !!status && status.tone !== 'red';
-  const label = isRepeat ? 'Send another notice' : status ? 'Retry' : 'Send notice';
+  const isOnItsWay = !!status && status.tone !== 'red';
   return (
     <Screen
       title={TITLE}
       subtitle={stopSubtitle(detail)}
       footer={
-        <Button kind={isRepeat ? 'secondary' : 'primary'} icon="paper-plane-outline" label={label} onPress={submit} />
+        isOnItsWay ? (
+          <Button label="Done" onPress={() => navigation.goBack()} />
+        ) : (
+          <Button icon="paper-plane-outline" label={status ? 'Retry' : 'Send notice'} onPress={submit} />
+        )
       }
     >
       {status && <Banner icon="mail-outline" tone={status.tone} title={status.label} message={status.message} />}
@@ -84,6 +87,7 @@ function NoticeForm({ detail, letter }: { detail: StopDetail; letter: Letter }):
           {...EMAIL_INPUT}
           autoComplete="off"
         />
+        {isOnItsWay && <Button kind="secondary" label="Send another notice" onPress={submit} />}
       </Card>
       <Card title="What it says">
         <Text>{letter.paragraphs[0]}</Text>

@@ -1,9 +1,10 @@
-import { isClaimOutdated, LAST_NOTICE, noticeName, type Claim, type StopDetail } from '@detention/core';
+import { finalDetention, isClaimOutdated, LAST_NOTICE, noticeName, type Claim, type StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
 import { useOpenSend } from '@/components/Invoice/useSending';
 import { usePaywall } from '@/components/Paywall/usePaywall';
 import { useAppNavigation } from '@/components/routes';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { useAccount, useIsReachable } from '@/stores/hooks';
 import { UNDELIVERED } from './mail-words';
 import type { ClaimStanding } from './useClaimStanding';
@@ -58,11 +59,21 @@ export function ClaimAlerts({ claim, standing, detail }: Props): ReactElement | 
         />
       )}
       {detail && isClaimOutdated(detail) && (
-        <Banner
-          title="The stop has changed"
-          message="The broker has the invoice as it was. Check the new one, and send it as a correction."
-          action={{ label: 'Check', onPress: () => navigation.navigate('InvoicePreview', { stopId }, { pop: true }) }}
-        />
+        <>
+          <Banner
+            title="The stop has changed"
+            message="This claim still has the invoice as it was sent."
+            action={{
+              label: 'Preview',
+              onPress: () => navigation.navigate('InvoicePreview', { stopId }, { pop: true }),
+            }}
+          />
+          <Button
+            kind="secondary"
+            label="Send corrected invoice"
+            onPress={() => openSend(finalDetention(detail)?.payCents)}
+          />
+        </>
       )}
     </>
   );

@@ -7,6 +7,7 @@ import {
   noticeName,
   shortfallCents,
   type Claim,
+  type Moment,
 } from '@detention/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -57,8 +58,9 @@ function ClaimDetail({ claim }: { claim: Claim }): ReactElement {
 
 function Totals({ claim, standing }: { claim: Claim; standing: ClaimStanding }): ReactElement {
   const { device } = useAccount();
-  const date = (instant: string): string => formatDate(instant, device.timeZone());
-  const { paidCents, closedAt, nextNoticeAt } = claim;
+  const date = (moment: Moment): string => formatDate(moment, device.timeZone());
+  const { paidCents, closedAt } = claim;
+  const { isPaused, nextNoticeMs } = standing;
   const shortfall = shortfallCents(claim);
   return (
     <Card style={styles.totals}>
@@ -78,7 +80,7 @@ function Totals({ claim, standing }: { claim: Claim; standing: ClaimStanding }):
       ) : (
         <>
           <Line label="Notices sent" value={`${claim.noticesSent} of ${LAST_NOTICE}`} />
-          <Line label="Next notice" value={standing.isPaused ? 'Paused' : nextNoticeAt ? date(nextNoticeAt) : 'None'} />
+          <Line label="Next notice" value={nextNoticeMs ? date(nextNoticeMs) : isPaused ? 'Paused' : 'None'} />
         </>
       )}
       {closedAt && <Divider />}
@@ -143,7 +145,7 @@ function Links({ claim, hasStop }: { claim: Claim; hasStop: boolean }): ReactEle
         <Row
           icon="paper-plane-outline"
           title={claim.selfSent ? 'Email it for me' : 'Send to another address'}
-          subtitle={claim.selfSent ? 'With follow-up notices until you are paid' : 'The notices start again there'}
+          subtitle={claim.selfSent ? 'With three follow-up notices' : 'The notices start again there'}
           onPress={() => openSend(claim.amountCents)}
         />
       )}

@@ -14,7 +14,11 @@ export interface ClaimStanding {
   /** The server has yet to hear of this phone's last change. */
   isUnsent: boolean;
   isPaused: boolean;
+  /** Never in the past: a notice that is overdue goes today. */
+  nextNoticeMs: number | null;
 }
+
+const EVIDENCE = ['stop', 'stamp', 'attachment'];
 
 const isEmail = (write: ClaimWrite): boolean => isClaimSend(write) && write.selfSentAt === undefined;
 
@@ -27,27 +31,30 @@ function tagOf({ status, delivery, undelivered }: Claim, isRefused: boolean, isP
   return undelivered ? { label: 'Open, not delivered', tone: 'amber' } : { label: 'Open', tone: 'neutral' };
 }
 
-function progressOf({ selfSent, noticesSent, nextNoticeAt }: Claim, isPaused: boolean, timeZone: string): string {
+function progressOf({ selfSent, noticesSent }: Claim, nextNoticeMs: number | null, timeZone: string): string {
   if (selfSent) return 'You sent it yourself';
   if (noticesSent === 0) return 'Not sent';
-  const next = nextNoticeAt && !isPaused && `Next on ${formatDay(nextNoticeAt, timeZone)}`;
+  const next = nextNoticeMs !== null && `Next on ${formatDay(nextNoticeMs, timeZone)}`;
   return joinWords(`${formatPlural(noticesSent, 'notice')} sent`, next);
 }
 
 export function useClaimStanding(claim: Claim): ClaimStanding {
-  const { device } = useAccount();
+  const { device, serverClock } = useAccount();
   const isPaused = areNoticesPaused(claim, useEntitlement().can.followUpNotices);
+  const nextNoticeMs =
+    claim.nextNoticeAt && !isPaused ? Math.max(Date.parse(claim.nextNoticeAt), serverClock.now()) : null;
   const unsent = useUnsent(claim.stopId);
   const own = unsent.filter(({ type }) => type === 'claim');
   const refused = own.find(({ failure }) => failure);
   return {
     tag: tagOf(claim, !!refused, isPaused),
-    progress: progressOf(claim, isPaused, device.timeZone()),
+    progress: progressOf(claim, nextNoticeMs, device.timeZone()),
     refusal: refused?.failure
       ? { message: refused.failure.message, wasEmail: isEmail(refused.request as ClaimWrite) }
       : null,
-    isHeldUp: own.length > 0 && !refused && unsent.some(({ failure }) => failure),
+    isHeldUp: own.length > 0 && !refused && unsent.some(({ type, failure }) => failure && EVIDENCE.includes(type)),
     isUnsent: own.length > 0,
     isPaused,
+    nextNoticeMs,
   };
 }

@@ -5,7 +5,7 @@ import { confirm } from '@/components/ui/Dialog';
 import { useAccount, useEntitlement } from '@/stores/hooks';
 
 /** Opens "Send to broker", by way of the Paywall for a free driver. */
-export function useOpenSend(stopId: string): (amountCents: number) => unknown {
+export function useOpenSend(stopId: string): (amountCents?: number) => unknown {
   const navigation = useAppNavigation();
   const gate = usePaywall();
   return (amountCents) => gate('sendInvoice', () => navigation.navigate('SendInvoice', { stopId }), { amountCents });
