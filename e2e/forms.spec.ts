@@ -11,7 +11,7 @@ test('bad input gets a message at its field, and what was typed stays', async ({
   await app.tap('Save stop');
   for (const message of ['Choose the facility.', 'Clocks skip that hour', 'from 0 to 600', 'at most $500'])
     await app.sees(message);
-  await app.shot('plan-errors');
+  await expect(app.text('Choose the facility.')).toBeInViewport();
 
   await app.tap('Broker: Choose or add');
   await app.field('Broker name').fill('Example Freight');

@@ -59,7 +59,7 @@ export function claimWeaknesses(detail: StopDetail): Weakness[] {
       title: 'No signed BOL yet',
       message: 'Brokers ask for in and out times on it.',
     },
-    !detail.advanceNotices.some(({ status }) => status === 'sent') && {
+    !detail.advanceNotices.some(({ status, undelivered }) => status === 'sent' && !undelivered) && {
       code: 'no_notice',
       title: 'No advance notice was sent',
       message: 'Some brokers only pay when told before free time ends.',

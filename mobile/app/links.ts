@@ -36,7 +36,7 @@ export const LINKING: LinkingOptions<Routes> = {
       Photo: 'app/stops/:stopId/photos/:attachmentId',
       AdvanceNotice: 'app/stops/:stopId/notice',
       InvoicePreview: 'app/stops/:stopId/invoice',
-      SendInvoice: { path: 'app/stops/:stopId/send', parse: { selfSent: flag } },
+      SendInvoice: 'app/stops/:stopId/send',
       ClaimDetail: 'app/claims/:claimId',
       MarkPaid: 'app/claims/:claimId/paid',
       Paywall: { path: 'app/pro', parse: { amountCents: Number } },

@@ -32,7 +32,7 @@ export type Routes = {
   Photo: { stopId: string; attachmentId: string };
   AdvanceNotice: { stopId: string };
   InvoicePreview: { stopId: string };
-  SendInvoice: { stopId: string; selfSent?: boolean };
+  SendInvoice: { stopId: string };
   ClaimDetail: { claimId: string };
   MarkPaid: { claimId: string };
   Paywall: { feature?: GatedFeature; amountCents?: number } | undefined;

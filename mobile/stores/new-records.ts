@@ -36,7 +36,7 @@ export function newStamp(
 export function newPin(
   { device }: Foundation,
   facilityId: string,
-  { ownPin }: StopDetail,
+  { ownPin }: Pick<StopDetail, 'ownPin'>,
   { lat, lng }: Position,
 ): Pin {
   // The newest pin stands, so this one must be newer even on a clock that is behind.

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, SIZES } from '@/styles/theme';
 import { TYPE } from '@/styles/typography';
+import { useRevealable } from './reveal-error';
 import { Text } from './Text';
 
 export interface FieldWords {
@@ -12,8 +13,10 @@ export interface FieldWords {
 
 /** A label above an input, and its hint or error below. */
 export function Field({ label, hint, error, children }: FieldWords & { children: ReactNode }): ReactElement {
+  const field = useRef<View>(null);
+  useRevealable(field, !!error);
   return (
-    <View style={useFieldStyles().field}>
+    <View ref={field} style={useFieldStyles().field}>
       <Text variant="smallStrong" color="secondary" aria-hidden>
         {label}
       </Text>

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, SIZES, useColors } from '@/styles/theme';
 import { Header, type HeaderProps } from './Header';
+import { ScrollerContext } from './reveal-error';
 
 interface FrameProps extends HeaderProps {
   /** The screen's main action, which stays in view above the keyboard. */
@@ -55,10 +56,15 @@ function useScrolling({ onRefresh }: Refreshable, hasFooter: boolean): Scrolling
 export function Screen({ children, onRefresh, ...frame }: FrameProps & Refreshable): ReactElement {
   const styles = useStyles();
   const scrolling = useScrolling({ onRefresh }, !!frame.footer);
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const [scroller] = useState({ scroll, content });
   return (
     <ScreenFrame {...frame}>
-      <ScrollView {...scrolling}>
-        <View style={styles.stack}>{children}</View>
+      <ScrollView ref={scroll} {...scrolling}>
+        <View ref={content} style={styles.stack}>
+          <ScrollerContext value={scroller}>{children}</ScrollerContext>
+        </View>
       </ScrollView>
     </ScreenFrame>
   );

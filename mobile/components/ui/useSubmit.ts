@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Refusal } from '@/stores/errors';
 import { confirm } from './Dialog';
+import { revealFirstError } from './reveal-error';
 import { showError } from './toast';
 
 interface Options {
@@ -17,8 +18,9 @@ export function useSubmit<Values extends FieldValues, Output>(
   { guardsLeaving = true }: Options = {},
 ): () => Promise<void> {
   const navigation = useNavigation();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, submitCount } = useFormState({ control: form.control });
   const isSaving = useRef(false);
+  useEffect(() => (submitCount > 0 ? revealFirstError() : undefined), [submitCount]);
 
   usePreventRemove(guardsLeaving && isDirty, async ({ data }) => {
     const mayLeave =
