@@ -33,6 +33,8 @@ export interface Workspace {
   queries: QueryClient;
   /** The stamp of this phone that the server last set aside for another phone's. */
   conflicts: StoreApi<{ setAside: Stamp | null }>;
+  /** For a write that goes past the outbox: makes screens read again. */
+  recordsChanged(): Promise<void>;
   /** The listener runs after any record changes, and the write that caused it waits for it: keep it short. */
   onRecordsChange(listener: () => Promise<void> | void): void;
 }
@@ -87,6 +89,7 @@ export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptio
     serverClock,
     queries,
     conflicts,
+    recordsChanged: () => onChange([]),
     onRecordsChange: (listener) => void listeners.push(listener),
   };
 }
