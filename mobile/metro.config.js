@@ -3,5 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // expo-sqlite runs in the browser as WebAssembly.
 config.resolver.assetExts.push('wasm');
+// Metro writes this address into the code, and would otherwise reuse the last build's from its cache.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 
 module.exports = config;

@@ -1,7 +1,7 @@
 import { formatTime } from '../format';
 import { metersBetween, sitePin, type Position } from '../geo';
 import type { StopDetail } from '../models';
-import { isActive, isOnSite, stopState } from '../stamps/standing';
+import { isActive, isOnSite, STAMP_LABELS, stopState } from '../stamps/standing';
 import { stopTimeZone } from '../time-zone';
 import { alertId, type Alert } from './ids';
 
@@ -62,12 +62,12 @@ export function promptFor({ zone, side: before }: ZoneWatch, side: Side, nowMs: 
   const hasCrossed = before !== null && before !== side;
   const callsForStamp = side === (zone.hasArrived ? 'outside' : 'inside');
   if (!hasCrossed || !callsForStamp || nowMs >= (zone.untilMs ?? Infinity)) return null;
-  const [title, verb] = zone.hasArrived ? ['Log Departed?', 'left'] : ['Log Arrived?', 'reached'];
+  const [label, verb] = zone.hasArrived ? [STAMP_LABELS.departed, 'left'] : [STAMP_LABELS.arrived, 'reached'];
   return {
     id: promptIdOf(zone),
     atMs: nowMs,
-    title,
-    body: `You ${verb} ${zone.facilityName} at ${formatTime(nowMs, zone.timeZone)}. Nothing is logged until you tap.`,
+    title: `Log ${label}?`,
+    body: `You ${verb} ${zone.facilityName} at ${formatTime(nowMs, zone.timeZone)}. Tap ${label} to log it.`,
   };
 }
 

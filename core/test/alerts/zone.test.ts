@@ -28,7 +28,7 @@ describe('the zone', () => {
 
   it('says when the truck came in, and leads to that stop', () => {
     const prompt = promptFor({ zone: planned, side: 'outside' }, 'inside', NOW)!;
-    expect(prompt.body).toBe('You reached Joliet Cold Storage at 7:52 AM CST. Nothing is logged until you tap.');
+    expect(prompt.body).toBe('You reached Joliet Cold Storage at 7:52 AM CST. Tap Arrived to log it.');
     expect(alertSubject(prompt.id)).toEqual({ kind: 'logArrived', stopId: planned.stopId });
   });
 

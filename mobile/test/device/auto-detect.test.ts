@@ -1,7 +1,7 @@
 import { aFacility, chicago, JOLIET } from '@detention/core/testing';
 import { driveTo, reportFence } from './support/fake-location';
 import { tapNotification, waitUntil } from './support/fake-notifications';
-import { startProcess } from './support/native-modules';
+import { startProcess } from './support/process';
 import { FAR_AWAY, phone, switchOn } from './support/phone';
 import { launchApp } from './support/running-app';
 

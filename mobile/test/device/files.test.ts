@@ -1,5 +1,6 @@
 import { disk, fakeFileSystem } from './support/fake-files';
-import { natives, startProcess } from './support/native-modules';
+import { natives } from './support/native-modules';
+import { startProcess } from './support/process';
 import { phone, switchOn } from './support/phone';
 
 const imagePicker = natives['expo-image-picker'];

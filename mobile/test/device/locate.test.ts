@@ -1,5 +1,5 @@
 import { aLocation, fakeLocation } from './support/fake-location';
-import { startProcess } from './support/native-modules';
+import { startProcess } from './support/process';
 import { FAR_AWAY, phone, switchOn } from './support/phone';
 
 const gps = fakeLocation.getCurrentPositionAsync;

@@ -1,6 +1,6 @@
 import { chicago, JOLIET } from '@detention/core/testing';
 import { tapNotification, waitUntil } from './support/fake-notifications';
-import { natives, startProcess } from './support/native-modules';
+import { reactNative, startProcess } from './support/process';
 import { phone, switchOn } from './support/phone';
 import { launchApp } from './support/running-app';
 
@@ -128,7 +128,7 @@ describe.each(['ios', 'android'] as const)('reminders on %s', (system) => {
   });
 
   it('link to the exact-alarm setting on Android alone', async () => {
-    const { sendIntent } = natives['react-native'].Linking;
+    const { sendIntent } = reactNative.Linking;
     sendIntent.mockClear();
     await startProcess().permissions.openExactAlarmSettings?.();
     expect(sendIntent.mock.calls).toEqual(system === 'ios' ? [] : [['android.settings.REQUEST_SCHEDULE_EXACT_ALARM']]);

@@ -1,5 +1,6 @@
 import { linkTokenSchema } from '@detention/core';
-import { natives, startProcess } from './support/native-modules';
+import { natives } from './support/native-modules';
+import { startProcess } from './support/process';
 import { phone, switchOn } from './support/phone';
 
 const TOKENS = { userId: 'driver', accessToken: 'access', refreshToken: 'refresh' };

@@ -4,7 +4,7 @@ import { disk, fakeFileSystem, fakeImageManipulator } from './fake-files';
 import { fakeLocation, fakeTaskManager } from './fake-location';
 import { fakeNotifications } from './fake-notifications';
 import { fakeKeyValueStore, fakeSecureStore, fakeSqlite } from './fake-storage';
-import { answerFor, newProcess, phone, prompt } from './phone';
+import { answerFor, prompt } from './phone';
 
 export const natives = {
   'expo-location': fakeLocation,
@@ -39,32 +39,6 @@ export const natives = {
   'expo-haptics': { NotificationFeedbackType: {}, notificationAsync: async () => undefined },
   'expo-constants': { expoConfig: {} as object },
   '@react-native-community/netinfo': { configure: jest.fn(), addEventListener: () => () => undefined },
-  'react-native': {
-    Platform: {
-      Version: 34,
-      get OS() {
-        return phone.system;
-      },
-    },
-    Linking: { openSettings: jest.fn(), sendIntent: jest.fn() },
-    AppState: {
-      addEventListener(_event: string, listener: (state: string) => void) {
-        const { foregroundListeners } = phone.process;
-        foregroundListeners.add(listener);
-        return { remove: () => foregroundListeners.delete(listener) };
-      },
-    },
-  },
 };
 
-// Expo loads its fetch on first use, and needs the whole of React Native for that.
-void globalThis.fetch;
 for (const [name, fake] of Object.entries(natives)) jest.doMock(name, () => fake);
-
-/** Starts the app's code anew, as its entry file does. Whatever ran before is dead, with no chance to tidy up. */
-export function startProcess() {
-  jest.resetModules();
-  phone.process = newProcess();
-  jest.requireActual('@/device/alerts/background');
-  return jest.requireActual<typeof import('@/device')>('@/device').device;
-}

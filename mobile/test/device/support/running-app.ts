@@ -2,7 +2,7 @@ import type { Facility, User } from '@detention/core';
 import { aFacility, aUser, chicago } from '@detention/core/testing';
 import type { Account } from '@/stores/account';
 import { reportFence } from './fake-location';
-import { startProcess } from './native-modules';
+import { startProcess } from './process';
 import { phone } from './phone';
 
 let mockUser: User;

@@ -1,0 +1,77 @@
+import '../device/support/native-modules';
+import 'react-native-gesture-handler/jestSetup';
+import { alertId } from '@detention/core';
+import { aDetail, aUser } from '@detention/core/testing';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { RootNavigator } from '@/app/RootNavigator';
+import { DialogHost } from '@/components/ui/Dialog';
+import { device } from '@/device';
+import { SessionContext } from '@/stores/hooks';
+import { openSession, type SessionStore } from '@/stores/session';
+import { storeConfirmed } from '@/sync/confirmed';
+import { openDatabase } from '@/sync/database';
+import { phone, switchOn } from '../device/support/phone';
+
+const mockUser = aUser({ reminders: false });
+jest.mock('@/api/auth', () => ({ logIn: async () => ({ user: mockUser, accessToken: 'a', refreshToken: 'r' }) }));
+jest.mock('@/sync/rounds', () => ({ repeatWithBackoff: () => ({ run: async () => undefined }) }));
+jest.mock('@/device/views', () => ({}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+const PATIENT = { timeout: 20_000 };
+const press = async (role: string, name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole(role, { name }, PATIENT));
+
+let session: SessionStore;
+
+/** The app's own screens on the native adapters, signed in with one stop on site. */
+async function openApp(beforeLaunch = (_stopId: string) => {}) {
+  const { stop, facility, broker, stamps } = aDetail({ arrived: '08:00' });
+  const database = await openDatabase(await device.openDatabase());
+  await database.transaction((sql) =>
+    storeConfirmed(sql, mockUser.id, [
+      { type: 'facility', record: facility! },
+      { type: 'broker', record: broker! },
+      { type: 'stop', record: stop },
+      { type: 'stamp', record: stamps[0] },
+    ]),
+  );
+  beforeLaunch(stop.id);
+  session = await openSession(device);
+  await session.signIn({ email: mockUser.email, password: 'not checked here' });
+  render(
+    <SessionContext value={session}>
+      <RootNavigator followsLink />
+      <DialogHost />
+    </SessionContext>,
+  );
+}
+
+beforeEach(() => switchOn('ios'));
+afterEach(() => session.close());
+
+it('acceptance check 10: denying always-on location leaves the toggle off, and explains with a way to Settings', async () => {
+  phone.refuses = ['background'];
+  await openApp();
+  await press('button', 'Profile');
+  await press('switch', /Auto-detect arrival/);
+  await screen.findByText(/even when the app is closed/, {}, PATIENT);
+  expect(phone.prompts).toEqual(['notifications', 'foreground']);
+  await press('button', 'Continue');
+
+  await screen.findByText('Auto-detect needs always-on location', {}, PATIENT);
+  await press('button', 'Open Settings');
+  await screen.findByRole('switch', { name: /Auto-detect arrival/, checked: false, disabled: false }, PATIENT);
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+it('opens Advance notice when a tap on the warning starts the app', async () => {
+  await openApp((stopId) => {
+    phone.lastResponse = { notification: { request: { identifier: alertId('noticeDue', stopId) } } };
+  });
+  expect(await screen.findByRole('heading', { name: 'Advance notice' }, PATIENT)).toBeOnTheScreen();
+});
