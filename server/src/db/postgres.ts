@@ -9,7 +9,12 @@ import { DRIZZLE_OPTIONS, type Database, type Db } from './types';
 const CONNECT_TIMEOUT_MS = 10_000;
 
 export async function openPostgres(url: string, poolSize: number, log: Logger): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, max: poolSize, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  });
   pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
   // The pool does not listen to a connection that is lent out, and an unheard error would end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
@@ -19,7 +24,20 @@ export async function openPostgres(url: string, poolSize: number, log: Logger): 
     await pool.end();
     throw error;
   }
-  return { db: drizzle(pool, DRIZZLE_OPTIONS) as unknown as Db, close: () => pool.end() };
+  return { db: Object.assign(dbOver(pool), { transaction: pooledTransaction(pool) }), close: () => pool.end() };
+}
+
+const dbOver = (client: pg.Pool | pg.PoolClient): Db => drizzle(client, DRIZZLE_OPTIONS) as unknown as Db;
+
+/** Drizzle's own keeps the connection when BEGIN fails, so database restarts would empty the pool for good. */
+function pooledTransaction(pool: pg.Pool): Db['transaction'] {
+  const dbOfClient = new WeakMap<pg.PoolClient, Db>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const db = dbOfClient.get(client) ?? dbOver(client);
+    dbOfClient.set(client, db);
+    return db.transaction(work, config).finally(() => client.release());
+  };
 }
 
 async function migrateAlone(pool: pg.Pool): Promise<void> {
