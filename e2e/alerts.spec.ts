@@ -8,6 +8,9 @@ const toggle = (app: App, name: string) => app.page.getByRole('switch', { name }
 const notification = (app: App) => app.testId('notification');
 const stampsOf = async (driver: TestDriver) => okBody(await driver.get('/sync?since=0')).records.stamp;
 
+const scrollTo = (app: App, name: string) =>
+  app.button(name).evaluate((button) => button.scrollIntoView({ block: 'center' }));
+
 async function openProfile(app: App) {
   await app.tap('Profile');
   await toggle(app, 'Dock reminders').scrollIntoViewIfNeeded();
@@ -66,7 +69,7 @@ test('auto-detect says when it has no pin to watch, or has lost its permission',
 
   await app.page.context().clearPermissions();
   await app.page.reload();
-  await app.button('Fix: Auto-detect is paused').scrollIntoViewIfNeeded();
+  await scrollTo(app, 'Fix: Auto-detect is paused');
   await app.shot('alerts-paused');
   await app.tap('Fix: Auto-detect is paused');
   await app.tap('Turn it off');
@@ -76,14 +79,15 @@ test('auto-detect says when it has no pin to watch, or has lost its permission',
 test('reminders follow a stop from its appointment to the hourly total', async ({ app, driver }) => {
   await saveStop(driver, aDetail({}));
   await app.signIn(driver);
-  await app.button('Turn on').scrollIntoViewIfNeeded();
+  await scrollTo(app, 'Turn on');
   await app.shot('alerts-offer');
   await app.tap('Turn on');
   await expect.poll(async () => okBody(await driver.get('/me')).reminders).toBe(true);
 
   await app.setTime('07:30');
   await expect(notification(app)).toContainText('Appointment at 8:00 AM CST');
-  await app.stamp('Arrived', '07:45');
+  await app.setTime('07:45');
+  await app.tap('Arrived');
   await expect(notification(app)).toContainText('On site since 7:45 AM CST');
   await app.shot('alerts-on-site');
 

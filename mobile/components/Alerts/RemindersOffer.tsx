@@ -24,7 +24,7 @@ export function RemindersOffer(): ReactElement {
         <Card>
           <Row icon="notifications-outline" title="Want reminders?" subtitle={offer.subtitle} />
           <Columns>
-            <Button kind="quiet" label="No thanks" onPress={alerts.endOffer} />
+            <Button kind="quiet" label="No thanks" onPress={alerts.endOffer} style={{ flexGrow: 1 }} />
             <Button kind="secondary" label="Turn on" onPress={offer.accept} />
           </Columns>
         </Card>
