@@ -8,7 +8,7 @@ import { addRateLimits, addSafeHeaders } from './guards';
 import { describeApi } from './openapi';
 import type { App } from './types';
 
-export const MAX_JSON_BYTES = 64 * 1024;
+const MAX_JSON_BYTES = 64 * 1024;
 
 /** Fastify with all that every route shares, and no route of the product yet. */
 export async function createHttpApp(context: Context): Promise<App> {

@@ -8,7 +8,7 @@ import type { Db } from '../db/types';
 import { toAttachment, toBroker, toFacility, toPin, toRating, toStamp, toStop } from '../records/models';
 import { attachments, brokers, facilities, pins, ratings, stamps, stops, tombstones } from '../records/tables';
 
-export const SYNC_PAGE_RECORDS = 1_000;
+const SYNC_PAGE_RECORDS = 1_000;
 
 const SOURCES = { facilities, pins, brokers, stops, stamps, attachments, advanceNotices, claims, ratings, tombstones };
 type SourceName = keyof typeof SOURCES;

@@ -34,8 +34,10 @@ async function startSink() {
       disableReverseLookup: true,
       closeTimeout: 1,
       async onData(stream, { envelope }, done) {
+        const chunks = await stream.toArray().catch(done);
+        if (!chunks) return;
         const to = envelope.rcptTo[0]!.address;
-        const messageId = /^Message-ID:\s*(.*)/im.exec(Buffer.concat(await stream.toArray()).toString())![1]!;
+        const messageId = /^Message-ID:\s*(.*)/im.exec(Buffer.concat(chunks).toString())![1]!;
         received.set(to, [...(received.get(to) ?? []), messageId]);
         done();
       },
