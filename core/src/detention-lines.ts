@@ -10,7 +10,7 @@ export interface DetentionLine {
 export function detentionLines(terms: DetentionTerms, detention: Detention, timeZone: string): DetentionLine[] {
   const time = (epochMs: number): string => formatTimeNear(epochMs, detention.startMs, timeZone, { seconds: true });
   return [
-    { label: `Clock started (${detention.startedBy})`, value: time(detention.startMs) },
+    { label: `Clock start (${detention.startedBy})`, value: time(detention.startMs) },
     { label: 'Departed', value: time(detention.endMs) },
     { label: 'Wait', value: formatMinutes(detention.waitMin) },
     { label: 'Free time', value: `− ${formatMinutes(terms.freeMin)}` },

@@ -18,7 +18,7 @@ export function AuthFrame({ message, children }: { message: string; children: Re
         contentContainerStyle={[styles.content, { paddingTop: top + 24, paddingBottom: bottom + 16 }]}
       >
         <View style={styles.brand}>
-          <Image source={require('@/assets/icon.png')} style={styles.emblem} alt="" />
+          <Image source={require('@/assets/icon.png')} style={styles.emblem} accessibilityLabel="" />
           <Text variant="brand" role="heading" center>
             Detention Pay
           </Text>

@@ -41,7 +41,7 @@ export function PhotoScreen({ route: { params }, navigation }: ScreenProps<'Phot
               attachment={attachment}
               contentFit="contain"
               allowDownscaling={false}
-              alt={title}
+              accessibilityLabel={title}
               style={styles.fill}
             />
           )}

@@ -36,7 +36,7 @@ export function PhotosCard({ detail }: { detail: StopDetail }): ReactElement {
             aria-label={`BOL photo ${index + 1}, ${photo.uploaded ? 'uploaded' : 'not uploaded yet'}`}
             onPress={() => navigation.navigate('Photo', { stopId, attachmentId: photo.id })}
           >
-            <AttachmentImage attachment={photo} style={styles.thumbnail} alt="" />
+            <AttachmentImage attachment={photo} style={styles.thumbnail} accessibilityLabel="" />
             <View style={styles.badge}>
               <IconBadge
                 size={24}

@@ -24,7 +24,7 @@ export function DateTimeField({ value, onChange, timeZone, mode = 'datetime', ..
         onChange={onChange}
         mode={mode}
         defaultValue={{ ...wallTimeAt(device.clock(), timeZone), second: 0 }}
-        style={[styles.box, !!words.error && styles.invalid]}
+        style={[styles.box, { paddingVertical: 0 }, !!words.error && styles.invalid]}
         textStyle={styles.value}
         isDark={useIsDark()}
       />
