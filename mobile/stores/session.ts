@@ -5,7 +5,7 @@ import { createPublicClient } from '@/api/client';
 import { Refusal } from '@/api/errors';
 import { deleteAccount } from '@/api/me';
 import type { Device } from '@/device/ports';
-import { removeAccountCopy, storeConfirmed } from '@/sync/confirmed';
+import { hasUnsentWork, removeAccountCopy, storeConfirmed } from '@/sync/confirmed';
 import { openDatabase } from '@/sync/database';
 import { createSettings, THIS_PHONE, writeSetting } from '@/sync/settings';
 import { openAccount, type Account } from './account';
@@ -46,6 +46,8 @@ export async function openSession(device: Device): Promise<SessionStore> {
   const client = createPublicClient(device.serverUrl);
   const store = createStore<SessionState>(() => ({ account: null, wasEnded: false }));
   let lifetime = new AbortController();
+  /** Other requests hear that the account is gone before the deletion's own answer does. */
+  let isDeleting = false;
 
   let knownDeviceId = await settings.get<string>(DEVICE_KEY);
   if (!knownDeviceId) {
@@ -59,7 +61,9 @@ export async function openSession(device: Device): Promise<SessionStore> {
   async function open(userId: string): Promise<void> {
     lifetime = new AbortController();
     const { signal } = lifetime;
-    const onSessionEnded = (): void => void leave({ wasEnded: true, forget: false }).catch(device.reportError);
+    const onSessionEnded = (): void => {
+      if (!isDeleting) leave(userId, 'ended').catch(device.reportError);
+    };
     const account = await openAccount({ device, database, userId, deviceId, signal, onSessionEnded });
     if (!signal.aborted) store.setState({ account, wasEnded: false });
   }
@@ -73,17 +77,18 @@ export async function openSession(device: Device): Promise<SessionStore> {
     await open(user.id);
   }
 
-  async function leave({ wasEnded, forget }: { wasEnded: boolean; forget: boolean }): Promise<void> {
-    const { account } = store.getState();
+  /** The server also ends the session of an account that was deleted elsewhere, so only unsent work is a reason to keep a copy. */
+  async function leave(userId: string, reason: 'signedOut' | 'ended' | 'deleted'): Promise<void> {
     lifetime.abort();
     const files = await database.transaction(async (sql) => {
       await writeSetting(sql, THIS_PHONE, USER_KEY, null);
-      return forget && account ? removeAccountCopy(sql, account.userId) : [];
+      if (reason !== 'deleted' && (await hasUnsentWork(sql, userId))) return [];
+      return removeAccountCopy(sql, userId);
     });
     await Promise.all([device.vault.clear(), ...files.map((file) => device.files.remove(file))]).catch(
       device.reportError,
     );
-    store.setState({ account: null, wasEnded });
+    store.setState({ account: null, wasEnded: reason === 'ended' });
   }
 
   const userId = await settings.get<string>(USER_KEY);
@@ -104,16 +109,17 @@ export async function openSession(device: Device): Promise<SessionStore> {
     },
     async signOut() {
       const tokens = await device.vault.read().catch(() => null);
-      const hasUnsent = (store.getState().account?.outbox.store.getState().entries.length ?? 0) > 0;
-      await leave({ wasEnded: false, forget: !hasUnsent });
+      const { account } = store.getState();
+      if (account) await leave(account.userId, 'signedOut');
       // With no signal the token is simply never used again.
       if (tokens) auth.logOut(client, tokens.refreshToken).catch(() => undefined);
     },
     async deleteAccount() {
       const { account } = store.getState();
       if (!account) return;
-      await deleteAccount(account.client);
-      await leave({ wasEnded: false, forget: true });
+      isDeleting = true;
+      await deleteAccount(account.client).finally(() => (isDeleting = false));
+      await leave(account.userId, 'deleted');
     },
     close: () => lifetime.abort(),
   };

@@ -52,6 +52,10 @@ export async function sweepDeletedStops(sql: SqlConnection, owner: string): Prom
   return attachmentsIn(rows);
 }
 
+export async function hasUnsentWork(sql: SqlConnection, owner: string): Promise<boolean> {
+  return (await sql.all('SELECT 1 FROM outbox WHERE owner = ? LIMIT 1', [owner])).length > 0;
+}
+
 export async function removeAccountCopy(sql: SqlConnection, owner: string): Promise<Attachment[]> {
   const rows = await sql.all<RemovedRow>(
     `SELECT type, data FROM records WHERE owner = ? AND type = 'attachment'

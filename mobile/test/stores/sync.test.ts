@@ -198,6 +198,13 @@ describe('the session', () => {
     expect((await serverCopy(driver)).stamp).toMatchObject([{ at: chicago('14:00') }]);
   });
 
+  test('an account deleted elsewhere leaves nothing on a phone that has no unsent work', async () => {
+    const { driver, phone } = await setUp();
+    await driver.delete('/me');
+    await phone.account.sync.syncNow();
+    await expect.poll(() => phone.hardware.sqlite.exec('SELECT * FROM records')).toEqual([]);
+  });
+
   test("deleting the account removes the phone's copy", async () => {
     const { driver, phone, stopId } = await setUp();
     await addPhotos(phone, stopId, PHOTO);
