@@ -67,7 +67,7 @@ async function check(app: App, name: string) {
 
 for (const { name, viewport, colorScheme, words } of LOOKS) {
   test.describe(name, () => {
-    test.use({ viewport, colorScheme });
+    test.use({ viewport, colorScheme, contextOptions: { reducedMotion: 'reduce' } });
 
     test('every screen is accessible and fits', async ({ app, page, server, driver }) => {
       test.slow();

@@ -10,6 +10,7 @@ import {
 } from '@detention/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Write } from '@/sync/outbox';
+import { keepLocalAppointments } from './appointments';
 import type { Foundation } from './foundation';
 import { newPin } from './new-records';
 
@@ -68,18 +69,14 @@ export function createPinCheck(foundation: Foundation): PinCheck {
       const meters = movesPin ? 0 : metersFromPin(stamp, sitePin(detail));
       const outcome = { distanceFromPinM: meters, confirmedFar: isFarFromPin(meters) };
       const isHeld = outbox.store.getState().entries.some(({ heldFor }) => heldFor === stampId);
-      const writes: Write[] = movesPin
-        ? [
-            {
-              type: 'pin',
-              record: newPin(foundation, detail.facility.id, detail, position),
-              heldFor: isHeld ? stampId : undefined,
-            },
-          ]
+      const pin = movesPin && newPin(foundation, detail.facility.id, detail, position);
+      const writes: Write[] = pin
+        ? [{ type: 'pin', record: pin }, ...keepLocalAppointments(foundation, detail.facility, pin)]
         : [];
       if (isHeld) await outbox.amend(stampId, outcome);
       else writes.push({ type: 'stamp', record: revise(stamp, outcome, device.clock()) });
-      if (writes.length > 0) await outbox.add(writes);
+      if (writes.length > 0)
+        await outbox.add(writes.map((write) => ({ ...write, heldFor: isHeld ? stampId : undefined })));
     });
 
   return {

@@ -62,13 +62,6 @@ function startingFields({ editing, sameLoad }: PlanSource, user: User): Fields {
   };
 }
 
-function readAppointment(
-  { hasAppointment, appointment }: Pick<Fields, 'hasAppointment' | 'appointment'>,
-  timeZone: string,
-): { at: string | null } | { error: string } {
-  return hasAppointment ? readTypedTime(appointment, timeZone) : { at: null };
-}
-
 export function usePlanForm(source: PlanSource): PlanForm {
   const { editing, params } = source;
   const navigation = useAppNavigation();
@@ -76,15 +69,26 @@ export function usePlanForm(source: PlanSource): PlanForm {
   const defaultValues = startingFields(source, useUser());
   const facilityId = params?.facilityId ?? defaultValues.facilityId;
   const { data: place } = useLocalQuery(['place', facilityId], () => planning.place(facilityId));
-  const timeZone = place?.timeZone ?? (editing ? stopTimeZone(editing) : device.timeZone());
+  const zoneWithoutFacility = editing ? stopTimeZone(editing) : device.timeZone();
+
+  // Reads the zone afresh, so that a quick Save can't take the appointment for the last facility's time.
+  async function readAppointment(
+    fields: Pick<Fields, 'facilityId' | 'hasAppointment' | 'appointment'>,
+  ): Promise<{ at: string | null } | { error: string }> {
+    if (!fields.hasAppointment) return { at: null };
+    return readTypedTime(
+      fields.appointment,
+      (await planning.place(fields.facilityId))?.timeZone ?? zoneWithoutFacility,
+    );
+  }
 
   const schema = fieldsSchema.extend({
     facilityId: fieldsSchema.shape.facilityId.refine((id) => editing !== null || id !== null, 'Choose the facility.'),
   });
   const form = useForm({
     defaultValues,
-    resolver: (fields, context, options) => {
-      const time = readAppointment(fields, timeZone);
+    resolver: async (fields, context, options) => {
+      const time = await readAppointment(fields);
       const appointment = z.custom<TypedTime>(() => !('error' in time), 'error' in time ? time.error : undefined);
       return zodResolver(schema.extend({ appointment }))(fields, context, options);
     },
@@ -98,7 +102,7 @@ export function usePlanForm(source: PlanSource): PlanForm {
   }, [params, setValue]);
 
   const submit = useSubmit(form, async ({ hasAppointment, appointment, ...fields }) => {
-    const time = readAppointment({ hasAppointment, appointment }, timeZone);
+    const time = await readAppointment({ ...fields, hasAppointment, appointment });
     const plan = { ...fields, appointmentAt: 'at' in time ? time.at : null };
     if (editing) {
       await planning.update(editing.stop.id, { ...plan, termsConfirmed: true });
@@ -110,5 +114,5 @@ export function usePlanForm(source: PlanSource): PlanForm {
   });
 
   const broker = useRecord('broker', useWatch({ control: form.control, name: 'brokerId' }));
-  return { form, facility: place?.facility, broker, timeZone, submit };
+  return { form, facility: place?.facility, broker, timeZone: place?.timeZone ?? zoneWithoutFacility, submit };
 }

@@ -154,3 +154,10 @@ test('a typed-in stamp is marked, has no position, and must be in order', async 
   await expect(setTime(stopId, 'dockIn', chicago('08:01'))).rejects.toThrow('in the future');
   expect((await onServer()).stamp).toMatchObject([{ enteredLater: true, lat: null }]);
 });
+
+test('an 8:00 appointment stays 8:00 local when the pin shows the dock to be in another zone than its state', async () => {
+  const { phone, stopId, onServer } = await atPlannedStop({ city: 'El Paso', state: 'TX', lat: null, lng: null });
+  phone.hardware.locate = async () => ({ ...GOOD_FIX, lat: 31.76, lng: -106.48 });
+  await phone.stamp(stopId, 'arrived');
+  expect((await onServer()).stop).toMatchObject([{ appointmentAt: new Date('2027-01-05T08:00-07:00').toISOString() }]);
+});
