@@ -28,13 +28,9 @@ export async function createHttpApp(context: Context): Promise<App> {
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler((_request, reply) => reply.code(404).header('cache-control', 'no-store').send(NO_SUCH_ROUTE));
   allowEmptyJson(app);
-  app.addHook('onRequest', (_request, reply, done) => {
-    void reply.header('cache-control', 'no-store');
-    done();
-  });
   logRequests(app);
 
-  await addSafeHeaders(app, context);
+  addSafeHeaders(app, context);
   await addRateLimits(app, context);
   await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   await describeApi(app);

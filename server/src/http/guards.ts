@@ -1,17 +1,18 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@detention/core';
 import type { FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import type { Context } from '../context';
 import { tooManyRequests } from './errors';
 import type { App } from './types';
 
 /** The browser app runs SQLite as wasm in a worker, shows picked photos from blobs, and frames the invoice. */
-export async function addSafeHeaders(app: App, context: Context): Promise<void> {
+export function addSafeHeaders(app: App, context: Context): void {
   const ownContent = ["'self'", 'blob:', 'data:'];
   // The same server can be opened as 127.0.0.1 while its proof links say localhost.
   const proofOrigin = context.config.PUBLIC_URL ? new URL(context.config.PUBLIC_URL).origin : 'http://localhost:*';
-  await app.register(helmet, {
+  // Fastify's plugin for helmet would work these out again for every request.
+  const setHeaders = helmet({
     strictTransportSecurity: proofOrigin.startsWith('https:') && { includeSubDomains: false },
     contentSecurityPolicy: {
       useDefaults: false,
@@ -26,6 +27,10 @@ export async function addSafeHeaders(app: App, context: Context): Promise<void> 
         frameAncestors: ["'self'"],
       },
     },
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    void reply.header('cache-control', 'no-store');
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }
 
