@@ -49,6 +49,28 @@ describe.each(['ios', 'android'] as const)('locating on %s', (system) => {
     expect(jest.getTimerCount()).toBe(0);
   });
 
+  it('drops a fix that comes after the phone slept through the limit', async () => {
+    gps.mockImplementation(async () => {
+      jest.setSystemTime(Date.now() + 1_200_000);
+      return aLocation();
+    });
+    expect(await locate()).toEqual(none('slow'));
+  });
+
+  it.each([
+    [50_000, { ...FAR_AWAY, accuracyM: 8, locationIssue: null }],
+    [61_000, none('slow')],
+  ])('with the permission prompt answered after %i ms, gives %j', async (delayMs, fix) => {
+    const request = fakeLocation.requestForegroundPermissionsAsync;
+    const slowly = jest.spyOn(fakeLocation, 'requestForegroundPermissionsAsync').mockImplementation(() => {
+      jest.setSystemTime(Date.now() + delayMs);
+      return request();
+    });
+    const found = await locate();
+    slowly.mockRestore();
+    expect(found).toEqual(fix);
+  });
+
   it('never uses a cached fix', async () => {
     const cached = aLocation({ timestamp: Date.now() - 600_000, coords: { latitude: 1, longitude: 1, accuracy: 5 } });
     gps.mockResolvedValueOnce(cached);
