@@ -15,12 +15,15 @@ export function requireSignIn(app: App, { db }: Context, tokens: Tokens): void {
     .where(eq(sessions.id, sql.placeholder('sessionId')))
     .prepare('user_of_session');
 
-  app.decorateRequest('user');
+  app.decorateRequest('caller').decorateRequest('user');
   app.addHook('onRequest', async (request) => {
     if (request.is404 || request.routeOptions.config.public) return;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const sessionId = token && (await tokens.verifyAccess(token));
-    const [user] = sessionId ? await userOfSession.execute({ sessionId }) : [];
+    const caller = token && (await tokens.verifyAccess(token));
+    if (!caller) throw signedOut();
+    request.caller = caller;
+    if (request.routeOptions.config.checksSessionItself) return;
+    const [user] = await userOfSession.execute({ sessionId: caller.sessionId });
     if (!user) throw signedOut();
     request.user = user;
   });

@@ -26,7 +26,7 @@ function holding(refreshToken: string): SQL | undefined {
 
 export function createSessions({ db, clock }: Context, tokens: Tokens): Sessions {
   const toSession = async (id: string, refreshToken: string, user: UserRow): Promise<Session> => ({
-    accessToken: await tokens.signAccess(id),
+    accessToken: await tokens.signAccess({ userId: user.id, sessionId: id }),
     refreshToken,
     user: toUser(user, clock()),
   });

@@ -4,10 +4,15 @@ import { jwtVerify, SignJWT } from 'jose';
 
 export const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
 
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
 export interface Tokens {
-  signAccess(sessionId: string): Promise<string>;
-  /** The session's id, or null for a token that is forged or has expired. */
-  verifyAccess(token: string): Promise<string | null>;
+  signAccess(caller: Caller): Promise<string>;
+  /** Null for a token that is forged or has expired. */
+  verifyAccess(token: string): Promise<Caller | null>;
   /** Always the same for the same input, and unguessable without the secret. */
   derive(purpose: 'next refresh token' | 'reset code' | 'attempts', input: string): string;
 }
@@ -19,14 +24,17 @@ export async function createTokens(secret: string, clock: Clock): Promise<Tokens
     'verify',
   ]);
   return {
-    signAccess: (sessionId) =>
-      new SignJWT({ sid: sessionId })
+    signAccess: ({ userId, sessionId }) =>
+      new SignJWT({ sub: userId, sid: sessionId })
         .setProtectedHeader({ alg: 'HS256' })
         .setExpirationTime(new Date(clock() + ACCESS_TOKEN_MS))
         .sign(key),
     verifyAccess: (token) =>
-      jwtVerify<{ sid: string }>(token, key, { algorithms: ['HS256'], currentDate: new Date(clock()) }).then(
-        ({ payload }) => payload.sid,
+      jwtVerify<{ sub: string; sid: string }>(token, key, {
+        algorithms: ['HS256'],
+        currentDate: new Date(clock()),
+      }).then(
+        ({ payload }) => ({ userId: payload.sub, sessionId: payload.sid }),
         () => null,
       ),
     derive: (purpose, input) => mac(`${purpose}:${input}`).toString('base64url'),

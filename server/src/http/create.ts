@@ -47,8 +47,14 @@ function allowEmptyJson(app: App): void {
 
 /** Logs the route's pattern and not the address, which can hold a proof link's token or a search. */
 function logRequests(app: App): void {
-  app.addHook('onResponse', ({ log, method, routeOptions, user }, { statusCode, elapsedTime }, done) => {
-    const line = { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime), userId: user?.id };
+  app.addHook('onResponse', ({ log, method, routeOptions, caller }, { statusCode, elapsedTime }, done) => {
+    const line = {
+      method,
+      route: routeOptions.url,
+      status: statusCode,
+      ms: Math.round(elapsedTime),
+      userId: caller?.userId,
+    };
     log[routeOptions.config.quiet ? 'debug' : 'info'](line, 'request');
     done();
   });

@@ -39,7 +39,8 @@ export async function addRateLimits(app: App, { config }: Context): Promise<void
   await app.register(rateLimit, {
     max: config.ACCOUNT_RATE_LIMIT,
     timeWindow: MINUTE_MS,
-    keyGenerator: (request: FastifyRequest) => (request.routeOptions.config.public ? request.ip : request.user.id),
+    keyGenerator: (request: FastifyRequest) =>
+      request.routeOptions.config.public ? request.ip : request.caller.userId,
     errorResponseBuilder: () => tooManyRequests('Too many requests. Try again in a minute.'),
   });
 }

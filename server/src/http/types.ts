@@ -3,6 +3,7 @@ import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { UserRow } from '../account/tables';
+import type { Caller } from '../auth/tokens';
 
 export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
 
@@ -10,12 +11,16 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Every route needs an access token unless it sets this. */
     public?: boolean;
+    /** The route looks the session up in its own first query, to save a round trip, and gets no `user`. */
+    checksSessionItself?: boolean;
     /** Logged at debug level only. */
     quiet?: boolean;
     /** Describes, for OpenAPI, a form that the route reads by itself. */
     formSchema?: z.ZodType;
   }
   interface FastifyRequest {
+    /** Whom the access token names. Absent on public routes. */
+    caller: Caller;
     /** The signed-in account as the request began. Absent on public routes. */
     user: UserRow;
     /** On record routes, the fields that the client really sent, before the schema filled in defaults. */

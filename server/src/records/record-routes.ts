@@ -1,5 +1,5 @@
 import { idSchema, RECORD_PATHS, recordListsSchema, type Versions } from '@detention/core';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { writeAccount, type AccountWrite } from '../account/write-account';
 import type { Context } from '../context';
@@ -14,10 +14,12 @@ export function addSaveRoute<Schema extends z.ZodObject>(
   type: OwnedType,
   body: Schema,
   save: (record: z.output<Schema>, request: FastifyRequest) => Promise<object>,
+  config: FastifyContextConfig = {},
 ): void {
   app.post(
     RECORD_PATHS[type],
     {
+      config,
       schema: {
         summary: `Create or update a ${type}`,
         body: body as z.ZodObject,

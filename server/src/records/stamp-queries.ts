@@ -1,8 +1,10 @@
-import type { Stamp, StopState } from '@detention/core';
+import { stopState, type Stamp, type StopState } from '@detention/core';
 import { and, eq, exists, getTableColumns, ne, sql } from 'drizzle-orm';
-import { users, type UserRow } from '../account/tables';
+import { users } from '../account/tables';
+import { sessions } from '../auth/tables';
+import type { Caller } from '../auth/tokens';
 import type { Db } from '../db/types';
-import { deleted } from '../http/errors';
+import { deleted, signedOut } from '../http/errors';
 import { toStamp } from './models';
 import { missingStop } from './ownership';
 import { stamps, stops, tombstones } from './tables';
@@ -10,12 +12,15 @@ import { stamps, stops, tombstones } from './tables';
 const { placeholder } = sql;
 
 export interface StampedStop {
+  ownerId: string;
+  /** The account's revision when the stop was read. */
+  seenRevision: number;
   state: StopState;
   stamps: Stamp[];
 }
 
-/** Reads in one statement all that admitting a stamp needs. Refuses a deleted stamp and a missing stop. */
-export function prepareStampedStop(db: Db): (ownerId: string, stamp: Stamp) => Promise<StampedStop> {
+/** Reads in one statement all that admitting a stamp needs. Refuses an ended session, a missing stop, a deleted stamp. */
+export function prepareStampedStop(db: Db): (caller: Caller, stamp: Stamp) => Promise<StampedStop> {
   const tombstone = db
     .select({ id: tombstones.id })
     .from(tombstones)
@@ -27,25 +32,29 @@ export function prepareStampedStop(db: Db): (ownerId: string, stamp: Stamp) => P
       ),
     );
   const query = db
-    .select({ state: stops.state, stamp: stamps, isStampDeleted: exists(tombstone) })
-    .from(stops)
+    .select({ seenRevision: users.revision, state: stops.state, stamp: stamps, isStampDeleted: exists(tombstone) })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.ownerId))
+    .leftJoin(stops, and(eq(stops.id, placeholder('stopId')), eq(stops.ownerId, users.id)))
     .leftJoin(stamps, eq(stamps.stopId, stops.id))
-    .where(and(eq(stops.id, placeholder('stopId')), eq(stops.ownerId, placeholder('ownerId'))))
+    .where(eq(sessions.id, placeholder('sessionId')))
     .prepare('stamped_stop');
 
-  return async (ownerId, { id, stopId }) => {
-    const rows = await query.execute({ ownerId, id, stopId });
-    if (!rows[0]) throw await missingStop(db, ownerId, stopId);
-    if (rows[0].isStampDeleted) throw deleted('stamp');
-    return { state: rows[0].state, stamps: rows.flatMap(({ stamp }) => (stamp ? [toStamp(stamp)] : [])) };
+  return async ({ userId: ownerId, sessionId }, { id, stopId }) => {
+    const rows = await query.execute({ ownerId, sessionId, id, stopId });
+    if (!rows[0]) throw signedOut();
+    const { seenRevision, state, isStampDeleted } = rows[0];
+    if (!state) throw await missingStop(db, ownerId, stopId);
+    if (isStampDeleted) throw deleted('stamp');
+    return { ownerId, seenRevision, state, stamps: rows.flatMap(({ stamp }) => (stamp ? [toStamp(stamp)] : [])) };
   };
 }
 
 /**
  * Adds a stamp and sets its stop's state in one statement, with no transaction to open. Returns false, having
- * stored neither, if the id is taken or the account has been written to since `user` was read.
+ * stored neither, if the id is taken or the account has been written to since `stop` was read.
  */
-export function prepareStampInsert(db: Db): (user: UserRow, stamp: Stamp, state: StopState) => Promise<boolean> {
+export function prepareStampInsert(db: Db): (stop: StampedStop, stamp: Stamp) => Promise<boolean> {
   const account = db.$with('account').as(
     db
       .update(users)
@@ -73,8 +82,9 @@ export function prepareStampInsert(db: Db): (user: UserRow, stamp: Stamp, state:
   );
   const query = db.with(account, added, moved).select({ revision: added.revision }).from(added).prepare('add_stamp');
 
-  return async (user, stamp, state) => {
-    const rows = await query.execute({ ...stamp, state, ownerId: user.id, seenRevision: user.revision });
+  return async (stop, stamp) => {
+    const state = stopState(stop, [...stop.stamps, stamp]);
+    const rows = await query.execute({ ...stamp, state, ownerId: stop.ownerId, seenRevision: stop.seenRevision });
     return rows.length > 0;
   };
 }

@@ -1,5 +1,6 @@
 import { admitStamp, CLOCK_TOLERANCE_MS, stampSchema, stopState, type Stamp } from '@detention/core';
 import { eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import { writeAccount, type AccountWrite } from '../account/write-account';
 import type { Context } from '../context';
 import { ApiError, idTaken } from '../http/errors';
@@ -20,21 +21,23 @@ export function registerStampRoutes(app: App, context: Context): void {
     return { ...admission, isNew: !stop.stamps.some(({ id }) => id === sent.id) };
   }
 
-  addSaveRoute(app, 'stamp', stampSchema, async (sent, { user }) => {
+  async function save(sent: Stamp, { caller }: FastifyRequest): Promise<Stamp> {
     // Nearly every write is a new stamp from the account's only busy phone, and needs no lock.
-    const stop = await readStampedStop(user.id, sent);
+    const stop = await readStampedStop(caller, sent);
     const { stamp, changed, isNew } = admit(stop, sent);
     if (changed.length === 0) return stamp;
-    if (isNew && (await insertStamp(user, stamp, stopState(stop, [...stop.stamps, stamp])))) return stamp;
+    if (isNew && (await insertStamp(stop, stamp))) return stamp;
 
-    return writeAccount(db, user.id, async (write) => {
-      const admitted = admit(await prepareStampedStop(write.tx)(user.id, sent), sent);
+    return writeAccount(db, caller.userId, async (write) => {
+      const admitted = admit(await prepareStampedStop(write.tx)(caller, sent), sent);
       if (admitted.isNew && (await findRow(write.tx, 'stamp', sent.id))) throw idTaken();
       for (const each of admitted.changed) await putRow(write, 'stamp', each);
       await followStamps(write, sent.stopId);
       return admitted.stamp;
     });
-  });
+  }
+
+  addSaveRoute(app, 'stamp', stampSchema, save, { checksSessionItself: true });
 
   addDeleteRoute(app, context, 'stamp', async (write, id) => {
     const stamp = await deleteRow(write, 'stamp', id);

@@ -91,6 +91,15 @@ describe('isolation', () => {
     }
   });
 
+  it('refuses the token of an ended session on every route', async () => {
+    const leaver = await fullAccount(server);
+    await server.request('POST', '/auth/logout', { refreshToken: leaver.driver.session.refreshToken });
+    for (const route of routes.filter(({ isPublic }) => !isPublic)) {
+      const body = RECORDLESS_BODIES[route.name] ?? recordOf(route, leaver) ?? {};
+      expect.soft((await send(route, leaver, body)).status, route.name).toBe(401);
+    }
+  });
+
   it("lets no route read, change or attach to another account's records", async () => {
     const ownersRows = async () => (await allRows(server.db)).filter((row) => row.includes(owner.driver.id));
     const before = await ownersRows();
