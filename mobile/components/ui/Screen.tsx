@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, SIZES, useColors } from '@/styles/theme';
@@ -58,7 +58,7 @@ export function Screen({ children, onRefresh, ...frame }: FrameProps & Refreshab
   const scrolling = useScrolling({ onRefresh }, !!frame.footer);
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const [scroller] = useState({ scroll, content });
+  const scroller = useMemo(() => ({ scroll, content }), []);
   return (
     <ScreenFrame {...frame}>
       <ScrollView ref={scroll} {...scrolling}>
