@@ -5,7 +5,7 @@ function findServerUrl(): string {
   if (given) return given.replace(/\/+$/, '');
   if (!__DEV__) throw new Error('This build has no server. Set EXPO_PUBLIC_API_URL and build it again.');
   const metroHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-  return `http://${metroHost}:3000`;
+  return `http://${metroHost}:8080`;
 }
 
 export const serverUrl = findServerUrl();

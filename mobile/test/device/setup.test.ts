@@ -45,7 +45,7 @@ describe('the server address', () => {
 
   it("is Metro's computer in development", () => {
     natives['expo-constants'].expoConfig = { hostUri: 'laptop.example:8081' };
-    expect(startProcess().serverUrl).toBe('http://laptop.example:3000');
+    expect(startProcess().serverUrl).toBe('http://laptop.example:8080');
   });
 
   it('has no default in a release', () => {
