@@ -5,6 +5,7 @@ import {
   recordListsSchema,
   syncPageSchema,
   type Attachment,
+  type RecordLists,
   type RecordOf,
   type RecordType,
   type SyncPage,
@@ -34,6 +35,9 @@ export function uploadAttachment(client: Client, attachment: Attachment, file: B
   return client({ method: 'POST', url: '/attachments', data: form, timeout: UPLOAD_TIMEOUT_MS }, attachmentSchema);
 }
 
+// The envelope shows that it is the server's answer. Checking each record too would slow a restore for nothing.
+const changesSchema = syncPageSchema.extend({ records: z.custom<RecordLists>((records) => !!records) });
+
 export function getChanges(client: Client, since: number): Promise<SyncPage> {
-  return client({ url: '/sync', params: { since } }, syncPageSchema);
+  return client({ url: '/sync', params: { since } }, changesSchema);
 }

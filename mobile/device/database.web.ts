@@ -26,7 +26,7 @@ export async function openDatabase(): Promise<SqlConnection> {
   try {
     const database = await openDatabaseAsync(DATABASE_NAME);
     // Only this tab has the file, so SQLite may keep its cache and its journal between transactions.
-    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE;');
+    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -32000;');
     void navigator.storage.persist();
     return toConnection(database);
   } catch (cause) {
