@@ -338,4 +338,5 @@ CREATE INDEX "stops_broker_id_owner_id_index" ON "stops" USING btree ("broker_id
 CREATE INDEX "tombstones_owner_id_revision_index" ON "tombstones" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "score_pools_words_id_index" ON "score_pools" USING btree ("words","id");--> statement-breakpoint
 CREATE INDEX "score_pools_target_type_words_id_index" ON "score_pools" USING btree ("target_type","words","id");--> statement-breakpoint
+CREATE INDEX "score_pools_search_index" ON "score_pools" USING gin (array_to_tsvector(array_remove(string_to_array(words, ' '), '')));--> statement-breakpoint
 CREATE INDEX "score_shares_pool_id_seniority_index" ON "score_shares" USING btree ("pool_id","seniority") WHERE rating_count > 0;

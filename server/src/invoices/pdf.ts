@@ -12,7 +12,7 @@ const renderer = new Piscina({
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 10 * MINUTE_MS,
-  niceIncrement: 5,
+  niceIncrement: 10,
 });
 
 /** Prints a `paperDocument`. The title goes at the foot of every page. */

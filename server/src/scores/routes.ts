@@ -9,14 +9,14 @@ import {
   type ScoresQuery,
   type TargetType,
 } from '@detention/core';
-import { and, eq, inArray, isNotNull, like, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
 import { requireFeature } from '../account/require-feature';
 import type { Context } from '../context';
 import type { Db } from '../db/types';
 import { notFound } from '../http/errors';
 import type { App } from '../http/types';
 import { stops } from '../records/tables';
-import { scorePools } from './tables';
+import { POOL_LEXEMES, scorePools } from './tables';
 import { loadTargets, targetWords, type Target } from './targets';
 
 const PAGE_SIZE = 50;
@@ -63,8 +63,8 @@ async function publishedScores(
   own: Target[],
   { targetType, q = '', offset = 0 }: ScoresQuery,
 ): Promise<ScoresPage> {
-  // A query word is only letters and digits, so it holds no wildcard.
-  const wordsMatch = queryWords(q).map((word) => like(scorePools.words, `% ${word}%`));
+  // A query word is only letters and digits, so it holds no operator.
+  const wordsMatch = queryWords(q).map((word) => sql`${POOL_LEXEMES} @@ ${`${word}:*`}::tsquery`);
   const pools = await db
     .select()
     .from(scorePools)

@@ -34,6 +34,9 @@ export const scoreShares = pgTable(
   ],
 );
 
+/** A pool's words exactly as they were folded, with no parser of PostgreSQL's in between. */
+export const POOL_LEXEMES = sql`array_to_tsvector(array_remove(string_to_array(words, ' '), ''))`;
+
 /** The sums of the shares, kept as they change so that reading a score counts nothing. */
 export const scorePools = pgTable(
   'score_pools',
@@ -49,5 +52,9 @@ export const scorePools = pgTable(
     words: text(),
     ...totalColumns,
   },
-  (table) => [index().on(table.words, table.id), index().on(table.targetType, table.words, table.id)],
+  (table) => [
+    index().on(table.words, table.id),
+    index().on(table.targetType, table.words, table.id),
+    index('score_pools_search_index').using('gin', POOL_LEXEMES),
+  ],
 );
