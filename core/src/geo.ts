@@ -36,6 +36,13 @@ export function isFarFromPin(meters: number | null): boolean {
   return meters !== null && meters > FAR_PIN_METERS;
 }
 
+/** A looser fix would put the pin outside its own auto-detect zone. */
+const PIN_ACCURACY_METERS = 200;
+
+export function isGoodForPin({ locationIssue, accuracyM }: Pick<Stamp, 'locationIssue' | 'accuracyM'>): boolean {
+  return locationIssue === null && (accuracyM ?? 0) <= PIN_ACCURACY_METERS;
+}
+
 export function googleMapsUrl({ lat, lng }: Position): string {
   return `https://www.google.com/maps?q=${lat.toFixed(5)},${lng.toFixed(5)}`;
 }

@@ -4,18 +4,19 @@ import {
   facilitySchema,
   FIRST_VERSIONS,
   HOUR_MS,
+  isGoodForPin,
   positionOf,
   revise,
   type Facility,
   type FacilitySearch,
   type Pin,
   type Position,
-  type StopDetail,
 } from '@detention/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { NoAnswer, Refusal } from '@/api/errors';
 import { storeConfirmed } from '@/sync/confirmed';
 import type { Write } from '@/sync/outbox';
+import { keepLocalAppointments } from './appointments';
 import { createDirectoryCopy } from './directory-copy';
 import type { Foundation } from './foundation';
 import { newPin } from './new-records';
@@ -23,7 +24,6 @@ import { newPin } from './new-records';
 const CHECK_EVERY_MS = 6 * HOUR_MS;
 const RECENT_STOPS = 20;
 const RECENT_FACILITIES = 5;
-const ROUGHEST_PIN_METERS = 200;
 
 const NO_POSITION = { code: 'no_position', message: "Can't get your location. Check that it is on and allowed." };
 const ROUGH_POSITION = {
@@ -72,8 +72,7 @@ export function createDirectory(foundation: Foundation): Directory {
     if (facilities.length === 0 || signal.aborted) return;
     const typed = facilities.map((record) => ({ type: 'facility' as const, record }));
     await database.exclusively((sql) => storeConfirmed(sql, userId, typed));
-    // Nothing is sent, but screens must read their records again.
-    await outbox.add([]);
+    await foundation.recordsChanged();
   }
 
   async function refreshKept(changed: Facility[]): Promise<void> {
@@ -125,11 +124,11 @@ export function createDirectory(foundation: Foundation): Directory {
       : facilitySchema.parse({ id: device.newId(), versions: FIRST_VERSIONS, ...changes });
     const writes: Write[] = [{ type: 'facility', record }];
     // A pin that was set on arrival outranks the facility's own, so it has to move too.
-    const ownPin = (await readOwnPins()).get(record.id);
-    if (ownPin && pin && (pin.lat !== ownPin.lat || pin.lng !== ownPin.lng)) {
-      writes.push({ type: 'pin', record: newPin(foundation, record.id, { ownPin } as StopDetail, pin) });
-    }
-    await outbox.add(writes);
+    const { ownPin } = await records.site(record.id);
+    const isMoved = ownPin && pin && (pin.lat !== ownPin.lat || pin.lng !== ownPin.lng);
+    const movedPin = isMoved ? newPin(foundation, record.id, { ownPin }, pin) : null;
+    if (movedPin) writes.push({ type: 'pin', record: movedPin });
+    await outbox.add([...writes, ...keepLocalAppointments(foundation, record, movedPin ?? ownPin)]);
     nextEdition();
     return record;
   }
@@ -141,16 +140,14 @@ export function createDirectory(foundation: Foundation): Directory {
     save,
     keep: (facility) => keepAll(facility.source === 'preloaded' ? [facility] : []),
     async own(facilityId) {
-      const facility = await records.get('facility', facilityId);
-      if (facility?.source !== 'user') return null;
-      return { facility, pin: positionOf((await readOwnPins()).get(facilityId) ?? facility) };
+      const { facility, ownPin } = await records.site(facilityId);
+      return facility?.source === 'user' ? { facility, pin: positionOf(ownPin ?? facility) } : null;
     },
     async locate(options) {
       const fix = await device.locate();
       const position = positionOf(fix);
-      const isRough = fix.locationIssue === 'approximate' || (fix.accuracyM ?? 0) > ROUGHEST_PIN_METERS;
       if (!position) throw new Refusal(NO_POSITION);
-      if (options?.exact && isRough) throw new Refusal(ROUGH_POSITION);
+      if (options?.exact && !isGoodForPin(fix)) throw new Refusal(ROUGH_POSITION);
       return position;
     },
   };

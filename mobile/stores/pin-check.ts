@@ -1,11 +1,11 @@
 import {
   isFarFromPin,
+  isGoodForPin,
   metersFromPin,
   positionOf,
   revise,
   sitePin,
   standingStamps,
-  type Stamp,
   type StopDetail,
 } from '@detention/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -13,9 +13,6 @@ import type { Write } from '@/sync/outbox';
 import { keepLocalAppointments } from './appointments';
 import type { Foundation } from './foundation';
 import { newPin } from './new-records';
-
-/** A looser fix would put the pin outside its own auto-detect zone. */
-const PIN_ACCURACY_METERS = 200;
 
 export type PinAnswer = 'confirm' | 'movePin' | 'cancel';
 
@@ -36,10 +33,6 @@ export interface PinCheck {
   run(detail: StopDetail, options: { cancelsStamp: boolean }): Promise<boolean>;
   /** Closes a stop's question unanswered, as when its stamp is undone. */
   withdraw(stopId: string): void;
-}
-
-function isGoodForPin(stamp: Stamp): boolean {
-  return stamp.locationIssue === null && (stamp.accuracyM ?? 0) <= PIN_ACCURACY_METERS;
 }
 
 export function createPinCheck(foundation: Foundation): PinCheck {

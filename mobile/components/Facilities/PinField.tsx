@@ -25,7 +25,7 @@ export function PinField({ ref, value, error, onChange }: Props): ReactElement {
       <TextField
         ref={ref}
         label="Coordinates or map link (optional)"
-        placeholder="41.5250, -88.0817"
+        placeholder="Paste from a map"
         hint={
           'lat' in typed ? `Pin at ${formatCoordinates(typed)}` : 'Leave it empty, and the pin is set when you arrive.'
         }
