@@ -25,7 +25,7 @@ interface AccountClientOptions {
   vault: TokenVault;
   /** Aborted at sign-out, after which nothing is sent and no token is stored. */
   signal: AbortSignal;
-  onSessionEnded(): void;
+  onSessionEnded(reason: 'ended' | 'deleted'): void;
 }
 
 export function createAccountClient({
@@ -39,8 +39,8 @@ export function createAccountClient({
   let tokens: Tokens | null = null;
   let refreshing: Promise<Tokens> | null = null;
 
-  function endSession(): never {
-    if (!signal.aborted) onSessionEnded();
+  function endSession(code?: string): never {
+    if (!signal.aborted) onSessionEnded(code === 'account_deleted' ? 'deleted' : 'ended');
     throw new Refusal({ code: 'signed_out', message: 'Sign in again to go on.' }, 401);
   }
 
@@ -51,9 +51,10 @@ export function createAccountClient({
   }
 
   async function refresh({ refreshToken }: Tokens): Promise<Tokens> {
-    const session = await send({ method: 'POST', url: '/auth/refresh', data: { refreshToken } }, sessionSchema).catch(
-      (error: unknown) => (isUnauthorized(error) ? endSession() : Promise.reject(error)),
-    );
+    const session = await send(
+      { method: 'POST', url: '/auth/refresh', data: { refreshToken, userId } },
+      sessionSchema,
+    ).catch((error: unknown) => (isUnauthorized(error) ? endSession(error.problem.code) : Promise.reject(error)));
     if (signal.aborted) throw new NoAnswer();
     const renewed = { userId, accessToken: session.accessToken, refreshToken: session.refreshToken };
     await vault.write(renewed);
@@ -81,6 +82,6 @@ export function createAccountClient({
   };
 }
 
-function isUnauthorized(error: unknown): boolean {
+function isUnauthorized(error: unknown): error is Refusal {
   return error instanceof Refusal && error.status === 401;
 }

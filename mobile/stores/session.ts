@@ -61,8 +61,8 @@ export async function openSession(device: Device): Promise<SessionStore> {
   async function open(userId: string): Promise<void> {
     lifetime = new AbortController();
     const { signal } = lifetime;
-    const onSessionEnded = (): void => {
-      if (!isDeleting) leave(userId, 'ended').catch(device.reportError);
+    const onSessionEnded = (reason: 'ended' | 'deleted'): void => {
+      if (!isDeleting) leave(userId, reason).catch(device.reportError);
     };
     const account = await openAccount({ device, database, userId, deviceId, signal, onSessionEnded });
     if (!signal.aborted) store.setState({ account, wasEnded: false });
@@ -77,13 +77,13 @@ export async function openSession(device: Device): Promise<SessionStore> {
     await open(user.id);
   }
 
-  /** The server also ends the session of an account that was deleted elsewhere, so only unsent work is a reason to keep a copy. */
   async function leave(userId: string, reason: 'signedOut' | 'ended' | 'deleted'): Promise<void> {
     lifetime.abort();
     const files = await database.transaction(async (sql) => {
       await writeSetting(sql, THIS_PHONE, USER_KEY, null);
-      if (reason !== 'deleted' && (await hasUnsentWork(sql, userId))) return [];
-      return removeAccountCopy(sql, userId);
+      // A session also ends when the server is restored from a backup, and this may then be the only copy.
+      const staysHere = reason === 'ended' || (reason === 'signedOut' && (await hasUnsentWork(sql, userId)));
+      return staysHere ? [] : removeAccountCopy(sql, userId);
     });
     await Promise.all([device.vault.clear(), ...files.map((file) => device.files.remove(file))]).catch(
       device.reportError,

@@ -40,7 +40,7 @@ export interface Workspace {
 }
 
 export interface WorkspaceOptions extends Pick<Workspace, 'device' | 'userId' | 'deviceId' | 'database' | 'signal'> {
-  onSessionEnded(): void;
+  onSessionEnded(reason: 'ended' | 'deleted'): void;
 }
 
 export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptions): Promise<Workspace> {

@@ -170,12 +170,13 @@ describe('the session', () => {
     expect((await serverCopy(driver)).stamp).toHaveLength(1);
   });
 
-  test('a refused refresh token signs the driver out', async () => {
+  test('a refused refresh token signs the driver out, and leaves the stops on the phone', async () => {
     const { phone } = await setUp();
     await server.request('POST', '/auth/logout', { refreshToken: phone.hardware.tokens.refreshToken });
     server.clock.advance(HOUR_MS);
     await phone.account.sync.syncNow();
     await expect.poll(() => phone.session.store.getState()).toEqual({ account: null, wasEnded: true });
+    expect(phone.hardware.sqlite.exec("SELECT id FROM records WHERE type = 'stop'")).toHaveLength(1);
   });
 
   test('unsent work survives sign-out, and is neither shown to nor sent as another account', async () => {
@@ -198,7 +199,7 @@ describe('the session', () => {
     expect((await serverCopy(driver)).stamp).toMatchObject([{ at: chicago('14:00') }]);
   });
 
-  test('an account deleted elsewhere leaves nothing on a phone that has no unsent work', async () => {
+  test('an account deleted elsewhere leaves nothing on this phone', async () => {
     const { driver, phone } = await setUp();
     await driver.delete('/me');
     await phone.account.sync.syncNow();

@@ -2,6 +2,7 @@ import {
   credentialsSchema,
   DEFAULT_FREE_MIN,
   DEFAULT_RATE_CENTS,
+  idSchema,
   sessionSchema,
   toInstant,
   type Problem,
@@ -72,9 +73,13 @@ export function registerAuthRoutes(app: App, context: Context, tokens: Tokens): 
     '/auth/refresh',
     {
       config: { public: true },
-      schema: { summary: 'Trade a refresh token for new tokens', body: refreshTokenSchema, response },
+      schema: {
+        summary: 'Trade a refresh token for new tokens',
+        body: refreshTokenSchema.extend({ userId: idSchema.optional() }),
+        response,
+      },
     },
-    ({ body }) => sessions.refresh(body.refreshToken),
+    ({ body }) => sessions.refresh(body.refreshToken, body.userId),
   );
 
   app.post(

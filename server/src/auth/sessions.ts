@@ -5,7 +5,7 @@ import { users, type UserRow } from '../account/tables';
 import { toUser } from '../account/user';
 import type { Context } from '../context';
 import type { Db } from '../db/types';
-import { signedOut } from '../http/errors';
+import { ApiError, signedOut } from '../http/errors';
 import { sessions } from './tables';
 import type { Tokens } from './tokens';
 
@@ -13,7 +13,8 @@ const MAX_SESSIONS_PER_ACCOUNT = 50;
 
 export interface Sessions {
   begin(tx: Db, user: UserRow): Promise<Session>;
-  refresh(refreshToken: string): Promise<Session>;
+  /** With `userId`, a refusal says whether the account itself is gone, so that a phone can drop its copy. */
+  refresh(refreshToken: string, userId?: string): Promise<Session>;
   end(refreshToken: string): Promise<void>;
 }
 
@@ -49,7 +50,7 @@ export function createSessions({ db, clock }: Context, tokens: Tokens): Sessions
     },
 
     // The successor follows from the token, so a repeated or late request can't replace the one the phone holds.
-    async refresh(refreshToken) {
+    async refresh(refreshToken, userId) {
       const successor = tokens.derive('next refresh token', refreshToken);
       const [session] = await db
         .update(sessions)
@@ -57,8 +58,9 @@ export function createSessions({ db, clock }: Context, tokens: Tokens): Sessions
         .where(holding(refreshToken))
         .returning();
       const [user] = session ? await db.select().from(users).where(eq(users.id, session.ownerId)) : [];
-      if (!session || !user) throw signedOut();
-      return toSession(session.id, successor, user);
+      if (session && user) return toSession(session.id, successor, user);
+      const isGone = userId !== undefined && (await db.$count(users, eq(users.id, userId))) === 0;
+      throw isGone ? new ApiError(401, { code: 'account_deleted', message: 'This account was deleted.' }) : signedOut();
     },
 
     async end(refreshToken) {
