@@ -34,7 +34,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
     else navigation.navigate(facility.source === 'user' ? 'FacilityForm' : 'PlanStop', { facilityId });
   }
 
-  const add = (): void => navigation.navigate('FacilityForm', { pick, name: found.length === 0 ? query.q.trim() : '' });
+  const add = (name?: string): void => navigation.navigate('FacilityForm', { pick, name });
 
   function emptyState(): ReactElement {
     if (error) {
@@ -55,7 +55,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
         icon="business-outline"
         title="No facility matches"
         message="Try fewer words, or add it yourself."
-        action={{ label: 'Add this facility', onPress: add }}
+        action={{ label: 'Add this facility', onPress: () => add(query.q.trim()) }}
       />
     );
   }
@@ -72,7 +72,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
             label="Nearest first"
             onPress={async () => setHere(await directory.locate())}
           />
-          <HeaderButton icon="add" label="Add facility" onPress={add} />
+          <HeaderButton icon="add" label="Add facility" onPress={() => add()} />
         </>
       }
       items={found}
@@ -89,7 +89,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
           label="Search facilities"
           placeholder="Name, city or state"
           value={query.q}
-          onChangeText={(q) => setQuery({ ...query, q, limit: PAGE_SIZE })}
+          onChangeText={(q) => setQuery(({ type }) => ({ q, type, limit: PAGE_SIZE }))}
           inputMode="search"
           autoCorrect={false}
           maxLength={100}
@@ -98,7 +98,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
           label="Facility type"
           options={FILTERS}
           value={query.type}
-          onChange={(type) => setQuery({ ...query, type, limit: PAGE_SIZE })}
+          onChange={(type) => setQuery(({ q }) => ({ q, type, limit: PAGE_SIZE }))}
         />
       </Card>
       {view && !view.hasSharedList && !isReachable && (

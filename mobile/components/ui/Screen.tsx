@@ -90,6 +90,8 @@ export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
         data={items}
         renderItem={({ item }) => renderItem(item)}
         keyExtractor={keyOf}
+        // About one card past the edge: a search redraws every mounted card at each keystroke.
+        drawDistance={100}
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onEndReached}
         ListHeaderComponent={children ? <View style={[styles.stack, styles.listHeader]}>{children}</View> : null}
