@@ -69,7 +69,8 @@ async function publishedScores(
     .select()
     .from(scorePools)
     .where(and(isNotNull(scorePools.words), targetType && eq(scorePools.targetType, targetType), ...wordsMatch))
-    .orderBy(scorePools.words, scorePools.id)
+    // For a search, the expression keeps the planner off the ordered index, where it would test every pool.
+    .orderBy(wordsMatch.length > 0 ? sql`${scorePools.words} || ''` : scorePools.words, scorePools.id)
     .offset(offset)
     .limit(PAGE_SIZE + 1);
   const ownIds = new Map(own.map(({ poolId, targetId }) => [poolId, targetId]));
