@@ -2,10 +2,15 @@ import { PAPER, PAPER_COLORS } from '@detention/core';
 import htmlToPdfmake from 'html-to-pdfmake';
 import { JSDOM } from 'jsdom';
 import { createRequire } from 'node:module';
+import { constants, getPriority, setPriority } from 'node:os';
 import pdfmake from 'pdfmake';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
 
 const RULE_WIDTH = 0.5;
+
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+// Ctrl-C reaches this process too, while the server still needs it for the mail in flight.
+process.on('SIGINT', () => undefined);
 
 const fontFile = (face: string): string =>
   createRequire(import.meta.url).resolve(`pdfmake/fonts/Roboto/Roboto-${face}.ttf`);

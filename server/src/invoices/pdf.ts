@@ -1,18 +1,18 @@
 import { extname } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { MINUTE_MS } from '@detention/core';
-import { Piscina } from 'piscina';
+import { Tinypool } from 'tinypool';
 
 const extension = extname(import.meta.url);
 
-// One low-priority thread, started on demand: a page of layout would otherwise hold up every stamp behind it.
-const renderer = new Piscina({
-  filename: fileURLToPath(new URL(`pdf-worker${extension}`, import.meta.url)),
-  execArgv: extension === '.ts' ? ['--require', 'tsx/cjs'] : [],
+// One process, started on demand. As a thread it would share V8's collector threads, and so slow every stamp.
+const renderer = new Tinypool({
+  filename: new URL(`pdf-worker${extension}`, import.meta.url).href,
+  runtime: 'child_process',
+  serialization: 'advanced',
+  execArgv: ['--v8-pool-size=1', ...(extension === '.ts' ? ['--import', 'tsx'] : [])],
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 10 * MINUTE_MS,
-  niceIncrement: 10,
 });
 
 /** Prints a `paperDocument`. The title goes at the foot of every page. */

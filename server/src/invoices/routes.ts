@@ -7,7 +7,7 @@ import type { App } from '../http/types';
 import { loadStopDetail } from '../records/stop-detail';
 import { renderInvoice } from './render';
 
-/** All accounts share one rendering thread, and brokers' emails wait on it too. */
+/** All accounts share one renderer, and brokers' emails wait on it too. */
 const MOST_RENDERS_PER_ACCOUNT = 4;
 
 export function registerInvoiceRoutes(app: App, context: Context): void {
