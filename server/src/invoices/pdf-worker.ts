@@ -1,4 +1,4 @@
-import { PAPER, PAPER_COLORS } from '@detention/core';
+import { invoiceHtml, invoiceReference, PAPER, PAPER_COLORS, type Invoice, type InvoiceImages } from '@detention/core';
 import htmlToPdfmake from 'html-to-pdfmake';
 import { JSDOM } from 'jsdom';
 import { createRequire } from 'node:module';
@@ -34,7 +34,14 @@ pdfmake.setLocalAccessPolicy((path) => Object.values(roboto).includes(path));
 
 const { window } = new JSDOM('');
 
-export default async function renderPdf({ html, title }: { html: string; title: string }): Promise<Uint8Array> {
+export default async function renderPdf({
+  invoice,
+  images,
+}: {
+  invoice: Invoice;
+  images: InvoiceImages;
+}): Promise<Uint8Array> {
+  const [html, title] = [invoiceHtml(invoice, images), invoiceReference(invoice)];
   const content = htmlToPdfmake(html, { window, defaultStyles: { table: null, th: null, a: null } });
   return pdfmake
     .createPdf({

@@ -1,5 +1,5 @@
 import { extname } from 'node:path';
-import { MINUTE_MS } from '@detention/core';
+import { MINUTE_MS, type Invoice, type InvoiceImages } from '@detention/core';
 import { Tinypool } from 'tinypool';
 
 const extension = extname(import.meta.url);
@@ -15,7 +15,6 @@ const renderer = new Tinypool({
   idleTimeout: 10 * MINUTE_MS,
 });
 
-/** Prints a `paperDocument`. The title goes at the foot of every page. */
-export async function htmlToPdf(html: string, title: string): Promise<Buffer> {
-  return Buffer.from(await renderer.run({ html, title }));
+export async function printInvoice(invoice: Invoice, images: InvoiceImages): Promise<Buffer> {
+  return Buffer.from(await renderer.run({ invoice, images }));
 }

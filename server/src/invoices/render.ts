@@ -1,8 +1,8 @@
-import { invoiceHtml, invoiceReference, type Invoice } from '@detention/core';
+import type { Invoice } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { attachments } from '../records/tables';
-import { htmlToPdf } from './pdf';
+import { printInvoice } from './pdf';
 import { PHOTO_BUDGET_BYTES, printablePhoto } from './photos';
 
 export async function renderInvoice({ db, storage }: Context, stopId: string, invoice: Invoice): Promise<Buffer> {
@@ -15,5 +15,5 @@ export async function renderInvoice({ db, storage }: Context, stopId: string, in
     const original = await storage.get(storageKey);
     photos[id] = original && (await printablePhoto(original, PHOTO_BUDGET_BYTES / printed.length));
   }
-  return htmlToPdf(invoiceHtml(invoice, { photos }), invoiceReference(invoice));
+  return printInvoice(invoice, { photos });
 }

@@ -1,5 +1,5 @@
 import type { StopDetail } from '@detention/core';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { toAdvanceNotice, toClaim } from '../claims/models';
 import { advanceNotices, claims } from '../claims/tables';
 import type { Context } from '../context';
@@ -8,46 +8,74 @@ import { toAttachment, toBroker, toFacility, toPin, toRating, toStamp, toStop } 
 import { missingStop } from './ownership';
 import { attachments, brokers, facilities, pins, ratings, stamps, stops } from './tables';
 
+type DetailReader = (publicUrl: string, ownerId: string, stopId: string) => Promise<StopDetail>;
+
+// Building these queries takes longer than running them, and every stamp in the process would wait for it.
+const readers = new WeakMap<Db, DetailReader>();
+
 /** Throws 404 for a stop that is not the owner's, and 410 for a deleted one. */
-export async function loadStopDetail(
+export function loadStopDetail(
   { publicUrl }: Pick<Context, 'publicUrl'>,
   db: Db,
   ownerId: string,
   stopId: string,
 ): Promise<StopDetail> {
-  const [found] = await db
+  const read = readers.get(db) ?? prepareReader(db);
+  readers.set(db, read);
+  return read(publicUrl, ownerId, stopId);
+}
+
+function prepareReader(db: Db): DetailReader {
+  const [owner, id] = [sql.placeholder('ownerId'), sql.placeholder('stopId')];
+  const stopQuery = db
     .select({ stop: stops, facility: facilities, broker: brokers, ownPin: pins, claim: claims })
     .from(stops)
     .leftJoin(facilities, eq(facilities.id, stops.facilityId))
     .leftJoin(brokers, eq(brokers.id, stops.brokerId))
-    .leftJoin(pins, and(eq(pins.facilityId, stops.facilityId), eq(pins.ownerId, ownerId)))
-    .leftJoin(claims, and(eq(claims.stopId, stops.id), eq(claims.ownerId, ownerId)))
-    .where(and(eq(stops.id, stopId), eq(stops.ownerId, ownerId)))
+    .leftJoin(pins, and(eq(pins.facilityId, stops.facilityId), eq(pins.ownerId, owner)))
+    .leftJoin(claims, and(eq(claims.stopId, stops.id), eq(claims.ownerId, owner)))
+    .where(and(eq(stops.id, id), eq(stops.ownerId, owner)))
     .orderBy(desc(pins.setAt), desc(pins.id))
-    .limit(1);
-  if (!found) throw await missingStop(db, ownerId, stopId);
-
-  const stampRows = await db.select().from(stamps).where(eq(stamps.stopId, stopId)).orderBy(stamps.at, stamps.id);
-  const attachmentRows = await db
+    .limit(1)
+    .prepare('detail_stop');
+  const stampQuery = db
+    .select()
+    .from(stamps)
+    .where(eq(stamps.stopId, id))
+    .orderBy(stamps.at, stamps.id)
+    .prepare('detail_stamps');
+  const attachmentQuery = db
     .select()
     .from(attachments)
-    .where(eq(attachments.stopId, stopId))
-    .orderBy(attachments.createdAt, attachments.id);
-  const noticeRows = await db
+    .where(eq(attachments.stopId, id))
+    .orderBy(attachments.createdAt, attachments.id)
+    .prepare('detail_attachments');
+  const noticeQuery = db
     .select()
     .from(advanceNotices)
-    .where(eq(advanceNotices.stopId, stopId))
-    .orderBy(advanceNotices.createdAt, advanceNotices.id);
-  const ratingRows = await db.select().from(ratings).where(eq(ratings.stopId, stopId)).orderBy(ratings.targetType);
-  return {
-    stop: toStop(found.stop),
-    facility: found.facility && toFacility(found.facility),
-    ownPin: found.ownPin && toPin(found.ownPin),
-    broker: found.broker && toBroker(found.broker),
-    stamps: stampRows.map(toStamp),
-    attachments: attachmentRows.map((row) => toAttachment(row, publicUrl)),
-    advanceNotices: noticeRows.map(toAdvanceNotice),
-    claim: found.claim && toClaim(found.claim),
-    ratings: ratingRows.map(toRating),
+    .where(eq(advanceNotices.stopId, id))
+    .orderBy(advanceNotices.createdAt, advanceNotices.id)
+    .prepare('detail_notices');
+  const ratingQuery = db
+    .select()
+    .from(ratings)
+    .where(eq(ratings.stopId, id))
+    .orderBy(ratings.targetType)
+    .prepare('detail_ratings');
+
+  return async (publicUrl, ownerId, stopId) => {
+    const [found] = await stopQuery.execute({ ownerId, stopId });
+    if (!found) throw await missingStop(db, ownerId, stopId);
+    return {
+      stop: toStop(found.stop),
+      facility: found.facility && toFacility(found.facility),
+      ownPin: found.ownPin && toPin(found.ownPin),
+      broker: found.broker && toBroker(found.broker),
+      stamps: (await stampQuery.execute({ stopId })).map(toStamp),
+      attachments: (await attachmentQuery.execute({ stopId })).map((row) => toAttachment(row, publicUrl)),
+      advanceNotices: (await noticeQuery.execute({ stopId })).map(toAdvanceNotice),
+      claim: found.claim && toClaim(found.claim),
+      ratings: (await ratingQuery.execute({ stopId })).map(toRating),
+    };
   };
 }
