@@ -32,7 +32,6 @@ export const stopSchema = z.object({
 export type Stop = z.infer<typeof stopSchema>;
 
 export const stopWriteSchema = stopSchema.partial({ createdAt: true });
-export type StopWrite = z.infer<typeof stopWriteSchema>;
 
 export const STOP_FIELDS = [
   'facilityId',

@@ -29,7 +29,6 @@ export const profileSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 
 export const profileWriteSchema = profileSchema.extend({ versions: versionsSchema }).partial();
-export type ProfileWrite = z.infer<typeof profileWriteSchema>;
 
 export const userSchema = profileSchema.extend({
   id: idSchema,

@@ -7,11 +7,6 @@ export const instant = customType<{ data: string; driverData: string }>({
   fromDriver: (value) => new Date(value).toISOString(),
 });
 
-export const bytes = customType<{ data: Buffer; driverData: Uint8Array }>({
-  dataType: () => 'bytea',
-  fromDriver: (value) => Buffer.from(value),
-});
-
 /** The account's revision when the row last changed; see `writeAccount`. */
 export const revisionColumn = { revision: bigint({ mode: 'number' }).notNull() };
 
