@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { makeStyles, SIZES } from '@/styles/theme';
 import { Button, type ButtonKind } from './Button';
@@ -24,6 +24,7 @@ const useAsked = create<Asked[]>(() => []);
 
 /** Asks in the app's own dialog, one question at a time. Aborting `signal` takes the question back. */
 export function ask<const Value>(question: Question<Value>, signal?: AbortSignal): Promise<Value | null> {
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const asked: Asked = {
       question,
@@ -52,7 +53,7 @@ export function DialogHost(): ReactElement | null {
   if (!asked) return null;
   const { title, message, choices, dismiss = 'Cancel' } = asked.question;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => asked.answer(null)}>
+    <Overlay title={title} onClose={() => asked.answer(null)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
         <Card style={styles.dialog}>
           <View style={styles.words}>
@@ -67,6 +68,19 @@ export function DialogHost(): ReactElement | null {
           <Button kind="quiet" label={dismiss} onPress={() => asked.answer(null)} />
         </Card>
       </ScrollView>
+    </Overlay>
+  );
+}
+
+/** iOS closes a picker or share sheet together with the modal that it was opened from, so there it is a plain view. */
+function Overlay({ title, onClose, children }: { title: string; onClose(): void; children: ReactNode }): ReactElement {
+  return Platform.OS === 'ios' ? (
+    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  ) : (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      {children}
     </Modal>
   );
 }
