@@ -10,6 +10,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
+import { RecipientField } from '@/components/shared/RecipientField';
 import { stopSubtitle } from '@/components/shared/stop-words';
 import { WithStop } from '@/components/shared/WithStop';
 import { Banner } from '@/components/ui/Banner';
@@ -18,7 +19,6 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { EMAIL_INPUT, FormText } from '@/components/ui/TextField';
 import { useClockValue } from '@/components/ui/useClockValue';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useAccount, useUser } from '@/stores/hooks';
@@ -54,7 +54,6 @@ function Notice({ detail }: { detail: StopDetail }): ReactElement {
 function NoticeForm({ detail, letter }: { detail: StopDetail; letter: Letter }): ReactElement {
   const navigation = useAppNavigation();
   const { claims } = useAccount();
-  const { replyEmail } = useUser();
   const status = useNoticeStatus(detail);
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -79,14 +78,7 @@ function NoticeForm({ detail, letter }: { detail: StopDetail; letter: Letter }):
     >
       {status && <Banner icon="mail-outline" tone={status.tone} title={status.label} message={status.message} />}
       <Card>
-        <FormText
-          control={form.control}
-          name="to"
-          label="Broker email"
-          hint={`Replies go to ${replyEmail}.`}
-          {...EMAIL_INPUT}
-          autoComplete="off"
-        />
+        <RecipientField control={form.control} />
         {isOnItsWay && <Button kind="secondary" label="Send another notice" onPress={submit} />}
       </Card>
       <Card title="What it says">

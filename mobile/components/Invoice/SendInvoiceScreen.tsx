@@ -11,15 +11,15 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { usePaywall } from '@/components/Paywall/usePaywall';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
+import { RecipientField } from '@/components/shared/RecipientField';
 import { stopSubtitle } from '@/components/shared/stop-words';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { EMAIL_INPUT, FormText } from '@/components/ui/TextField';
 import { useSubmit } from '@/components/ui/useSubmit';
-import { useAccount, useIsReachable, useUser } from '@/stores/hooks';
+import { useAccount, useIsReachable } from '@/stores/hooks';
 import { Checklist } from './Checklist';
 import { WithInvoice } from './WithInvoice';
 
@@ -37,7 +37,6 @@ function SendForm({ detail }: { detail: StopDetail }): ReactElement {
   const navigation = useAppNavigation();
   const gate = usePaywall();
   const { claims } = useAccount();
-  const { replyEmail } = useUser();
   const isReachable = useIsReachable();
   const { stop, broker, claim } = detail;
   const amountCents = finalDetention(detail)?.payCents ?? 0;
@@ -64,14 +63,7 @@ function SendForm({ detail }: { detail: StopDetail }): ReactElement {
       }
     >
       <Card>
-        <FormText
-          control={form.control}
-          name="to"
-          label="Broker email"
-          hint={`Replies go to ${replyEmail}.`}
-          {...EMAIL_INPUT}
-          autoComplete="off"
-        />
+        <RecipientField control={form.control} />
         <Row
           icon="repeat-outline"
           title={isCorrection ? 'It replaces your earlier invoice' : 'We follow up for you'}
