@@ -31,6 +31,12 @@ test('acceptance check 2: 08:00 to 13:00 with 120 free minutes at $75 is 180 min
   await app.stamp('Departed', '13:00');
   await expect(app.testId('Detention owed')).toHaveText('$225.00');
   await app.sees(/^180 min$/);
+
+  // At once, while Departed could still have been undone.
+  await app.tap('Preview invoice');
+  const downloading = app.page.waitForEvent('download', { timeout: 60_000 });
+  await app.tap('Export');
+  expect((await pdfPages(await readFile(await (await downloading).path())))[0]).toContain('$225.00');
 });
 
 test('acceptance check 3: arriving at 07:00 for 08:00 and leaving at 10:30 is 30 minutes', async ({ app, driver }) => {

@@ -14,6 +14,7 @@ import { getInvoicePdf } from '@/api/invoices';
 import type { OutputAction } from '@/device/ports';
 import { parentIdOf } from '@/sync/rows';
 import type { Foundation } from './foundation';
+import { until } from './until';
 
 export interface Invoices {
   /** Throws unless `invoiceBlockers` is empty. */
@@ -42,6 +43,11 @@ export function createInvoices({ device, client, outbox, profile, sync, serverCl
     const printedIds = [stop.id, stop.facilityId, stop.brokerId, userId];
     const isBehind = (): boolean =>
       outbox.store.getState().entries.some((entry) => printedIds.includes(parentIdOf(entry)));
+    // A Departed that was just tapped may still be waiting for its fix.
+    await until(
+      outbox.store,
+      ({ entries }) => !entries.some((entry) => entry.heldFor && parentIdOf(entry) === stop.id),
+    );
     if (isBehind()) await sync.syncNow();
     if (isBehind()) throw new NoAnswer();
     return getInvoicePdf(client, stop.id);

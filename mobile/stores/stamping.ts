@@ -14,6 +14,7 @@ import { parentIdOf } from '@/sync/rows';
 import type { Foundation } from './foundation';
 import { newStamp, newStop } from './new-records';
 import type { PinCheck } from './pin-check';
+import { until } from './until';
 
 export const UNDO_WINDOW_MS = 6 * SECOND_MS;
 /** The next button appears under the finger, so it ignores the second half of a double tap. */
@@ -34,6 +35,8 @@ export interface Stamping {
   /** Starts a stop with nothing but Arrived. */
   arriveNow(): Promise<Stamp | null>;
   undo(): Promise<void>;
+  /** Ends the undo window early, for a driver who has moved on to the invoice. */
+  keep(): void;
 }
 
 export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stamping {
@@ -74,10 +77,12 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
 
   /** Whatever goes wrong after the tap, the stamp is released as it stands. */
   async function finish(stamp: Stamp): Promise<void> {
-    const undoWindow = device.wait(UNDO_WINDOW_MS).then(() => {
-      if (store.getState().undoable === stamp) store.setState({ undoable: null });
-    });
-    await Promise.all([undoWindow, addPosition(stamp).catch(device.reportError)]);
+    const endUndo = (): void => void (store.getState().undoable === stamp && store.setState({ undoable: null }));
+    void device.wait(UNDO_WINDOW_MS).then(endUndo);
+    await Promise.all([
+      until(store, ({ undoable }) => undoable !== stamp),
+      addPosition(stamp).catch(device.reportError),
+    ]);
     if (!takenBack.has(stamp)) outbox.release(stamp.id);
   }
 
@@ -100,7 +105,6 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
 
   /** Removes a held stamp with all that rests on it: later stamps, the pin it set, a stop that it began. */
   async function takeBack(stamp: Stamp): Promise<void> {
-    if (store.getState().undoable === stamp) store.setState({ undoable: null });
     const first = unsent().find(({ heldFor }) => heldFor === stamp.id);
     if (!first || takenBack.has(stamp)) return;
     const restsOnIt = (entry: OutboxEntry): boolean => {
@@ -110,6 +114,7 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
       );
     };
     takenBack.add(stamp);
+    if (store.getState().undoable === stamp) store.setState({ undoable: null });
     await stops.act(stamp.stopId, () => outbox.discard((entry) => entry.heldFor === stamp.id || restsOnIt(entry)));
     if (stamp.kind === 'arrived') pinCheck.withdraw(stamp.stopId);
   }
@@ -125,6 +130,7 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
         const stop = newStop(foundation, { termsConfirmed: false });
         return stampAt({ stop, stamps: [] }, 'arrived', tappedMs, [{ type: 'stop', record: stop }]);
       }),
+    keep: () => store.setState({ undoable: null }),
     async undo() {
       const { undoable } = store.getState();
       if (undoable) await takeBack(undoable);

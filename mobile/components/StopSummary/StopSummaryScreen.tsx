@@ -126,7 +126,7 @@ function MainAction({
   isBillable: boolean;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { planning, stops } = useAccount();
+  const { planning, stamping, stops } = useAccount();
   const state = stopState(stop, stamps);
 
   function openOnLogStop(): void {
@@ -134,11 +134,16 @@ function MainAction({
     navigation.popTo('Tabs', { screen: 'LogStop' });
   }
 
+  function openInvoice(): void {
+    stamping.keep();
+    navigation.navigate('InvoicePreview', { stopId: stop.id });
+  }
+
   if (state === 'cancelled')
     return <Button label="Reopen this stop" onPress={() => planning.setCancelled(stop.id, false)} />;
   if (state !== 'departed') return <Button label="Open on Log Stop" onPress={openOnLogStop} />;
   if (!isBillable) return <Button label="Plan a stop" onPress={() => navigation.push('PlanStop')} />;
-  return <Button label="Preview invoice" onPress={() => navigation.navigate('InvoicePreview', { stopId: stop.id })} />;
+  return <Button label="Preview invoice" onPress={openInvoice} />;
 }
 
 const styles = StyleSheet.create({ stamps: { gap: 6 } });
