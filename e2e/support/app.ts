@@ -53,7 +53,10 @@ export function driveApp(page: Page, server: TestServer) {
       await app.open();
       await app.field('Email').fill(email);
       await app.field('Password').fill(password);
+      // The app asks for the directory once the account is restored, so a test can then cut the signal or move the clock.
+      const restored = page.waitForResponse(/\/facilities\?since=/, { timeout: 60_000 });
       await app.tap('Sign in');
+      await restored;
       await expect(page.getByRole('tab', { name: 'Log Stop' })).toBeVisible();
     },
 

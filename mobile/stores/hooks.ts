@@ -92,3 +92,8 @@ export function useRecord<Type extends RecordType>(
   const { data } = useLocalQuery([type, id], async () => (id ? records.get(type, id) : null));
   return id ? data : null;
 }
+
+/** True while a phone that has just signed in is still being given the account's records. */
+export function useIsRestoring(): boolean {
+  return useStore(useAccount().sync.store, ({ restoring, reachable }) => restoring && reachable !== false);
+}

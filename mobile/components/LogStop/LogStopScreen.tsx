@@ -15,7 +15,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useClockValue } from '@/components/ui/useClockValue';
-import { useAccount, useUnsent } from '@/stores/hooks';
+import { useAccount, useIsRestoring, useUnsent } from '@/stores/hooks';
 import { ForgotButton } from './ForgotButton';
 import { LiveTotals } from './LiveTotals';
 import { OnSiteActions } from './OnSiteActions';
@@ -32,9 +32,16 @@ export function LogStopScreen(): ReactElement {
 function NoStop(): ReactElement {
   const navigation = useAppNavigation();
   const { stamping, sync } = useAccount();
+  const isRestoring = useIsRestoring();
   const hasUnsent = useUnsent().length > 0;
   return (
-    <Screen title="Log Stop" back={false} actions={<ProfileButton />} onRefresh={sync.syncNow}>
+    <Screen
+      title="Log Stop"
+      subtitle={isRestoring ? 'Restoring your stops…' : undefined}
+      back={false}
+      actions={<ProfileButton />}
+      onRefresh={sync.syncNow}
+    >
       <EmptyState
         icon="calendar-outline"
         title="No stop planned"

@@ -1,6 +1,5 @@
 import type { StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
 import { useSyncStatus } from '@/components/Sync/useSyncStatus';
@@ -8,13 +7,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderButton } from '@/components/ui/Header';
 import { ListScreen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useAccount, useLocalPages } from '@/stores/hooks';
+import { useAccount, useIsRestoring, useLocalPages } from '@/stores/hooks';
 import { StopCard } from './StopCard';
 
 export function StopsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { records, sync } = useAccount();
-  const isRestoring = useStore(sync.store, ({ restoring, reachable }) => restoring && reachable !== false);
+  const isRestoring = useIsRestoring();
   const { label } = useSyncStatus();
   const history = useLocalPages<StopDetail>('stops', async (limit, after) =>
     records.details((await records.page('stop', limit, after?.stop)).map(({ id }) => id)),
