@@ -52,6 +52,11 @@ export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptio
   const client = createAccountClient({ ...given, serverUrl: device.serverUrl, vault: device.vault, onSessionEnded });
   const queries = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } });
   onClose(() => queries.clear());
+  onClose(
+    device.onConnection(() =>
+      queries.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' }),
+    ),
+  );
   const conflicts: Workspace['conflicts'] = createStore(() => ({ setAside: null as Stamp | null }));
   const listeners: (() => Promise<void> | void)[] = [];
 

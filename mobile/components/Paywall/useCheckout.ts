@@ -16,7 +16,7 @@ interface Checkout {
 }
 
 export function useCheckout(): Checkout {
-  const { billing } = useAccount();
+  const { billing, device } = useAccount();
   const isReachable = useIsReachable();
   const hasUnreported = useStore(billing.store, ({ unreported }) => unreported.length > 0);
   const { data: offer, refetch } = useQuery({ queryKey: ['offer'], queryFn: billing.loadOffer, gcTime: 0 });
@@ -27,6 +27,8 @@ export function useCheckout(): Checkout {
   useEffect(() => {
     if (isReachable && isOffline) void refetch();
   }, [isReachable, isOffline, refetch]);
+  // A short gap in the signal can pass without the sync noticing it.
+  useEffect(() => (isOffline ? device.onConnection(refetch) : undefined), [device, isOffline, refetch]);
 
   async function attempt(work: () => Promise<BillingOutcome>): Promise<void> {
     setOutcome(null);
