@@ -81,18 +81,16 @@ async function copyClaim(db: Db, dataDir: string, pdf: Buffer, count: number) {
       .insert(stops)
       .values(copies.map(({ stopId }) => ({ ...stop!, id: stopId, ownerId, facilityId: null, brokerId: null })));
     await db.insert(sentInvoices).values(copies.map((copy) => ({ ...invoice!, ...copy })));
-    await db
-      .insert(claims)
-      .values(
-        copies.map((copy) => ({
-          ...claim!,
-          ...copy,
-          to: `${copy.id}@broker.example`,
-          sentAt,
-          history,
-          nextNoticeAt: dueAt,
-        })),
-      );
+    await db.insert(claims).values(
+      copies.map((copy) => ({
+        ...claim!,
+        ...copy,
+        to: `${copy.id}@broker.example`,
+        sentAt,
+        history,
+        nextNoticeAt: dueAt,
+      })),
+    );
     for (const { id, stopId } of copies) {
       const folder = join(dataDir, 'files', stopFolder(ownerId, stopId));
       mkdirSync(folder, { recursive: true });
