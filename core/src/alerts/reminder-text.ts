@@ -1,8 +1,8 @@
-import type { Detention } from '../detention';
-import { formatMinutes, formatMoney, formatRate, formatTime, formatTimeNear, type Moment } from '../format';
+import type { Detention } from '../detention/detention';
+import { formatMinutes, formatMoney, formatRate, formatTime, formatTimeNear, type Moment } from '../text/format';
 import type { StopDetail } from '../models';
 import { standingStamps } from '../stamps/standing';
-import { stopTimeZone } from '../time-zone';
+import { stopTimeZone } from '../places/time-zone';
 import type { Alert, ReminderKind } from './ids';
 
 /** `detention` is how it will stand at `atMs`, or null before Arrived. */

@@ -1,7 +1,7 @@
-import { calculateDetention, detentionSoFar } from '../detention';
+import { calculateDetention, detentionSoFar } from '../detention/detention';
 import type { StopDetail } from '../models';
 import { isActive, standingStamps, stopState } from '../stamps/standing';
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { HOUR_MS, MINUTE_MS } from '../time/units';
 import { alertId, type Alert, type ReminderKind } from './ids';
 import { reminderText } from './reminder-text';
 

@@ -1,8 +1,8 @@
-import { formatTime } from '../format';
-import { metersBetween, sitePin, type Position } from '../geo';
+import { formatTime } from '../text/format';
+import { metersBetween, sitePin, type Position } from '../places/geo';
 import type { StopDetail } from '../models';
 import { isActive, isOnSite, STAMP_LABELS, stopState } from '../stamps/standing';
-import { stopTimeZone } from '../time-zone';
+import { stopTimeZone } from '../places/time-zone';
 import { alertId, type Alert } from './ids';
 
 export const ZONE_RADIUS_METERS = 213;

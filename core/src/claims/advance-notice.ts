@@ -1,9 +1,9 @@
-import { calculateDetention } from '../detention';
-import { carrierName } from '../documents/invoice';
-import { formatDateTime, formatMinutes, formatMoney } from '../format';
+import { calculateDetention } from '../detention/detention';
+import { carrierName } from '../invoices/invoice';
+import { formatDateTime, formatMinutes, formatMoney } from '../text/format';
 import type { AdvanceNotice, Problem, StopDetail, User } from '../models';
 import { standingStamps } from '../stamps/standing';
-import { stopTimeZone } from '../time-zone';
+import { stopTimeZone } from '../places/time-zone';
 
 /** An email in our fixed wording. */
 export interface Letter {

@@ -1,5 +1,5 @@
 import type { Claim } from '../models';
-import { DAY_MS, HOUR_MS, toInstant } from '../time';
+import { DAY_MS, HOUR_MS, toInstant } from '../time/units';
 
 /** Days after notice 1 really left, for notices 2, 3 and 4. */
 export const FOLLOW_UP_DAYS = [3, 7, 14] as const;

@@ -1,4 +1,2 @@
-export * from './invoice';
-export * from './invoice-html';
 export * from './markup';
 export * from './paper';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { US_STATES } from '../us-states';
+import { US_STATES } from '../places/us-states';
 import { idSchema, instantSchema, latitudeSchema, longitudeSchema, orNull, textSchema, versionsSchema } from './fields';
 
 export const facilityTypeSchema = z.enum(['dock', 'ramp', 'port']);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isTimeZone } from '../wall-time';
+import { isTimeZone } from '../time/wall-time';
 import { freeMinSchema, idSchema, instantSchema, orNull, rateCentsSchema, textSchema, versionsSchema } from './fields';
 
 export const stopStateSchema = z.enum(['planned', 'arrived', 'docked', 'completed', 'departed', 'cancelled']);

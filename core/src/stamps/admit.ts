@@ -1,6 +1,6 @@
 import { MAX_STAMP_EDITS, STAMP_FIELDS, type Problem, type Stamp, type StampEdit } from '../models';
-import { toInstant } from '../time';
-import { hasVersions, mergeWrite, revise } from '../versions';
+import { toInstant } from '../time/units';
+import { hasVersions, mergeWrite, revise } from '../sync/versions';
 import { fitTypedTime, orderProblem } from './order';
 import { STAMP_LABELS, standingStamps } from './standing';
 

@@ -1,5 +1,5 @@
 import type { Problem, Stamp, StampKind } from '../models';
-import { floorTo, MINUTE_MS, SECOND_MS, toInstant } from '../time';
+import { floorTo, MINUTE_MS, SECOND_MS, toInstant } from '../time/units';
 import { STAMP_LABELS, standingStamps } from './standing';
 
 const KINDS_BEFORE: Record<StampKind, readonly StampKind[]> = {

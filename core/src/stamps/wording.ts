@@ -1,5 +1,5 @@
-import { formatDistance, formatSpan, formatTimeNear } from '../format';
-import { metersFromPin, type Position } from '../geo';
+import { formatDistance, formatSpan, formatTimeNear } from '../text/format';
+import { metersFromPin, type Position } from '../places/geo';
 import type { LocationIssue, Stamp } from '../models';
 
 const LOCATION_ISSUES: Record<LocationIssue, string> = {

@@ -1,0 +1,2 @@
+export * from './detention';
+export * from './lines';

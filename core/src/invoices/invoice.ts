@@ -1,0 +1,162 @@
+import { ATTACHMENT_LABELS, proofUrl } from './attachments';
+import { finalDetention } from '../detention/detention';
+import { detentionLines, type DetentionLine } from '../detention/lines';
+import { formatCoordinates, formatDate, formatDateTime } from '../text/format';
+import { positionOf, sitePin, type Position, type SitePin } from '../places/geo';
+import { invoiceBlockers, invoiceFingerprint, invoiceNumber } from './checks';
+import {
+  stampKindSchema,
+  type AttachmentKind,
+  type Stamp,
+  type StampKind,
+  type StopDetail,
+  type User,
+} from '../models';
+import { STAMP_LABELS, standingStamps } from '../stamps/standing';
+import { describePosition, timeCaveats } from '../stamps/wording';
+import { toInstant } from '../time/units';
+import { stopTimeZone } from '../places/time-zone';
+import { oneLine } from '../documents/markup';
+
+export interface InvoiceStamp {
+  label: string;
+  /** Null for a stamp that was not recorded. */
+  time: string | null;
+  flags: string[];
+  timeNotes: string[];
+  position: Position | null;
+  positionNotes: string[];
+}
+
+export interface InvoiceProof {
+  attachmentId: string;
+  kind: AttachmentKind;
+  label: string;
+  url: string;
+}
+
+/** Everything that an invoice says, as plain JSON, so that a claim can keep it as it was sent. */
+export interface Invoice {
+  number: string;
+  date: string;
+  /** The date of an earlier invoice for this stop. */
+  replacesDate: string | null;
+  amountCents: number;
+  billableMin: number;
+  loadNo: string;
+  rateConNo: string;
+  carrier: { name: string; driver: string | null; mcNumber: string | null; email: string; remitTo: string[] };
+  broker: { name: string; mcNumber: string | null; email: string };
+  facility: { name: string; address: string; place: string };
+  stopType: 'Pickup' | 'Delivery';
+  stopDate: string;
+  appointment: string | null;
+  advanceNotice: { sent: string; to: string; undelivered: boolean } | null;
+  stamps: InvoiceStamp[];
+  math: DetentionLine[];
+  pin: SitePin | null;
+  proofs: InvoiceProof[];
+}
+
+export interface InvoiceOptions {
+  /** Where the proof links point. */
+  serverUrl: string;
+  nowMs: number;
+  /** Dates it today, even where the stop's claim already has this very invoice. */
+  reissue?: boolean;
+}
+
+export function carrierName({ company, name, replyEmail }: Pick<User, 'company' | 'name' | 'replyEmail'>): string {
+  return company || name || replyEmail;
+}
+
+export function invoiceReference({ number, loadNo }: Pick<Invoice, 'number' | 'loadNo'>): string {
+  return oneLine(`Invoice ${number} · Load ${loadNo}`);
+}
+
+export function invoiceFileName({ number, loadNo }: Pick<Invoice, 'number' | 'loadNo'>): string {
+  const load = loadNo.match(/[A-Za-z0-9]+/g) ?? [];
+  return `${['Detention', number, ...(load.length > 0 ? ['load', ...load] : [])].join('-')}.pdf`;
+}
+
+function invoiceStamp(kind: StampKind, stamp: Stamp | undefined, pin: SitePin | null, timeZone: string): InvoiceStamp {
+  const label = STAMP_LABELS[kind];
+  if (!stamp) return { label, time: null, flags: [], timeNotes: [], position: null, positionNotes: [] };
+  const position = positionOf(stamp);
+  return {
+    label,
+    time: formatDateTime(stamp.at, timeZone, { seconds: true }),
+    flags: [stamp.originalAt !== null && 'edited', stamp.enteredLater && 'entered later'].filter(
+      (flag) => flag !== false,
+    ),
+    timeNotes: timeCaveats(stamp, timeZone),
+    position,
+    positionNotes: [
+      position && formatCoordinates(position),
+      describePosition(stamp, pin),
+      stamp.confirmedFar && 'The driver confirmed this position',
+    ].filter((note) => typeof note === 'string'),
+  };
+}
+
+function invoiceProofs({ attachments }: StopDetail, serverUrl: string): InvoiceProof[] {
+  const inOrder = [...attachments].sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+  return (['bol', 'eld'] as const).flatMap((kind) =>
+    inOrder
+      .filter((attachment) => attachment.kind === kind)
+      .map((attachment, index, { length }) => ({
+        attachmentId: attachment.id,
+        kind,
+        label: length > 1 ? `${ATTACHMENT_LABELS[kind]} ${index + 1}` : ATTACHMENT_LABELS[kind],
+        url: proofUrl(serverUrl, attachment),
+      })),
+  );
+}
+
+function firstAdvanceNotice({ advanceNotices }: StopDetail, timeZone: string): Invoice['advanceNotice'] {
+  const [first] = advanceNotices
+    .flatMap(({ sentAt, to, undelivered }) => (sentAt === null ? [] : [{ sentAt, to, undelivered }]))
+    .sort((a, b) => Number(a.undelivered) - Number(b.undelivered) || Date.parse(a.sentAt) - Date.parse(b.sentAt));
+  return first ? { sent: formatDateTime(first.sentAt, timeZone), to: first.to, undelivered: first.undelivered } : null;
+}
+
+/** Throws unless `invoiceBlockers` is empty. */
+export function buildInvoice(detail: StopDetail, user: User, { serverUrl, nowMs, reissue }: InvoiceOptions): Invoice {
+  const { stop, facility, broker, claim } = detail;
+  const detention = finalDetention(detail);
+  const [blocker] = invoiceBlockers(detail);
+  if (blocker || !detention || !facility || !broker) throw new Error(blocker?.message);
+
+  const timeZone = stopTimeZone(detail);
+  const pin = sitePin(detail);
+  const standing = standingStamps(detail.stamps);
+  const isAsClaimed = !reissue && claim?.fingerprint === invoiceFingerprint(detail);
+  const issuedAt = (isAsClaimed && claim.sentAt) || toInstant(nowMs);
+  const isReplacement = claim?.billedAt && (!isAsClaimed || claim.billedAt !== claim.sentAt);
+  return {
+    number: invoiceNumber(stop.id),
+    date: formatDate(issuedAt, timeZone),
+    replacesDate: isReplacement && claim.billedAt ? formatDate(claim.billedAt, timeZone) : null,
+    amountCents: detention.payCents,
+    billableMin: detention.billableMin,
+    loadNo: stop.loadNo,
+    rateConNo: stop.rateConNo,
+    carrier: {
+      name: carrierName(user),
+      driver: (user.company && user.name) || null,
+      mcNumber: user.mcNumber || null,
+      email: user.replyEmail,
+      remitTo: user.remitTo?.match(/\S[^\r\n]*/g) ?? [],
+    },
+    broker: { name: broker.name, mcNumber: broker.mcNumber || null, email: broker.email },
+    facility: { name: facility.name, address: facility.address, place: `${facility.city}, ${facility.state}` },
+    stopType: stop.type === 'pickup' ? 'Pickup' : 'Delivery',
+    stopDate: formatDate(detention.startMs, timeZone),
+    appointment: stop.appointmentAt && formatDateTime(stop.appointmentAt, timeZone),
+    advanceNotice: firstAdvanceNotice(detail, timeZone),
+    stamps: stampKindSchema.options.map((kind) => invoiceStamp(kind, standing[kind], pin, timeZone)),
+    math: detentionLines(stop, detention, timeZone),
+    pin,
+    proofs: invoiceProofs(detail, serverUrl),
+  };
+}

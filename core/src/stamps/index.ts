@@ -1,0 +1,4 @@
+export * from './admit';
+export * from './order';
+export * from './standing';
+export * from './wording';

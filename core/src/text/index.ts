@@ -1,0 +1,3 @@
+export * from './format';
+export * from './typed-numbers';
+export * from './words';

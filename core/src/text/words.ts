@@ -1,0 +1,37 @@
+import type { Facility } from '../models';
+import { US_STATES } from '../places/us-states';
+
+const NOT_ASCII = /[^ -~]/;
+const ABBREVIATIONS: Record<string, string> = { saint: 'st', fort: 'ft', mount: 'mt' };
+const SPELLED_OUT: Record<string, string> = { st: 'saint', ft: 'fort', mt: 'mount' };
+
+/** Lower-case words with no accents or punctuation: "O’Fallon Café, Inc." gives "ofallon cafe inc". */
+export function foldText(text: string): string {
+  const plain = NOT_ASCII.test(text) ? text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '') : text;
+  return plain
+    .toLowerCase()
+    .replace(/['‘’.]/g, '')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+/** The same for every way of writing one name: "St. Louis" and "SAINT LOUIS", "Wal-Mart" and "Walmart". */
+export function nameKey(text: string): string {
+  const words = foldText(text.replace(/&/g, ' and '));
+  return words.replace(/\b(saint|fort|mount)\b/g, (word) => ABBREVIATIONS[word] ?? word).replace(/ /g, '') || text;
+}
+
+export function queryWords(query: string): string[] {
+  return foldText(query.replace(/-/g, '')).split(' ').filter(Boolean);
+}
+
+/** Every word that finds this text, each after a space, so that " wal" matches only at a word's start. */
+export function searchWords(text: string): string {
+  const joined = text.match(/\S+-\S+/g)?.map((word) => word.replace(/-/g, '')) ?? [];
+  const words = foldText(`${text} ${joined.join(' ')}`);
+  return ` ${words.replace(/\b(saint|st|fort|ft|mount|mt)\b/g, (word) => `${word} ${ABBREVIATIONS[word] ?? SPELLED_OUT[word]}`)}`;
+}
+
+export function facilityWords({ name, city, state, type }: Pick<Facility, 'name' | 'city' | 'state' | 'type'>): string {
+  return searchWords(`${name} ${city} ${state} ${US_STATES[state]?.name ?? ''} ${type}`);
+}

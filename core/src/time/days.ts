@@ -1,0 +1,61 @@
+import { formatDate, formatDay } from '../text/format';
+import { DAY_MS, floorTo, HOUR_MS, toInstant } from './units';
+import { utcOffsetMs } from './wall-time';
+
+/** A date on the calendar, counted in days from 1970-01-01. */
+export type DayNumber = number;
+
+const SPANS_MS = [16 * DAY_MS, DAY_MS, HOUR_MS];
+
+/**
+ * Gives the date of a moment in one zone. Intl is slow on Hermes, so it is asked only for the
+ * ends of a span, and for a shorter span only where the clocks changed in between.
+ */
+export function dayFinder(timeZone: string): (epochMs: number) => DayNumber {
+  const offsets = new Map<number, number>();
+  function offsetAt(epochMs: number): number {
+    const offset = offsets.get(epochMs) ?? utcOffsetMs(epochMs, timeZone);
+    offsets.set(epochMs, offset);
+    return offset;
+  }
+  return (epochMs) => {
+    const steady = SPANS_MS.find(
+      (span) => offsetAt(floorTo(epochMs, span)) === offsetAt(floorTo(epochMs, span) + span),
+    );
+    return Math.floor((epochMs + offsetAt(steady ? floorTo(epochMs, steady) : epochMs)) / DAY_MS);
+  };
+}
+
+/** The month counts from 0, and may run past 11. */
+export function firstDayOf(year: number, month = 0): DayNumber {
+  return Date.UTC(year, month) / DAY_MS;
+}
+
+export function yearOfDay(day: DayNumber): number {
+  return new Date(day * DAY_MS).getUTCFullYear();
+}
+
+export function mondayOf(day: DayNumber): DayNumber {
+  // Day 0 was a Thursday.
+  return day - ((day + 3) % 7);
+}
+
+/** "2027-01-06" */
+export function isoDay(day: DayNumber): string {
+  return toInstant(day * DAY_MS).slice(0, 10);
+}
+
+/** "Jan 6" */
+export function formatDayNumber(day: DayNumber): string {
+  return formatDay(day * DAY_MS, 'UTC');
+}
+
+/** "Dec 28 – Jan 3, 2027" */
+export function formatDayRange(first: DayNumber, last: DayNumber): string {
+  return `${formatDayNumber(first)} – ${formatDate(last * DAY_MS, 'UTC')}`;
+}
+
+/** "Jan" */
+export function formatMonth(day: DayNumber): string {
+  return formatDayNumber(day).slice(0, 3);
+}

@@ -1,0 +1,5 @@
+export * from './days';
+export * from './trusted-time';
+export * from './typed-time';
+export * from './units';
+export * from './wall-time';
