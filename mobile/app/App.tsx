@@ -12,7 +12,7 @@ import { ICON_FONT } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { device } from '@/device';
 import { SessionContext } from '@/stores/hooks';
-import { openSession, type SessionStore } from '@/stores/session';
+import { openSession, type SessionStore } from '@/stores/account/session';
 import { makeStyles, SIZES } from '@/styles/theme';
 import { FONT_FILES } from '@/styles/typography';
 import { RootNavigator } from './RootNavigator';

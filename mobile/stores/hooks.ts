@@ -10,11 +10,11 @@ import {
 import { createContext, use, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Account } from './account';
-import type { Access } from './profile';
-import type { SessionStore } from './session';
-import { stopIdOf, type UnsentChange } from './unsent';
-import { LOCAL_QUERY } from './workspace';
+import type { Account } from './account/account';
+import type { Access } from './account/profile';
+import type { SessionStore } from './account/session';
+import { stopIdOf, type UnsentChange } from './account/unsent';
+import { LOCAL_QUERY } from './account/workspace';
 
 export const SessionContext = createContext<SessionStore | null>(null);
 export const AccountContext = createContext<Account | null>(null);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
 import { ask } from '@/components/ui/Dialog';
-import type { Obstacle, Toggle } from '@/stores/alert-permissions';
+import type { Obstacle, Toggle } from '@/stores/alerts/permissions';
 import { useAccount } from '@/stores/hooks';
 import { OBSTACLE_WORDS } from './permission-words';
 import { useAlertToggles } from './useAlertToggles';

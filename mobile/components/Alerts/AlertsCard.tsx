@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card, Divider } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { Toggle } from '@/stores/alert-permissions';
+import type { Toggle } from '@/stores/alerts/permissions';
 import { useAccount } from '@/stores/hooks';
 import { AlertWarnings } from './AlertWarnings';
 import { SwitchRow } from './SwitchRow';

@@ -1,4 +1,4 @@
-import type { Obstacle } from '@/stores/alert-permissions';
+import type { Obstacle } from '@/stores/alerts/permissions';
 
 interface ObstacleWords {
   /** Completes "needs …". */

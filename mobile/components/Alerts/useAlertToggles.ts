@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { usePaywall } from '@/components/Paywall/usePaywall';
 import { ask, confirm } from '@/components/ui/Dialog';
-import { obstacleTo, TOGGLE_FEATURES, type Obstacle, type Toggle } from '@/stores/alert-permissions';
+import { obstacleTo, TOGGLE_FEATURES, type Obstacle, type Toggle } from '@/stores/alerts/permissions';
 import { useAccount, useEntitlement, useUser } from '@/stores/hooks';
 import { ALWAYS_EXPLANATION, IN_A_BROWSER, OBSTACLE_WORDS } from './permission-words';
 

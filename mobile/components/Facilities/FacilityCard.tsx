@@ -13,7 +13,7 @@ import { joinWords } from '@/components/shared/stop-words';
 import { ListCard } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import type { DirectoryView } from '@/stores/directory';
+import type { DirectoryView } from '@/stores/directory/directory';
 
 const ICONS: Record<FacilityType, IconName> = { dock: 'business-outline', ramp: 'train-outline', port: 'boat-outline' };
 

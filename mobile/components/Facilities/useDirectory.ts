@@ -2,7 +2,7 @@ import type { Position } from '@detention/core';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { DirectoryView } from '@/stores/directory';
+import type { DirectoryView } from '@/stores/directory/directory';
 import { useAccount } from '@/stores/hooks';
 
 /** Not a local query, which would put the whole directory in order again after every synced record. */

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner, type Action } from '@/components/ui/Banner';
-import type { BillingOutcome } from '@/stores/billing';
+import type { BillingOutcome } from '@/stores/billing/billing';
 
 const BANNERS: Record<Exclude<BillingOutcome['kind'], 'pro'>, ComponentProps<typeof Banner>> = {
   cancelled: {

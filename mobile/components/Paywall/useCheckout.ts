@@ -2,7 +2,7 @@ import type { BillingPlan } from '@detention/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import type { BillingOutcome, Offer } from '@/stores/billing';
+import type { BillingOutcome, Offer } from '@/stores/billing/billing';
 import { useAccount, useIsReachable } from '@/stores/hooks';
 
 interface Checkout {

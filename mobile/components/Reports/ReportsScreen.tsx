@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useClockValue } from '@/components/ui/useClockValue';
 import { useAccount, useLocalQuery } from '@/stores/hooks';
-import type { Ledger } from '@/stores/reports';
+import type { Ledger } from '@/stores/claims/reports';
 import { SIZES } from '@/styles/theme';
 import { BarChart } from './BarChart';
 import { reportPage, type ReportKind } from './report-page';

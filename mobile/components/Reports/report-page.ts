@@ -8,7 +8,7 @@ import {
   yearOfDay,
   type PeriodTotals,
 } from '@detention/core';
-import type { Ledger, Report } from '@/stores/reports';
+import type { Ledger, Report } from '@/stores/claims/reports';
 
 const WEEKS_SHOWN = 8;
 

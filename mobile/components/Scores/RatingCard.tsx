@@ -9,7 +9,7 @@ import { TextField } from '@/components/ui/TextField';
 import { showError } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAccount } from '@/stores/hooks';
-import { ratingOf } from '@/stores/scores';
+import { ratingOf } from '@/stores/directory/scores';
 import { SIZES } from '@/styles/theme';
 
 const STARS = [1, 2, 3, 4, 5];

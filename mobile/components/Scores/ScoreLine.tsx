@@ -5,7 +5,7 @@ import { usePaywall } from '@/components/Paywall/usePaywall';
 import { Button } from '@/components/ui/Button';
 import { Wrap } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { needsPro } from '@/stores/scores';
+import { needsPro } from '@/stores/directory/scores';
 import { ScoreTags } from './ScoreTags';
 import { useScores } from './useScores';
 

@@ -3,8 +3,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useAccount, useEntitlement, useIsReachable } from '@/stores/hooks';
-import { needsPro } from '@/stores/scores';
-import { LOCAL_QUERY } from '@/stores/workspace';
+import { needsPro } from '@/stores/directory/scores';
+import { LOCAL_QUERY } from '@/stores/account/workspace';
 
 export function useScores(query: ScoresQuery): UseInfiniteQueryResult<Score[]> {
   const { scores, billing } = useAccount();

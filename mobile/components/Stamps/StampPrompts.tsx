@@ -5,7 +5,7 @@ import { useAppNavigation } from '@/components/routes';
 import { ask, type Question } from '@/components/ui/Dialog';
 import { showToast } from '@/components/ui/toast';
 import { useAccount } from '@/stores/hooks';
-import type { PinAnswer, PinQuestion } from '@/stores/pin-check';
+import type { PinAnswer, PinQuestion } from '@/stores/stamps/pin-check';
 
 function wordPinQuestion({ meters, facilityName, canMovePin, cancelsStamp }: PinQuestion): Question<PinAnswer> {
   if (meters === null) {

@@ -7,7 +7,7 @@ import { confirm } from '@/components/ui/Dialog';
 import { Columns, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAccount, useStopDetail } from '@/stores/hooks';
-import { stopIdOf, type UnsentChange } from '@/stores/unsent';
+import { stopIdOf, type UnsentChange } from '@/stores/account/unsent';
 import { syncStatusOf } from './useSyncStatus';
 
 const NOUNS = {

@@ -1,6 +1,6 @@
 import type { TagProps } from '@/components/ui/Tag';
 import { useUnsent } from '@/stores/hooks';
-import type { UnsentChange } from '@/stores/unsent';
+import type { UnsentChange } from '@/stores/account/unsent';
 
 export interface SyncStatus extends Required<TagProps> {
   firstFailure: string | null;

@@ -8,7 +8,7 @@ import { RootNavigator } from '@/app/RootNavigator';
 import { DialogHost } from '@/components/ui/Dialog';
 import { device } from '@/device';
 import { SessionContext } from '@/stores/hooks';
-import { openSession, type SessionStore } from '@/stores/session';
+import { openSession, type SessionStore } from '@/stores/account/session';
 import { storeConfirmed } from '@/sync/confirmed';
 import { openDatabase } from '@/sync/database';
 import { phone, switchOn } from '../device/support/phone';

@@ -1,7 +1,7 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { device } from '@/device';
-import { openSession } from '@/stores/session';
+import { openSession } from '@/stores/account/session';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -9,7 +9,7 @@ jest.mock(
 );
 jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: jest.requireActual('react-native').View }));
 jest.mock('@/device', () => ({ device: { reportError: jest.fn() } }));
-jest.mock('@/stores/session', () => ({ openSession: jest.fn(async () => ({})) }));
+jest.mock('@/stores/account/session', () => ({ openSession: jest.fn(async () => ({})) }));
 jest.mock('@/app/RootNavigator', () => ({
   RootNavigator({ followsLink }) {
     if (followsLink) throw new Error('The linked screen broke.');

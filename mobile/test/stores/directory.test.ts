@@ -4,7 +4,7 @@ import { okBody, saveStop, startTestServer, type TestServer } from '@detention/s
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { importPlaces } from '../../../server/src/directory/import/import-places';
 import { readPlaces } from '../../../server/src/directory/import/read-places';
-import { ratingOf } from '@/stores/scores';
+import { ratingOf } from '@/stores/directory/scores';
 import { GOOD_FIX } from './support/fake-device';
 import { startPhone, type Phone } from './support/phone';
 

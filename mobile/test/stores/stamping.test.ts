@@ -2,7 +2,7 @@ import { HOUR_MS, standingStamps } from '@detention/core';
 import { aDetail, aFacility, chicago, JOLIET } from '@detention/core/testing';
 import { saveStop, startTestServer } from '@detention/server/testing';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { DOUBLE_TAP_MS } from '@/stores/stamping';
+import { DOUBLE_TAP_MS } from '@/stores/stamps/stamping';
 import { GOOD_FIX } from './support/fake-device';
 import { startPhone } from './support/phone';
 import { serverCopy } from './support/server-copy';

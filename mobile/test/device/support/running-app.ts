@@ -1,6 +1,6 @@
 import type { Facility, User } from '@detention/core';
 import { aFacility, aUser, chicago } from '@detention/core/testing';
-import type { Account } from '@/stores/account';
+import type { Account } from '@/stores/account/account';
 import { reportFence } from './fake-location';
 import { startProcess } from './process';
 import { phone } from './phone';
@@ -18,7 +18,7 @@ jest.mock('@/sync/rounds', () => ({ repeatWithBackoff: () => ({ run: async () =>
 export async function launchApp(user?: Partial<User>) {
   const device = startProcess();
   reportFence();
-  const session = await jest.requireActual<typeof import('@/stores/session')>('@/stores/session').openSession(device);
+  const session = await jest.requireActual<typeof import('@/stores/account/session')>('@/stores/session').openSession(device);
   if (user) {
     mockUser = aUser({ reminders: false, ...user });
     await session.signIn({ email: mockUser.email, password: 'not checked here' });

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Credentials, StampKind } from '@detention/core';
 import type { TestServer } from '@detention/server/testing';
 import type { Device } from '@/device/ports';
-import { openSession } from '@/stores/session';
+import { openSession } from '@/stores/account/session';
 import { createFakeDevice, createHardware } from './fake-device';
 
 /** The app's real stores, outbox and SQL on a fake phone, signed in to the test server. */

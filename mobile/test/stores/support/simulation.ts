@@ -4,7 +4,7 @@ import { aPhoto, type Fault, type TestServer } from '@detention/server/testing';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { Refusal } from '@/stores/errors';
-import { DOUBLE_TAP_MS } from '@/stores/stamping';
+import { DOUBLE_TAP_MS } from '@/stores/stamps/stamping';
 import { GOOD_FIX, type Hardware } from './fake-device';
 import { startPhone, type Phone } from './phone';
 import { byId, serverCopy } from './server-copy';

@@ -2,7 +2,7 @@ import type { Receipt } from '@detention/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { postReceipt } from '@/api/billing';
 import { isFinalRefusal, NoAnswer, Refusal } from '@/api/errors';
-import type { Foundation } from './foundation';
+import type { Foundation } from '../account/foundation';
 
 const UNREPORTED_KEY = 'unreportedReceipts';
 

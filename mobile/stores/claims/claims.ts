@@ -14,7 +14,7 @@ import {
 } from '@detention/core';
 import { Refusal } from '@/api/errors';
 import type { OutboxEntry } from '@/sync/outbox';
-import type { Foundation } from './foundation';
+import type { Foundation } from '../account/foundation';
 import { createInvoices, type Invoices } from './invoices';
 
 const NEEDS_PRO: Problem = { code: 'pro_required', message: 'Sending the invoice to the broker needs Pro.' };

@@ -11,8 +11,8 @@ import {
   type StopDetail,
 } from '@detention/core';
 import { Refusal } from '@/api/errors';
-import type { Foundation } from './foundation';
-import { newStamp } from './new-records';
+import type { Foundation } from '../account/foundation';
+import { newStamp } from '../stops/new-records';
 
 /** Each rejects with a `Refusal` when the stamps would be out of order or in the future. */
 export interface StampCorrections {

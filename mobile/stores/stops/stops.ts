@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Refusal } from '@/api/errors';
-import type { Workspace } from './workspace';
+import type { Workspace } from '../account/workspace';
 
 const CHOSEN_KEY = 'chosenStop';
 

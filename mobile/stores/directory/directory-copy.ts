@@ -2,7 +2,7 @@ import { directoryEntry, type DirectoryEntry, type Facility } from '@detention/c
 import { Mutex } from 'async-mutex';
 import { getDirectoryPage } from '@/api/directory';
 import { createSettings, THIS_PHONE, writeSetting } from '@/sync/settings';
-import type { Workspace } from './workspace';
+import type { Workspace } from '../account/workspace';
 
 const PROGRESS_KEY = 'directory';
 const pageKey = (page: number): string => `directory/${page}`;

@@ -2,8 +2,8 @@ import type { BillingPlan, LocalBillingEvent } from '@detention/core';
 import { getBillingStores, getUser, postTestEvent } from '@/api/billing';
 import { NoAnswer } from '@/api/errors';
 import type { PlanOffer } from '@/device/billing/port';
-import { messageOf } from './errors';
-import type { Foundation } from './foundation';
+import { messageOf } from '../errors';
+import type { Foundation } from '../account/foundation';
 import { watchForPro } from './pro-retries';
 import { createReceipts, type Receipts } from './receipts';
 

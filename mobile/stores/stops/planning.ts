@@ -12,9 +12,9 @@ import {
 } from '@detention/core';
 import { Refusal } from '@/api/errors';
 import { parentIdOf } from '@/sync/rows';
-import type { Foundation } from './foundation';
+import type { Foundation } from '../account/foundation';
 import { newStop } from './new-records';
-import type { PinCheck } from './pin-check';
+import type { PinCheck } from '../stamps/pin-check';
 
 /** A stop left open for longer was most likely forgotten, and should not keep a new plan off Log Stop. */
 const STILL_THERE_MS = 12 * HOUR_MS;

@@ -10,7 +10,7 @@ import {
 } from '@detention/core';
 import { getScores } from '@/api/directory';
 import { Refusal } from '@/api/errors';
-import type { Foundation } from './foundation';
+import type { Foundation } from '../account/foundation';
 
 export type Verdict = Partial<Pick<Rating, 'stars' | 'comment'>>;
 

@@ -9,7 +9,7 @@ import {
   type Stop,
   type StopDetail,
 } from '@detention/core';
-import type { Foundation } from './foundation';
+import type { Foundation } from '../account/foundation';
 
 /** A stop on the driver's default terms. */
 export function newStop({ device, profile }: Foundation, fields: Partial<Stop>): Stop {

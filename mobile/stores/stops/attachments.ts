@@ -8,7 +8,7 @@ import {
 } from '@detention/core';
 import { Refusal } from '@/api/errors';
 import type { PhotoSource, PickedFile } from '@/device/ports';
-import type { Foundation } from './foundation';
+import type { Foundation } from '../account/foundation';
 
 const PICKING_KEY = 'pickingFor';
 

@@ -13,8 +13,8 @@ import { NoAnswer } from '@/api/errors';
 import { getInvoicePdf } from '@/api/invoices';
 import type { OutputAction } from '@/device/ports';
 import { parentIdOf } from '@/sync/rows';
-import type { Foundation } from './foundation';
-import { until } from './until';
+import type { Foundation } from '../account/foundation';
+import { until } from '../until';
 
 export interface Invoices {
   /** Throws unless `invoiceBlockers` is empty. */

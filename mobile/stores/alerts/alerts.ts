@@ -6,9 +6,9 @@ import {
   type AlertPermissions,
   type Obstacle,
   type Toggle,
-} from './alert-permissions';
-import { startAlertSchedule } from './alert-schedule';
-import type { Foundation } from './foundation';
+} from './permissions';
+import { startAlertSchedule } from './schedule';
+import type { Foundation } from '../account/foundation';
 
 const OFFER_KEY = 'remindersOfferAnswered';
 

@@ -10,7 +10,7 @@ import {
   type Pin,
 } from '@detention/core';
 import type { Write } from '@/sync/outbox';
-import type { Foundation } from './foundation';
+import type { Foundation } from '../account/foundation';
 
 /**
  * Until a facility has its pin, its zone is a guess from its state, and wrong for El Paso. An appointment was

@@ -10,9 +10,9 @@ import {
 } from '@detention/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Write } from '@/sync/outbox';
-import { keepLocalAppointments } from './appointments';
-import type { Foundation } from './foundation';
-import { newPin } from './new-records';
+import { keepLocalAppointments } from '../stops/appointments';
+import type { Foundation } from '../account/foundation';
+import { newPin } from '../stops/new-records';
 
 export type PinAnswer = 'confirm' | 'movePin' | 'cancel';
 

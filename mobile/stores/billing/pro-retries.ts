@@ -1,5 +1,5 @@
 import type { OutboxEntry } from '@/sync/outbox';
-import type { Foundation } from './foundation';
+import type { Foundation } from '../account/foundation';
 import type { Receipts } from './receipts';
 
 const lacksPro = ({ failure }: OutboxEntry): boolean => failure?.code === 'pro_required';

@@ -16,10 +16,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { NoAnswer, Refusal } from '@/api/errors';
 import { storeConfirmed } from '@/sync/confirmed';
 import type { Write } from '@/sync/outbox';
-import { keepLocalAppointments } from './appointments';
+import { keepLocalAppointments } from '../stops/appointments';
 import { createDirectoryCopy } from './directory-copy';
-import type { Foundation } from './foundation';
-import { newPin } from './new-records';
+import type { Foundation } from '../account/foundation';
+import { newPin } from '../stops/new-records';
 
 const CHECK_EVERY_MS = 6 * HOUR_MS;
 const RECENT_STOPS = 20;

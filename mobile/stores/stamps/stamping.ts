@@ -11,10 +11,10 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { OutboxEntry, Write } from '@/sync/outbox';
 import { parentIdOf } from '@/sync/rows';
-import type { Foundation } from './foundation';
-import { newStamp, newStop } from './new-records';
+import type { Foundation } from '../account/foundation';
+import { newStamp, newStop } from '../stops/new-records';
 import type { PinCheck } from './pin-check';
-import { until } from './until';
+import { until } from '../until';
 
 export const UNDO_WINDOW_MS = 6 * SECOND_MS;
 /** The next button appears under the finger, so it ignores the second half of a double tap. */

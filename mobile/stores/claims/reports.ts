@@ -11,7 +11,7 @@ import {
   type TaxReport,
   type WeeklyReport,
 } from '@detention/core';
-import type { Foundation } from './foundation';
+import type { Foundation } from '../account/foundation';
 
 export type Report = WeeklyReport | TaxReport;
 
