@@ -14,6 +14,13 @@ const APP_LAYERS = {
   styles: ['app', 'components', 'stores', 'sync', 'api', 'device'],
 };
 
+/** The server's folders, lowest first. Each may import only those before it. */
+const SERVER_LAYERS = [
+  ...['settings', 'db', 'storage', 'http', 'rows', 'mail'],
+  ...['directory', 'scores', 'auth', 'records', 'attachments', 'invoices', 'claims'],
+  ...['sync', 'billing', 'legal', 'account'],
+];
+
 const MISSING_ON_HERMES = [
   ...['toSorted', 'toReversed', 'toSpliced'].map((property) => ({ property })),
   { object: 'Object', property: 'groupBy' },
@@ -38,10 +45,17 @@ export default defineConfig([
       'import/no-restricted-paths': [
         'error',
         {
-          zones: Object.entries(APP_LAYERS).map(([layer, barred]) => ({
-            target: `mobile/${layer}`,
-            from: barred.map((name) => `mobile/${name}`),
-          })),
+          zones: [
+            ...Object.entries(APP_LAYERS).map(([layer, barred]) => ({
+              target: `mobile/${layer}`,
+              from: barred.map((name) => `mobile/${name}`),
+            })),
+            ...SERVER_LAYERS.map((layer, index) => ({
+              target: `server/src/${layer}`,
+              from: 'server/src/*/**',
+              except: SERVER_LAYERS.slice(0, index + 1).map((name) => `**/server/src/${name}/**`),
+            })),
+          ],
         },
       ],
     },

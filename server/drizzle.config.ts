@@ -3,6 +3,6 @@ import { defineConfig } from 'drizzle-kit';
 export default defineConfig({
   dialect: 'postgresql',
   casing: 'snake_case',
-  schema: './src/**/tables.ts',
+  schema: './src/db/tables/*.ts',
   out: './migrations',
 });

@@ -95,7 +95,7 @@ describe('edits', () => {
     const { stamps } = aDetail();
     const { stamp } = admitStamp(
       stamps,
-      { ...stamps[3], at: chicago('13:30'), originalAt: chicago('13:29'), lat: 0, lng: 0 },
+      { ...revise(stamps[3], { at: chicago('13:30') }, time.nowMs), originalAt: chicago('13:29'), lat: 0, lng: 0 },
       time,
     );
     expect(stamp).toMatchObject({ at: chicago('13:30'), originalAt: chicago('13:00'), ...JOLIET });

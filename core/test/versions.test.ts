@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { FIRST_VERSIONS, mergeWrite, revise, STOP_FIELDS } from '../src';
+import { FIRST_VERSIONS, mergeWrite, RECORD_TYPES, revise } from '../src';
 import { aStop } from './builders';
 
 const first = aStop({ versions: FIRST_VERSIONS });
-const merge = (writes) => writes.reduce((stored, write) => mergeWrite(stored, write, STOP_FIELDS, 0), first);
+const merge = (writes) =>
+  writes.reduce((stored, write) => mergeWrite(stored, write, RECORD_TYPES.stop.editable), first);
 
 test('two phones that change different fields both keep their change', () => {
   const merged = merge([revise(first, { loadNo: 'A' }, 20), revise(first, { freeMin: 60 }, 10)]);
@@ -16,8 +17,11 @@ test('a phone whose clock is behind still overrides what it has seen', () => {
   expect(merge([seen, revise(seen, { loadNo: 'B' }, 10)]).loadNo).toBe('B');
 });
 
-test('a write with no versions changes what differs', () => {
-  expect(merge([revise(first, { loadNo: 'A' }, 20), { loadNo: 'B' }]).loadNo).toBe('B');
+test('the editable fields follow from the schemas', () => {
+  expect(RECORD_TYPES.rating.editable).toEqual(['targetId', 'stars', 'comment']);
+  expect(RECORD_TYPES.pin.editable).toEqual([]);
+  expect(RECORD_TYPES.stamp.editable).toContain('at');
+  for (const field of ['id', 'stopId', 'lat', 'originalAt']) expect(RECORD_TYPES.stamp.editable).not.toContain(field);
 });
 
 test('writes give one result in any order, however often repeated', () => {

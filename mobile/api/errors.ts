@@ -44,3 +44,8 @@ export function isFinalRefusal(error: unknown): error is Refusal {
   const { status = 400 } = error;
   return status < 500 && ![401, 408, 429].includes(status);
 }
+
+/** A fault of the app's own, as opposed to a refusal, a lost signal or work that a sign-out cut short. */
+export function isUnexpected(error: unknown, signal: AbortSignal): boolean {
+  return !(error instanceof NoAnswer || error instanceof Refusal || signal.aborted);
+}

@@ -1,8 +1,7 @@
 import {
   attachmentSchema,
   attachmentUploadSchema,
-  RECORD_PATHS,
-  recordListsSchema,
+  RECORD_TYPES,
   syncPageSchema,
   type Attachment,
   type RecordLists,
@@ -20,12 +19,12 @@ const UPLOAD_TIMEOUT_MS = 300_000;
 
 export function putRecord(client: Client, type: RecordType, id: string, body: unknown): Promise<RecordOf<RecordType>> {
   const route =
-    type === 'claim' ? { method: 'PUT', url: `/claims/${id}` } : { method: 'POST', url: RECORD_PATHS[type] };
-  return client<RecordOf<RecordType>>({ ...route, data: body }, recordListsSchema.shape[type].element);
+    type === 'claim' ? { method: 'PUT', url: `/claims/${id}` } : { method: 'POST', url: RECORD_TYPES[type].path };
+  return client<RecordOf<RecordType>>({ ...route, data: body }, RECORD_TYPES[type].schema);
 }
 
 export async function deleteRecord(client: Client, type: RecordType, id: string): Promise<void> {
-  await client({ method: 'DELETE', url: `${RECORD_PATHS[type]}/${id}` }, NO_CONTENT);
+  await client({ method: 'DELETE', url: `${RECORD_TYPES[type].path}/${id}` }, NO_CONTENT);
 }
 
 export function uploadAttachment(client: Client, attachment: Attachment, file: Blob): Promise<Attachment> {

@@ -16,10 +16,10 @@ import { PhotoScreen } from '@/components/Photos/PhotoScreen';
 import { PlanStopScreen } from '@/components/PlanStop/PlanStopScreen';
 import { ProfileFormScreen } from '@/components/Profile/ProfileFormScreen';
 import { ProfileScreen } from '@/components/Profile/ProfileScreen';
+import type { Routes } from '@/components/routes';
 import { StampScreen } from '@/components/Stamps/StampScreen';
 import { StopSummaryScreen } from '@/components/StopSummary/StopSummaryScreen';
 import { SyncScreen } from '@/components/Sync/SyncScreen';
-import type { Routes } from '@/components/routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();

@@ -3,7 +3,7 @@ import { serverUrl } from './server-url';
 
 // Left alone, iOS would probe a Google address.
 NetInfo.configure({
-  reachabilityUrl: `${serverUrl}/health`,
+  reachabilityUrl: `${serverUrl}/ping`,
   reachabilityMethod: 'HEAD',
   reachabilityTest: async (response) => response.ok,
 });

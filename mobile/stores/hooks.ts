@@ -10,7 +10,7 @@ import {
 import { createContext, use, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Account } from './account/account';
+import type { Account, AccountView } from './account/account';
 import type { Access } from './account/profile';
 import type { SessionStore } from './account/session';
 import { stopIdOf, type UnsentChange } from './account/unsent';
@@ -25,11 +25,13 @@ export function useSession(): SessionStore {
   return session;
 }
 
-export function useAccount(): Account {
+function useWholeAccount(): Account {
   const account = use(AccountContext);
   if (!account) throw new Error('This screen needs a signed-in account.');
   return account;
 }
+
+export const useAccount: () => AccountView = useWholeAccount;
 
 export function useUser(): User {
   return useStore(useAccount().profile.store, (state) => state.user);
@@ -49,7 +51,7 @@ export function useStopDetail(stopId: string | null | undefined): StopDetail | n
 /** The changes that the server has not confirmed: all of them, or one stop's. */
 export function useUnsent(stopId?: string): UnsentChange[] {
   return useStore(
-    useAccount().outbox.store,
+    useWholeAccount().outbox.store,
     useShallow(({ entries }) => entries.filter((entry) => !stopId || stopIdOf(entry) === stopId)),
   );
 }
@@ -88,7 +90,7 @@ export function useRecord<Type extends RecordType>(
   type: Type,
   id: string | null | undefined,
 ): RecordOf<Type> | null | undefined {
-  const { records } = useAccount();
+  const { records } = useWholeAccount();
   const { data } = useLocalQuery([type, id], async () => (id ? records.get(type, id) : null));
   return id ? data : null;
 }

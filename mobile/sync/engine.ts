@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { NoAnswer, Refusal } from '@/api/errors';
+import { isUnexpected } from '@/api/errors';
 import type { Device } from '@/device/ports';
 import type { Outbox } from './outbox';
 import { createPuller, type Puller, type PullOptions } from './pull';
@@ -36,7 +36,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
   const isReady = (lane: Lane): boolean => nextToSend(outbox.store.getState().entries, lane, new Set()) !== undefined;
 
   function reportUnexpected(error: unknown): void {
-    if (!(error instanceof NoAnswer || error instanceof Refusal || signal.aborted)) device.reportError(error);
+    if (isUnexpected(error, signal)) device.reportError(error);
   }
 
   // Pushes and pulls take turns, so that an older page can never land on top of a newer answer.

@@ -1,6 +1,6 @@
 import type { RecordOf, RecordType, Stop, StopDetail, User } from '@detention/core';
 import { placeholders, type Database } from './database';
-import { parentIdOf, parseRow, recordsOfType, type Typed } from './rows';
+import { familyOf, parseRow, recordsOfType, type Typed } from './rows';
 
 type Site = Pick<StopDetail, 'facility' | 'ownPin'>;
 type ListedType = 'stop' | 'claim' | 'broker' | 'facility' | 'pin';
@@ -38,7 +38,7 @@ export function createRecords(database: Database, owner: string): Records {
       `SELECT type, data, seq, id FROM latest WHERE +owner = ? AND parent_id IN (${placeholders(ids)}) ORDER BY seq, id`,
       [owner, ...ids],
     );
-    for (const typed of rows.map(parseRow)) families.get(parentIdOf(typed))?.push(typed);
+    for (const typed of rows.map(parseRow)) families.get(familyOf(typed))?.push(typed);
     return families;
   }
 

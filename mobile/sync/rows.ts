@@ -1,4 +1,4 @@
-import { isActive, type RecordOf, type RecordType, type User } from '@detention/core';
+import { isActive, parentIdOf, referencedIds, type RecordOf, type RecordType, type User } from '@detention/core';
 import type { SqlValue } from '@/device/ports';
 
 export type LocalType = RecordType | 'user';
@@ -7,10 +7,13 @@ export type LocalRecordOf<Type extends LocalType> = Type extends RecordType ? Re
 /** A record with its type, such that checking `type` narrows `record`. */
 export type Typed = { [Type in LocalType]: { type: Type; record: LocalRecordOf<Type> } }[LocalType];
 
-/** The stop that a record belongs to, the facility of a pin, or else the record itself. */
-export function parentIdOf({ record }: Typed): string {
-  if ('stopId' in record) return record.stopId;
-  return 'setAt' in record ? record.facilityId : record.id;
+/** The id that a record shares with all that belongs with it: its parent's, or else its own. */
+export function familyOf(typed: Typed): string {
+  return typed.type === 'user' ? typed.record.id : parentIdOf(typed.type, typed.record);
+}
+
+export function referencesOf(typed: Typed): string[] {
+  return typed.type === 'user' ? [] : referencedIds(typed.type, typed.record);
 }
 
 /** Only the types that screens list have one. */
@@ -24,7 +27,7 @@ export const ROW_COLUMNS = 'type, id, parent_id, sort_key, active, data';
 
 export function rowValues(typed: Typed): SqlValue[] {
   const active = typed.type === 'stop' && isActive(typed.record.state) ? 1 : null;
-  return [typed.type, typed.record.id, parentIdOf(typed), sortKeyOf(typed), active, JSON.stringify(typed.record)];
+  return [typed.type, typed.record.id, familyOf(typed), sortKeyOf(typed), active, JSON.stringify(typed.record)];
 }
 
 export function parseRow({ type, data }: { type: string; data: string }): Typed {

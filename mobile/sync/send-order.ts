@@ -1,5 +1,5 @@
 import type { OutboxEntry } from './outbox';
-import { parentIdOf } from './rows';
+import { familyOf, referencesOf } from './rows';
 
 export type Lane = 'records' | 'uploads';
 
@@ -10,21 +10,15 @@ export function laneOf(entry: OutboxEntry): Lane {
 const isMail = ({ type }: OutboxEntry): boolean => type === 'claim' || type === 'advanceNotice';
 
 function refersTo(entry: OutboxEntry, earlier: OutboxEntry): boolean {
-  const { record } = entry;
-  const referredIds = [
-    'stopId' in record && record.stopId,
-    'facilityId' in record && record.facilityId,
-    'brokerId' in record && record.brokerId,
-    'targetId' in record && record.targetId,
-  ];
-  return ['stop', 'facility', 'broker'].includes(earlier.type) && referredIds.includes(earlier.record.id);
+  const isHead = earlier.record.id === familyOf(earlier) && earlier.type !== 'claim';
+  return isHead && [familyOf(entry), ...referencesOf(entry)].includes(earlier.record.id);
 }
 
 /** Whether `entry` must wait while `earlier` is still in the outbox. */
 export function waitsFor(entry: OutboxEntry, earlier: OutboxEntry): boolean {
   if (earlier.type === entry.type && earlier.record.id === entry.record.id) return true;
   if (refersTo(entry, earlier)) return true;
-  const sameStop = parentIdOf(earlier) === parentIdOf(entry);
+  const sameStop = familyOf(earlier) === familyOf(entry);
   // An invoice is made from the server's copy, so all of its evidence has to be there first.
   const isEvidence = earlier.type === 'stamp' || earlier.type === 'attachment';
   if (sameStop && isEvidence && entry.type === 'claim' && entry.request && 'to' in entry.request) return true;

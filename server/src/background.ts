@@ -1,14 +1,29 @@
 import { authCleanupJob } from './auth/cleanup';
 import { billingJobs } from './billing/jobs';
+import { advanceNoticeMail } from './claims/advance-notice-mail';
+import { claimNoticeMail } from './claims/claim-notice-mail';
 import type { Context } from './context';
+import type { MailTopic } from './db/tables/mail';
 import { createJobRunner, type JobRunner } from './jobs';
 import { mailJobs } from './mail/jobs';
+import type { Correspondent } from './mail/types';
 import { fileRemovalJob } from './storage/removals';
+
+export function correspondentFor(context: Context, topic: MailTopic): Correspondent {
+  switch (topic.kind) {
+    case 'plain':
+      return { compose: async () => topic };
+    case 'advanceNotice':
+      return advanceNoticeMail(context, topic.noticeId);
+    case 'claimNotice':
+      return claimNoticeMail(context, topic.invoiceId, topic.notice);
+  }
+}
 
 export function backgroundJobs(context: Context): JobRunner {
   return createJobRunner(context, [
     ...billingJobs(context),
-    ...mailJobs(context),
+    ...mailJobs(context, correspondentFor),
     fileRemovalJob(context),
     authCleanupJob(context),
   ]);

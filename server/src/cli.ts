@@ -1,10 +1,10 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { readConfig } from './config';
 import { openContext, type Context } from './context';
 import { addImportCommand } from './directory/command';
 import { OperatorError } from './operator-error';
 import { serve } from './serve';
+import { readConfig } from './settings/config';
 
 async function withContext(work: (context: Context) => Promise<void>): Promise<void> {
   const context = await openContext(readConfig(process.env));

@@ -1,11 +1,11 @@
 import { EventEmitter } from 'node:events';
 import type { Clock } from '@detention/core';
 import type { Logger } from 'pino';
-import { defaultPasswordHasher, type PasswordHasher } from './auth/passwords';
-import type { Config } from './config';
 import { openDatabase } from './db/open';
 import type { Database, Db } from './db/types';
 import { createLog } from './log';
+import { defaultPasswordHasher, type PasswordHasher } from './password-hasher';
+import type { Config } from './settings/config';
 import { openStorage } from './storage/open';
 import type { Storage } from './storage/types';
 

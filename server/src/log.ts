@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type DestinationStream, type Logger } from 'pino';
-import type { Config } from './config';
+import type { Config } from './settings/config';
 
 /** A failed query carries its values, and a database error its row: both may hold a token or a position. */
 function describeError(error: unknown): object {

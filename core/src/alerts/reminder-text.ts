@@ -1,8 +1,8 @@
 import type { Detention } from '../detention/detention';
-import { formatMinutes, formatMoney, formatRate, formatTime, formatTimeNear, type Moment } from '../text/format';
 import type { StopDetail } from '../models';
-import { standingStamps } from '../stamps/standing';
 import { stopTimeZone } from '../places/time-zone';
+import { standingStamps } from '../stamps/standing';
+import { formatMinutes, formatMoney, formatRate, formatTime, formatTimeNear, type Moment } from '../text/format';
 import type { Alert, ReminderKind } from './ids';
 
 /** `detention` is how it will stand at `atMs`, or null before Arrived. */

@@ -1,8 +1,8 @@
-import { formatTime } from '../text/format';
-import { metersBetween, sitePin, type Position } from '../places/geo';
 import type { StopDetail } from '../models';
-import { isActive, isOnSite, STAMP_LABELS, stopState } from '../stamps/standing';
+import { metersBetween, sitePin, type Position } from '../places/geo';
 import { stopTimeZone } from '../places/time-zone';
+import { isActive, isOnSite, STAMP_LABELS, stopState } from '../stamps/standing';
+import { formatTime } from '../text/format';
 import { alertId, type Alert } from './ids';
 
 export const ZONE_RADIUS_METERS = 213;

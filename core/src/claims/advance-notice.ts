@@ -1,9 +1,9 @@
 import { calculateDetention } from '../detention/detention';
 import { carrierName } from '../invoices/invoice';
-import { formatDateTime, formatMinutes, formatMoney } from '../text/format';
 import type { AdvanceNotice, Problem, StopDetail, User } from '../models';
-import { standingStamps } from '../stamps/standing';
 import { stopTimeZone } from '../places/time-zone';
+import { standingStamps } from '../stamps/standing';
+import { formatDateTime, formatMinutes, formatMoney } from '../text/format';
 
 /** An email in our fixed wording. */
 export interface Letter {

@@ -1,9 +1,9 @@
 import { finalDetention } from '../detention/detention';
-import { formatMoney } from '../text/format';
 import { invoiceBlockers, invoiceFingerprint, invoiceNumber } from '../invoices/checks';
 import type { Claim, ClaimSend, ClaimStatusChange, ClaimWrite, Problem, StopDetail } from '../models';
-import { toInstant } from '../time/units';
 import { nextVersion } from '../sync/versions';
+import { formatMoney } from '../text/format';
+import { toInstant } from '../time/units';
 import { rescheduled } from './notices';
 
 /** "invoice" makes a new invoice and starts its notices. "retry" sends a refused follow-up again. */

@@ -1,5 +1,5 @@
-import type { Detention, DetentionTerms } from './detention';
 import { formatMinutes, formatRate, formatTimeNear } from '../text/format';
+import type { Detention, DetentionTerms } from './detention';
 
 export interface DetentionLine {
   label: string;

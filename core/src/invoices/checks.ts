@@ -1,9 +1,9 @@
 import { finalDetention, type Detention } from '../detention/detention';
-import { formatDistance, formatSpan } from '../text/format';
-import { isFarFromPin, metersFromPin, sitePin } from '../places/geo';
 import { stampKindSchema, type Claim, type Problem, type StopDetail } from '../models';
+import { isFarFromPin, metersFromPin, sitePin } from '../places/geo';
 import { standingStamps } from '../stamps/standing';
 import { locationCaveat } from '../stamps/wording';
+import { formatDistance, formatSpan } from '../text/format';
 import { MINUTE_MS } from '../time/units';
 
 /** Made from the stop's id, so that a phone with no signal prints the same number as the server. */

@@ -1,8 +1,3 @@
-import { ATTACHMENT_LABELS } from './attachments';
-import { formatCoordinates, formatMoney, formatPlural } from '../text/format';
-import { googleMapsUrl } from '../places/geo';
-import { attachmentKindSchema } from '../models';
-import { invoiceReference, type Invoice, type InvoiceProof } from './invoice';
 import { element, type Content } from '../documents/markup';
 import {
   inlineText,
@@ -17,6 +12,11 @@ import {
   sideBySide,
   type TextStyle,
 } from '../documents/paper';
+import { attachmentKindSchema } from '../models';
+import { googleMapsUrl } from '../places/geo';
+import { formatCoordinates, formatMoney, formatPlural } from '../text/format';
+import { ATTACHMENT_LABELS } from './attachments';
+import { invoiceReference, type Invoice, type InvoiceProof } from './invoice';
 import { siteDiagram } from './site-diagram';
 import { SITE_FRAME } from './site-layout';
 

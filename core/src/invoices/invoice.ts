@@ -1,9 +1,6 @@
-import { ATTACHMENT_LABELS, proofUrl } from './attachments';
 import { finalDetention } from '../detention/detention';
 import { detentionLines, type DetentionLine } from '../detention/lines';
-import { formatCoordinates, formatDate, formatDateTime } from '../text/format';
-import { positionOf, sitePin, type Position, type SitePin } from '../places/geo';
-import { invoiceBlockers, invoiceFingerprint, invoiceNumber } from './checks';
+import { oneLine } from '../documents/markup';
 import {
   stampKindSchema,
   type AttachmentKind,
@@ -12,11 +9,14 @@ import {
   type StopDetail,
   type User,
 } from '../models';
+import { positionOf, sitePin, type Position, type SitePin } from '../places/geo';
+import { stopTimeZone } from '../places/time-zone';
 import { STAMP_LABELS, standingStamps } from '../stamps/standing';
 import { describePosition, timeCaveats } from '../stamps/wording';
+import { formatCoordinates, formatDate, formatDateTime } from '../text/format';
 import { toInstant } from '../time/units';
-import { stopTimeZone } from '../places/time-zone';
-import { oneLine } from '../documents/markup';
+import { ATTACHMENT_LABELS, proofUrl } from './attachments';
+import { invoiceBlockers, invoiceFingerprint, invoiceNumber } from './checks';
 
 export interface InvoiceStamp {
   label: string;

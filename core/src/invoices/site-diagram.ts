@@ -1,6 +1,6 @@
-import type { Position } from '../places/geo';
 import { element, type Attributes, type Markup } from '../documents/markup';
 import { PAPER_COLORS } from '../documents/paper';
+import type { Position } from '../places/geo';
 import { layOutSite, SITE_FRAME, type Point, type SiteLayout, type SiteMark } from './site-layout';
 
 const { width, height, footer, badgeRadius } = SITE_FRAME;

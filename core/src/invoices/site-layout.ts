@@ -1,6 +1,6 @@
 import { getGreatCircleBearing } from 'geolib';
-import { formatCount } from '../text/format';
 import { metersBetween, type Position } from '../places/geo';
+import { formatCount } from '../text/format';
 
 export interface Point {
   x: number;

@@ -9,5 +9,3 @@ export const brokerSchema = z.object({
   versions: versionsSchema.default({}),
 });
 export type Broker = z.infer<typeof brokerSchema>;
-
-export const BROKER_FIELDS = ['name', 'email', 'mcNumber'] as const;

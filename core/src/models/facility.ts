@@ -27,8 +27,6 @@ export const facilitySchema = z.object({
 });
 export type Facility = z.infer<typeof facilitySchema>;
 
-export const FACILITY_FIELDS = ['name', 'address', 'city', 'state', 'type', 'lat', 'lng'] as const;
-
 /** One driver's own pin for a facility. Pins are only ever added, and the newest stands. */
 export const pinSchema = z.object({
   id: idSchema,

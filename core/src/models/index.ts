@@ -9,4 +9,5 @@ export * from './rating';
 export * from './records';
 export * from './stamp';
 export * from './stop';
+export * from './stop-detail';
 export * from './user';

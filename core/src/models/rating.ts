@@ -15,8 +15,6 @@ export const ratingSchema = z.object({
 });
 export type Rating = z.infer<typeof ratingSchema>;
 
-export const RATING_FIELDS = ['targetId', 'stars', 'comment'] as const;
-
 export const scoreSchema = z.object({
   targetType: targetTypeSchema,
   /** The caller's own broker or a facility they can see; otherwise an opaque id of the pool. */

@@ -44,5 +44,3 @@ export const stampSchema = z
     error: 'A position needs both lat and lng.',
   });
 export type Stamp = z.infer<typeof stampSchema>;
-
-export const STAMP_FIELDS = ['at', 'confirmedFar', 'distanceFromPinM', 'setAside'] as const;

@@ -32,17 +32,3 @@ export const stopSchema = z.object({
 export type Stop = z.infer<typeof stopSchema>;
 
 export const stopWriteSchema = stopSchema.partial({ createdAt: true });
-
-export const STOP_FIELDS = [
-  'facilityId',
-  'brokerId',
-  'type',
-  'appointmentAt',
-  'loadNo',
-  'rateConNo',
-  'freeMin',
-  'rateCents',
-  'state',
-  'termsConfirmed',
-  'skipped',
-] as const;

@@ -1,5 +1,5 @@
-import type { Position } from './geo';
 import type { Problem } from '../models';
+import type { Position } from './geo';
 
 const DECIMAL = String.raw`-?\d{1,3}\.\d+`;
 /** A Google Maps link holds the place after "!3d", and only the view's centre after "@". */

@@ -1,7 +1,7 @@
-import type { Position } from './geo';
 import type { Facility, FacilityType } from '../models';
-import { US_STATES } from './us-states';
 import { facilityWords, queryWords } from '../text/words';
+import type { Position } from './geo';
+import { US_STATES } from './us-states';
 
 export const FACILITY_TYPE_LABELS: Record<FacilityType, string> = { dock: 'Dock', ramp: 'Ramp', port: 'Port' };
 

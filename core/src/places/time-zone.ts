@@ -1,7 +1,7 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import { positionOf } from './geo';
 import type { Facility, Pin, StopDetail } from '../models';
 import { standingStamps } from '../stamps/standing';
+import { positionOf } from './geo';
 import { US_STATES } from './us-states';
 
 export function facilityTimeZone(facility: Facility, ownPin: Pin | null): string {

@@ -1,6 +1,6 @@
 import { paperDocument, paragraph, ruledTable, sectionTitle, sideBySide, type Content } from '../documents';
-import { formatCount, formatMoney } from '../text/format';
 import type { User } from '../models';
+import { formatCount, formatMoney } from '../text/format';
 import { formatDayRange, formatMonth, isoDay, type DayNumber } from '../time/days';
 import type { PeriodTotals, TaxReport, WeeklyReport } from './reports';
 

@@ -1,5 +1,5 @@
-import { formatPlural } from '../text/format';
 import type { Broker, Facility, Score, TargetType } from '../models';
+import { formatPlural } from '../text/format';
 import { nameKey } from '../text/words';
 
 export const MIN_CLAIMS_FOR_PAY_PCT = 3;

@@ -1,6 +1,6 @@
-import { MAX_STAMP_EDITS, STAMP_FIELDS, type Problem, type Stamp, type StampEdit } from '../models';
+import { MAX_STAMP_EDITS, RECORD_TYPES, type Problem, type Stamp, type StampEdit } from '../models';
+import { mergeWrite, revise } from '../sync/versions';
 import { toInstant } from '../time/units';
-import { hasVersions, mergeWrite, revise } from '../sync/versions';
 import { fitTypedTime, orderProblem } from './order';
 import { STAMP_LABELS, standingStamps } from './standing';
 
@@ -54,7 +54,9 @@ function admitChange(stored: Stamp, others: readonly Stamp[], write: Stamp, time
   if (stored.kind !== write.kind) {
     return { problem: { code: 'stamp_kind', field: 'kind', message: "A stamp's kind can't be changed." } };
   }
-  const merged = mergeWrite(stored, changesIn(write, stored), STAMP_FIELDS, time.nowMs);
+  // A stamp is set aside only by choosing another, so a kind is never left with none.
+  const wanted = { ...write, setAside: write.setAside ? undefined : false };
+  const merged = mergeWrite(stored, wanted, RECORD_TYPES.stamp.editable);
   const isMoved = merged.at !== stored.at;
   const isChosen = stored.setAside && !merged.setAside;
   const at = isMoved ? fitTypedTime(merged.kind, merged.at, others) : merged.at;
@@ -73,14 +75,6 @@ function admitChange(stored: Stamp, others: readonly Stamp[], write: Stamp, time
   if (problem) return { problem };
   const replaced = isChosen ? others.filter((other) => other.kind === stamp.kind && !other.setAside) : [];
   return { stamp, changed: [stamp, ...replaced.map((other) => revise(other, { setAside: true }, time.nowMs))] };
-}
-
-/** Without versions, a time that the stamp has had before can only be told for a replay by its history. */
-function changesIn(write: Stamp, stored: Stamp): Partial<Stamp> {
-  // A stamp is set aside only by choosing another, so a kind is never left with none.
-  if (hasVersions(write)) return { ...write, setAside: write.setAside ? undefined : false };
-  const isReplay = write.at === stored.originalAt || stored.edits.some((edit) => edit.at === write.at);
-  return { at: isReplay ? undefined : write.at, confirmedFar: write.confirmedFar || undefined };
 }
 
 function joinEdits(...lists: StampEdit[][]): StampEdit[] {

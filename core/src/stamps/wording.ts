@@ -1,6 +1,6 @@
-import { formatDistance, formatSpan, formatTimeNear } from '../text/format';
-import { metersFromPin, type Position } from '../places/geo';
 import type { LocationIssue, Stamp } from '../models';
+import { metersFromPin, type Position } from '../places/geo';
+import { formatDistance, formatSpan, formatTimeNear } from '../text/format';
 
 const LOCATION_ISSUES: Record<LocationIssue, string> = {
   approximate: 'Approximate location only',

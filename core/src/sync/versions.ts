@@ -29,33 +29,20 @@ export function revise<Item extends Versioned>(item: Item, changes: Partial<NoIn
   return revised;
 }
 
-/** False for a write from a plain API client, which knows nothing of versions. */
-export function hasVersions(write: Partial<Versioned>): boolean {
-  return Object.keys(write.versions ?? {}).length > 0;
-}
-
 /** Marks a record as created by a client that keeps versions, so that its replay undoes no later edit. */
 export const FIRST_VERSIONS: Versions = { id: 1 };
 
-/**
- * Takes from `write` each of `fields` whose version is newer; without versions, each that differs.
- * Returns `stored` itself when nothing changes.
- */
+/** Takes from `write` each of `fields` whose version is newer. Returns `stored` itself when nothing changes. */
 export function mergeWrite<Item extends Versioned>(
   stored: Item,
   write: Partial<NoInfer<Item>>,
   fields: readonly FieldOf<NoInfer<Item>>[],
-  nowMs: number,
 ): Item {
-  const versioned = hasVersions(write);
   let merged = stored;
   for (const field of fields) {
-    const value = write[field];
-    if (value === undefined) continue;
-    const seen = stored.versions[field] ?? 0;
-    const unversioned = isSameValue(value, stored[field]) ? seen : nextVersion(seen, nowMs);
-    const version = versioned ? (write.versions?.[field] ?? 0) : unversioned;
-    if (version > seen) merged = { ...merged, [field]: value, versions: { ...merged.versions, [field]: version } };
+    const version = write.versions?.[field] ?? 0;
+    if (write[field] === undefined || version <= (stored.versions[field] ?? 0)) continue;
+    merged = { ...merged, [field]: write[field], versions: { ...merged.versions, [field]: version } };
   }
   return merged;
 }

@@ -14,8 +14,8 @@ const FITS_WITHOUT_SEARCH = 6;
 
 export function BrokersScreen({ route, navigation }: ScreenProps<'Brokers'>): ReactElement {
   const pick = route.params?.pick;
-  const { records } = useAccount();
-  const { data: brokers } = useLocalQuery(['brokers'], () => records.list('broker'));
+  const { lists } = useAccount();
+  const { data: brokers } = useLocalQuery(['brokers'], lists.brokers);
   const [search, setSearch] = useState('');
   const wanted = search.trim().toLowerCase();
   const matches = brokers?.filter(({ name, email, mcNumber }) =>

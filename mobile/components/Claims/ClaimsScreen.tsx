@@ -1,6 +1,5 @@
 import { formatDate, formatMoney, shortfallCents, type Claim } from '@detention/core';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
 import { joinWords } from '@/components/shared/stop-words';
@@ -11,14 +10,14 @@ import { ListScreen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { useAccount, useLocalPages } from '@/stores/hooks';
+import { useAccount, useIsRestoring, useLocalPages } from '@/stores/hooks';
 import { useClaimStanding } from './useClaimStanding';
 
 export function ClaimsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { records, sync } = useAccount();
-  const isRestoring = useStore(sync.store, ({ restoring, reachable }) => restoring && reachable !== false);
-  const claims = useLocalPages<Claim>('claims', (limit, after) => records.page('claim', limit, after));
+  const { lists, sync } = useAccount();
+  const isRestoring = useIsRestoring();
+  const claims = useLocalPages('claims', lists.claims);
   return (
     <ListScreen
       title="Claims"

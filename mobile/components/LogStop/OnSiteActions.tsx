@@ -1,5 +1,6 @@
 import { attachmentRoom, formatTime, MAX_PHOTOS_PER_STOP, standingStamps, type StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { AdvanceNoticeButton } from '@/components/AdvanceNotice/AdvanceNoticeButton';
 import { useAddPhotos } from '@/components/Photos/useAddPhotos';
 import { useAppNavigation } from '@/components/routes';
@@ -7,7 +8,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
-import { useStore } from 'zustand';
 import { useAccount } from '@/stores/hooks';
 
 export function OnSiteActions({ detail, timeZone }: { detail: StopDetail; timeZone: string }): ReactElement {

@@ -39,7 +39,7 @@ export function PlanStopScreen({ route: { params } }: ScreenProps<'PlanStop'>): 
 function PlanForm(source: PlanSource): ReactElement {
   const { editing, sameLoad } = source;
   const navigation = useAppNavigation();
-  const { records } = useAccount();
+  const { lists } = useAccount();
   const { form, facility, broker, timeZone, submit } = usePlanForm(source);
   const { control } = form;
   const hasAppointment = useWatch({ control, name: 'hasAppointment' });
@@ -50,7 +50,7 @@ function PlanForm(source: PlanSource): ReactElement {
   }
 
   async function chooseBroker(): Promise<void> {
-    const hasBrokers = (await records.list('broker')).length > 0;
+    const hasBrokers = (await lists.brokers()).length > 0;
     navigation.navigate(hasBrokers ? 'Brokers' : 'BrokerForm', { pick: true });
   }
 

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { showError } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/Touchable';
-import { useAccount } from '@/stores/hooks';
 import { ratingOf } from '@/stores/directory/scores';
+import { useAccount } from '@/stores/hooks';
 import { SIZES } from '@/styles/theme';
 
 const STARS = [1, 2, 3, 4, 5];

@@ -1,15 +1,13 @@
 import type { Score, ScoresPage, ScoresQuery } from '@detention/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
-import { useAccount, useEntitlement, useIsReachable } from '@/stores/hooks';
-import { needsPro } from '@/stores/directory/scores';
 import { LOCAL_QUERY } from '@/stores/account/workspace';
+import { needsPro } from '@/stores/directory/scores';
+import { useAccount, useEntitlement } from '@/stores/hooks';
 
 export function useScores(query: ScoresQuery): UseInfiniteQueryResult<Score[]> {
   const { scores, billing } = useAccount();
   const isPro = useEntitlement().can.allScores;
-  const isReachable = useIsReachable();
 
   async function fetchPage(offset: number): Promise<ScoresPage> {
     try {
@@ -22,7 +20,7 @@ export function useScores(query: ScoresQuery): UseInfiniteQueryResult<Score[]> {
     }
   }
 
-  const result = useInfiniteQuery({
+  return useInfiniteQuery({
     // Keyed as a local query, so it is asked again once a rating, stop or claim has reached the server.
     queryKey: [LOCAL_QUERY, 'scores', isPro, query],
     queryFn: ({ pageParam }) => fetchPage(pageParam),
@@ -31,8 +29,4 @@ export function useScores(query: ScoresQuery): UseInfiniteQueryResult<Score[]> {
     select: ({ pages }) => pages.flatMap((page) => page.scores),
     subscribed: useIsFocused(),
   });
-  const { isError, refetch } = result;
-  const retry = useEffectEvent(() => isError && void refetch());
-  useEffect(() => void (isReachable && retry()), [isReachable]);
-  return result;
 }

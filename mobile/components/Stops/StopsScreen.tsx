@@ -1,4 +1,3 @@
-import type { StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
@@ -12,12 +11,10 @@ import { StopCard } from './StopCard';
 
 export function StopsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { records, sync } = useAccount();
+  const { lists, sync } = useAccount();
   const isRestoring = useIsRestoring();
   const { label } = useSyncStatus();
-  const history = useLocalPages<StopDetail>('stops', async (limit, after) =>
-    records.details((await records.page('stop', limit, after?.stop)).map(({ id }) => id)),
-  );
+  const history = useLocalPages('stops', lists.stops);
   const plan = (): void => navigation.navigate('PlanStop');
   return (
     <ListScreen

@@ -6,8 +6,8 @@ import { ListCard } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/Dialog';
 import { Columns, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useAccount, useStopDetail } from '@/stores/hooks';
 import { stopIdOf, type UnsentChange } from '@/stores/account/unsent';
+import { useAccount, useStopDetail } from '@/stores/hooks';
 import { syncStatusOf } from './useSyncStatus';
 
 const NOUNS = {

@@ -1,6 +1,6 @@
 import type { TagProps } from '@/components/ui/Tag';
-import { useUnsent } from '@/stores/hooks';
 import type { UnsentChange } from '@/stores/account/unsent';
+import { useUnsent } from '@/stores/hooks';
 
 export interface SyncStatus extends Required<TagProps> {
   firstFailure: string | null;

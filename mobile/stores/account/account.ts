@@ -1,17 +1,18 @@
 import { createAlerts, type Alerts } from '../alerts/alerts';
-import { createAttachments, type Attachments } from '../stops/attachments';
 import { createBillingStore, type BillingStore } from '../billing/billing';
 import { createClaims, type Claims } from '../claims/claims';
-import { createDirectory, type Directory } from '../directory/directory';
-import type { Foundation } from './foundation';
-import { createPinCheck, type PinCheck } from '../stamps/pin-check';
-import { createPlanning, type Planning } from '../stops/planning';
-import { openProfile } from './profile';
 import { createReports, type Reports } from '../claims/reports';
+import { createDirectory, type Directory } from '../directory/directory';
 import { createScores, type Scores } from '../directory/scores';
 import { createStampCorrections, type StampCorrections } from '../stamps/corrections';
+import { createPinCheck, type PinCheck } from '../stamps/pin-check';
 import { createStamping, type Stamping } from '../stamps/stamping';
+import { createAttachments, type Attachments } from '../stops/attachments';
+import { createPlanning, type Planning } from '../stops/planning';
 import { openStops } from '../stops/stops';
+import type { Foundation } from './foundation';
+import { createLists, type Lists } from './lists';
+import { openProfile } from './profile';
 import { createUnsent, type Unsent } from './unsent';
 import { openWorkspace, type WorkspaceOptions } from './workspace';
 
@@ -29,7 +30,11 @@ export interface Account extends Foundation {
   directory: Directory;
   scores: Scores;
   reports: Reports;
+  lists: Lists;
 }
+
+/** What screens get. Storage and the network are reached only through the stores. */
+export type AccountView = Omit<Account, 'database' | 'outbox' | 'records' | 'client' | 'settings'>;
 
 export async function openAccount(options: WorkspaceOptions): Promise<Account> {
   const workspace = await openWorkspace(options);
@@ -54,5 +59,6 @@ export async function openAccount(options: WorkspaceOptions): Promise<Account> {
     directory: createDirectory(foundation),
     scores: createScores(foundation),
     reports: createReports(foundation),
+    lists: createLists(workspace.records),
   };
 }

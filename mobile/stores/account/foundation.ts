@@ -1,5 +1,5 @@
-import type { ProfileStore } from './profile';
 import type { StopsStore } from '../stops/stops';
+import type { ProfileStore } from './profile';
 import type { Workspace } from './workspace';
 
 /** What each feature's store is given. */

@@ -35,7 +35,7 @@ export async function openProfile(workspace: Workspace): Promise<ProfileStore> {
     const unsent = recordsOfType(outbox.store.getState().entries, 'user');
     const confirmed = await records.confirmedUser();
     if (!confirmed) throw new Error('This account is not on this phone.');
-    return unsent.reduce((user, write) => mergeWrite(user, write, PROFILE_FIELDS, device.clock()), confirmed);
+    return unsent.reduce((user, write) => mergeWrite(user, write, PROFILE_FIELDS), confirmed);
   }
 
   function stateOf(user: User): { user: User; access: Access } {

@@ -1,12 +1,12 @@
 import { FIRST_VERSIONS, standingStamps, type Attachment, type Stamp } from '@detention/core';
 import { isSameRecord, type OutboxEntry, type Write } from '@/sync/outbox';
-import { parentIdOf } from '@/sync/rows';
+import { familyOf } from '@/sync/rows';
 import type { Foundation } from './foundation';
 
 export type UnsentChange = OutboxEntry;
 
 export function stopIdOf(change: UnsentChange): string | null {
-  return change.type === 'stop' || 'stopId' in change.record ? parentIdOf(change) : null;
+  return change.type === 'stop' || 'stopId' in change.record ? familyOf(change) : null;
 }
 
 export interface Unsent {
@@ -35,7 +35,7 @@ export function createUnsent({ device, outbox, records, stops, sync }: Foundatio
       // With no copy on the server, there is nothing left for its stamps or pins to belong to.
       const { type, record } = change;
       if (type !== 'user' && !(await records.get(type, record.id)))
-        await outbox.discard((entry) => parentIdOf(entry) === record.id && entry.type !== type);
+        await outbox.discard((entry) => familyOf(entry) === record.id && entry.type !== type);
       void sync.syncNow();
     },
     keepAsNewStop: (oldId) =>
@@ -55,7 +55,7 @@ export function createUnsent({ device, outbox, records, stops, sync }: Foundatio
         const files = await Promise.all(attachments.map((attachment) => copyFile(attachment, stopId)));
         await outbox.add(
           [{ type: 'stop', record: { ...stop, id: stopId } }, ...stamps.map(copyStamp), ...files.flat()],
-          (entry) => parentIdOf(entry) === oldId,
+          (entry) => familyOf(entry) === oldId,
         );
       }),
   };

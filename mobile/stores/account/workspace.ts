@@ -52,11 +52,6 @@ export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptio
   const client = createAccountClient({ ...given, serverUrl: device.serverUrl, vault: device.vault, onSessionEnded });
   const queries = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } });
   onClose(() => queries.clear());
-  onClose(
-    device.onConnection(() =>
-      queries.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' }),
-    ),
-  );
   const conflicts: Workspace['conflicts'] = createStore(() => ({ setAside: null as Stamp | null }));
   const listeners: (() => Promise<void> | void)[] = [];
 
@@ -82,6 +77,12 @@ export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptio
       if (answer.record.setAside && !entry.record.setAside) conflicts.setState({ setAside: answer.record });
     },
   });
+
+  const retryFailedQueries = (): void =>
+    void queries.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
+  // Both, since a short gap can pass without the sync noticing, and a server can come back on the same connection.
+  onClose(device.onConnection(retryFailedQueries));
+  onClose(sync.store.subscribe(({ reachable }, before) => reachable && !before.reachable && retryFailedQueries()));
 
   return {
     ...given,

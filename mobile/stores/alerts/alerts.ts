@@ -1,5 +1,6 @@
 import { alertSubject, isActive, isOnSite, stopState, type Alert } from '@detention/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Foundation } from '../account/foundation';
 import {
   createAlertPermissions,
   TOGGLE_FEATURES,
@@ -8,7 +9,6 @@ import {
   type Toggle,
 } from './permissions';
 import { startAlertSchedule } from './schedule';
-import type { Foundation } from '../account/foundation';
 
 const OFFER_KEY = 'remindersOfferAnswered';
 

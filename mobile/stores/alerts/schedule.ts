@@ -1,8 +1,8 @@
 import { allowedUntilMs, MINUTE_MS, planReminders, zoneOf } from '@detention/core';
 import { Mutex } from 'async-mutex';
+import type { Foundation } from '../account/foundation';
 import { obstacleTo, TOGGLE_FEATURES, type AlertPermissions, type Grants, type Toggle } from './permissions';
 import { createReconciler, NOTHING, type Wanted } from './reconciler';
-import type { Foundation } from '../account/foundation';
 
 function wantedNow({ device, profile, stops, serverClock }: Foundation, grants: Grants): Wanted {
   if (grants.notifications !== 'granted') return NOTHING;

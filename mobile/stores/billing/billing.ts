@@ -2,8 +2,8 @@ import type { BillingPlan, LocalBillingEvent } from '@detention/core';
 import { getBillingStores, getUser, postTestEvent } from '@/api/billing';
 import { NoAnswer } from '@/api/errors';
 import type { PlanOffer } from '@/device/billing/port';
-import { messageOf } from '../errors';
 import type { Foundation } from '../account/foundation';
+import { messageOf } from '../errors';
 import { watchForPro } from './pro-retries';
 import { createReceipts, type Receipts } from './receipts';
 
@@ -18,7 +18,7 @@ export type BillingOutcome =
   | { kind: 'unreported' }
   | Obstacle;
 
-/** Nothing here rejects but `playTestEvent`: every way that it can go is an outcome. */
+/** Buying and restoring never reject: every way that they can go is an outcome. */
 export interface BillingStore extends Pick<Receipts, 'store' | 'recheck'> {
   loadOffer(): Promise<Offer>;
   purchase(plan: BillingPlan): Promise<BillingOutcome>;
@@ -26,7 +26,7 @@ export interface BillingStore extends Pick<Receipts, 'store' | 'recheck'> {
   playTestEvent(event: LocalBillingEvent): Promise<void>;
 }
 
-function toObstacle(error: unknown): Obstacle {
+export function toObstacle(error: unknown): Obstacle {
   return error instanceof NoAnswer ? { kind: 'offline' } : { kind: 'failed', message: messageOf(error) };
 }
 
@@ -85,7 +85,7 @@ export function createBillingStore(foundation: Foundation): BillingStore {
   return {
     store: receipts.store,
     recheck: receipts.recheck,
-    loadOffer: () => loadOffer().catch(toObstacle),
+    loadOffer,
     purchase: (plan) => purchase(plan).catch(toObstacle),
     restore: () => restore().catch(toObstacle),
     playTestEvent: async (event) => sync.acceptUser(await postTestEvent(client, event)),

@@ -1,7 +1,8 @@
 import type { Receipt } from '@detention/core';
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { postReceipt } from '@/api/billing';
-import { isFinalRefusal, NoAnswer, Refusal } from '@/api/errors';
+import { isFinalRefusal, isUnexpected, type Refusal } from '@/api/errors';
 import type { Foundation } from '../account/foundation';
 
 const UNREPORTED_KEY = 'unreportedReceipts';
@@ -21,17 +22,13 @@ export function createReceipts({ device, client, settings, sync, signal, onClose
   const store: Receipts['store'] = createStore(() => ({ unreported: [] as Receipt[] }));
   const unreported = (): Receipt[] => store.getState().unreported;
   let wantsRecheck = false;
-  let lastTurn: Promise<unknown> = settings
-    .get<Receipt[]>(UNREPORTED_KEY)
-    .then((saved) => store.setState({ unreported: saved ?? [] }), device.reportError);
-  const loaded = lastTurn;
-
-  /** One at a time, so that an older answer never lands on a newer one. */
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = lastTurn.then(work);
-    lastTurn = result.catch(() => undefined);
-    return result;
-  }
+  // One report at a time, so that an older answer never lands on a newer one.
+  const reporting = new Mutex();
+  const loaded = reporting.runExclusive(() =>
+    settings
+      .get<Receipt[]>(UNREPORTED_KEY)
+      .then((saved) => store.setState({ unreported: saved ?? [] }), device.reportError),
+  );
 
   function saveUnreported(receipts: Receipt[]): Promise<void> {
     store.setState({ unreported: receipts });
@@ -53,19 +50,21 @@ export function createReceipts({ device, client, settings, sync, signal, onClose
   }
 
   function leaveForLater(error: unknown): null {
-    if (!(error instanceof NoAnswer || error instanceof Refusal || signal.aborted)) device.reportError(error);
+    if (isUnexpected(error, signal)) device.reportError(error);
     return null;
   }
 
   const catchUp = (): Promise<unknown> =>
-    inTurn(async () => {
-      await send(unreported());
-      // A store that can't be reached is no fault of ours, and is asked again after the next sync.
-      const held = wantsRecheck && (await device.billing.entitlement().catch(() => null));
-      if (!held) return;
-      await send(held);
-      wantsRecheck = false;
-    }).catch(leaveForLater);
+    reporting
+      .runExclusive(async () => {
+        await send(unreported());
+        // A store that can't be reached is no fault of ours, and is asked again after the next sync.
+        const held = wantsRecheck && (await device.billing.entitlement().catch(() => null));
+        if (!held) return;
+        await send(held);
+        wantsRecheck = false;
+      })
+      .catch(leaveForLater);
 
   // Each sync round ends with a change to this store, which lends its backoff and its triggers.
   onClose(
@@ -79,10 +78,10 @@ export function createReceipts({ device, client, settings, sync, signal, onClose
     async keep(receipt) {
       await loaded;
       await saveUnreported([...unreported(), receipt]).catch(device.reportError);
-      const refusal = await inTurn(() => send([receipt])).catch(leaveForLater);
+      const refusal = await reporting.runExclusive(() => send([receipt])).catch(leaveForLater);
       if (refusal) throw refusal;
     },
-    report: (receipts) => inTurn(() => send([...unreported(), ...receipts])),
+    report: (receipts) => reporting.runExclusive(() => send([...unreported(), ...receipts])),
     async recheck() {
       wantsRecheck = true;
       await catchUp();

@@ -12,7 +12,7 @@ import {
 import { NoAnswer } from '@/api/errors';
 import { getInvoicePdf } from '@/api/invoices';
 import type { OutputAction } from '@/device/ports';
-import { parentIdOf } from '@/sync/rows';
+import { familyOf } from '@/sync/rows';
 import type { Foundation } from '../account/foundation';
 import { until } from '../until';
 
@@ -42,12 +42,9 @@ export function createInvoices({ device, client, outbox, profile, sync, serverCl
   async function serversCopy({ stop }: StopDetail): Promise<ArrayBuffer> {
     const printedIds = [stop.id, stop.facilityId, stop.brokerId, userId];
     const isBehind = (): boolean =>
-      outbox.store.getState().entries.some((entry) => printedIds.includes(parentIdOf(entry)));
+      outbox.store.getState().entries.some((entry) => printedIds.includes(familyOf(entry)));
     // A Departed that was just tapped may still be waiting for its fix.
-    await until(
-      outbox.store,
-      ({ entries }) => !entries.some((entry) => entry.heldFor && parentIdOf(entry) === stop.id),
-    );
+    await until(outbox.store, ({ entries }) => !entries.some((entry) => entry.heldFor && familyOf(entry) === stop.id));
     if (isBehind()) await sync.syncNow();
     if (isBehind()) throw new NoAnswer();
     return getInvoicePdf(client, stop.id);

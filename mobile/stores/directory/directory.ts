@@ -13,13 +13,13 @@ import {
   type Position,
 } from '@detention/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { NoAnswer, Refusal } from '@/api/errors';
+import { isUnexpected, Refusal } from '@/api/errors';
 import { storeConfirmed } from '@/sync/confirmed';
 import type { Write } from '@/sync/outbox';
-import { keepLocalAppointments } from '../stops/appointments';
-import { createDirectoryCopy } from './directory-copy';
 import type { Foundation } from '../account/foundation';
+import { keepLocalAppointments } from '../stops/appointments';
 import { newPin } from '../stops/new-records';
+import { createDirectoryCopy } from './directory-copy';
 
 const CHECK_EVERY_MS = 6 * HOUR_MS;
 const RECENT_STOPS = 20;
@@ -86,7 +86,7 @@ export function createDirectory(foundation: Foundation): Directory {
       if (await copy.update(refreshKept)) nextEdition();
     } catch (error) {
       checkedAtMs = -Infinity;
-      if (!(error instanceof NoAnswer || error instanceof Refusal || signal.aborted)) device.reportError(error);
+      if (isUnexpected(error, signal)) device.reportError(error);
     }
   }
 

@@ -10,8 +10,8 @@ import {
 } from '@detention/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Write } from '@/sync/outbox';
-import { keepLocalAppointments } from '../stops/appointments';
 import type { Foundation } from '../account/foundation';
+import { keepLocalAppointments } from '../stops/appointments';
 import { newPin } from '../stops/new-records';
 
 export type PinAnswer = 'confirm' | 'movePin' | 'cancel';

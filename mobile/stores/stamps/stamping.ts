@@ -10,11 +10,11 @@ import {
 } from '@detention/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { OutboxEntry, Write } from '@/sync/outbox';
-import { parentIdOf } from '@/sync/rows';
+import { familyOf } from '@/sync/rows';
 import type { Foundation } from '../account/foundation';
 import { newStamp, newStop } from '../stops/new-records';
-import type { PinCheck } from './pin-check';
 import { until } from '../until';
+import type { PinCheck } from './pin-check';
 
 export const UNDO_WINDOW_MS = 6 * SECOND_MS;
 /** The next button appears under the finger, so it ignores the second half of a double tap. */
@@ -108,7 +108,7 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
     const first = unsent().find(({ heldFor }) => heldFor === stamp.id);
     if (!first || takenBack.has(stamp)) return;
     const restsOnIt = (entry: OutboxEntry): boolean => {
-      if (entry.seq < first.seq || parentIdOf(entry) !== stamp.stopId) return false;
+      if (entry.seq < first.seq || familyOf(entry) !== stamp.stopId) return false;
       return (
         first.type === 'stop' || (entry.type === 'stamp' && (stamp.kind === 'arrived' || entry.record.id === stamp.id))
       );

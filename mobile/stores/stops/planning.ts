@@ -11,10 +11,10 @@ import {
   type Stop,
 } from '@detention/core';
 import { Refusal } from '@/api/errors';
-import { parentIdOf } from '@/sync/rows';
+import { familyOf } from '@/sync/rows';
 import type { Foundation } from '../account/foundation';
-import { newStop } from './new-records';
 import type { PinCheck } from '../stamps/pin-check';
+import { newStop } from './new-records';
 
 /** A stop left open for longer was most likely forgotten, and should not keep a new plan off Log Stop. */
 const STILL_THERE_MS = 12 * HOUR_MS;
@@ -76,12 +76,12 @@ export function createPlanning(foundation: Foundation, pinCheck: PinCheck): Plan
       stops.act(stopId, async ({ stop, claim }) => {
         const problem = stopDeletionProblem(claim);
         if (problem) throw new Refusal(problem);
-        const unsent = outbox.store.getState().entries.filter((entry) => parentIdOf(entry) === stopId);
+        const unsent = outbox.store.getState().entries.filter((entry) => familyOf(entry) === stopId);
         // An unsent claim still has to reach the server, with its evidence, to count in the tax report.
         const hasUnsentClaim = unsent.some(({ type, failure }) => type === 'claim' && !failure);
         await outbox.add(
           [{ type: 'stop', record: stop, removes: true }],
-          (entry) => parentIdOf(entry) === stopId && (!hasUnsentClaim || entry.failure !== null),
+          (entry) => familyOf(entry) === stopId && (!hasUnsentClaim || entry.failure !== null),
         );
         pinCheck.withdraw(stopId);
       }),

@@ -39,7 +39,7 @@ describe('the server address', () => {
     process.env.EXPO_PUBLIC_API_URL = ' https://pay.example.com/ ';
     expect(startProcess().serverUrl).toBe('https://pay.example.com');
     expect(natives['@react-native-community/netinfo'].configure).toHaveBeenLastCalledWith(
-      expect.objectContaining({ reachabilityUrl: 'https://pay.example.com/health' }),
+      expect.objectContaining({ reachabilityUrl: 'https://pay.example.com/ping' }),
     );
   });
 

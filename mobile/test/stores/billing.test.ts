@@ -84,7 +84,8 @@ describe('with a store', () => {
   test('no money is taken offline, or by a store that the server does not accept', async () => {
     const { billing } = phone.account;
     goOffline();
-    for (const ask of [billing.loadOffer, billing.purchase, billing.restore]) {
+    await expect(billing.loadOffer()).rejects.toThrow("Can't reach the server");
+    for (const ask of [billing.purchase, billing.restore]) {
       expect(await ask('monthly')).toEqual({ kind: 'offline' });
     }
     server.setFaults(null);

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { users } from '../db/tables/users';
 import { removeFiledMail } from '../mail/post';
+import { writeAccount } from '../rows/write-account';
 import { withdrawScores } from '../scores/recount';
 import { removeFilesNow, scheduleRemoval } from '../storage/removals';
-import { users } from './tables';
-import { writeAccount } from './write-account';
 
 /** Every table that holds an account's rows cascades from `users`. */
 export async function deleteAccount(context: Context, userId: string): Promise<void> {

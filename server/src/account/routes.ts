@@ -1,13 +1,14 @@
-import { mergeWrite, PROFILE_FIELDS, profileWriteSchema, userSchema } from '@detention/core';
+import { PROFILE_FIELDS, profileWriteSchema, userSchema } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { users } from '../db/tables/users';
 import { NO_CONTENT } from '../http/openapi';
 import type { App } from '../http/types';
+import { requireFeature } from '../rows/require-feature';
+import { mergeSent } from '../rows/sent';
+import { toUser } from '../rows/user';
+import { writeAccount } from '../rows/write-account';
 import { deleteAccount } from './delete-account';
-import { requireFeature } from './require-feature';
-import { users } from './tables';
-import { toUser } from './user';
-import { writeAccount } from './write-account';
 
 export function registerAccountRoutes(app: App, context: Context): void {
   const response = { 200: userSchema };
@@ -20,7 +21,7 @@ export function registerAccountRoutes(app: App, context: Context): void {
     ({ user: { id }, body }) =>
       writeAccount(context.db, id, async ({ tx, user }) => {
         const stored = toUser(user, context.clock());
-        const merged = mergeWrite(stored, body, PROFILE_FIELDS, context.clock());
+        const merged = mergeSent(stored, { record: body, fields: Object.keys(body) }, PROFILE_FIELDS, context.clock());
         if (merged.autoDetect && !stored.autoDetect) requireFeature(context, user, 'autoDetect');
         if (merged.reminders && !stored.reminders) requireFeature(context, user, 'dockReminders');
         const profile = Object.fromEntries(PROFILE_FIELDS.map((field) => [field, merged[field]]));

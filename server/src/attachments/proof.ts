@@ -2,9 +2,9 @@ import { linkTokenSchema, type Attachment } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { attachments } from '../db/tables/records';
 import { sendPage } from '../http/page';
 import type { App } from '../http/types';
-import { attachments } from '../records/tables';
 
 const EXTENSIONS: Record<Attachment['mime'], string> = {
   'image/jpeg': 'jpg',

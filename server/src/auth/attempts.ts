@@ -1,7 +1,7 @@
 import { toInstant } from '@detention/core';
 import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { attempts } from './tables';
+import { attempts } from '../db/tables/auth';
 import type { Tokens } from './tokens';
 
 export interface AttemptLimit {

@@ -1,9 +1,9 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { users } from '../account/tables';
 import type { Context } from '../context';
+import { sessions } from '../db/tables/auth';
+import { users } from '../db/tables/users';
 import { signedOut } from '../http/errors';
 import type { App } from '../http/types';
-import { sessions } from './tables';
 import type { Tokens } from './tokens';
 
 /** The session is looked up on every request, so sign-out, reset and deletion take effect at once. */

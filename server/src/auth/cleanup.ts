@@ -1,8 +1,8 @@
 import { MINUTE_MS, toInstant } from '@detention/core';
 import { lte } from 'drizzle-orm';
 import type { Context } from '../context';
+import { attempts, passwordResets } from '../db/tables/auth';
 import type { Job } from '../jobs';
-import { attempts, passwordResets } from './tables';
 
 export function authCleanupJob({ db, clock }: Context): Job {
   return {

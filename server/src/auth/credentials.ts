@@ -1,7 +1,7 @@
 import { MINUTE_MS, type Credentials } from '@detention/core';
 import { eq } from 'drizzle-orm';
-import { users, type UserRow } from '../account/tables';
 import type { Context } from '../context';
+import { users, type UserRow } from '../db/tables/users';
 import type { Db } from '../db/types';
 import { ApiError, tooManyRequests } from '../http/errors';
 import { createAttemptCounter, type AttemptLimit } from './attempts';

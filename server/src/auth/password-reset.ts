@@ -9,19 +9,19 @@ import {
   type Problem,
 } from '@detention/core';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { users } from '../account/tables';
-import { lockAccount } from '../account/write-account';
 import type { Context } from '../context';
+import { passwordResets, sessions } from '../db/tables/auth';
+import { users } from '../db/tables/users';
 import { ApiError } from '../http/errors';
 import { costlyPublicRoute } from '../http/guards';
 import { NO_CONTENT } from '../http/openapi';
 import type { App } from '../http/types';
 import { MAIL_JOB, queueMail } from '../mail/queue';
+import { lockAccount } from '../rows/write-account';
 import { createAttemptCounter } from './attempts';
 import { findUser, signInLimits } from './credentials';
 import { requireStrongPassword } from './passwords';
 import { createSessions } from './sessions';
-import { passwordResets, sessions } from './tables';
 import type { Tokens } from './tokens';
 
 const CODE_MINUTES = 30;

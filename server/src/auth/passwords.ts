@@ -1,23 +1,7 @@
 import { weakPasswordProblem } from '@detention/core';
-import { hash, verify, type Options } from '@node-rs/argon2';
 import { ZxcvbnFactory } from '@zxcvbn-ts/core';
 import { adjacencyGraphs, dictionary } from '@zxcvbn-ts/language-common';
 import { ApiError } from '../http/errors';
-
-export interface PasswordHasher {
-  hash(password: string): Promise<string>;
-  verify(passwordHash: string, password: string): Promise<boolean>;
-}
-
-/** Keyboards differ in how they encode an accented letter, so passwords are normalized first. */
-export function argon2idHasher(cost: Options): PasswordHasher {
-  return {
-    hash: (password) => hash(password.normalize('NFKC'), cost),
-    verify: (passwordHash, password) => verify(passwordHash, password.normalize('NFKC')),
-  };
-}
-
-export const defaultPasswordHasher = argon2idHasher({ memoryCost: 19_456, timeCost: 2, parallelism: 1 });
 
 let zxcvbn: ZxcvbnFactory | undefined;
 

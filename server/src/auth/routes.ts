@@ -8,13 +8,13 @@ import {
   type Problem,
 } from '@detention/core';
 import { z } from 'zod';
-import { users } from '../account/tables';
-import { lockAccount } from '../account/write-account';
 import type { Context } from '../context';
+import { users } from '../db/tables/users';
 import { ApiError } from '../http/errors';
 import { costlyPublicRoute } from '../http/guards';
 import { NO_CONTENT } from '../http/openapi';
 import type { App } from '../http/types';
+import { lockAccount } from '../rows/write-account';
 import { checkCredentials, wrongCredentials } from './credentials';
 import { requireStrongPassword } from './passwords';
 import { createSessions } from './sessions';

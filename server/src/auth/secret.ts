@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Config } from '../config';
+import type { Config } from '../settings/config';
 import { writeDurably } from '../storage/disk';
 
 /** AUTH_SECRET, or one made at the first start and kept beside the embedded database. */

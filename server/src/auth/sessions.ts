@@ -1,12 +1,12 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { toInstant, type Session } from '@detention/core';
 import { desc, eq, inArray, or, type SQL } from 'drizzle-orm';
-import { users, type UserRow } from '../account/tables';
-import { toUser } from '../account/user';
 import type { Context } from '../context';
+import { sessions } from '../db/tables/auth';
+import { users, type UserRow } from '../db/tables/users';
 import type { Db } from '../db/types';
 import { ApiError, signedOut } from '../http/errors';
-import { sessions } from './tables';
+import { toUser } from '../rows/user';
 import type { Tokens } from './tokens';
 
 const MAX_SESSIONS_PER_ACCOUNT = 50;

@@ -1,13 +1,9 @@
 import { createHmac, webcrypto } from 'node:crypto';
 import { MINUTE_MS, type Clock } from '@detention/core';
 import { jwtVerify, SignJWT } from 'jose';
+import type { Caller } from '../http/types';
 
 export const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
-
-export interface Caller {
-  userId: string;
-  sessionId: string;
-}
 
 export interface Tokens {
   signAccess(caller: Caller): Promise<string>;

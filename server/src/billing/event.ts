@@ -1,8 +1,7 @@
-import { appleStanding, mergeAppleFacts, type AppleFacts } from './apple/facts';
-import { googleStanding, mergeGoogleFacts, type GoogleFacts } from './google/facts';
+import type { StoreFacts } from '../db/tables/store-facts';
+import { appleStanding, mergeAppleFacts } from './apple/facts';
+import { googleStanding, mergeGoogleFacts } from './google/facts';
 import type { Standing } from './standing';
-
-export type StoreFacts = AppleFacts | GoogleFacts;
 
 /** Something that a store has verifiably said about one purchase. */
 export interface PurchaseEvent {

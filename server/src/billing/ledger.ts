@@ -1,12 +1,13 @@
 import { toInstant } from '@detention/core';
 import { and, eq, sql } from 'drizzle-orm';
-import { lockAccount } from '../account/write-account';
 import type { Context } from '../context';
+import { storePurchases, type StorePurchase } from '../db/tables/billing';
+import type { StoreFacts } from '../db/tables/store-facts';
 import type { Db } from '../db/types';
-import { mergeFacts, type PurchaseEvent, type StoreFacts } from './event';
+import { lockAccount } from '../rows/write-account';
+import { mergeFacts, type PurchaseEvent } from './event';
 import { NO_GOOGLE_FACTS, nextCheckMs } from './google/facts';
 import { settlePlan } from './settle';
-import { storePurchases, type StorePurchase } from './tables';
 
 type Ownership = Pick<StorePurchase, 'ownerId' | 'ownerPaidMs'>;
 type AccountId = string | null | undefined;

@@ -2,12 +2,12 @@ import type { IncomingMessage } from 'node:http';
 import { BlockList, isIPv6 } from 'node:net';
 import { DAY_MS, toInstant, type BillingPlan, type LocalBillingEvent } from '@detention/core';
 import { and, eq, gt, notInArray } from 'drizzle-orm';
-import { writeAccount } from '../account/write-account';
 import type { Context } from '../context';
+import { testPurchases, type TestPurchase } from '../db/tables/billing';
+import { writeAccount } from '../rows/write-account';
+import type { BillingConfig } from '../settings/billing';
 import { noTestPurchase } from './refusals';
-import type { BillingConfig } from './settings';
 import { settlePlan } from './settle';
-import { testPurchases, type TestPurchase } from './tables';
 
 const PLAN_DAYS: Record<BillingPlan, number> = { monthly: 30, yearly: 365 };
 const GRACE_DAYS = 7;

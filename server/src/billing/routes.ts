@@ -11,18 +11,18 @@ import {
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { users } from '../account/tables';
-import { toUser } from '../account/user';
 import type { Context } from '../context';
+import type { StorePurchase } from '../db/tables/billing';
+import { users } from '../db/tables/users';
 import { signedOut } from '../http/errors';
 import type { App } from '../http/types';
+import { toUser } from '../rows/user';
 import { readAppleReceipt } from './apple/messages';
 import { createGooglePurchases } from './google/purchases';
 import { recordEvent } from './ledger';
 import { allowsTestPurchases, makeTestPurchase, playTestEvent } from './local';
 import { registerNotificationRoutes } from './notification-routes';
 import { invalidReceipt, purchaseTaken, purchasesUnavailable } from './refusals';
-import type { StorePurchase } from './tables';
 
 export function registerBillingRoutes(app: App, context: Context): void {
   const { billing } = context.config;

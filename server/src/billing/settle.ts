@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
-import { users } from '../account/tables';
+import { storePurchases, testPurchases, type TestPurchase } from '../db/tables/billing';
+import { users } from '../db/tables/users';
 import type { Db } from '../db/types';
 import { standingOf } from './event';
 import { accountPlan, type Standing } from './standing';
-import { storePurchases, testPurchases, type TestPurchase } from './tables';
 
 function testStanding({ plan, status, endsAt }: TestPurchase): Standing {
   const entitles = status !== 'expired' && status !== 'refunded';

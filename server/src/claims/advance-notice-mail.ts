@@ -1,11 +1,11 @@
 import { advanceNoticeLetter, carrierName, toInstant } from '@detention/core';
 import { eq } from 'drizzle-orm';
-import { toUser } from '../account/user';
 import type { Context } from '../context';
+import { advanceNotices } from '../db/tables/claims';
 import { letterMessage } from '../mail/letter';
 import type { Correspondent } from '../mail/types';
-import { loadStopDetail } from '../records/stop-detail';
-import { advanceNotices } from './tables';
+import { loadStopDetail } from '../rows/stop-detail';
+import { toUser } from '../rows/user';
 
 export function advanceNoticeMail(context: Context, noticeId: string): Correspondent {
   const thisNotice = eq(advanceNotices.id, noticeId);

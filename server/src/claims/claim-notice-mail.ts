@@ -9,15 +9,15 @@ import {
 } from '@detention/core';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { claims, sentInvoices, type ClaimRow, type SentInvoiceRow } from '../db/tables/claims';
 import type { Db } from '../db/types';
 import { renderInvoice } from '../invoices/render';
 import { letterMessage } from '../mail/letter';
 import type { Correspondent, MailFile } from '../mail/types';
+import { toRecord } from '../rows/models';
 import { stopFolder } from '../storage/keys';
 import { claimLetter } from './claim-letter';
-import { toClaim } from './models';
 import { noticeMailId, saveClaim } from './save-claim';
-import { claims, sentInvoices, type ClaimRow, type SentInvoiceRow } from './tables';
 
 /** How soon a paused notice looks again for Pro. */
 const PAUSE_MS = HOUR_MS;
@@ -64,7 +64,7 @@ export function claimNoticeMail(context: Context, invoiceId: string, notice: num
     async record(write, outcome) {
       const found = await findInvoiced(write.tx, invoiceId);
       if (!found) return;
-      const [claim, nowMs] = [toClaim(found.row), clock()];
+      const [claim, nowMs] = [toRecord('claim', found.row), clock()];
       const changed =
         'failure' in outcome
           ? afterNoticeFailed(claim, outcome.failure)

@@ -1,8 +1,8 @@
 import { DAY_MS, toInstant } from '@detention/core';
 import { and, eq, lte } from 'drizzle-orm';
-import type { AccountWrite } from '../account/write-account';
+import { recentSends } from '../db/tables/claims';
 import { ApiError } from '../http/errors';
-import { recentSends } from './tables';
+import type { AccountWrite } from '../rows/write-account';
 
 /** In any 24 hours, for one account. Automatic follow-ups are not counted. */
 export const DAILY_LIMITS = {

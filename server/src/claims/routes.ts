@@ -9,13 +9,13 @@ import {
 } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { writeAccount } from '../account/write-account';
 import type { Context } from '../context';
+import { advanceNotices, claims } from '../db/tables/claims';
 import { notFound } from '../http/errors';
 import type { App } from '../http/types';
 import { hurryMail } from '../mail/queue';
-import { toAdvanceNotice, toClaim } from './models';
-import { advanceNotices, claims } from './tables';
+import { toRecord } from '../rows/models';
+import { writeAccount } from '../rows/write-account';
 import { queueAdvanceNotice, removeAdvanceNotice } from './write-advance-notice';
 import { changeClaimStatus, sendClaim } from './write-claim';
 
@@ -45,7 +45,7 @@ export function registerClaimRoutes(app: App, context: Context): void {
       if (mailId) await hurryMail(context, mailId);
       const [claim] = await db.select().from(claims).where(eq(claims.id, id));
       if (!claim) throw notFound('claim');
-      return toClaim(claim);
+      return toRecord('claim', claim);
     },
   );
 
@@ -63,7 +63,7 @@ export function registerClaimRoutes(app: App, context: Context): void {
       if (mailId) await hurryMail(context, mailId);
       const [notice] = await db.select().from(advanceNotices).where(eq(advanceNotices.id, body.id));
       if (!notice) throw notFound('advance notice');
-      return toAdvanceNotice(notice);
+      return toRecord('advanceNotice', notice);
     },
   );
 

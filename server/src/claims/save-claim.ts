@@ -1,12 +1,12 @@
 import { dueNotice, toInstant, type Claim } from '@detention/core';
 import { and, eq } from 'drizzle-orm';
 import { v5 as derivedUuid } from 'uuid';
-import { users } from '../account/tables';
-import type { AccountWrite } from '../account/write-account';
+import { claims, sentInvoices, type ClaimRow } from '../db/tables/claims';
+import { mails } from '../db/tables/mail';
+import { users } from '../db/tables/users';
 import { idTaken } from '../http/errors';
-import { mails } from '../mail/tables';
+import type { AccountWrite } from '../rows/write-account';
 import { recountScores } from '../scores/recount';
-import { claims, sentInvoices, type ClaimRow } from './tables';
 
 type Targets = Pick<ClaimRow, 'brokerId' | 'facilityId'>;
 

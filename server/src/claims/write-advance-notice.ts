@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { advanceNoticeLetter, toInstant, type AdvanceNoticeWrite } from '@detention/core';
 import { and, eq } from 'drizzle-orm';
-import { toUser } from '../account/user';
-import type { AccountWrite } from '../account/write-account';
 import type { Context } from '../context';
+import { advanceNotices } from '../db/tables/claims';
+import { mails } from '../db/tables/mail';
 import { ApiError, deleted, idTaken, notFound } from '../http/errors';
-import { mails } from '../mail/tables';
-import { addTombstone, isDeleted } from '../records/ownership';
-import { loadStopDetail } from '../records/stop-detail';
+import { addTombstone, isDeleted } from '../rows/ownership';
+import { loadStopDetail } from '../rows/stop-detail';
+import { toUser } from '../rows/user';
+import type { AccountWrite } from '../rows/write-account';
 import { countSend } from './daily-limit';
-import { advanceNotices } from './tables';
 
 /** Returns the id of its mail, or null for a replay. */
 export async function queueAdvanceNotice(

@@ -7,17 +7,17 @@ import {
   type Problem,
 } from '@detention/core';
 import { eq } from 'drizzle-orm';
-import { requireFeature } from '../account/require-feature';
-import { toUser } from '../account/user';
-import type { AccountWrite } from '../account/write-account';
 import type { Context } from '../context';
+import { sentInvoices } from '../db/tables/claims';
 import { ApiError, idTaken, notFound } from '../http/errors';
-import { isDeleted } from '../records/ownership';
-import { loadStopDetail } from '../records/stop-detail';
+import { toRecord } from '../rows/models';
+import { isDeleted } from '../rows/ownership';
+import { requireFeature } from '../rows/require-feature';
+import { loadStopDetail } from '../rows/stop-detail';
+import { toUser } from '../rows/user';
+import type { AccountWrite } from '../rows/write-account';
 import { countSend } from './daily-limit';
-import { toClaim } from './models';
 import { findClaim, saveClaim } from './save-claim';
-import { sentInvoices } from './tables';
 
 const CONFLICTS = new Set(['amount_changed', 'claim_exists', 'claim_closed']);
 
@@ -60,7 +60,7 @@ export async function changeClaimStatus(
   const stored = await findClaim(write, id);
   if (!stored) throw notFound('claim');
   const nowMs = clock();
-  const claim = toClaim(stored);
+  const claim = toRecord('claim', stored);
   const changed = applyClaimStatus(claim, change, nowMs);
   if (changed === claim) return null;
   if (changed.status === 'open' && (await isDeleted(write.tx, write.user.id, 'stop', claim.stopId))) {

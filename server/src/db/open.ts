@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import type { Config } from '../config';
+import type { Config } from '../settings/config';
 import type { Database } from './types';
 
 export async function openDatabase(config: Config, log: Logger): Promise<Database> {

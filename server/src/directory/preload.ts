@@ -1,6 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import type { Context } from '../context';
-import { facilities } from '../records/tables';
+import { facilities } from '../db/tables/records';
 import { savePlaces, writeDirectory, type SharedPlace } from './shared-rows';
 import pinned from './starter/pinned.json' with { type: 'json' };
 

@@ -13,10 +13,10 @@ import {
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { facilities } from '../db/tables/records';
 import type { Db } from '../db/types';
 import type { App } from '../http/types';
-import { toFacility } from '../records/models';
-import { facilities } from '../records/tables';
+import { toRecord } from '../rows/models';
 import { directoryRevision, isPreloaded } from './shared-rows';
 
 const PAGE_SIZE = 1_000;
@@ -39,12 +39,12 @@ async function pageSince(db: Db, since: number): Promise<DirectoryPage> {
   const page = rows.slice(0, PAGE_SIZE);
   // A cursor below `since` tells a phone that the directory was restored from a backup.
   const cursor = page.at(-1)?.revision ?? Math.min(since, await directoryRevision(db));
-  return { facilities: page.map(toFacility), cursor, more: rows.length > PAGE_SIZE };
+  return { facilities: page.map((row) => toRecord('facility', row)), cursor, more: rows.length > PAGE_SIZE };
 }
 
 async function searchOver(db: Db, condition: SQL): Promise<FacilitySearch> {
   const rows = await db.select().from(facilities).where(condition);
-  return createFacilitySearch(rows.map((row) => directoryEntry(toFacility(row))));
+  return createFacilitySearch(rows.map((row) => directoryEntry(toRecord('facility', row))));
 }
 
 export function registerDirectoryRoutes(app: App, { db }: Context): void {

@@ -1,6 +1,6 @@
 import { isNull, max, sql } from 'drizzle-orm';
+import { facilities } from '../db/tables/records';
 import type { Db } from '../db/types';
-import { facilities } from '../records/tables';
 import type { Place } from './place';
 
 const ROWS_PER_STATEMENT = 2_000;

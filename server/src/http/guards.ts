@@ -1,5 +1,5 @@
-import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@detention/core';
+import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 import type { Context } from '../context';

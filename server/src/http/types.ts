@@ -2,8 +2,12 @@ import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
-import type { UserRow } from '../account/tables';
-import type { Caller } from '../auth/tokens';
+import type { UserRow } from '../db/tables/users';
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
 
 export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
 

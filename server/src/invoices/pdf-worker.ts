@@ -1,8 +1,8 @@
+import { createRequire } from 'node:module';
+import { constants, getPriority, setPriority } from 'node:os';
 import { invoiceHtml, invoiceReference, PAPER, PAPER_COLORS, type Invoice, type InvoiceImages } from '@detention/core';
 import htmlToPdfmake from 'html-to-pdfmake';
 import { JSDOM } from 'jsdom';
-import { createRequire } from 'node:module';
-import { constants, getPriority, setPriority } from 'node:os';
 import pdfmake from 'pdfmake';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
 

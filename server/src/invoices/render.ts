@@ -1,7 +1,7 @@
 import type { Invoice } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { attachments } from '../records/tables';
+import { attachments } from '../db/tables/records';
 import { printInvoice } from './pdf';
 import { PHOTO_BUDGET_BYTES, printablePhoto } from './photos';
 

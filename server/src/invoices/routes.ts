@@ -1,10 +1,10 @@
 import { buildInvoice, idSchema, invoiceBlockers, invoiceFileName } from '@detention/core';
 import { z } from 'zod';
-import { toUser } from '../account/user';
 import type { Context } from '../context';
 import { ApiError, tooManyRequests } from '../http/errors';
 import type { App } from '../http/types';
-import { loadStopDetail } from '../records/stop-detail';
+import { loadStopDetail } from '../rows/stop-detail';
+import { toUser } from '../rows/user';
 import { renderInvoice } from './render';
 
 /** All accounts share one renderer, and brokers' emails wait on it too. */

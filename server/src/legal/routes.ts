@@ -1,8 +1,8 @@
 import escapeHtml from 'escape-html';
-import type { Config } from '../config';
 import type { Context } from '../context';
 import { sendPage } from '../http/page';
 import type { App } from '../http/types';
+import type { Config } from '../settings/config';
 import { PRIVACY, TERMS, type LegalText } from './texts';
 
 const LINKS =

@@ -1,10 +1,10 @@
 import { HOUR_MS, MINUTE_MS, toInstant } from '@detention/core';
 import { and, eq, lte, sql } from 'drizzle-orm';
-import { lockAccount } from '../account/write-account';
 import type { Context } from '../context';
+import { mails, type MailRow } from '../db/tables/mail';
 import type { Db } from '../db/types';
+import { lockAccount } from '../rows/write-account';
 import type { Post } from './post';
-import { mails, type MailRow } from './tables';
 import type { Correspondent, MailOutcome, Message } from './types';
 
 const LEASE_MS = 5 * MINUTE_MS;

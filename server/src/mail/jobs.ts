@@ -1,26 +1,16 @@
 import { SECOND_MS } from '@detention/core';
-import { advanceNoticeMail } from '../claims/advance-notice-mail';
-import { claimNoticeMail } from '../claims/claim-notice-mail';
 import type { Context } from '../context';
+import type { MailTopic } from '../db/tables/mail';
 import type { Job } from '../jobs';
 import { deliverMail, takeDueMail } from './deliver';
 import { openPost, SMTP_CONNECTIONS } from './post';
 import { MAIL_JOB, mailTried } from './queue';
-import type { MailTopic } from './tables';
 import type { Correspondent } from './types';
 
-function correspondentFor(context: Context, topic: MailTopic): Correspondent {
-  switch (topic.kind) {
-    case 'plain':
-      return { compose: async () => topic };
-    case 'advanceNotice':
-      return advanceNoticeMail(context, topic.noticeId);
-    case 'claimNotice':
-      return claimNoticeMail(context, topic.invoiceId, topic.notice);
-  }
-}
-
-export function mailJobs(context: Context): Job[] {
+export function mailJobs(
+  context: Context,
+  correspondentFor: (context: Context, topic: MailTopic) => Correspondent,
+): Job[] {
   const post = openPost(context);
 
   async function drain(stopping: AbortSignal): Promise<void> {

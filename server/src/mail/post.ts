@@ -2,10 +2,10 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { oneLine, SECOND_MS } from '@detention/core';
 import { createTransport, type NodemailerError, type SendMailOptions } from 'nodemailer';
-import type { Config } from '../config';
 import type { Context } from '../context';
+import type { MailRow } from '../db/tables/mail';
+import type { Config } from '../settings/config';
 import { writeDurably } from '../storage/disk';
-import type { MailRow } from './tables';
 import type { MailFile, MailOutcome, Message } from './types';
 
 export const SMTP_CONNECTIONS = 4;

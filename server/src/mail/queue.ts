@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { SECOND_MS, toInstant } from '@detention/core';
 import type { Context } from '../context';
+import { mails } from '../db/tables/mail';
 import type { Db } from '../db/types';
-import { mails } from './tables';
 
 export const MAIL_JOB = 'mail';
 

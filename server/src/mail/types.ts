@@ -1,4 +1,4 @@
-import type { AccountWrite } from '../account/write-account';
+import type { AccountWrite } from '../rows/write-account';
 
 export interface MailFile {
   filename: string;

@@ -1,23 +1,24 @@
-import { BROKER_FIELDS, brokerSchema, mergeWrite } from '@detention/core';
-import { writeAccount } from '../account/write-account';
+import { RECORD_TYPES, brokerSchema } from '@detention/core';
 import type { Context } from '../context';
 import type { App } from '../http/types';
+import { toRecord } from '../rows/models';
+import { findWritable, putRow } from '../rows/ownership';
+import { mergeSent } from '../rows/sent';
+import { writeAccount } from '../rows/write-account';
 import { recountScores } from '../scores/recount';
-import { toBroker } from './models';
-import { findWritable, putRow } from './ownership';
 import { deleteTarget } from './rated-target';
-import { addDeleteRoute, addSaveRoute, sentAmong } from './record-routes';
+import { addDeleteRoute, addSaveRoute } from './record-routes';
 
 export function registerBrokerRoutes(app: App, context: Context): void {
   addSaveRoute(app, 'broker', brokerSchema, (sent, request) =>
     writeAccount(context.db, request.user.id, async (write) => {
-      const stored = await findWritable(write.tx, write.user.id, 'broker', sent.id);
-      const broker = stored ? mergeWrite(stored, sent, sentAmong(BROKER_FIELDS, request), context.clock()) : sent;
+      const stored = await findWritable(write.tx, write.user.id, 'broker', sent.record.id);
+      const broker = stored ? mergeSent(stored, sent, RECORD_TYPES.broker.editable, context.clock()) : sent.record;
       if (broker !== stored) {
         await putRow(write, 'broker', broker);
         if (stored) await recountScores(write.tx, write.user.id, [broker.id]);
       }
-      return toBroker(broker);
+      return toRecord('broker', broker);
     }),
   );
 

@@ -1,28 +1,29 @@
-import { FACILITY_FIELDS, facilitySchema, mergeWrite, pinSchema } from '@detention/core';
+import { RECORD_TYPES, facilitySchema, pinSchema } from '@detention/core';
 import { and, eq } from 'drizzle-orm';
-import { writeAccount } from '../account/write-account';
 import type { Context } from '../context';
+import { pins } from '../db/tables/records';
 import { deleted } from '../http/errors';
 import type { App } from '../http/types';
+import { toRecord } from '../rows/models';
+import { deleteRow, findWritable, isUsable, putRow } from '../rows/ownership';
+import { mergeSent } from '../rows/sent';
+import { writeAccount } from '../rows/write-account';
 import { recountScores } from '../scores/recount';
-import { toFacility, toPin } from './models';
-import { deleteRow, findWritable, isUsable, putRow } from './ownership';
 import { deleteTarget } from './rated-target';
-import { addDeleteRoute, addSaveRoute, sentAmong } from './record-routes';
-import { pins } from './tables';
+import { addDeleteRoute, addSaveRoute } from './record-routes';
 
 export function registerFacilityRoutes(app: App, context: Context): void {
   addSaveRoute(app, 'facility', facilitySchema, (sent, request) =>
     writeAccount(context.db, request.user.id, async (write) => {
-      const stored = await findWritable(write.tx, write.user.id, 'facility', sent.id);
+      const stored = await findWritable(write.tx, write.user.id, 'facility', sent.record.id);
       const facility = stored
-        ? mergeWrite(stored, sent, sentAmong(FACILITY_FIELDS, request), context.clock())
-        : { ...sent, source: 'user' as const };
+        ? mergeSent(stored, sent, RECORD_TYPES.facility.editable, context.clock())
+        : { ...sent.record, source: 'user' as const };
       if (facility !== stored) {
         await putRow(write, 'facility', facility);
         if (stored) await recountScores(write.tx, write.user.id, [facility.id]);
       }
-      return toFacility(facility);
+      return toRecord('facility', facility);
     }),
   );
 
@@ -37,11 +38,11 @@ export function registerFacilityRoutes(app: App, context: Context): void {
 
   addSaveRoute(app, 'pin', pinSchema, (sent, request) =>
     writeAccount(context.db, request.user.id, async (write) => {
-      const stored = await findWritable(write.tx, write.user.id, 'pin', sent.id);
-      if (stored) return toPin(stored);
-      if (!(await isUsable(write.tx, write.user.id, 'facility', sent.facilityId))) throw deleted('facility');
-      await putRow(write, 'pin', sent);
-      return sent;
+      const stored = await findWritable(write.tx, write.user.id, 'pin', sent.record.id);
+      if (stored) return toRecord('pin', stored);
+      if (!(await isUsable(write.tx, write.user.id, 'facility', sent.record.facilityId))) throw deleted('facility');
+      await putRow(write, 'pin', sent.record);
+      return sent.record;
     }),
   );
 

@@ -1,10 +1,10 @@
 import type { TargetType } from '@detention/core';
 import { and, eq } from 'drizzle-orm';
-import type { AccountWrite } from '../account/write-account';
+import { ratings, stops } from '../db/tables/records';
 import { ApiError } from '../http/errors';
+import { deleteRow } from '../rows/ownership';
+import type { AccountWrite } from '../rows/write-account';
 import { recountScores } from '../scores/recount';
-import { deleteRow } from './ownership';
-import { ratings, stops } from './tables';
 
 /** Deletes a broker or facility that no stop uses. */
 export async function deleteTarget(write: AccountWrite, type: TargetType, id: string): Promise<void> {

@@ -1,25 +1,26 @@
-import { mergeWrite, RATING_FIELDS, ratingSchema } from '@detention/core';
+import { RECORD_TYPES, ratingSchema } from '@detention/core';
 import { and, eq } from 'drizzle-orm';
-import { writeAccount } from '../account/write-account';
 import type { Context } from '../context';
+import { ratings } from '../db/tables/records';
 import { ApiError, idTaken } from '../http/errors';
 import type { App } from '../http/types';
+import { toRecord } from '../rows/models';
+import { deleteRow, findWritable, putRow, requireStop } from '../rows/ownership';
+import { mergeSent } from '../rows/sent';
+import { writeAccount } from '../rows/write-account';
 import { recountScores } from '../scores/recount';
-import { toRating } from './models';
-import { deleteRow, findWritable, putRow, requireStop } from './ownership';
-import { addDeleteRoute, addSaveRoute, sentAmong } from './record-routes';
-import { ratings } from './tables';
+import { addDeleteRoute, addSaveRoute } from './record-routes';
 
 export function registerRatingRoutes(app: App, context: Context): void {
   addSaveRoute(app, 'rating', ratingSchema, (sent, request) =>
     writeAccount(context.db, request.user.id, async (write) => {
       const { tx, user } = write;
-      const { stopId, targetType } = sent;
+      const { stopId, targetType } = sent.record;
       const stop = await requireStop(tx, user.id, stopId);
-      const stored = await findWritable(tx, user.id, 'rating', sent.id);
+      const stored = await findWritable(tx, user.id, 'rating', sent.record.id);
       if (stored && (stored.stopId !== stopId || stored.targetType !== targetType)) throw idTaken();
-      const rating = stored ? mergeWrite(stored, sent, sentAmong(RATING_FIELDS, request), context.clock()) : sent;
-      if (rating === stored) return toRating(stored);
+      const rating = stored ? mergeSent(stored, sent, RECORD_TYPES.rating.editable, context.clock()) : sent.record;
+      if (rating === stored) return toRecord('rating', stored);
       if (rating.targetId !== stop[`${targetType}Id`]) {
         throw new ApiError(404, {
           code: 'rating_target',
@@ -35,7 +36,7 @@ export function registerRatingRoutes(app: App, context: Context): void {
       if (earlier && !stored) await deleteRow(write, 'rating', earlier.id);
       await putRow(write, 'rating', rating);
       await recountScores(tx, user.id, [rating.targetId, earlier?.targetId ?? null]);
-      return toRating(rating);
+      return toRecord('rating', rating);
     }),
   );
 

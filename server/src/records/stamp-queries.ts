@@ -1,13 +1,13 @@
 import { stopState, type Stamp, type StopState } from '@detention/core';
 import { and, eq, exists, getTableColumns, ne, sql } from 'drizzle-orm';
-import { users } from '../account/tables';
-import { sessions } from '../auth/tables';
-import type { Caller } from '../auth/tokens';
+import { sessions } from '../db/tables/auth';
+import { stamps, stops, tombstones } from '../db/tables/records';
+import { users } from '../db/tables/users';
 import type { Db } from '../db/types';
 import { deleted, signedOut } from '../http/errors';
-import { toStamp } from './models';
-import { missingStop } from './ownership';
-import { stamps, stops, tombstones } from './tables';
+import type { Caller } from '../http/types';
+import { toRecord } from '../rows/models';
+import { missingStop } from '../rows/ownership';
 
 const { placeholder } = sql;
 
@@ -46,7 +46,12 @@ export function prepareStampedStop(db: Db): (caller: Caller, stamp: Stamp) => Pr
     const { seenRevision, state, isStampDeleted } = rows[0];
     if (!state) throw await missingStop(db, ownerId, stopId);
     if (isStampDeleted) throw deleted('stamp');
-    return { ownerId, seenRevision, state, stamps: rows.flatMap(({ stamp }) => (stamp ? [toStamp(stamp)] : [])) };
+    return {
+      ownerId,
+      seenRevision,
+      state,
+      stamps: rows.flatMap(({ stamp }) => (stamp ? [toRecord('stamp', stamp)] : [])),
+    };
   };
 }
 

@@ -1,7 +1,6 @@
 import {
-  mergeWrite,
   revise,
-  STOP_FIELDS,
+  RECORD_TYPES,
   stopDeletionProblem,
   stopState,
   stopWriteSchema,
@@ -10,35 +9,42 @@ import {
   type Stop,
 } from '@detention/core';
 import { and, eq } from 'drizzle-orm';
-import { writeAccount, type AccountWrite } from '../account/write-account';
-import { claims } from '../claims/tables';
 import type { Context } from '../context';
+import { claims } from '../db/tables/claims';
+import { ratings, stamps } from '../db/tables/records';
 import { ApiError } from '../http/errors';
 import type { App } from '../http/types';
+import { toRecord } from '../rows/models';
+import { deleteRow, findWritable, isUsable, putRow } from '../rows/ownership';
+import { mergeSent } from '../rows/sent';
+import { writeAccount, type AccountWrite } from '../rows/write-account';
 import { recountScores } from '../scores/recount';
 import { stopFolder } from '../storage/keys';
-import { toStop } from './models';
-import { deleteRow, findWritable, isUsable, putRow } from './ownership';
-import { addDeleteRoute, addSaveRoute, sentAmong } from './record-routes';
-import { ratings, stamps } from './tables';
+import { addDeleteRoute, addSaveRoute } from './record-routes';
 
 export function registerStopRoutes(app: App, context: Context): void {
   addSaveRoute(app, 'stop', stopWriteSchema, (sent, request) =>
     writeAccount(context.db, request.user.id, async (write) => {
       const { tx, user } = write;
       const nowMs = context.clock();
-      const stored = await findWritable(tx, user.id, 'stop', sent.id);
+      const stored = await findWritable(tx, user.id, 'stop', sent.record.id);
       const stamped = stored ? await tx.select().from(stamps).where(eq(stamps.stopId, stored.id)) : [];
-      const wanted = { ...sent, state: stopState(sent, stamped), createdAt: sent.createdAt ?? toInstant(nowMs) };
-      const merged = stored ? mergeWrite(stored, wanted, sentAmong(STOP_FIELDS, request), nowMs) : wanted;
-      if (merged === stored) return toStop(stored);
+      const wanted = {
+        ...sent.record,
+        state: stopState(sent.record, stamped),
+        createdAt: sent.record.createdAt ?? toInstant(nowMs),
+      };
+      const merged = stored
+        ? mergeSent(stored, { ...sent, record: wanted }, RECORD_TYPES.stop.editable, nowMs)
+        : wanted;
+      if (merged === stored) return toRecord('stop', stored);
 
       const stop = await checkTargets(write, merged, nowMs);
       await putRow(write, 'stop', stop);
       if (stored && (stored.brokerId !== stop.brokerId || stored.facilityId !== stop.facilityId)) {
         await recountScores(tx, user.id, [stored.brokerId, stored.facilityId, stop.brokerId, stop.facilityId]);
       }
-      return toStop(stop);
+      return toRecord('stop', stop);
     }),
   );
 

@@ -1,9 +1,9 @@
 import type { ScoreTotals } from '@detention/core';
 import { and, count, eq, inArray, sql, sum, type SQL } from 'drizzle-orm';
-import { claims } from '../claims/tables';
+import { claims } from '../db/tables/claims';
+import { ratings, stops } from '../db/tables/records';
+import { scorePools, scoreShares } from '../db/tables/scores';
 import type { Db } from '../db/types';
-import { ratings, stops } from '../records/tables';
-import { scorePools, scoreShares } from './tables';
 import { loadTargets, targetWords, type Target } from './targets';
 
 type Share = Target & ScoreTotals;

@@ -10,13 +10,13 @@ import {
   type TargetType,
 } from '@detention/core';
 import { and, eq, inArray, isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
-import { requireFeature } from '../account/require-feature';
 import type { Context } from '../context';
+import { stops } from '../db/tables/records';
+import { POOL_LEXEMES, scorePools } from '../db/tables/scores';
 import type { Db } from '../db/types';
 import { notFound } from '../http/errors';
 import type { App } from '../http/types';
-import { stops } from '../records/tables';
-import { POOL_LEXEMES, scorePools } from './tables';
+import { requireFeature } from '../rows/require-feature';
 import { loadTargets, targetWords, type Target } from './targets';
 
 const PAGE_SIZE = 50;

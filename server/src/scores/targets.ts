@@ -2,9 +2,9 @@ import { brokerPool, facilityPool, searchWords, US_STATES, type ScorePool, type 
 import { and, eq, inArray, or, type SQLWrapper } from 'drizzle-orm';
 import publicMailDomains from 'email-providers/all.json' with { type: 'json' };
 import { v5 as uuidFromName } from 'uuid';
+import { brokers, facilities } from '../db/tables/records';
 import type { Db } from '../db/types';
 import { isPreloaded } from '../directory/shared-rows';
-import { brokers, facilities } from '../records/tables';
 
 const POOL_NAMESPACE = 'b0a4d6c2-8e31-4f7d-a5c9-71e2f3d40b68';
 const PUBLIC_MAIL_DOMAINS = new Set(publicMailDomains);

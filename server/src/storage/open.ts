@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import type { Config } from '../config';
+import type { Config } from '../settings/config';
 import { diskStorage } from './disk';
 import { openS3Storage } from './s3';
 import type { Storage } from './types';

@@ -1,9 +1,9 @@
 import { MINUTE_MS, toInstant } from '@detention/core';
 import { eq, lte } from 'drizzle-orm';
 import type { Context } from '../context';
+import { fileRemovals } from '../db/tables/storage';
 import type { Db } from '../db/types';
 import type { Job } from '../jobs';
-import { fileRemovals } from './tables';
 
 export async function scheduleRemoval(db: Db, key: string, dueMs: number): Promise<void> {
   await db

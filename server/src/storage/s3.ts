@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@detention/core';
 import { AwsClient } from 'aws4fetch';
-import type { Config } from '../config';
 import { OperatorError } from '../operator-error';
+import type { Config } from '../settings/config';
 import type { Storage } from './types';
 
 /** `bucketUrl` may name the bucket in its host or in its path. */

@@ -1,16 +1,14 @@
-import type { SyncPage } from '@detention/core';
+import { recordTypeSchema, type RecordLists, type SyncPage } from '@detention/core';
 import { and, eq, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
-import type { UserRow } from '../account/tables';
-import { toAdvanceNotice, toClaim } from '../claims/models';
-import { advanceNotices, claims } from '../claims/tables';
 import type { Context } from '../context';
+import { facilities, tombstones } from '../db/tables/records';
+import type { UserRow } from '../db/tables/users';
 import type { Db } from '../db/types';
-import { toAttachment, toBroker, toFacility, toPin, toRating, toStamp, toStop } from '../records/models';
-import { attachments, brokers, facilities, pins, ratings, stamps, stops, tombstones } from '../records/tables';
+import { RECORD_TABLES, toAttachment, toRecord, type RowOf } from '../rows/models';
 
 const SYNC_PAGE_RECORDS = 1_000;
 
-const SOURCES = { facilities, pins, brokers, stops, stamps, attachments, advanceNotices, claims, ratings, tombstones };
+const SOURCES = { ...RECORD_TABLES, tombstones };
 type SourceName = keyof typeof SOURCES;
 
 /**
@@ -35,21 +33,20 @@ export async function readChanges(
     return rows as (typeof SOURCES)[Name]['$inferSelect'][];
   }
 
-  const stop = (await read('stops')).map(toStop);
-  const pin = (await read('pins')).map(toPin);
-  const facility = [...(await read('facilities')), ...(await preloadedAmong(db, [...stop, ...pin]))].map(toFacility);
+  const lists: Partial<Record<keyof RecordLists, unknown[]>> = {};
+  for (const type of recordTypeSchema.options) {
+    lists[type] = (await read(type)).map((row) =>
+      type === 'attachment'
+        ? toAttachment(row as RowOf<'attachment'>, publicUrl)
+        : toRecord(type, row as RowOf<typeof type>),
+    );
+  }
+  const records = lists as RecordLists;
+  for (const row of await preloadedAmong(db, [...records.stop, ...records.pin])) {
+    records.facility.push(toRecord('facility', row));
+  }
   return {
-    records: {
-      facility,
-      pin,
-      broker: (await read('brokers')).map(toBroker),
-      stop,
-      stamp: (await read('stamps')).map(toStamp),
-      attachment: (await read('attachments')).map((row) => toAttachment(row, publicUrl)),
-      advanceNotice: (await read('advanceNotices')).map(toAdvanceNotice),
-      claim: (await read('claims')).map(toClaim),
-      rating: (await read('ratings')).map(toRating),
-    },
+    records,
     deleted: (await read('tombstones')).map(({ type, id }) => ({ type, id })),
     cursor,
   };

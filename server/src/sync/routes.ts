@@ -1,9 +1,9 @@
 import { syncPageSchema, toInstant, type SyncPage } from '@detention/core';
 import { z } from 'zod';
-import { toUser } from '../account/user';
 import type { Context } from '../context';
 import { skipAnswerChecks } from '../http/create';
 import type { App } from '../http/types';
+import { toUser } from '../rows/user';
 import { readChanges } from './changes';
 
 const querystring = z.object({ since: z.coerce.number().int().min(0).default(0) });

@@ -1,7 +1,7 @@
 import { DAY_MS, toInstant } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { users } from '../../src/account/tables';
+import { users } from '../../src/db/tables/users';
 import { sharedServer } from '../support/shared-server';
 
 const server = sharedServer();

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { mails } from '../../src/mail/tables';
+import { mails } from '../../src/db/tables/mail';
 import type { TestDriver } from '../support';
 import { sharedServer } from '../support/shared-server';
 

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, sessionSchema } from '@detention/core';
 import { describe, expect, it } from 'vitest';
-import { defaultPasswordHasher } from '../../src/auth/passwords';
+import { defaultPasswordHasher } from '../../src/password-hasher';
 import { ACCESS_TOKEN_MS } from '../../src/auth/tokens';
 import { TEST_PASSWORD } from '../support';
 import { allRows } from '../support/inspect';

@@ -1,6 +1,7 @@
 import { base64url } from 'jose';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { APPLE_ROOT_SHA256, verifyAppleSignature } from '../../src/billing/apple/signature';
+import { verifyAppleSignature } from '../../src/billing/apple/signature';
+import { APPLE_ROOT_SHA256 } from '../../src/settings/billing';
 import { createAppleSigner } from './support/apple-signer';
 
 const payload = { signedDate: Date.parse('2024-06-01'), productId: 'pro_monthly' };

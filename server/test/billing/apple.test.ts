@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { okBody } from '@detention/server/testing';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { storePurchases } from '../../src/billing/tables';
+import { storePurchases } from '../../src/db/tables/billing';
 import { startAppleServer } from './support/apple-server';
 import { createAppleSigner } from './support/apple-signer';
 import { NEVER_BOUGHT, START, day, freeSince, planOf, proUntil, refusal } from './support/plans';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@detention/core';
 import { okBody, startTestServer } from '@detention/server/testing';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { storePurchases } from '../../src/billing/tables';
+import { storePurchases } from '../../src/db/tables/billing';
 import { newRsaKeys, startGoogle } from './support/google-stand-in';
 import { NEVER_BOUGHT, START, day, freeSince, planOf, proUntil, refusal } from './support/plans';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { okBody, startTestServer } from '@detention/server/testing';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { readConfig } from '../../src/config';
+import { readConfig } from '../../src/settings/config';
 import { startAppleServer } from './support/apple-server';
 import { NEVER_BOUGHT, START, day, freeSince, planOf, proUntil, refusal } from './support/plans';
 

@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@detention/core';
 import { describe, expect, it } from 'vitest';
+import { correspondentFor } from '../../src/background';
+import { mails } from '../../src/db/tables/mail';
 import { mailJobs } from '../../src/mail/jobs';
-import { mails } from '../../src/mail/tables';
 import { pdfPages, smtpError, type Received } from '../mail/inbox';
 import { okBody, uploadFile } from '../support';
 import { day, DAY_0, openOffice } from './office';
@@ -197,7 +198,7 @@ describe('one email', () => {
   it('goes out when two workers run', async () => {
     const cases = await Promise.all(Array.from({ length: 10 }, () => office.aCase()));
     for (const { send } of cases) okBody(await send());
-    const [rival] = mailJobs(office.server.context);
+    const [rival] = mailJobs(office.server.context, correspondentFor);
     await Promise.all([office.server.runJobs(), rival.run(new AbortController().signal)]);
     await rival.close?.();
     expect(cases.map(({ mail }) => mail().length)).toEqual(cases.map(() => 1));
@@ -206,7 +207,7 @@ describe('one email', () => {
   it('is repeated with the same Message-ID when its worker dies after SMTP took it, and counts once', async () => {
     const { send, mail, claim } = await office.aCase();
     okBody(await send());
-    const [doomed] = mailJobs(office.server.context);
+    const [doomed] = mailJobs(office.server.context, correspondentFor);
     let acknowledge = () => {};
     const taken = new Promise<void>((resolve) => {
       office.inbox.hooks.onMessage = () => new Promise<void>((done) => ((acknowledge = done), resolve()));

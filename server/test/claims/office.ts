@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, type Claim, type StopDetail } from '@detention/core';
 import { aDetail, chicago } from '@detention/core/testing';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { mails } from '../../src/mail/tables';
+import { mails } from '../../src/db/tables/mail';
 import { startInbox, type Inbox } from '../mail/inbox';
 import { okBody, saveStop, startTestServer, type TestServer } from '../support';
 

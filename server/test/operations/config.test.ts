@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { readConfig } from '../../src/config';
+import { readConfig } from '../../src/settings/config';
 
 it('listens on loopback with no secret of its own by default, and takes an empty variable as not set', () => {
   const config = readConfig({ PORT: '', DATABASE_URL: ' ' });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { editedStamp, FIRST_VERSIONS, MINUTE_MS, revise, stampSchema, toInstant } from '@detention/core';
 import { aDetail, aStamp, chicago } from '@detention/core/testing';
 import { beforeEach, expect, it } from 'vitest';
-import { loadStopDetail } from '../../src/records/stop-detail';
+import { loadStopDetail } from '../../src/rows/stop-detail';
 import { saveStop, type TestDriver } from '../support';
 import { sharedServer } from '../support/shared-server';
 

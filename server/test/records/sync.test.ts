@@ -1,8 +1,8 @@
 import { syncPageSchema, toInstant } from '@detention/core';
 import { aBroker, aDetail, aStop } from '@detention/core/testing';
 import { expect, it } from 'vitest';
-import { writeAccount } from '../../src/account/write-account';
-import { brokers, stops } from '../../src/records/tables';
+import { writeAccount } from '../../src/rows/write-account';
+import { brokers, stops } from '../../src/db/tables/records';
 import { saveStop } from '../support';
 import { fullAccount } from '../support/full-account';
 import { pullPages } from '../support/inspect';

@@ -3,7 +3,7 @@ import type { Broker, Facility, Score, StopDetail } from '@detention/core';
 import { aBroker, aDetail, aFacility, chicago } from '@detention/core/testing';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import starter from '../../src/directory/starter/pinned.json';
-import { scorePools } from '../../src/scores/tables';
+import { scorePools } from '../../src/db/tables/scores';
 import { okBody, saveStop, startTestServer, type TestDriver, type TestServer } from '../support';
 
 let server: TestServer;

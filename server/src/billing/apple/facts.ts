@@ -1,32 +1,6 @@
-import { DAY_MS, type BillingPlan } from '@detention/core';
+import { DAY_MS } from '@detention/core';
+import type { AppleFacts, ApplePeriod, AppleRenewal } from '../../db/tables/store-facts';
 import type { Standing } from '../standing';
-
-/** One transaction: a paid or trial stretch of a subscription. */
-export interface ApplePeriod {
-  id: string;
-  signedMs: number;
-  plan: BillingPlan;
-  startsMs: number;
-  endsMs: number;
-  isTrial: boolean;
-  isUpgraded: boolean;
-  revokedMs: number | null;
-}
-
-export interface AppleRenewal {
-  signedMs: number;
-  autoRenews: boolean;
-  isRetrying: boolean;
-  graceEndsMs: number | null;
-}
-
-/** All that Apple has said about one subscription. A single receipt or notification has this shape too. */
-export interface AppleFacts {
-  store: 'apple';
-  isTest: boolean;
-  periods: ApplePeriod[];
-  renewal: AppleRenewal | null;
-}
 
 type Ranking<Fact> = (fact: Fact) => number[];
 

@@ -1,9 +1,9 @@
 import { idSchema } from '@detention/core';
 import { z } from 'zod';
-import type { AppleConfig } from '../settings';
+import type { AppleRenewal } from '../../db/tables/store-facts';
+import type { AppleConfig } from '../../settings/billing';
 import type { PurchaseEvent } from '../event';
 import { invalidReceipt, otherApp, otherProduct } from '../refusals';
-import type { AppleRenewal } from './facts';
 import { verifyAppleSignature } from './signature';
 
 const environmentSchema = z.enum(['Production', 'Sandbox']);

@@ -4,9 +4,6 @@ import { BasicConstraintsExtension, X509Certificate } from '@peculiar/x509';
 import { compactVerify, decodeJwt, decodeProtectedHeader, importX509 } from 'jose';
 import { z } from 'zod';
 
-/** SHA-256 of Apple Root CA - G3, which expires in 2039. */
-export const APPLE_ROOT_SHA256 = '63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179';
-
 // That root also vouches for certificates that any developer can get. These two mark the App Store's own.
 export const RECEIPT_SIGNER_OID = '1.2.840.113635.100.6.11.1';
 export const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';

@@ -1,27 +1,6 @@
-import { DAY_MS, MINUTE_MS, type BillingPlan, type Subscription } from '@detention/core';
+import { DAY_MS, MINUTE_MS, type Subscription } from '@detention/core';
+import type { GoogleFacts } from '../../db/tables/store-facts';
 import type { Standing } from '../standing';
-
-/** Google's answer about one purchase token. */
-export interface GoogleReading {
-  /** Drawn before asking, so a slow answer can't overwrite a later one. */
-  turn: number;
-  plan: BillingPlan;
-  status: Subscription['status'];
-  endsMs: number | null;
-  orderId: string | null;
-  isTest: boolean;
-  /** Set until Google hears that the driver got what they paid for. It refunds them after three days. */
-  productToAcknowledge: string | null;
-}
-
-/** All that Google has said about one purchase token. A single answer has this shape too. */
-export interface GoogleFacts {
-  store: 'google';
-  reading: GoogleReading | null;
-  refundedOrderIds: string[];
-  /** A plan change or a new sign-up gave the subscription another token. */
-  isReplaced: boolean;
-}
 
 export const NO_GOOGLE_FACTS: GoogleFacts = { store: 'google', reading: null, refundedOrderIds: [], isReplaced: false };
 

@@ -1,8 +1,9 @@
 import { idSchema, type Subscription } from '@detention/core';
 import { z } from 'zod';
-import type { Products } from '../settings';
+import type { GoogleFacts } from '../../db/tables/store-facts';
+import type { Products } from '../../settings/billing';
 import type { PurchaseEvent } from '../event';
-import { NO_GOOGLE_FACTS, type GoogleFacts } from './facts';
+import { NO_GOOGLE_FACTS } from './facts';
 import type { PlaySubscription } from './play-api';
 
 const STATUS_BY_STATE: Record<string, Subscription['status']> = {

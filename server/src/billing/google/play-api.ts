@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS, type Clock } from '@detention/core';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
-import type { GoogleConfig } from '../settings';
+import type { GoogleConfig } from '../../settings/billing';
 import { storeUnreachable } from '../refusals';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';

@@ -1,9 +1,9 @@
 import { toInstant } from '@detention/core';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { googleTurns, storePurchases, type StorePurchase } from '../../db/tables/billing';
+import type { GoogleConfig } from '../../settings/billing';
 import { recordEvent } from '../ledger';
-import type { GoogleConfig } from '../settings';
-import { googleTurns, storePurchases, type StorePurchase } from '../tables';
 import { RETRY_MS, googleStanding } from './facts';
 import { toGoogleEvent, type GooglePrompt } from './messages';
 import { createPlayApi } from './play-api';

@@ -1,6 +1,6 @@
 import type { Clock } from '@detention/core';
 import { createRemoteJWKSet, jwtVerify } from 'jose';
-import type { GoogleConfig } from '../settings';
+import type { GoogleConfig } from '../../settings/billing';
 
 /** Whether an Authorization header is Pub/Sub's, for our subscription. Pub/Sub retries whatever is refused. */
 export type PushCheck = (authorization: string | undefined) => Promise<boolean>;

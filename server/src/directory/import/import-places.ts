@@ -1,5 +1,5 @@
+import { facilities } from '../../db/tables/records';
 import type { Db } from '../../db/types';
-import { facilities } from '../../records/tables';
 import { placeId, placeKey, type Place } from '../place';
 import { isPreloaded, savePlaces, writeDirectory, type SharedPlace } from '../shared-rows';
 import type { PlaceList } from './read-places';

@@ -2,7 +2,9 @@ import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import type { BillingPlan } from '@detention/core';
 import { z } from 'zod';
-import { APPLE_ROOT_SHA256 } from './apple/signature';
+
+/** SHA-256 of Apple Root CA - G3, which expires in 2039. */
+export const APPLE_ROOT_SHA256 = '63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179';
 
 /** The plan that each of the stores' product ids stands for. */
 export type Products = Map<string, BillingPlan>;

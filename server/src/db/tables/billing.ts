@@ -1,8 +1,8 @@
 import type { BillingPlan, Subscription } from '@detention/core';
 import { bigint, index, jsonb, pgSequence, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { ownerColumn, users } from '../account/tables';
-import { instant } from '../db/columns';
-import type { StoreFacts } from './event';
+import { instant } from '../columns';
+import type { StoreFacts } from './store-facts';
+import { ownerColumn, users } from './users';
 
 /** A row outlives its account, naming nobody, so that a refunded receipt can't be restored to a new one. */
 export const storePurchases = pgTable(

@@ -1,7 +1,7 @@
 import { index, integer, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { ownerColumn } from '../account/tables';
-import { instant } from '../db/columns';
-import { stops } from '../records/tables';
+import { instant } from '../columns';
+import { stops } from './records';
+import { ownerColumn } from './users';
 
 /** A notice holds only a reference, and is worded from the state of things when it leaves. */
 export type MailTopic =

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
-import { billingSettings } from './billing/settings';
-import { legalSettings } from './legal/settings';
-import { mailSettings } from './mail/settings';
-import { OperatorError } from './operator-error';
-import { serverSettings } from './settings';
+import { OperatorError } from '../operator-error';
+import { billingSettings } from './billing';
+import { legalSettings } from './legal';
+import { mailSettings } from './mail';
+import { serverSettings } from './server';
 
 const configSchema = serverSettings.and(mailSettings).and(billingSettings).and(legalSettings);
 export type Config = z.output<typeof configSchema>;

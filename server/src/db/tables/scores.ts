@@ -1,7 +1,7 @@
 import type { TargetType } from '@detention/core';
 import { sql } from 'drizzle-orm';
 import { bigserial, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { ownerColumn } from '../account/tables';
+import { ownerColumn } from './users';
 
 const totalColumns = {
   starSum: integer().notNull(),

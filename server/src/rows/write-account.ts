@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
+import { users, type UserRow } from '../db/tables/users';
 import type { Db } from '../db/types';
 import { signedOut } from '../http/errors';
-import { users, type UserRow } from './tables';
 
 export interface AccountWrite {
   tx: Db;

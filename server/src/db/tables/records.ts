@@ -23,8 +23,8 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { ownerColumn, syncedColumns, users } from '../account/tables';
-import { instant, revisionColumn, versionsColumn } from '../db/columns';
+import { instant, revisionColumn, versionsColumn } from '../columns';
+import { ownerColumn, syncedColumns, users } from './users';
 
 export const facilities = pgTable(
   'facilities',

@@ -1,28 +1,17 @@
 import type { RecordType } from '@detention/core';
 import { and, eq } from 'drizzle-orm';
-import type { AccountWrite } from '../account/write-account';
+import { tombstones } from '../db/tables/records';
 import type { Db } from '../db/types';
 import { deleted, idTaken, notFound, type ApiError } from '../http/errors';
-import { attachments, brokers, facilities, pins, ratings, stamps, stops, tombstones } from './tables';
+import { RECORD_TABLES, type RowOf } from './models';
+import type { AccountWrite } from './write-account';
 
-const TABLES = {
-  facility: facilities,
-  pin: pins,
-  broker: brokers,
-  stop: stops,
-  stamp: stamps,
-  attachment: attachments,
-  rating: ratings,
-};
-export type OwnedType = keyof typeof TABLES;
-export type RowOf<Type extends OwnedType> = (typeof TABLES)[Type]['$inferSelect'];
-
-export async function findRow<Type extends OwnedType>(
+export async function findRow<Type extends RecordType>(
   db: Db,
   type: Type,
   id: string,
 ): Promise<RowOf<Type> | undefined> {
-  const table = TABLES[type as OwnedType];
+  const table = RECORD_TABLES[type as RecordType];
   const [row] = await db.select().from(table).where(eq(table.id, id));
   return row as RowOf<Type> | undefined;
 }
@@ -38,7 +27,7 @@ export async function addTombstone({ tx, user, revision }: AccountWrite, type: R
 }
 
 /** The row that a write to this id changes, if any. Refuses somebody else's id and a deleted one. */
-export async function findWritable<Type extends OwnedType>(
+export async function findWritable<Type extends RecordType>(
   db: Db,
   ownerId: string,
   type: Type,
@@ -51,12 +40,12 @@ export async function findWritable<Type extends OwnedType>(
 }
 
 /** Inserts or replaces the account's record, at this transaction's revision. */
-export async function putRow<Type extends OwnedType>(
+export async function putRow<Type extends RecordType>(
   { tx, user, revision }: AccountWrite,
   type: Type,
-  record: Omit<(typeof TABLES)[Type]['$inferInsert'], 'ownerId' | 'revision'> & { id: string },
+  record: Omit<(typeof RECORD_TABLES)[Type]['$inferInsert'], 'ownerId' | 'revision'> & { id: string },
 ): Promise<void> {
-  const table = TABLES[type as OwnedType];
+  const table = RECORD_TABLES[type as RecordType];
   const row = { ...record, ownerId: user.id, revision };
   const written = await tx
     .insert(table)
@@ -67,12 +56,12 @@ export async function putRow<Type extends OwnedType>(
 }
 
 /** Deletes the account's record and leaves its tombstone, also for an id that has not arrived yet. */
-export async function deleteRow<Type extends OwnedType>(
+export async function deleteRow<Type extends RecordType>(
   write: AccountWrite,
   type: Type,
   id: string,
 ): Promise<RowOf<Type> | undefined> {
-  const table = TABLES[type as OwnedType];
+  const table = RECORD_TABLES[type as RecordType];
   const [row] = await write.tx
     .delete(table)
     .where(and(eq(table.id, id), eq(table.ownerId, write.user.id)))

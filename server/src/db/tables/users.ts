@@ -1,6 +1,6 @@
 import type { Subscription, User } from '@detention/core';
 import { bigint, boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, revisionColumn, versionsColumn } from '../db/columns';
+import { instant, revisionColumn, versionsColumn } from '../columns';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),

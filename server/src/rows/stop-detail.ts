@@ -1,12 +1,11 @@
 import type { StopDetail } from '@detention/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { toAdvanceNotice, toClaim } from '../claims/models';
-import { advanceNotices, claims } from '../claims/tables';
 import type { Context } from '../context';
+import { advanceNotices, claims } from '../db/tables/claims';
+import { attachments, brokers, facilities, pins, ratings, stamps, stops } from '../db/tables/records';
 import type { Db } from '../db/types';
-import { toAttachment, toBroker, toFacility, toPin, toRating, toStamp, toStop } from './models';
+import { toAttachment, toRecord } from './models';
 import { missingStop } from './ownership';
-import { attachments, brokers, facilities, pins, ratings, stamps, stops } from './tables';
 
 type DetailReader = (publicUrl: string, ownerId: string, stopId: string) => Promise<StopDetail>;
 
@@ -67,15 +66,15 @@ function prepareReader(db: Db): DetailReader {
     const [found] = await stopQuery.execute({ ownerId, stopId });
     if (!found) throw await missingStop(db, ownerId, stopId);
     return {
-      stop: toStop(found.stop),
-      facility: found.facility && toFacility(found.facility),
-      ownPin: found.ownPin && toPin(found.ownPin),
-      broker: found.broker && toBroker(found.broker),
-      stamps: (await stampQuery.execute({ stopId })).map(toStamp),
+      stop: toRecord('stop', found.stop),
+      facility: found.facility && toRecord('facility', found.facility),
+      ownPin: found.ownPin && toRecord('pin', found.ownPin),
+      broker: found.broker && toRecord('broker', found.broker),
+      stamps: (await stampQuery.execute({ stopId })).map((row) => toRecord('stamp', row)),
       attachments: (await attachmentQuery.execute({ stopId })).map((row) => toAttachment(row, publicUrl)),
-      advanceNotices: (await noticeQuery.execute({ stopId })).map(toAdvanceNotice),
-      claim: found.claim && toClaim(found.claim),
-      ratings: (await ratingQuery.execute({ stopId })).map(toRating),
+      advanceNotices: (await noticeQuery.execute({ stopId })).map((row) => toRecord('advanceNotice', row)),
+      claim: found.claim && toRecord('claim', found.claim),
+      ratings: (await ratingQuery.execute({ stopId })).map((row) => toRecord('rating', row)),
     };
   };
 }

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { BUILT_WEB_DIR } from './paths';
+import { BUILT_WEB_DIR } from '../paths';
 
 const wholeNumber = (min: number, max: number): z.ZodCoercedNumber => {
   const hint = `must be a whole number from ${min} to ${max}`;

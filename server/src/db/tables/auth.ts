@@ -1,6 +1,6 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { ownerColumn, users } from '../account/tables';
-import { instant } from '../db/columns';
+import { instant } from '../columns';
+import { ownerColumn, users } from './users';
 
 export const sessions = pgTable(
   'sessions',

@@ -1,8 +1,8 @@
 import type { Claim, ClaimStatus, Delivery, Invoice } from '@detention/core';
 import { bigint, boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { ownerColumn, syncedColumns } from '../account/tables';
-import { instant } from '../db/columns';
-import { stopColumn } from '../records/tables';
+import { instant } from '../columns';
+import { stopColumn } from './records';
+import { ownerColumn, syncedColumns } from './users';
 
 const mailOutcomeColumns = { failure: text(), undelivered: boolean().notNull().default(false) };
 
