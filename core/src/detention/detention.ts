@@ -1,17 +1,18 @@
 import type { Stop, StopDetail } from '../models';
 import { standingStamps } from '../stamps/standing';
 import { floorTo, MINUTE_MS, SECOND_MS } from '../time/units';
+import { payFor, type Pay, type PayTerms } from './pay';
 
-export type DetentionTerms = Pick<Stop, 'appointmentAt' | 'freeMin' | 'rateCents'>;
+export type DetentionTerms = PayTerms & Pick<Stop, 'appointmentAt' | 'freeMin'>;
 
-export interface Detention {
+export interface Detention extends Pay {
   startMs: number;
   startedBy: 'appointment' | 'arrival';
   freeEndsMs: number;
   endMs: number;
+  endedBy: 'departed' | 'completed';
   waitMin: number;
   billableMin: number;
-  payCents: number;
   /** Whole minutes by which Arrived missed the appointment. */
   lateMin: number;
 }
@@ -20,8 +21,13 @@ export interface Detention {
 const toWholeSecond = (moment: string | number): number => floorTo(new Date(moment).getTime(), SECOND_MS);
 const wholeMinutes = (fromMs: number, toMs: number): number => Math.max(0, Math.floor((toMs - fromMs) / MINUTE_MS));
 
-/** `end` is Departed, or the present moment for a running total. */
-export function calculateDetention(terms: DetentionTerms, arrivedAt: string, end: string | number): Detention {
+/** `end` is the stamp that stops the clock, or the present moment for a running total. */
+export function calculateDetention(
+  terms: DetentionTerms,
+  arrivedAt: string,
+  end: string | number,
+  endedBy: Detention['endedBy'] = 'departed',
+): Detention {
   const arrivedMs = toWholeSecond(arrivedAt);
   const appointmentMs = terms.appointmentAt === null ? null : toWholeSecond(terms.appointmentAt);
   const startMs = Math.max(arrivedMs, appointmentMs ?? arrivedMs);
@@ -33,23 +39,33 @@ export function calculateDetention(terms: DetentionTerms, arrivedAt: string, end
     startedBy: startMs === appointmentMs ? 'appointment' : 'arrival',
     freeEndsMs: startMs + terms.freeMin * MINUTE_MS,
     endMs,
+    endedBy,
     waitMin,
     billableMin,
-    payCents: Math.round((billableMin * terms.rateCents) / 60),
+    ...payFor(billableMin, terms),
     lateMin: wholeMinutes(appointmentMs ?? arrivedMs, arrivedMs),
   };
 }
 
 type Stamped = Pick<StopDetail, 'stop' | 'stamps'>;
 
-/** The running total, which stops at Departed. Null before Arrived. */
-export function detentionSoFar({ stop, stamps }: Stamped, nowMs: number): Detention | null {
-  const { arrived, departed } = standingStamps(stamps);
-  return arrived ? calculateDetention(stop, arrived.at, departed?.at ?? nowMs) : null;
+/** The stamp that has stopped the clock, if one has. */
+export function clockEnd({ stop, stamps }: Stamped): { kind: Detention['endedBy']; at: string } | null {
+  const { completed, departed } = standingStamps(stamps);
+  const terms: DetentionTerms = stop;
+  if (terms.clockEndsAt === 'completed' && completed) return { kind: 'completed', at: completed.at };
+  return departed ? { kind: 'departed', at: departed.at } : null;
+}
+
+/** The running total, which stops with the clock. Null before Arrived. */
+export function detentionSoFar(detail: Stamped, nowMs: number): Detention | null {
+  const { arrived } = standingStamps(detail.stamps);
+  const end = clockEnd(detail);
+  return arrived ? calculateDetention(detail.stop, arrived.at, end?.at ?? nowMs, end?.kind) : null;
 }
 
 /** Null until the stop has both Arrived and Departed. */
-export function finalDetention({ stop, stamps }: Stamped): Detention | null {
-  const { arrived, departed } = standingStamps(stamps);
-  return arrived && departed ? calculateDetention(stop, arrived.at, departed.at) : null;
+export function finalDetention(detail: Stamped): Detention | null {
+  const { departed } = standingStamps(detail.stamps);
+  return departed ? detentionSoFar(detail, Date.parse(departed.at)) : null;
 }

@@ -1,2 +1,3 @@
 export * from './detention';
 export * from './lines';
+export * from './pay';

@@ -10,4 +10,5 @@ export * from './records';
 export * from './stamp';
 export * from './stop';
 export * from './stop-detail';
+export * from './terms';
 export * from './user';
