@@ -2,7 +2,7 @@ import { calculateDetention } from '../detention/detention';
 import { carrierName } from '../invoices/invoice';
 import type { AdvanceNotice, Problem, StopDetail, User } from '../models';
 import { stopTimeZone } from '../places/time-zone';
-import { standingStamps } from '../stamps/standing';
+import { standingStamps, stopState } from '../stamps/standing';
 import { formatDateTime, formatMinutes, formatMoney } from '../text/format';
 
 /** An email in our fixed wording. */
@@ -30,7 +30,8 @@ export function latestAdvanceNotice(notices: readonly AdvanceNotice[]): AdvanceN
 export function advanceNoticeLetter(detail: StopDetail, user: User, nowMs: number): Letter | Problem {
   const { stop, facility } = detail;
   const { arrived, departed } = standingStamps(detail.stamps);
-  if (stop.state === 'cancelled') return { code: 'stop_cancelled', message: 'This stop is cancelled.' };
+  if (stopState(stop, detail.stamps) === 'cancelled')
+    return { code: 'stop_cancelled', message: 'This stop is cancelled.' };
   if (!arrived) return { code: 'not_arrived', message: 'Stamp Arrived before sending an advance notice.' };
   if (!stop.termsConfirmed) {
     return { code: 'terms_unconfirmed', message: 'Confirm the appointment, free time and rate first.' };

@@ -1,3 +1,4 @@
 export * from './advance-notice';
 export * from './notices';
+export * from './restored';
 export * from './writes';

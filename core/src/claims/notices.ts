@@ -19,7 +19,7 @@ export interface DueNotice {
 
 /** The one email that the claim still owes, if any. */
 export function dueNotice(claim: Claim, nowMs: number): DueNotice | null {
-  if (claim.status !== 'open' || claim.selfSent || claim.delivery === 'failed') return null;
+  if (claim.status !== 'open' || claim.selfSent || claim.restored || claim.delivery === 'failed') return null;
   if (claim.sentAt === null) return { notice: 1, dueMs: nowMs };
   const days = FOLLOW_UP_DAYS[claim.noticesSent - 1];
   if (days === undefined) return null;

@@ -28,7 +28,7 @@ function effectOn(claim: Claim, send: ClaimSend, detail: StopDetail): SendEffect
   if (send.corrected && (claim.fingerprint !== invoiceFingerprint(detail) || isReaddressed)) return 'invoice';
   const hasFailed = claim.delivery === 'failed';
   if (send.selfSentAt !== undefined) return hasFailed && claim.sentAt === null ? 'invoice' : 'none';
-  if (claim.selfSent) return 'invoice';
+  if (claim.selfSent || claim.restored) return 'invoice';
   if (!hasFailed) return 'none';
   return claim.sentAt === null ? 'invoice' : 'retry';
 }
@@ -58,6 +58,7 @@ function invoiced(id: string, detail: StopDetail, send: ClaimSend, nowMs: number
     closedAt: null,
     createdAt: earlier?.createdAt ?? toInstant(nowMs),
     selfSent: selfSentAt !== null,
+    restored: false,
     delivery: selfSentAt ? 'sent' : 'queued',
     failure: null,
     undelivered: false,

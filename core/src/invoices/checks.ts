@@ -1,7 +1,7 @@
 import { finalDetention, type Detention } from '../detention/detention';
 import { stampKindSchema, type Claim, type Problem, type StopDetail } from '../models';
 import { isFarFromPin, metersFromPin, sitePin } from '../places/geo';
-import { standingStamps } from '../stamps/standing';
+import { standingStamps, stopState } from '../stamps/standing';
 import { locationCaveat } from '../stamps/wording';
 import { formatDistance, formatSpan } from '../text/format';
 import { MINUTE_MS } from '../time/units';
@@ -16,7 +16,7 @@ export function invoiceBlockers(detail: StopDetail): Problem[] {
   const { stop, facility, broker } = detail;
   const detention = finalDetention(detail);
   const blockers: (Problem | false)[] = [
-    stop.state === 'cancelled' && { code: 'stop_cancelled', message: 'This stop is cancelled.' },
+    stopState(stop, detail.stamps) === 'cancelled' && { code: 'stop_cancelled', message: 'This stop is cancelled.' },
     !detention && { code: 'stop_unfinished', message: 'Stamp Arrived and Departed before invoicing.' },
     !facility && { code: 'facility_required', field: 'facilityId', message: 'Choose the facility before invoicing.' },
     !broker && { code: 'broker_required', field: 'brokerId', message: 'Choose the broker before invoicing.' },

@@ -25,6 +25,10 @@ export type PasswordReset = z.infer<typeof passwordResetSchema>;
 export const sessionSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
+/** "stored" means that the server holds all that a phone had been given at its sync mark. */
+export const accountFateSchema = z.enum(['deleted', 'stored', 'unknown']);
+export type AccountFate = z.infer<typeof accountFateSchema>;
+
 export const syncPageSchema = z.object({
   user: userSchema,
   /** Changed records, and the preloaded facilities that the page's stops and pins refer to. */

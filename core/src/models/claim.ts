@@ -24,7 +24,10 @@ export const advanceNoticeSchema = z.object({
 export type AdvanceNotice = z.infer<typeof advanceNoticeSchema>;
 
 /** One id is one email. A retry after a failure is a new notice. */
-export const advanceNoticeWriteSchema = advanceNoticeSchema.pick({ id: true, stopId: true, to: true });
+export const advanceNoticeWriteSchema = advanceNoticeSchema.pick({ id: true, stopId: true, to: true }).extend({
+  /** A phone's copy of a notice that the server lost. Nothing is mailed. */
+  restored: advanceNoticeSchema.optional(),
+});
 export type AdvanceNoticeWrite = z.infer<typeof advanceNoticeWriteSchema>;
 
 export const claimStatusSchema = z.enum(['open', 'paid', 'denied']);
@@ -49,6 +52,8 @@ export const claimSchema = z.object({
   closedAt: instantSchema.nullable(),
   createdAt: instantSchema,
   selfSent: z.boolean(),
+  /** The server lost this invoice and has only a phone's word for it, so no notice follows by itself. */
+  restored: z.boolean().default(false),
   /** The latest notice's fate. */
   delivery: deliverySchema,
   ...mailOutcome,
@@ -88,6 +93,10 @@ export const claimStatusChangeSchema = z
     error: 'Enter the amount you received.',
   });
 export type ClaimStatusChange = z.infer<typeof claimStatusChangeSchema>;
+
+/** A phone's copy of a claim that the server lost, wholly or in part. Nothing is mailed. */
+export const claimRestoreSchema = z.object({ restored: claimSchema });
+export type ClaimRestore = z.infer<typeof claimRestoreSchema>;
 
 /** A write whose version is not above the claim's is a replay, and changes nothing. */
 export type ClaimWrite = ClaimSend | ClaimStatusChange;

@@ -28,6 +28,11 @@ export function orNull<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z
   return schema.nullable().default(null);
 }
 
+/** For a form's optional text field. */
+export function blankAsNull<Input>(schema: z.ZodType<string | null, Input>): z.ZodType<string | null, Input> {
+  return schema.transform((text) => text || null);
+}
+
 const EMAIL_HINT = 'Enter an email address like name@example.com.';
 export const emailSchema = z
   .string(EMAIL_HINT)
@@ -57,5 +62,5 @@ export const versionSchema = z.int().min(0);
 /** When each field was last changed; see `versions.ts`. */
 export const versionsSchema = z
   .record(z.string().regex(/^[a-zA-Z]{1,30}$/), versionSchema)
-  .refine((versions) => Object.keys(versions).length <= 30, 'Too many fields.');
+  .refine((versions) => Object.keys(versions).length <= 60, 'Too many fields.');
 export type Versions = z.infer<typeof versionsSchema>;

@@ -21,6 +21,8 @@ export const stopSchema = z.object({
   rateCents: rateCentsSchema,
   /** Only "cancelled" is a choice; every other state follows from the stamps. */
   state: stopStateSchema.default('planned'),
+  /** The stamps that the cancelling phone had seen. Any other takes the cancellation back. Null covers them all. */
+  cancelledWith: orNull(z.array(idSchema).max(100)),
   createdAt: instantSchema,
   /** False after "I'm here now", until the driver has confirmed appointment, free time and rate. */
   termsConfirmed: z.boolean().default(true),

@@ -28,8 +28,9 @@ export function standingStamps(stamps: readonly Stamp[]): StandingStamps {
   return standing;
 }
 
-export function stopState(stop: Pick<Stop, 'state'>, stamps: readonly Stamp[]): StopState {
-  if (stop.state === 'cancelled') return 'cancelled';
+export function stopState(stop: Pick<Stop, 'state' | 'cancelledWith'>, stamps: readonly Stamp[]): StopState {
+  const { state, cancelledWith } = stop;
+  if (state === 'cancelled' && stamps.every(({ id }) => cancelledWith?.includes(id) ?? true)) return 'cancelled';
   const { arrived, dockIn, completed, departed } = standingStamps(stamps);
   if (departed) return 'departed';
   if (completed) return 'completed';

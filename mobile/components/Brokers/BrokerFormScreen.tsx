@@ -1,4 +1,4 @@
-import { brokerSchema, type Broker } from '@detention/core';
+import { blankAsNull, brokerSchema, type Broker } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,7 +11,9 @@ import { CODE_INPUT, EMAIL_INPUT, FormText } from '@/components/ui/TextField';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useAccount, useRecord } from '@/stores/hooks';
 
-const formSchema = brokerSchema.pick({ name: true, email: true, mcNumber: true });
+const formSchema = brokerSchema
+  .pick({ name: true, email: true })
+  .extend({ mcNumber: blankAsNull(brokerSchema.shape.mcNumber) });
 
 export function BrokerFormScreen({ route }: ScreenProps<'BrokerForm'>): ReactElement {
   const broker = useRecord('broker', route.params?.brokerId);
@@ -31,8 +33,8 @@ function BrokerForm({ broker, pick }: { broker: Broker | null; pick?: boolean })
     values: { name: broker?.name ?? '', email: broker?.email ?? '', mcNumber: broker?.mcNumber ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
-  const submit = useSubmit(form, async (details) => {
-    const brokerId = await planning.saveBroker({ ...details, mcNumber: details.mcNumber || null }, broker);
+  const submit = useSubmit(form, async (details, changes) => {
+    const brokerId = await planning.saveBroker(broker ? changes : details, broker);
     if (pick) returnToPlan(navigation, { brokerId });
     else navigation.goBack();
   });

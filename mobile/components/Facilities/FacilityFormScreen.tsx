@@ -60,9 +60,8 @@ function FacilityForm({ facility, pin = null, pick, name = '' }: Props): ReactEl
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
-  const submit = useSubmit(form, async (details) => {
-    // The text is rounded, and a pin that was left alone must not move.
-    const { id } = await directory.save(form.getValues('pin') === pinText ? { ...details, pin } : details, facility);
+  const submit = useSubmit(form, async (details, changes) => {
+    const { id } = await directory.save(facility ? changes : details, facility);
     if (pick) returnToPlan(navigation, { facilityId: id });
     else navigation.goBack();
   });

@@ -1,16 +1,6 @@
-import {
-  claimSendSchema,
-  finalDetention,
-  formatMoney,
-  isClaimOutdated,
-  noticeName,
-  type StopDetail,
-} from '@detention/core';
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { usePaywall } from '@/components/Paywall/usePaywall';
-import { useAppNavigation, type ScreenProps } from '@/components/routes';
+import type { ScreenProps } from '@/components/routes';
 import { RecipientField } from '@/components/shared/RecipientField';
 import { stopSubtitle } from '@/components/shared/stop-words';
 import { Banner } from '@/components/ui/Banner';
@@ -18,12 +8,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { useSubmit } from '@/components/ui/useSubmit';
-import { useAccount, useIsReachable } from '@/stores/hooks';
 import { Checklist } from './Checklist';
+import { useSendInvoice } from './useSendInvoice';
 import { WithInvoice } from './WithInvoice';
-
-const formSchema = claimSendSchema.pick({ to: true });
 
 export function SendInvoiceScreen({ route }: ScreenProps<'SendInvoice'>): ReactElement {
   return (
@@ -34,36 +21,16 @@ export function SendInvoiceScreen({ route }: ScreenProps<'SendInvoice'>): ReactE
 }
 
 function SendForm({ detail }: { detail: StopDetail }): ReactElement {
-  const navigation = useAppNavigation();
-  const gate = usePaywall();
-  const { claims } = useAccount();
-  const isReachable = useIsReachable();
-  const { stop, broker, claim } = detail;
-  const amountCents = finalDetention(detail)?.payCents ?? 0;
-  const isCorrection = isClaimOutdated(detail);
-  const failure = claim?.delivery === 'failed' ? claim.failure : null;
-  const retriedNotice = claim && failure && !isCorrection ? claim.noticesSent + 1 : 1;
-  // An address that worked stands, unless the stop now has another broker.
-  const lastTo = claim && !claim.selfSent && claim.brokerName === broker?.name ? claim.to : null;
-
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { to: lastTo ?? broker?.email ?? '' } });
-  const submit = useSubmit(form, async ({ to }) => {
-    navigation.popTo('ClaimDetail', { claimId: await claims.send(stop.id, to) });
-  });
+  const { state, handlers } = useSendInvoice(detail);
+  const { isCorrection, failure, isReachable } = state;
   return (
     <Screen
       title="Send to broker"
       subtitle={stopSubtitle(detail)}
-      footer={
-        <Button
-          icon="paper-plane-outline"
-          label={retriedNotice > 1 ? `Send ${noticeName(retriedNotice)}` : `Send ${formatMoney(amountCents)} invoice`}
-          onPress={() => gate('sendInvoice', submit, { amountCents })}
-        />
-      }
+      footer={<Button icon="paper-plane-outline" label={state.buttonLabel} onPress={handlers.send} />}
     >
       <Card>
-        <RecipientField control={form.control} />
+        <RecipientField control={state.control} />
         <Row
           icon="repeat-outline"
           title={isCorrection ? 'It replaces your earlier invoice' : 'We follow up for you'}
@@ -78,7 +45,7 @@ function SendForm({ detail }: { detail: StopDetail }): ReactElement {
           message="It will be queued, and go when you reconnect."
         />
       )}
-      {retriedNotice === 1 && <Checklist detail={detail} />}
+      {state.sendsInvoice && <Checklist detail={detail} />}
     </Screen>
   );
 }

@@ -101,14 +101,17 @@ export function usePlanForm(source: PlanSource): PlanForm {
     }
   }, [params, setValue]);
 
-  const submit = useSubmit(form, async ({ hasAppointment, appointment, ...fields }) => {
+  const submit = useSubmit(form, async ({ hasAppointment, appointment, ...fields }, changes) => {
     const time = await readAppointment({ ...fields, hasAppointment, appointment });
-    const plan = { ...fields, appointmentAt: 'at' in time ? time.at : null };
+    const appointmentAt = 'at' in time ? time.at : null;
     if (editing) {
-      await planning.update(editing.stop.id, { ...plan, termsConfirmed: true });
+      const { hasAppointment: newKind, appointment: newTime, ...changed } = changes;
+      // The time on the form is the dock's, so another facility can make it another instant.
+      const isRetimed = newKind !== undefined || newTime !== undefined || 'facilityId' in changed;
+      await planning.update(editing.stop.id, { ...changed, ...(isRetimed && { appointmentAt }), termsConfirmed: true });
       navigation.goBack();
     } else {
-      await planning.plan(plan);
+      await planning.plan({ ...fields, appointmentAt });
       navigation.popTo('Tabs', { screen: 'LogStop' });
     }
   });

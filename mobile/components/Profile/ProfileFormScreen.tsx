@@ -1,4 +1,4 @@
-import { dollarsText, profileSchema, typedFreeMinSchema, typedRateSchema } from '@detention/core';
+import { blankAsNull, dollarsText, profileSchema, typedFreeMinSchema, typedRateSchema } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -14,6 +14,9 @@ import { useAccount, useSession, useUser } from '@/stores/hooks';
 
 const formSchema = profileSchema.omit({ autoDetect: true, reminders: true }).extend({
   name: profileSchema.shape.name.min(1, 'Enter your name.'),
+  company: blankAsNull(profileSchema.shape.company),
+  mcNumber: blankAsNull(profileSchema.shape.mcNumber),
+  remitTo: blankAsNull(profileSchema.shape.remitTo),
   defaultFreeMin: typedFreeMinSchema,
   defaultRateCents: typedRateSchema,
 });
@@ -37,8 +40,8 @@ export function ProfileFormScreen({ route, navigation }: ScreenProps<'ProfileSet
     },
   });
   const { control } = form;
-  const submit = useSubmit(form, async ({ company, mcNumber, remitTo, ...rest }) => {
-    await profile.save({ ...rest, company: company || null, mcNumber: mcNumber || null, remitTo: remitTo || null });
+  const submit = useSubmit(form, async (_, changes) => {
+    await profile.save(changes);
     if (!isSetup) navigation.goBack();
   });
 

@@ -11,14 +11,17 @@ interface Options {
   guardsLeaving?: boolean;
 }
 
-/** The press handler for a form's button. A refusal that names one of its fields is shown at that field. */
-export function useSubmit<Values extends FieldValues, Output>(
+/**
+ * The press handler for a form's button. A refusal that names one of its fields is shown at that field.
+ * An edit saves only `changes`, the fields that the driver touched: another phone may have changed the rest meanwhile.
+ */
+export function useSubmit<Values extends FieldValues, Output extends object>(
   form: UseFormReturn<Values, unknown, Output>,
-  save: (values: Output) => Promise<void>,
+  save: (values: Output, changes: Partial<Output>) => Promise<void>,
   { guardsLeaving = true }: Options = {},
 ): () => Promise<void> {
   const navigation = useNavigation();
-  const { isDirty, submitCount } = useFormState({ control: form.control });
+  const { isDirty, dirtyFields, submitCount } = useFormState({ control: form.control });
   const isSaving = useRef(false);
   useEffect(() => (submitCount > 0 ? revealFirstError() : undefined), [submitCount]);
 
@@ -44,7 +47,8 @@ export function useSubmit<Values extends FieldValues, Output>(
     form.handleSubmit(async (values) => {
       if (isSaving.current) return;
       isSaving.current = true;
-      await save(values).catch(showRefusal);
+      const changes = Object.entries(values).filter(([field]) => field in dirtyFields);
+      await save(values, Object.fromEntries(changes) as Partial<Output>).catch(showRefusal);
       isSaving.current = false;
     })();
 }

@@ -55,7 +55,7 @@ export interface Directory {
   own(facilityId: string): Promise<{ facility: Facility; pin: Position | null } | null>;
   /** Where the phone is. With `exact`, refuses a fix too rough to be a pin. */
   locate(options?: { exact: boolean }): Promise<Position>;
-  save(details: FacilityDetails, existing?: Facility | null): Promise<Facility>;
+  save(details: Partial<FacilityDetails>, existing?: Facility | null): Promise<Facility>;
 }
 
 export function createDirectory(foundation: Foundation): Directory {
@@ -117,8 +117,8 @@ export function createDirectory(foundation: Foundation): Directory {
     return { search, recentIds, ownPins, hasSharedList: shared.length > 0 };
   }
 
-  async function save({ pin, ...fields }: FacilityDetails, existing?: Facility | null): Promise<Facility> {
-    const changes = { ...fields, lat: pin?.lat ?? null, lng: pin?.lng ?? null };
+  async function save({ pin, ...fields }: Partial<FacilityDetails>, existing?: Facility | null): Promise<Facility> {
+    const changes = pin === undefined ? fields : { ...fields, lat: pin?.lat ?? null, lng: pin?.lng ?? null };
     const record = existing
       ? revise(existing, changes, device.clock())
       : facilitySchema.parse({ id: device.newId(), versions: FIRST_VERSIONS, ...changes });

@@ -6,6 +6,7 @@ import {
   revise,
   standingStamps,
   stopDeletionProblem,
+  stopState,
   type Broker,
   type Facility,
   type Stop,
@@ -19,15 +20,13 @@ import { newStop } from './new-records';
 /** A stop left open for longer was most likely forgotten, and should not keep a new plan off Log Stop. */
 const STILL_THERE_MS = 12 * HOUR_MS;
 
-export type StopPlan = Pick<
-  Stop,
-  'facilityId' | 'brokerId' | 'type' | 'appointmentAt' | 'loadNo' | 'rateConNo' | 'freeMin' | 'rateCents'
->;
-export type BrokerDetails = Pick<Broker, 'name' | 'email' | 'mcNumber'>;
+/** What is left out takes its default in a new record, and stays as it is in a stored one. */
+export type StopPlan = Partial<Omit<Stop, 'id' | 'versions'>>;
+export type BrokerDetails = Partial<Omit<Broker, 'id' | 'versions'>>;
 
 export interface Planning {
   plan(plan: StopPlan): Promise<string>;
-  update(stopId: string, changes: Partial<StopPlan & Pick<Stop, 'termsConfirmed'>>): Promise<void>;
+  update(stopId: string, changes: StopPlan): Promise<void>;
   setCancelled(stopId: string, cancelled: boolean): Promise<void>;
   remove(stopId: string): Promise<void>;
   /** A facility with the zone in which its appointments are typed. */
@@ -70,8 +69,14 @@ export function createPlanning(foundation: Foundation, pinCheck: PinCheck): Plan
       if (changes.facilityId && changes.facilityId !== before.facilityId)
         checkNewFacility(before).catch(device.reportError);
     },
-    setCancelled: async (stopId, cancelled) =>
-      void (await change(stopId, { state: cancelled ? 'cancelled' : 'planned' })),
+    setCancelled: (stopId, cancelled) =>
+      stops.act(stopId, ({ stop, stamps }) => {
+        const changes: Partial<Stop> = cancelled
+          ? { state: 'cancelled', cancelledWith: stamps.map(({ id }) => id) }
+          : { state: 'planned', cancelledWith: null };
+        const shown = { ...stop, state: stopState(stop, stamps) };
+        return outbox.add([{ type: 'stop', record: revise(shown, changes, device.clock()) }]);
+      }),
     remove: (stopId) =>
       stops.act(stopId, async ({ stop, claim }) => {
         const problem = stopDeletionProblem(claim);

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { recordDeletion } from '../auth/fate';
 import type { Context } from '../context';
 import { users } from '../db/tables/users';
 import { removeFiledMail } from '../mail/post';
@@ -11,6 +12,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   await writeAccount(context.db, userId, async ({ tx }) => {
     await withdrawScores(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
+    await recordDeletion(tx, userId);
     await scheduleRemoval(tx, userId, context.clock());
   });
   await removeFilesNow(context, userId);

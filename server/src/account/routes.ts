@@ -1,14 +1,19 @@
-import { PROFILE_FIELDS, profileWriteSchema, userSchema } from '@detention/core';
+import { canUse, PROFILE_FIELDS, profileWriteSchema, userSchema } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { users } from '../db/tables/users';
 import { NO_CONTENT } from '../http/openapi';
 import type { App } from '../http/types';
-import { requireFeature } from '../rows/require-feature';
+import { proRequired } from '../rows/require-feature';
 import { mergeSent } from '../rows/sent';
 import { toUser } from '../rows/user';
 import { writeAccount } from '../rows/write-account';
 import { deleteAccount } from './delete-account';
+
+const GATED = [
+  { field: 'autoDetect', feature: 'autoDetect' },
+  { field: 'reminders', feature: 'dockReminders' },
+] as const;
 
 export function registerAccountRoutes(app: App, context: Context): void {
   const response = { 200: userSchema };
@@ -18,19 +23,28 @@ export function registerAccountRoutes(app: App, context: Context): void {
   app.put(
     '/me',
     { schema: { summary: 'Change the profile', body: profileWriteSchema, response } },
-    ({ user: { id }, body }) =>
-      writeAccount(context.db, id, async ({ tx, user }) => {
-        const stored = toUser(user, context.clock());
-        const merged = mergeSent(stored, { record: body, fields: Object.keys(body) }, PROFILE_FIELDS, context.clock());
-        if (merged.autoDetect && !stored.autoDetect) requireFeature(context, user, 'autoDetect');
-        if (merged.reminders && !stored.reminders) requireFeature(context, user, 'dockReminders');
+    async ({ user: { id }, body }) => {
+      const { saved, locked } = await writeAccount(context.db, id, async ({ tx, user }) => {
+        const nowMs = context.clock();
+        const stored = toUser(user, nowMs);
+        const sent = { record: body, fields: Object.keys(body) };
+        const wanted = mergeSent(stored, sent, PROFILE_FIELDS, nowMs);
+        const refused = GATED.filter(
+          ({ field, feature }) => wanted[field] && !stored[field] && !canUse(feature, user, nowMs),
+        );
+        const allowed = PROFILE_FIELDS.filter((name) => !refused.some(({ field }) => field === name));
+        const merged = mergeSent(stored, sent, allowed, nowMs);
         const profile = Object.fromEntries(PROFILE_FIELDS.map((field) => [field, merged[field]]));
         await tx
           .update(users)
           .set({ ...profile, versions: merged.versions })
           .where(eq(users.id, id));
-        return merged;
-      }),
+        return { saved: merged, locked: refused[0] };
+      });
+      // After the commit, so that only this field is refused.
+      if (locked) throw proRequired(locked.feature, locked.field);
+      return saved;
+    },
   );
 
   app.delete(

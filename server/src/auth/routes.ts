@@ -1,4 +1,5 @@
 import {
+  accountFateSchema,
   credentialsSchema,
   DEFAULT_FREE_MIN,
   DEFAULT_RATE_CENTS,
@@ -16,6 +17,7 @@ import { NO_CONTENT } from '../http/openapi';
 import type { App } from '../http/types';
 import { lockAccount } from '../rows/write-account';
 import { checkCredentials, wrongCredentials } from './credentials';
+import { fateOf } from './fate';
 import { requireStrongPassword } from './passwords';
 import { createSessions } from './sessions';
 import type { Tokens } from './tokens';
@@ -80,6 +82,19 @@ export function registerAuthRoutes(app: App, context: Context, tokens: Tokens): 
       },
     },
     ({ body }) => sessions.refresh(body.refreshToken, body.userId),
+  );
+
+  app.post(
+    '/auth/fate',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Whether a signed-out phone may erase its copy of an account',
+        body: z.object({ userId: idSchema, mark: idSchema.optional() }),
+        response: { 200: z.object({ fate: accountFateSchema }) },
+      },
+    },
+    async ({ body }) => ({ fate: await fateOf(db, body.userId, body.mark) }),
   );
 
   app.post(

@@ -7,13 +7,14 @@ import { users, type UserRow } from '../db/tables/users';
 import type { Db } from '../db/types';
 import { ApiError, signedOut } from '../http/errors';
 import { toUser } from '../rows/user';
+import { fateOf } from './fate';
 import type { Tokens } from './tokens';
 
 const MAX_SESSIONS_PER_ACCOUNT = 50;
 
 export interface Sessions {
   begin(tx: Db, user: UserRow): Promise<Session>;
-  /** With `userId`, a refusal says whether the account itself is gone, so that a phone can drop its copy. */
+  /** With `userId`, a refusal says whether the account was deleted, so that a phone can drop its copy. */
   refresh(refreshToken: string, userId?: string): Promise<Session>;
   end(refreshToken: string): Promise<void>;
 }
@@ -59,7 +60,7 @@ export function createSessions({ db, clock }: Context, tokens: Tokens): Sessions
         .returning();
       const [user] = session ? await db.select().from(users).where(eq(users.id, session.ownerId)) : [];
       if (session && user) return toSession(session.id, successor, user);
-      const isGone = userId !== undefined && (await db.$count(users, eq(users.id, userId))) === 0;
+      const isGone = userId !== undefined && (await fateOf(db, userId)) === 'deleted';
       throw isGone ? new ApiError(401, { code: 'account_deleted', message: 'This account was deleted.' }) : signedOut();
     },
 

@@ -1,6 +1,7 @@
 import {
   advanceNoticeSchema,
   advanceNoticeWriteSchema,
+  claimRestoreSchema,
   claimSchema,
   claimSendSchema,
   claimStatusChangeSchema,
@@ -16,11 +17,13 @@ import type { App } from '../http/types';
 import { hurryMail } from '../mail/queue';
 import { toRecord } from '../rows/models';
 import { writeAccount } from '../rows/write-account';
+import { restoreAdvanceNotice, restoreClaim } from './restore';
 import { queueAdvanceNotice, removeAdvanceNotice } from './write-advance-notice';
 import { changeClaimStatus, sendClaim } from './write-claim';
 
 // A whole claim sent back with status "paid" is a close, and must not pass for a send.
 const claimWriteSchema = z.union([
+  claimRestoreSchema,
   claimSendSchema.extend({ status: z.literal('open').optional() }),
   claimStatusChangeSchema,
 ]);
@@ -39,9 +42,10 @@ export function registerClaimRoutes(app: App, context: Context): void {
       },
     },
     async ({ user, params: { id }, body }) => {
-      const mailId = await writeAccount(db, user.id, (write) =>
-        isClaimSend(body) ? sendClaim(context, write, id, body) : changeClaimStatus(context, write, id, body),
-      );
+      const mailId = await writeAccount(db, user.id, (write) => {
+        if ('restored' in body) return restoreClaim(context, write, { ...body.restored, id });
+        return isClaimSend(body) ? sendClaim(context, write, id, body) : changeClaimStatus(context, write, id, body);
+      });
       if (mailId) await hurryMail(context, mailId);
       const [claim] = await db.select().from(claims).where(eq(claims.id, id));
       if (!claim) throw notFound('claim');
@@ -59,7 +63,11 @@ export function registerClaimRoutes(app: App, context: Context): void {
       },
     },
     async ({ user, body }) => {
-      const mailId = await writeAccount(db, user.id, (write) => queueAdvanceNotice(context, write, body));
+      const mailId = await writeAccount(db, user.id, (write) =>
+        body.restored
+          ? restoreAdvanceNotice(write, { ...body.restored, id: body.id })
+          : queueAdvanceNotice(context, write, body),
+      );
       if (mailId) await hurryMail(context, mailId);
       const [notice] = await db.select().from(advanceNotices).where(eq(advanceNotices.id, body.id));
       if (!notice) throw notFound('advance notice');

@@ -16,6 +16,7 @@ export interface StampedStop {
   /** The account's revision when the stop was read. */
   seenRevision: number;
   state: StopState;
+  cancelledWith: string[] | null;
   stamps: Stamp[];
 }
 
@@ -32,7 +33,13 @@ export function prepareStampedStop(db: Db): (caller: Caller, stamp: Stamp) => Pr
       ),
     );
   const query = db
-    .select({ seenRevision: users.revision, state: stops.state, stamp: stamps, isStampDeleted: exists(tombstone) })
+    .select({
+      seenRevision: users.revision,
+      state: stops.state,
+      cancelledWith: stops.cancelledWith,
+      stamp: stamps,
+      isStampDeleted: exists(tombstone),
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.ownerId))
     .leftJoin(stops, and(eq(stops.id, placeholder('stopId')), eq(stops.ownerId, users.id)))
@@ -43,13 +50,14 @@ export function prepareStampedStop(db: Db): (caller: Caller, stamp: Stamp) => Pr
   return async ({ userId: ownerId, sessionId }, { id, stopId }) => {
     const rows = await query.execute({ ownerId, sessionId, id, stopId });
     if (!rows[0]) throw signedOut();
-    const { seenRevision, state, isStampDeleted } = rows[0];
+    const { seenRevision, state, cancelledWith, isStampDeleted } = rows[0];
     if (!state) throw await missingStop(db, ownerId, stopId);
     if (isStampDeleted) throw deleted('stamp');
     return {
       ownerId,
       seenRevision,
       state,
+      cancelledWith,
       stamps: rows.flatMap(({ stamp }) => (stamp ? [toRecord('stamp', stamp)] : [])),
     };
   };

@@ -39,7 +39,7 @@ export function registerStopRoutes(app: App, context: Context): void {
         : wanted;
       if (merged === stored) return toRecord('stop', stored);
 
-      const stop = await checkTargets(write, merged, nowMs);
+      const stop = await checkTargets(write, { ...merged, state: stopState(merged, stamped) }, nowMs);
       await putRow(write, 'stop', stop);
       if (stored && (stored.brokerId !== stop.brokerId || stored.facilityId !== stop.facilityId)) {
         await recountScores(tx, user.id, [stored.brokerId, stored.facilityId, stop.brokerId, stop.facilityId]);

@@ -11,6 +11,10 @@ const REFUSALS: Record<GatedFeature, string> = {
   allScores: 'Searching all scores needs Pro.',
 };
 
+export function proRequired(feature: GatedFeature, field?: string): ApiError {
+  return new ApiError(402, { code: 'pro_required', message: REFUSALS[feature], field });
+}
+
 export function requireFeature({ clock }: Pick<Context, 'clock'>, user: Entitlement, feature: GatedFeature): void {
-  if (!canUse(feature, user, clock())) throw new ApiError(402, { code: 'pro_required', message: REFUSALS[feature] });
+  if (!canUse(feature, user, clock())) throw proRequired(feature);
 }

@@ -76,6 +76,7 @@ describe('isolation', () => {
       'GET /privacy',
       'GET /proof/:token',
       'GET /terms',
+      'POST /auth/fate',
       'POST /auth/forgot',
       'POST /auth/login',
       'POST /auth/logout',

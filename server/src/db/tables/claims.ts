@@ -41,6 +41,7 @@ export const claims = pgTable(
     closedAt: instant(),
     createdAt: instant().notNull(),
     selfSent: boolean().notNull(),
+    restored: boolean().notNull().default(false),
     delivery: text().$type<Delivery>().notNull(),
     ...mailOutcomeColumns,
     history: jsonb().$type<Claim['history']>().notNull(),

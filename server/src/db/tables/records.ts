@@ -85,6 +85,7 @@ export const stops = pgTable(
     freeMin: integer().notNull(),
     rateCents: integer().notNull(),
     state: text().$type<Stop['state']>().notNull(),
+    cancelledWith: jsonb().$type<string[]>(),
     createdAt: instant().notNull(),
     termsConfirmed: boolean().notNull(),
     skipped: jsonb().$type<SkippableKind[]>().notNull(),
@@ -166,7 +167,14 @@ export const ratings = pgTable(
 /** Keyed by owner too, so that one account's deletion can't block another's id. */
 export const tombstones = pgTable(
   'tombstones',
-  { ...ownerColumn, type: text().$type<RecordType>().notNull(), id: uuid().notNull(), ...revisionColumn },
+  {
+    ...ownerColumn,
+    type: text().$type<RecordType>().notNull(),
+    id: uuid().notNull(),
+    /** For a stop, the `workIn` it that the deletion covered. */
+    seen: jsonb().$type<string[]>(),
+    ...revisionColumn,
+  },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.id, table.type] }),
     index().on(table.ownerId, table.revision),

@@ -1,0 +1,70 @@
+import { invoiceHtml, isClaimOutdated, type Invoice, type StopDetail } from '@detention/core';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useAppNavigation } from '@/components/routes';
+import type { IconName } from '@/components/ui/Icon';
+import { useAccount, useEntitlement, useUser } from '@/stores/hooks';
+import { useAskIfSelfSent, useOpenSend } from './useSending';
+
+export interface InvoicePreview {
+  state: {
+    invoice: Invoice;
+    html: string;
+    /** The broker does not have this invoice as it now stands. */
+    isUnbilled: boolean;
+    mainAction: { label: string; icon?: IconName };
+  };
+  handlers: {
+    exportPdf(): Promise<void>;
+    share(): Promise<void>;
+    main(): unknown;
+    askIfSelfSent(): Promise<void>;
+    setMap(dataUri: string): void;
+  };
+}
+
+export function useInvoicePreview(detail: StopDetail): InvoicePreview {
+  const navigation = useAppNavigation();
+  const { invoices } = useAccount().claims;
+  const { can } = useEntitlement();
+  const openSend = useOpenSend(detail.stop.id);
+  const askIfSelfSent = useAskIfSelfSent(detail);
+  const [map, setMap] = useState<string | null>(null);
+  const invoice = invoices.build(detail, useUser());
+  const { claim, attachments } = detail;
+  const { data: photos } = useQuery({
+    queryKey: ['invoice photos', ...attachments.map(({ id }) => id)],
+    queryFn: () => invoices.photos(attachments),
+    gcTime: 0,
+  });
+  const isOutdated = isClaimOutdated(detail);
+  const neverLeft = claim?.status === 'open' && claim.delivery === 'failed' && claim.sentAt === null;
+  const isUnbilled = !claim || neverLeft || isOutdated;
+  const maySend = isUnbilled || (claim.selfSent && claim.status === 'open');
+  const sendAction = {
+    label: isOutdated ? 'Send corrected invoice' : 'Send to broker',
+    icon: can.sendInvoice ? 'paper-plane-outline' : 'lock-closed-outline',
+  } as const;
+
+  return {
+    state: {
+      invoice,
+      html: invoiceHtml(invoice, { photos, map }),
+      isUnbilled,
+      mainAction: maySend ? sendAction : { label: 'Open the claim' },
+    },
+    handlers: {
+      exportPdf: () => invoices.output('export', detail, map),
+      async share() {
+        await invoices.output('share', detail, map);
+        if (isUnbilled) await askIfSelfSent();
+      },
+      main: () =>
+        maySend
+          ? openSend(invoice.amountCents)
+          : navigation.navigate('ClaimDetail', { claimId: claim.id }, { pop: true }),
+      askIfSelfSent,
+      setMap,
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import {
+  isAdvanceNoticeAhead,
+  restoredAdvanceNotice,
+  restoredClaim,
+  type AdvanceNotice,
+  type Claim,
+} from '@detention/core';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { claims, sentInvoices } from '../db/tables/claims';
+import { mails } from '../db/tables/mail';
+import { idTaken } from '../http/errors';
+import { toRecord } from '../rows/models';
+import { findWritable, putRow, requireStop } from '../rows/ownership';
+import type { AccountWrite } from '../rows/write-account';
+import { saveClaim } from './save-claim';
+
+/* What phones give back after the database was restored from a backup. None of it mails anything. */
+
+export async function restoreClaim({ clock }: Context, write: AccountWrite, copy: Claim): Promise<null> {
+  const { tx, user } = write;
+  const [row] = await tx
+    .select()
+    .from(claims)
+    .where(and(eq(claims.stopId, copy.stopId), eq(claims.ownerId, user.id)));
+  if (row && row.id !== copy.id) throw idTaken();
+  const stored = row ? toRecord('claim', row) : null;
+  const claim = restoredClaim(stored, copy, clock());
+  if (claim === stored) return null;
+  if (claim.sentAt !== null && claim.sentAt === stored?.sentAt) {
+    await saveClaim(write, claim, row, clock());
+    return null;
+  }
+  await tx.delete(sentInvoices).where(and(eq(sentInvoices.stopId, claim.stopId), eq(sentInvoices.ownerId, user.id)));
+  // Anyone could make such a copy up, so it counts in no score.
+  await saveClaim(write, { ...claim, brokerId: null, facilityId: null }, row, clock());
+  return null;
+}
+
+export async function restoreAdvanceNotice(write: AccountWrite, copy: AdvanceNotice): Promise<null> {
+  const { tx, user } = write;
+  await requireStop(tx, user.id, copy.stopId);
+  const stored = await findWritable(tx, user.id, 'advanceNotice', copy.id);
+  if (stored && !isAdvanceNoticeAhead(copy, stored)) return null;
+  await tx.delete(mails).where(and(eq(mails.ownerId, user.id), sql`${mails.topic} ->> 'noticeId' = ${copy.id}`));
+  await putRow(write, 'advanceNotice', restoredAdvanceNotice(copy));
+  return null;
+}
