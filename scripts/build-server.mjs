@@ -10,7 +10,12 @@ const outdir = `${root}dist/server`;
 rmSync(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: root,
-  entryPoints: { cli: 'server/src/cli.ts', 'pdf-worker': 'server/src/invoices/pdf-worker.ts' },
+  entryPoints: {
+    cli: 'server/src/cli.ts',
+    'pdf-worker': 'server/src/invoices/pdf-worker.ts',
+    'picture-worker': 'server/src/attachments/picture-worker.ts',
+    'search-worker': 'server/src/directory/search-worker.ts',
+  },
   outdir,
   bundle: true,
   platform: 'node',

@@ -1,9 +1,7 @@
 import type { Attachment, AttachmentKind } from '@detention/core';
 import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
 import { ApiError } from '../http/errors';
-
-const MAX_MEGAPIXELS = 64;
+import { checkedPicture } from './pictures';
 
 const ACCEPTED: Record<AttachmentKind, { mimes: Attachment['mime'][]; message: string }> = {
   bol: { mimes: ['image/jpeg', 'image/png'], message: 'A BOL photo must be a JPEG or PNG picture.' },
@@ -13,20 +11,17 @@ const ACCEPTED: Record<AttachmentKind, { mimes: Attachment['mime'][]; message: s
   },
 };
 
-/** The type by the file's bytes, whatever its name says. A picture must decode to its end. */
-export async function inspectFile(kind: AttachmentKind, bytes: Buffer): Promise<Attachment['mime']> {
+/** The type by the file's bytes, whatever its name says, and the bytes to keep. A picture must decode to its end. */
+export async function inspectFile(
+  ownerId: string,
+  kind: AttachmentKind,
+  bytes: Buffer,
+): Promise<{ mime: Attachment['mime']; kept: Buffer }> {
   const found = await fileTypeFromBuffer(bytes).catch(() => undefined);
   const mime = ACCEPTED[kind].mimes.find((accepted) => accepted === found?.mime);
   if (!mime) throw new ApiError(415, { code: 'file_type', field: 'file', message: ACCEPTED[kind].message });
-  if (mime === 'application/pdf') return mime;
-  try {
-    await sharp(bytes, { failOn: 'error', limitInputPixels: MAX_MEGAPIXELS * 1e6 })
-      .resize(16, 16, { fit: 'fill' })
-      .raw()
-      .toBuffer();
-    return mime;
-  } catch {
-    const message = `That picture is damaged or over ${MAX_MEGAPIXELS} megapixels. Take or pick it again.`;
-    throw new ApiError(422, { code: 'file_damaged', field: 'file', message });
-  }
+  const kept = mime === 'application/pdf' ? bytes : await checkedPicture(ownerId, bytes);
+  if (kept) return { mime, kept };
+  const message = 'That picture is damaged or has too many pixels. Take it again, or pick a smaller one.';
+  throw new ApiError(422, { code: 'file_damaged', field: 'file', message });
 }

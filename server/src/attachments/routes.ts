@@ -88,17 +88,18 @@ async function store(
   bytes: Buffer,
 ): Promise<AttachmentRow> {
   const { db, clock, storage } = context;
+  const { mime, kept } = await inspectFile(ownerId, upload.kind, bytes);
   const file = {
     ...upload,
     ownerId,
-    mime: await inspectFile(upload.kind, bytes),
+    mime,
     linkToken: upload.linkToken ?? randomBytes(24).toString('base64url'),
     createdAt: upload.createdAt ?? toInstant(clock()),
     storageKey: `${stopFolder(ownerId, upload.stopId)}/${randomUUID()}`,
-    sizeBytes: bytes.length,
+    sizeBytes: kept.length,
   };
   await scheduleRemoval(db, file.storageKey, clock() + HOUR_MS);
-  await storage.put(file.storageKey, bytes);
+  await storage.put(file.storageKey, kept);
   const row = await writeAccount(db, ownerId, async ({ tx, user, revision }) => {
     const replayed = await admit(context, tx, user, upload, bytes);
     if (replayed) return replayed;

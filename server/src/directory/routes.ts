@@ -1,6 +1,4 @@
 import {
-  createFacilitySearch,
-  directoryEntry,
   directoryPageSchema,
   facilityTypeSchema,
   stateCodeSchema,
@@ -8,15 +6,16 @@ import {
   toStateCode,
   type DirectoryPage,
   type FacilityQuery,
-  type FacilitySearch,
 } from '@detention/core';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, gt } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { facilities } from '../db/tables/records';
 import type { Db } from '../db/types';
+import { createCapacity } from '../http/capacity';
 import type { App } from '../http/types';
 import { toRecord } from '../rows/models';
+import { createDirectorySearch } from './search';
 import { directoryRevision, isPreloaded } from './shared-rows';
 
 const PAGE_SIZE = 1_000;
@@ -42,20 +41,13 @@ async function pageSince(db: Db, since: number): Promise<DirectoryPage> {
   return { facilities: page.map((row) => toRecord('facility', row)), cursor, more: rows.length > PAGE_SIZE };
 }
 
-async function searchOver(db: Db, condition: SQL): Promise<FacilitySearch> {
-  const rows = await db.select().from(facilities).where(condition);
-  return createFacilitySearch(rows.map((row) => directoryEntry(toRecord('facility', row))));
-}
-
 export function registerDirectoryRoutes(app: App, { db }: Context): void {
-  // The app searches its own copy, so this is built only if another client asks.
-  let shared: { revision: number; search: FacilitySearch } | undefined;
+  const directory = createDirectorySearch(db);
+  const searching = createCapacity({ perAccount: 8, inAll: 64, noun: 'searches' });
+  app.addHook('onClose', async () => directory.close());
 
   async function search(ownerId: string, query: FacilityQuery): Promise<DirectoryPage> {
-    const revision = await directoryRevision(db);
-    if (shared?.revision !== revision) shared = { revision, search: await searchOver(db, isPreloaded) };
-    const own = await searchOver(db, eq(facilities.ownerId, ownerId));
-    const found = [...own(query, SEARCH_LIMIT + 1), ...shared.search(query, SEARCH_LIMIT + 1)];
+    const found = await searching(ownerId, () => directory.find(ownerId, query, SEARCH_LIMIT + 1));
     return { facilities: found.slice(0, SEARCH_LIMIT), cursor: 0, more: found.length > SEARCH_LIMIT };
   }
 

@@ -1,4 +1,4 @@
-import type { Problem } from '@detention/core';
+import { SECOND_MS, type Problem } from '@detention/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from './errors';
 
@@ -40,5 +40,8 @@ export function reportFailure(error: FastifyError, request: FastifyRequest): Fai
 
 export function answerFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, problem } = reportFailure(error, request);
+  if (error instanceof ApiError && error.retryAfterMs) {
+    void reply.header('retry-after', Math.ceil(error.retryAfterMs / SECOND_MS));
+  }
   void reply.code(status).header('cache-control', 'no-store').type('application/json').send(JSON.stringify(problem));
 }

@@ -5,6 +5,7 @@ export class ApiError extends Error {
   constructor(
     readonly statusCode: number,
     readonly problem: Problem,
+    readonly retryAfterMs?: number,
   ) {
     super(problem.message);
   }

@@ -1,16 +1,12 @@
 import { createRequire } from 'node:module';
-import { constants, getPriority, setPriority } from 'node:os';
 import { invoiceHtml, invoiceReference, PAPER, PAPER_COLORS, type Invoice, type InvoiceImages } from '@detention/core';
 import htmlToPdfmake from 'html-to-pdfmake';
 import { JSDOM } from 'jsdom';
 import pdfmake from 'pdfmake';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
+import { answerTasks } from '../helper-process';
 
 const RULE_WIDTH = 0.5;
-
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
-// Ctrl-C reaches this process too, while the server still needs it for the mail in flight.
-process.on('SIGINT', () => undefined);
 
 const fontFile = (face: string): string =>
   createRequire(import.meta.url).resolve(`pdfmake/fonts/Roboto/Roboto-${face}.ttf`);
@@ -34,13 +30,7 @@ pdfmake.setLocalAccessPolicy((path) => Object.values(roboto).includes(path));
 
 const { window } = new JSDOM('');
 
-export default async function renderPdf({
-  invoice,
-  images,
-}: {
-  invoice: Invoice;
-  images: InvoiceImages;
-}): Promise<Uint8Array> {
+async function renderPdf({ invoice, images }: { invoice: Invoice; images: InvoiceImages }): Promise<Uint8Array> {
   const [html, title] = [invoiceHtml(invoice, images), invoiceReference(invoice)];
   const content = htmlToPdfmake(html, { window, defaultStyles: { table: null, th: null, a: null } });
   return pdfmake
@@ -61,3 +51,5 @@ export default async function renderPdf({
     })
     .getBuffer();
 }
+
+answerTasks(renderPdf);

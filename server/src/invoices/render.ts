@@ -1,9 +1,12 @@
 import type { Invoice } from '@detention/core';
 import { eq } from 'drizzle-orm';
+import { printablePicture } from '../attachments/pictures';
 import type { Context } from '../context';
 import { attachments } from '../db/tables/records';
 import { printInvoice } from './pdf';
-import { PHOTO_BUDGET_BYTES, printablePhoto } from './photos';
+
+/** All of an invoice's photos. As a mail attachment that is about 8 MB, under the common limit of 10. */
+export const PHOTO_BUDGET_BYTES = 6_000_000;
 
 export async function renderInvoice({ db, storage }: Context, stopId: string, invoice: Invoice): Promise<Buffer> {
   const files = await db.select().from(attachments).where(eq(attachments.stopId, stopId));
@@ -11,9 +14,9 @@ export async function renderInvoice({ db, storage }: Context, stopId: string, in
     invoice.proofs.some((proof) => proof.attachmentId === id && proof.kind === 'bol'),
   );
   const photos: Record<string, string | null> = {};
-  for (const { id, storageKey } of printed) {
+  for (const { id, ownerId, storageKey } of printed) {
     const original = await storage.get(storageKey);
-    photos[id] = original && (await printablePhoto(original, PHOTO_BUDGET_BYTES / printed.length));
+    photos[id] = original && (await printablePicture(ownerId, original, PHOTO_BUDGET_BYTES / printed.length));
   }
   return printInvoice(invoice, { photos });
 }

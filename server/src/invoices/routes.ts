@@ -1,17 +1,16 @@
 import { buildInvoice, idSchema, invoiceBlockers, invoiceFileName } from '@detention/core';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { ApiError, tooManyRequests } from '../http/errors';
+import { createCapacity } from '../http/capacity';
+import { ApiError } from '../http/errors';
 import type { App } from '../http/types';
 import { loadStopDetail } from '../rows/stop-detail';
 import { toUser } from '../rows/user';
 import { renderInvoice } from './render';
 
-/** All accounts share one renderer, and brokers' emails wait on it too. */
-const MOST_RENDERS_PER_ACCOUNT = 4;
-
 export function registerInvoiceRoutes(app: App, context: Context): void {
-  const rendering = new Set<{ userId: string }>();
+  // All accounts share one renderer, and brokers' emails wait on it too.
+  const rendering = createCapacity({ perAccount: 4, inAll: 12, noun: 'invoices' });
 
   app.get(
     '/stops/:id/invoice.pdf',
@@ -20,14 +19,9 @@ export function registerInvoiceRoutes(app: App, context: Context): void {
       const detail = await loadStopDetail(context, context.db, user.id, id);
       const [blocker] = invoiceBlockers(detail);
       if (blocker) throw new ApiError(422, blocker);
-      if ([...rendering].filter(({ userId }) => userId === user.id).length >= MOST_RENDERS_PER_ACCOUNT) {
-        throw tooManyRequests('Your other invoices are still being made. Try again in a moment.');
-      }
       const nowMs = context.clock();
       const invoice = buildInvoice(detail, toUser(user, nowMs), { serverUrl: context.publicUrl, nowMs });
-      const turn = { userId: user.id };
-      rendering.add(turn);
-      const pdf = await renderInvoice(context, id, invoice).finally(() => rendering.delete(turn));
+      const pdf = await rendering(user.id, () => renderInvoice(context, id, invoice));
       return reply
         .type('application/pdf')
         .header('content-disposition', `attachment; filename="${invoiceFileName(invoice)}"`)

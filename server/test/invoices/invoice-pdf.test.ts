@@ -1,7 +1,7 @@
 import { aDetail } from '@detention/core/testing';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { PHOTO_BUDGET_BYTES } from '../../src/invoices/photos';
+import { PHOTO_BUDGET_BYTES } from '../../src/invoices/render';
 import { pdfPages } from '../mail/inbox';
 import { aPhoto, okBody, saveStop, startTestServer, uploadFile, type TestDriver, type TestServer } from '../support';
 
