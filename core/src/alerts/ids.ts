@@ -8,10 +8,11 @@ const REMINDER_KINDS = [
   'stillOpen',
 ] as const;
 const PROMPT_KINDS = ['logArrived', 'logDeparted'] as const;
+const ALERT_KINDS = [...REMINDER_KINDS, ...PROMPT_KINDS, 'proEnding'] as const;
 
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 export type PromptKind = (typeof PROMPT_KINDS)[number];
-export type AlertKind = ReminderKind | PromptKind;
+export type AlertKind = (typeof ALERT_KINDS)[number];
 
 /** One notification. Its text is fixed once scheduled, so it gives clock times and never "in 30 minutes". */
 export interface Alert {
@@ -34,6 +35,12 @@ export function alertId(kind: AlertKind, stopId: string, hour?: number): string 
 /** Null for a notification that is not one of ours. */
 export function alertSubject(id: string): AlertSubject | null {
   const [name, stopId] = id.split(':');
-  const kind = [...REMINDER_KINDS, ...PROMPT_KINDS].find((known) => known === name);
+  const kind = ALERT_KINDS.find((known) => known === name);
   return kind && stopId ? { kind, stopId } : null;
+}
+
+/** A prompt asks for a stamp. Every other alert only informs. */
+export function isPrompt(id: string): boolean {
+  const kind = alertSubject(id)?.kind;
+  return PROMPT_KINDS.some((prompt) => prompt === kind);
 }

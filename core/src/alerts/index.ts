@@ -1,3 +1,4 @@
 export * from './ids';
+export * from './on-screen';
 export * from './reminders';
 export * from './zone';

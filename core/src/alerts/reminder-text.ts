@@ -19,17 +19,23 @@ export function reminderText(
     title,
     body: facility ? `${facility.name}. ${rest}` : rest,
   });
-  const sayAppointment = (rest: string): Pick<Alert, 'title' | 'body'> =>
-    say(`Appointment at ${time(stop.appointmentAt ?? atMs)}`, rest);
+  const appointment = time(stop.appointmentAt ?? atMs);
+  const soon = `Appointment at ${appointment}`;
+  const reached = `Time for your ${appointment} appointment`;
   const { arrived } = standingStamps(stamps);
-  if (!arrived || !detention) return sayAppointment('Tap Arrived when you get there.');
+  if (!arrived || !detention) {
+    return kind === 'appointmentSoon'
+      ? say(soon, 'Tap Arrived when you get there.')
+      : say(reached, 'Arrived is not logged yet. If you are there, tap it now.');
+  }
 
   const { freeEndsMs, payCents, billableMin } = detention;
   const rate = formatRate(stop.rateCents);
   switch (kind) {
     case 'appointmentSoon':
+      return say(soon, `Free time runs from then until ${time(freeEndsMs)}.`);
     case 'appointment':
-      return sayAppointment(`Free time runs from then until ${time(freeEndsMs)}.`);
+      return say(reached, `Free time has started, and runs until ${time(freeEndsMs)}.`);
     case 'onSite':
       return say(`On site since ${time(arrived.at)}`, `Free until ${time(freeEndsMs)}, then ${rate}.`);
     case 'noticeDue':

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { Obstacle } from '@/stores/alerts/permissions';
 
 interface ObstacleWords {
@@ -32,12 +33,17 @@ export const OBSTACLE_WORDS: Record<Obstacle, ObstacleWords> = {
 
 export const IN_A_BROWSER = "Allow location for this site in your browser's settings.";
 
-/** Comes before the system's own request, as both stores require. */
-export const ALWAYS_EXPLANATION = {
-  title: 'Allow location all the time',
-  message:
-    'Detention Pay uses your location, even when the app is closed, to ask you to log Arrived and Departed at your ' +
-    'current stop. Your route is not recorded. Next, choose "Always" or "Allow all the time".',
-  label: 'Continue',
-  dismiss: 'Not now',
-};
+const ALWAYS_REASON =
+  'Detention Pay uses your location, even when the app is closed, to ask you to log Arrived and Departed at your ' +
+  'current stop. Your route is not recorded.';
+
+/** Comes before the system's own request. Google wants a way to decline it; Apple allows none, and no steering. */
+export function alwaysExplanation(): { title: string; message: string; label: string; dismiss: string | null } {
+  const isApple = Platform.OS === 'ios';
+  return {
+    title: 'Auto-detect and your location',
+    message: isApple ? ALWAYS_REASON : `${ALWAYS_REASON} Next, choose "Allow all the time".`,
+    label: 'Continue',
+    dismiss: isApple ? null : 'Not now',
+  };
+}

@@ -3,7 +3,10 @@ import { usePaywall } from '@/components/Paywall/usePaywall';
 import { ask, confirm } from '@/components/ui/Dialog';
 import { obstacleTo, TOGGLE_FEATURES, type Obstacle, type Toggle } from '@/stores/alerts/permissions';
 import { useAccount, useEntitlement, useUser } from '@/stores/hooks';
-import { ALWAYS_EXPLANATION, IN_A_BROWSER, OBSTACLE_WORDS } from './permission-words';
+import { alwaysExplanation, IN_A_BROWSER, OBSTACLE_WORDS } from './permission-words';
+
+const OPEN_SETTINGS = { value: 'settings', label: 'Open Settings' } as const;
+const TURN_OFF = { value: 'off', label: 'Turn it off', kind: 'secondary' } as const;
 
 interface ToggleState {
   isOn: boolean;
@@ -39,13 +42,14 @@ export function useAlertToggles(): AlertToggles {
     if (obstacle === null || obstacle === 'locked') return;
     const { need, why, inSettings } = OBSTACLE_WORDS[obstacle];
     const { openSettings } = device.permissions;
-    const wantsSettings = await ask({
+    const choice = await ask({
       title: `${toggle === 'autoDetect' ? 'Auto-detect needs' : 'Reminders need'} ${need}`,
       message: `${why} ${openSettings ? inSettings : IN_A_BROWSER} Then turn it on again.`,
-      choices: openSettings ? [{ value: true, label: 'Open Settings' }] : [],
+      choices: [...(openSettings ? [OPEN_SETTINGS] : []), ...(stateOf(toggle).pausedBy ? [TURN_OFF] : [])],
       dismiss: openSettings ? 'Not now' : 'OK',
     });
-    if (wantsSettings) await openSettings?.();
+    if (choice === 'settings') await openSettings?.();
+    if (choice === 'off') await alerts.turnOff(toggle);
   }
 
   return {
@@ -54,7 +58,7 @@ export function useAlertToggles(): AlertToggles {
     lacksNotifications: isKnown && grants.notifications !== 'granted',
     turnOn: (toggle) =>
       gate(TOGGLE_FEATURES[toggle], async () =>
-        explainRefusal(toggle, await alerts.turnOn(toggle, () => confirm(ALWAYS_EXPLANATION))),
+        explainRefusal(toggle, await alerts.turnOn(toggle, () => confirm(alwaysExplanation()))),
       ),
     allowNotifications: async () => explainRefusal('reminders', await alerts.permissions.ask('reminders')),
   };

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 import type { ScreenProps } from '@/components/routes';
+import { LegalLinks } from '@/components/shared/LegalLinks';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EMAIL_INPUT, FormText } from '@/components/ui/TextField';
@@ -36,7 +37,10 @@ export function CredentialsScreen({ route, navigation }: ScreenProps<'SignIn' | 
       <PasswordField control={form.control} name="password" label="Password" isNew={isNew} onSubmit={submit} />
       <Button label={isNew ? 'Create account' : 'Sign in'} onPress={submit} />
       {isNew ? (
-        <Button kind="quiet" label="I already have an account" onPress={() => navigation.goBack()} />
+        <>
+          <Button kind="quiet" label="I already have an account" onPress={() => navigation.goBack()} />
+          <LegalLinks serverUrl={session.device.serverUrl} />
+        </>
       ) : (
         <>
           <Button kind="secondary" label="Sign up" onPress={() => navigation.navigate('SignUp')} />

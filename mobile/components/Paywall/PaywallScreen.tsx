@@ -1,7 +1,7 @@
 import type { BillingPlan } from '@detention/core';
 import { useState, type ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/components/routes';
+import { LegalLinks, LINK_STYLE } from '@/components/shared/LegalLinks';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { HeaderButton } from '@/components/ui/Header';
@@ -28,7 +28,6 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 
   const offers = offer?.kind === 'plans' ? offer.plans : [];
   const chosen = offers.find(({ plan }) => plan === wanted) ?? offers[0];
-  const openPage = (path: string): Promise<unknown> => Linking.openURL(device.serverUrl + path);
 
   return (
     <Screen
@@ -64,16 +63,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
           </Text>
         </>
       )}
-      <View style={styles.links}>
-        <Button kind="quiet" label="Restore purchases" disabled={isBusy} onPress={restore} style={styles.link} />
-        <Button kind="quiet" label="Terms" onPress={() => openPage('/terms')} style={styles.link} />
-        <Button kind="quiet" label="Privacy" onPress={() => openPage('/privacy')} style={styles.link} />
-      </View>
+      <LegalLinks serverUrl={device.serverUrl}>
+        <Button kind="quiet" label="Restore purchases" disabled={isBusy} onPress={restore} style={LINK_STYLE} />
+      </LegalLinks>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -10 },
-  link: { paddingHorizontal: 9 },
-});

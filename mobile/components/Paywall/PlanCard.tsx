@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppNavigation } from '@/components/routes';
+import { LegalLinks } from '@/components/shared/LegalLinks';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { Columns, Row } from '@/components/ui/Row';
@@ -10,7 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { useAccount, useEntitlement, useUser } from '@/stores/hooks';
 import { BillingProblem } from './BillingProblem';
 import { OutcomeBanner } from './OutcomeBanner';
-import { planStatus, STORE_PAGES } from './plan-status';
+import { planStatus } from './plan-status';
+import { isFromUnnamedStore, storePageOf } from './store-pages';
 
 export function PlanCard(): ReactElement {
   const { device, billing } = useAccount();
@@ -20,7 +22,7 @@ export function PlanCard(): ReactElement {
   const hasUnreported = useStore(billing.store, ({ unreported }) => unreported.length > 0);
   const { title, detail } = planStatus(user, isPro, device.timeZone());
   const { subscription } = user;
-  const page = subscription && STORE_PAGES[subscription.store];
+  const page = storePageOf(subscription);
 
   return (
     <Card title="Plan">
@@ -52,7 +54,13 @@ export function PlanCard(): ReactElement {
           onPress={() => Linking.openURL(page.url)}
         />
       )}
+      {isFromUnnamedStore(subscription) && (
+        <Text variant="small" color="secondary">
+          Change or cancel it on the phone where you subscribed.
+        </Text>
+      )}
       {isPro && subscription?.store === 'local' && <TestControls />}
+      <LegalLinks serverUrl={device.serverUrl} />
     </Card>
   );
 }

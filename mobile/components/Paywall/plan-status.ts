@@ -1,16 +1,4 @@
-import { formatDate, type BillingStore, type Subscription, type User } from '@detention/core';
-
-interface StorePage {
-  name: string;
-  url: string;
-}
-
-/** Where a driver changes plan, cancels or fixes a payment. */
-export const STORE_PAGES: Record<BillingStore, StorePage | null> = {
-  apple: { name: 'the App Store', url: 'https://apps.apple.com/account/subscriptions' },
-  google: { name: 'Google Play', url: 'https://play.google.com/store/account/subscriptions' },
-  local: null,
-};
+import { formatDate, type Subscription, type User } from '@detention/core';
 
 export interface PlanStatus {
   title: string;

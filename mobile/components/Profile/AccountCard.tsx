@@ -28,7 +28,7 @@ export function AccountCard(): ReactElement {
       title: 'Delete your account for good?',
       message:
         'Every stop, photo, claim and rating goes, from this phone and from the server, and no more notices are sent. ' +
-        'A Pro subscription goes on until you cancel it in the App Store or Google Play.',
+        'A Pro subscription goes on until you cancel it in the store where you bought it.',
       label: 'Delete everything',
       kind: 'danger',
     });

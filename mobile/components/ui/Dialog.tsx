@@ -11,8 +11,8 @@ export interface Question<Value> {
   title: string;
   message?: string;
   choices: { value: Value; label: string; kind?: ButtonKind; icon?: IconName }[];
-  /** The way out, which answers null. Defaults to "Cancel". */
-  dismiss?: string;
+  /** The way out, which answers null. Defaults to "Cancel", and null leaves none. */
+  dismiss?: string | null;
 }
 
 interface Asked {
@@ -53,9 +53,9 @@ export function DialogHost(): ReactElement | null {
   if (!asked) return null;
   const { title, message, choices, dismiss = 'Cancel' } = asked.question;
   return (
-    <Overlay title={title} onClose={() => asked.answer(null)}>
+    <Overlay title={title} onClose={() => dismiss && asked.answer(null)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
-        <Card style={styles.dialog}>
+        <Card style={[styles.dialog, !dismiss && styles.withoutDismiss]}>
           <View style={styles.words}>
             <Text variant="title" role="heading" aria-level={2}>
               {title}
@@ -65,7 +65,7 @@ export function DialogHost(): ReactElement | null {
           {choices.map(({ value, ...button }) => (
             <Button key={button.label} {...button} onPress={() => asked.answer(value)} />
           ))}
-          <Button kind="quiet" label={dismiss} onPress={() => asked.answer(null)} />
+          {dismiss && <Button kind="quiet" label={dismiss} onPress={() => asked.answer(null)} />}
         </Card>
       </ScrollView>
     </Overlay>
@@ -95,5 +95,6 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: 56,
   },
   dialog: { width: '100%', maxWidth: 420, padding: 18, paddingBottom: 8 },
+  withoutDismiss: { paddingBottom: 18 },
   words: { gap: 6, marginBottom: 6 },
 }));

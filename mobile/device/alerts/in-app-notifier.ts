@@ -1,4 +1,4 @@
-import { alertSubject, SECOND_MS, type Alert, type Clock } from '@detention/core';
+import { SECOND_MS, withArrival, type Alert, type Clock } from '@detention/core';
 import type { Notifier } from './ports';
 
 /** Keeps notifications for the app to draw. They last as long as the page. */
@@ -18,9 +18,7 @@ export function createInAppNotifier(clock: Clock): Required<Notifier> {
     const due = [...waiting.values()].filter(({ atMs }) => atMs <= clock()).sort((a, b) => a.atMs - b.atMs);
     for (const alert of due) {
       waiting.delete(alert.id);
-      // They cover the screen, so a stop has only its newest.
-      const stopId = alertSubject(alert.id)?.stopId;
-      setShown([...shown.filter(({ id }) => alertSubject(id)?.stopId !== stopId), alert]);
+      setShown(withArrival(shown, alert));
     }
     clearTimeout(timer);
     if (waiting.size > 0) timer = setTimeout(deliverDue, SECOND_MS);

@@ -32,7 +32,7 @@ describe.each(['ios', 'android'] as const)('reminders on %s', (system) => {
     waitUntil(chicago('13:00'));
     expect(phone.seen).toEqual([
       'Appointment at 8:00 AM CST',
-      'Appointment at 8:00 AM CST',
+      'Time for your 8:00 AM CST appointment',
       'On site since 8:00 AM CST',
       'Free time ends at 10:00 AM CST',
       'Free time ended at 10:00 AM CST',
@@ -78,7 +78,7 @@ describe.each(['ios', 'android'] as const)('reminders on %s', (system) => {
     expect(waiting()).not.toEqual([]);
     await end(arrived);
     await arrived.app.settle();
-    expect([waiting(), showing().filter((title) => !title.startsWith('Appointment'))]).toEqual([[], []]);
+    expect([waiting(), showing().filter((title) => !/appointment/i.test(title))]).toEqual([[], []]);
   });
 
   it('leave only the open-stop reminder when switched off or locked, and come back with Pro', async () => {

@@ -61,6 +61,7 @@ it('acceptance check 10: denying always-on location leaves the toggle off, and e
   await press('switch', /Auto-detect arrival/);
   await screen.findByText(/even when the app is closed/, {}, PATIENT);
   expect(phone.prompts).toEqual(['notifications', 'foreground']);
+  expect(screen.queryByRole('button', { name: /Not now|Cancel/ })).toBeNull();
   await press('button', 'Continue');
 
   await screen.findByText('Auto-detect needs always-on location', {}, PATIENT);

@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { PaywallScreen } from '@/components/Paywall/PaywallScreen';
 import { PlanCard } from '@/components/Paywall/PlanCard';
@@ -29,7 +29,7 @@ function openApp({ isPro = false, subscription = null } = {}) {
   const user = aUser({ subscription, proExpiresAt: subscription?.endsAt ?? null });
   const profile = createStore(() => ({ user, access: { isPro, can: {} } }));
   const account = {
-    device: { billing: { store: 'apple' }, timeZone: () => 'America/Chicago' },
+    device: { serverUrl: 'https://pay.example', billing: { store: 'apple' }, timeZone: () => 'America/Chicago' },
     profile: { store: profile, canUse: () => profile.getState().access.isPro },
     sync: { store: createStore(() => ({ reachable: true })) },
     billing: {
@@ -130,7 +130,23 @@ describe('the plan card', () => {
     expect(screen.queryByText('Refund')).toBeNull();
   });
 
-  test('leads to the store that sold the subscription, whichever phone this is', async () => {
+  test('gives a subscriber the terms and the privacy policy', async () => {
+    openApp({ isPro: true, subscription: bought('active') });
+    await tap('Terms');
+    await tap('Privacy');
+    expect(Linking.openURL).toHaveBeenCalledWith('https://pay.example/terms');
+    expect(Linking.openURL).toHaveBeenCalledWith('https://pay.example/privacy');
+  });
+
+  test('never names Google Play on an iPhone', async () => {
+    openApp({ isPro: true, subscription: bought('grace', 'google') });
+    await screen.findByText(/on the phone where you subscribed/);
+    expect(screen.queryByText(/Google/)).toBeNull();
+    expect(screen.queryByText('Update')).toBeNull();
+  });
+
+  test('leads to Google Play on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
     openApp({ isPro: true, subscription: bought('active', 'google') });
     await tap('Manage in Google Play');
     expect(Linking.openURL).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');

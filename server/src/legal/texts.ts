@@ -20,7 +20,7 @@ export const TERMS: LegalText = {
       'Pro keeps those two, and adds invoices emailed for you, follow-up notices, the ELD log and all scores.',
     ],
     'Paying for Pro': [
-      'Pro is a monthly or yearly subscription, billed by the App Store or Google Play at the price shown before you buy. It renews each period, and a free trial turns into a paid period, unless you cancel in that store at least 24 hours before.',
+      'Pro is a monthly or yearly subscription, billed by your phone’s app store at the price shown before you buy. It renews each period, and a free trial turns into a paid period, unless you cancel in that store at least 24 hours before.',
       'After you cancel, Pro lasts to the end of the paid period. Refunds go through the store, and a refund ends Pro. Deleting the app or your account does not cancel a subscription.',
       'A subscription belongs to one account. Once that account is deleted, you can restore it to a new one. When Pro ends, your records stay and follow-up notices pause.',
     ],
