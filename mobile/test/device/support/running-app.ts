@@ -18,7 +18,9 @@ jest.mock('@/sync/rounds', () => ({ repeatWithBackoff: () => ({ run: async () =>
 export async function launchApp(user?: Partial<User>) {
   const device = startProcess();
   reportFence();
-  const session = await jest.requireActual<typeof import('@/stores/account/session')>('@/stores/session').openSession(device);
+  const session = await jest
+    .requireActual<typeof import('@/stores/account/session')>('@/stores/account/session')
+    .openSession(device);
   if (user) {
     mockUser = aUser({ reminders: false, ...user });
     await session.signIn({ email: mockUser.email, password: 'not checked here' });
