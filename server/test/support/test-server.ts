@@ -18,6 +18,7 @@ import { createLog } from '../../src/log';
 import { call, signUpAt } from './client';
 import { openTestDatabase } from './database';
 import { withFaults, type FaultPicker } from './faults';
+import { loadSnapshot, takeSnapshot, upgradeFrom, type Snapshot } from './snapshot';
 
 export interface TestServerOptions {
   /** Stops the clock at this instant until the test moves it. */
@@ -33,6 +34,8 @@ export interface TestServerOptions {
   /** False leaves the directory empty, which starts sooner. */
   preload?: boolean;
   logTo?: DestinationStream;
+  /** Starts on a database of the first release, which is then migrated. */
+  upgradedFrom?: Snapshot;
 }
 
 function movableClock(source: Clock) {
@@ -62,10 +65,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...options.settings,
   });
   const log = createLog(config, options.logTo);
+  const database = await openTestDatabase(log);
+  if (options.upgradedFrom) await upgradeFrom(database.db, dataDir, options.upgradedFrom);
   const context = await openContext(config, {
     log,
     clock: clock.now,
-    database: await openTestDatabase(log),
+    database,
     passwords: argon2idHasher({ memoryCost: 8, timeCost: 1 }),
   });
   if (options.preload !== false) await preloadDirectory(context);
@@ -92,6 +97,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     clock,
     /** Asked about every request from now on; null ends the faults. */
     setFaults: (picker: FaultPicker | null) => void (faults = picker),
+    backUp: () => takeSnapshot(context.db, dataDir),
+    restore: (backup: Snapshot) => loadSnapshot(context.db, dataDir, backup),
     runJobs: jobs.runOnce,
     signUp: (email?: string) => signUpAt(url, email),
     /** A request with no account. */

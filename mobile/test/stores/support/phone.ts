@@ -3,12 +3,17 @@ import type { Credentials, StampKind } from '@detention/core';
 import type { TestServer } from '@detention/server/testing';
 import type { Device } from '@/device/ports';
 import { openSession } from '@/stores/account/session';
-import { createFakeDevice, createHardware } from './fake-device';
+import { createFakeDevice, createHardware, type Hardware } from './fake-device';
 
 /** The app's real stores, outbox and SQL on a fake phone, signed in to the test server. */
 export async function startPhone(server: TestServer, { email, password }: Credentials, parts: Partial<Device> = {}) {
-  const hardware = createHardware(server.url, server.clock.now);
+  const phone = await launchOn(createHardware(server.url, server.clock.now), parts);
+  await phone.session.signIn({ email, password });
+  return phone;
+}
 
+/** Starts the app on whatever the hardware already holds. */
+export async function launchOn(hardware: Hardware, parts: Partial<Device> = {}) {
   async function launch() {
     let isAlive = true;
     const { promise: killed, resolve } = withResolvers();
@@ -22,7 +27,6 @@ export async function startPhone(server: TestServer, { email, password }: Creden
   }
 
   let run = await launch();
-  await run.session.signIn({ email, password });
 
   const phone = {
     hardware,

@@ -1,0 +1,75 @@
+import { readFile } from 'node:fs/promises';
+import { finalDetention, isClaimOutdated } from '@detention/core';
+import { chicago } from '@detention/core/testing';
+import { aPhoto, okBody, RELEASED_SERVER, startTestServer, TEST_PASSWORD } from '@detention/server/testing';
+import { afterAll, describe, expect, test } from 'vitest';
+import { createHardware } from './support/fake-device';
+import { launchOn } from './support/phone';
+
+const server = await startTestServer({
+  upgradedFrom: RELEASED_SERVER,
+  now: chicago('11:00', '2027-01-08'),
+  preload: false,
+});
+const hardware = createHardware(server.url, server.clock.now);
+hardware.sqlite.exec(await readFile(new URL('../fixtures/phone-1.sql', import.meta.url), 'utf8'));
+for (const [id] of hardware.sqlite.exec("SELECT id FROM latest WHERE type = 'attachment'")[0].values) {
+  hardware.files.set(id, new Blob([await aPhoto()], { type: 'image/jpeg' }));
+}
+const login = { email: 'driver@example.com', password: TEST_PASSWORD };
+const { user, ...tokens } = okBody(await server.request('POST', '/auth/login', login));
+hardware.tokens = { userId: user.id, ...tokens };
+
+server.setFaults(() => ({ drop: 'before' }));
+const phone = await launchOn(hardware);
+afterAll(async () => {
+  phone.kill();
+  await server.close();
+});
+
+async function stopsByLoad() {
+  return Object.fromEntries((await phone.account.lists.stops(10)).map((detail) => [detail.stop.loadNo, detail]));
+}
+
+describe.each([
+  ['with no signal', async () => undefined],
+  [
+    'after its first sync',
+    async () => {
+      server.setFaults(null);
+      await phone.sync();
+      await server.runJobs();
+      await phone.sync();
+      expect(phone.unsent).toEqual([]);
+    },
+  ],
+])('the phone database of the first release, %s', (_, prepare) => {
+  test('has every stop, stamp and photo, at the same pay', async () => {
+    await prepare();
+    const stops = await stopsByLoad();
+    const summaries = Object.entries(stops).map(([loadNo, detail]) => [
+      loadNo,
+      detail.stamps.length,
+      detail.attachments.length,
+      finalDetention(detail)?.payCents,
+    ]);
+    expect(summaries).toEqual([
+      ['UNSENT', 2, 1, undefined],
+      ['QUEUED', 4, 0, 22_500],
+      ['SELF-SENT', 4, 0, 22_500],
+      ['OPEN', 4, 1, 22_500],
+      ['PART-PAID', 4, 0, 22_500],
+    ]);
+    expect(phone.account.profile.store.getState().user).toMatchObject({ name: 'Test Driver', defaultFreeMin: 90 });
+    expect([hardware.files.size, hardware.reportedErrors]).toEqual([2, []]);
+  });
+
+  test('has every claim, and none is outdated', async () => {
+    const stops = await stopsByLoad();
+    expect(stops['PART-PAID'].claim).toMatchObject({ status: 'paid', paidCents: 15_025 });
+    for (const loadNo of ['OPEN', 'SELF-SENT', 'QUEUED']) {
+      expect(stops[loadNo].claim, loadNo).toMatchObject({ status: 'open', amountCents: 22_500 });
+      expect(isClaimOutdated(stops[loadNo]), loadNo).toBe(false);
+    }
+  });
+});

@@ -1,0 +1,59 @@
+import { recordListsSchema } from '@detention/core';
+import { chicago } from '@detention/core/testing';
+import { afterAll, expect, test } from 'vitest';
+import { pdfPages, startInbox } from '../mail/inbox';
+import { okBody, RELEASED_SERVER, startTestServer, TEST_PASSWORD } from '../support';
+
+const inbox = await startInbox();
+const server = await startTestServer({
+  upgradedFrom: RELEASED_SERVER,
+  now: chicago('11:00', '2027-01-08'),
+  preload: false,
+  settings: { SMTP_URL: inbox.url, MAIL_FROM: 'notices@pay.example' },
+});
+afterAll(() => Promise.all([server.close(), inbox.close()]));
+
+const login = { email: 'driver@example.com', password: TEST_PASSWORD };
+const { accessToken } = okBody(await server.request('POST', '/auth/login', login));
+const get = (path: string) => server.request('GET', path, undefined, { authorization: `Bearer ${accessToken}` });
+const { user, records } = okBody(await get('/sync'));
+const claimOf = (loadNo: string) => records.claim.find((claim) => claim.loadNo === loadNo);
+
+test('the database of the first release opens with every record', () => {
+  const { tables } = RELEASED_SERVER;
+  const ids = (list) => list.map(({ id }) => id).sort();
+  expect(recordListsSchema.safeParse(records).error).toBeUndefined();
+  for (const [type, table] of Object.entries({
+    facility: 'facilities',
+    pin: 'pins',
+    broker: 'brokers',
+    stop: 'stops',
+    stamp: 'stamps',
+    attachment: 'attachments',
+    advanceNotice: 'advance_notices',
+    claim: 'claims',
+    rating: 'ratings',
+  })) {
+    expect(ids(records[type]), type).toEqual(ids(tables[table]));
+  }
+  expect(user).toMatchObject({ company: 'Example Hauling LLC', plan: 'pro' });
+});
+
+test('its claims keep their totals', () => {
+  expect(claimOf('OPEN')).toMatchObject({ status: 'open', amountCents: 22_500, noticesSent: 1 });
+  expect(claimOf('PART-PAID')).toMatchObject({ status: 'paid', amountCents: 22_500, paidCents: 15_025 });
+  expect(claimOf('SELF-SENT')).toMatchObject({ status: 'open', amountCents: 22_500, selfSent: true });
+});
+
+test('its proof links still open', async () => {
+  const { status, headers } = await server.request('GET', `/proof/${records.attachment[0].linkToken}`);
+  expect([status, headers.get('content-type')]).toEqual([200, 'image/jpeg']);
+});
+
+test('its open claim gets the next notice, with the invoice as it was sent', async () => {
+  server.clock.set(chicago('13:00', '2027-01-08'));
+  await server.runJobs();
+  const mail = inbox.mailTo('ap@broker.example');
+  expect(mail.map(({ subject }) => subject)).toEqual([expect.stringMatching(/Second Notice.*OPEN.*\$225\.00/)]);
+  expect((await pdfPages(mail[0].attachments[0].content))[0]).toMatch(/Example Factoring/);
+});
