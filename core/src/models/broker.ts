@@ -1,11 +1,28 @@
 import { z } from 'zod';
-import { emailSchema, idSchema, orNull, textSchema, versionsSchema } from './fields';
+import { joinAddresses, splitAddresses } from '../text/addresses';
+import { emailSchema, idSchema, MAX_RECIPIENTS, orNull, recipientsSchema, textSchema, versionsSchema } from './fields';
 
 export const brokerSchema = z.object({
   id: idSchema,
   name: textSchema(100).min(1, 'Enter the broker name.'),
+  /** Where invoices go, along with `moreEmails`. */
   email: emailSchema,
+  moreEmails: orNull(recipientsSchema),
+  /** Where advance notices go, if not to the same people. */
+  noticeEmail: orNull(recipientsSchema),
   mcNumber: orNull(textSchema(40)),
   versions: versionsSchema.default({}),
 });
 export type Broker = z.infer<typeof brokerSchema>;
+
+export type InvoiceContacts = Pick<Broker, 'email' | 'moreEmails'>;
+
+export function invoiceRecipients({ email, moreEmails }: InvoiceContacts): string {
+  return joinAddresses(splitAddresses(joinAddresses([email, moreEmails])).slice(0, MAX_RECIPIENTS));
+}
+
+/** Undoes `invoiceRecipients`. */
+export function invoiceContacts(recipients: string): InvoiceContacts {
+  const [email, ...others] = splitAddresses(recipients);
+  return { email, moreEmails: joinAddresses(others) || null };
+}

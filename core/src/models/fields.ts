@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { joinAddresses, readAddresses, splitAddresses } from '../text/addresses';
 
 export const MAX_RATE_CENTS = 50_000;
 export const MAX_FREE_MIN = 600;
@@ -33,13 +34,25 @@ export function blankAsNull<Input>(schema: z.ZodType<string | null, Input>): z.Z
   return schema.transform((text) => text || null);
 }
 
+export const MAX_RECIPIENTS = 3;
+
 const EMAIL_HINT = 'Enter an email address like name@example.com.';
-export const emailSchema = z
-  .string(EMAIL_HINT)
-  .trim()
-  .toLowerCase()
-  .max(254, { abort: true, error: EMAIL_HINT })
-  .regex(z.regexes.email, EMAIL_HINT);
+const isPlainAddress = (text: string): boolean => text.length <= 254 && z.regexes.email.test(text);
+
+/** Addresses as people type or paste them. Once parsed they are bare, and joined by `joinAddresses`. */
+function addressesSchema(most: number, tooMany: string): z.ZodString {
+  return z
+    .string(EMAIL_HINT)
+    .trim()
+    .toLowerCase()
+    .max(600, { abort: true, error: EMAIL_HINT })
+    .overwrite((text) => (isPlainAddress(text) ? text : joinAddresses(readAddresses(text) ?? [])))
+    .refine((list) => splitAddresses(list).every(isPlainAddress), { abort: true, error: EMAIL_HINT })
+    .refine((list) => splitAddresses(list).length <= most, tooMany);
+}
+
+export const emailSchema = addressesSchema(1, 'Enter just one address here.');
+export const recipientsSchema = addressesSchema(MAX_RECIPIENTS, `Enter at most ${MAX_RECIPIENTS} addresses.`);
 
 export const rateCentsSchema = z
   .int('The rate must be whole cents.')

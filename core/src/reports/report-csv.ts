@@ -9,6 +9,14 @@ const FORMULA_START = /^[=+\-@\t\r]/;
 /** Without it Excel reads accented names in the wrong encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
+const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}';
+/** What a spreadsheet takes for a number, a date, a time or a truth value. */
+const READS_AS_VALUE = new RegExp(`^(true|false|(?=.*\\d)([\\d\\s.,:/$%()e+-]|[ap]m?$|${MONTH}(?![a-z]))+)$`, 'i');
+/** The only such text that it shows again as it was. */
+const SHORT_WHOLE_NUMBER = /^[1-9]\d{0,10}$/;
+
+const textCell = (text: string): string =>
+  READS_AS_VALUE.test(text) && !SHORT_WHOLE_NUMBER.test(text) ? `'${text}` : text;
 const dollars = (cents: number): string => (cents / 100).toFixed(2);
 const dayCell = (day: DayNumber | null): string => (day === null ? '' : isoDay(day));
 
@@ -36,9 +44,7 @@ export function taxReportCsv({ year, lines, total }: TaxReport): string {
     [...texts, `Billed in ${year} (USD)`, `Paid in ${year} (USD)`],
     ...lines.map(({ claim, billedOn, paidOn, billedCents, paidCents }) => [
       claim.invoiceNo,
-      claim.loadNo,
-      claim.brokerName,
-      claim.facilityName,
+      ...[claim.loadNo, claim.brokerName, claim.facilityName].map(textCell),
       claim.status,
       dayCell(billedOn),
       dayCell(paidOn),

@@ -1,3 +1,4 @@
+export * from './addresses';
 export * from './format';
 export * from './typed-numbers';
 export * from './words';

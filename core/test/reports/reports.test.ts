@@ -136,6 +136,13 @@ describe('reports', () => {
     expect(rowsOf(csv)[1][2]).toBe(`'${brokerName}`);
   });
 
+  it.each([
+    ...['0048213', '12E3', '1234567890123456', '3-14', 'MAR15', '1,200', '10.50', '5PM'].map((no) => [no, `'${no}`]),
+    ...['48213', 'L-0048213', '48213B'].map((no) => [no, no]),
+  ])('keep the load number %s from turning into another value', (loadNo, cell) => {
+    expect(rowsOf(taxReportCsv(taxReport(dateClaims([aClaim({ loadNo })], CHICAGO), 2027)))[1][1]).toBe(cell);
+  });
+
   it('keep markup as text in the printed report', () => {
     const report = taxReport(dateClaims([aClaim({ brokerName: '<img src=x>' })], CHICAGO), 2027);
     const html = taxReportHtml(report, aUser({ company: '<b>Co</b>' }), CHICAGO);

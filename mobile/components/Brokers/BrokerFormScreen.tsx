@@ -1,7 +1,15 @@
-import { blankAsNull, brokerSchema, type Broker } from '@detention/core';
+import {
+  blankAsNull,
+  brokerSchema,
+  invoiceContacts,
+  invoiceRecipients,
+  recipientsSchema,
+  type Broker,
+} from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 import { returnToPlan, useAppNavigation, type ScreenProps } from '@/components/routes';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,9 +19,11 @@ import { CODE_INPUT, EMAIL_INPUT, FormText } from '@/components/ui/TextField';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useAccount, useRecord } from '@/stores/hooks';
 
-const formSchema = brokerSchema
-  .pick({ name: true, email: true })
-  .extend({ mcNumber: blankAsNull(brokerSchema.shape.mcNumber) });
+const formSchema = brokerSchema.pick({ name: true }).extend({
+  email: recipientsSchema,
+  noticeEmail: blankAsNull(z.string().trim()).pipe(recipientsSchema.nullable()),
+  mcNumber: blankAsNull(brokerSchema.shape.mcNumber),
+});
 
 export function BrokerFormScreen({ route }: ScreenProps<'BrokerForm'>): ReactElement {
   const broker = useRecord('broker', route.params?.brokerId);
@@ -30,11 +40,17 @@ function BrokerForm({ broker, pick }: { broker: Broker | null; pick?: boolean })
   const { planning } = useAccount();
   const form = useForm({
     resolver: zodResolver(formSchema),
-    values: { name: broker?.name ?? '', email: broker?.email ?? '', mcNumber: broker?.mcNumber ?? '' },
+    values: {
+      name: broker?.name ?? '',
+      email: broker ? invoiceRecipients(broker) : '',
+      noticeEmail: broker?.noticeEmail ?? '',
+      mcNumber: broker?.mcNumber ?? '',
+    },
     resetOptions: { keepDirtyValues: true },
   });
   const submit = useSubmit(form, async (details, changes) => {
-    const brokerId = await planning.saveBroker(broker ? changes : details, broker);
+    const { email, ...others } = broker ? changes : details;
+    const brokerId = await planning.saveBroker({ ...others, ...(email && invoiceContacts(email)) }, broker);
     if (pick) returnToPlan(navigation, { brokerId });
     else navigation.goBack();
   });
@@ -46,7 +62,15 @@ function BrokerForm({ broker, pick }: { broker: Broker | null; pick?: boolean })
           control={form.control}
           name="email"
           label="Broker email"
-          hint="Notices and invoices go here."
+          hint="Invoices go here. Up to three, with commas."
+          {...EMAIL_INPUT}
+          autoComplete="off"
+        />
+        <FormText
+          control={form.control}
+          name="noticeEmail"
+          label="Email for advance notices (optional)"
+          hint="Such as your dispatch contact, if that is somebody else."
           {...EMAIL_INPUT}
           autoComplete="off"
         />

@@ -68,7 +68,15 @@ export const pins = pgTable(
 
 export const brokers = pgTable(
   'brokers',
-  { ...syncedColumns, name: text().notNull(), email: text().notNull(), mcNumber: text(), ...versionsColumn },
+  {
+    ...syncedColumns,
+    name: text().notNull(),
+    email: text().notNull(),
+    moreEmails: text(),
+    noticeEmail: text(),
+    mcNumber: text(),
+    ...versionsColumn,
+  },
   (table) => [index().on(table.ownerId, table.revision)],
 );
 
