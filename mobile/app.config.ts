@@ -19,8 +19,8 @@ const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
   // Firebase's Swift packages refuse static frameworks, so it comes through CocoaPods.
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
 ];
+const firebaseLinking = { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] };
 
 const config: ExpoConfig = {
   name: 'Detention Pay',
@@ -46,7 +46,13 @@ const config: ExpoConfig = {
     // A restored backup would give two phones one device id and one outbox. The server restores an account.
     allowBackup: false,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_EXTERNAL_STORAGE'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      // The timer's library asks for these two, for features that the app does not use.
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: GREEN },
   plugins: [
@@ -63,7 +69,9 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           'Auto-detect asks you to log Arrived and Departed as you reach and leave the dock, even with the app closed.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but the library links CoreMotion, and App Store Connect then wants the text.
+        motionUsagePermission:
+          'Motion data belongs to the location service that stamps your stops. The app does not read it.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,
@@ -79,12 +87,15 @@ const config: ExpoConfig = {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     ...(hasFirebase ? firebasePlugins : []),
+    // Without scenes, an app built with the iOS 27 SDK crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true, ...(hasFirebase && firebaseLinking) } }],
+    ['expo-widgets', { bundleIdentifier: `${appId}.timer`, groupIdentifier: `group.${appId}` }],
   ],
   experiments: { reactCompiler: true },
   extra: { features },
 };
 
-// expo-notifications always asks for push, and expo-task-manager for background fetch. The app uses neither.
+// expo-notifications and expo-widgets always ask for push, and expo-task-manager for background fetch. The app uses neither.
 const withoutPush = withEntitlementsPlist(config, (entitlements) => {
   delete entitlements.modResults['aps-environment'];
   return entitlements;

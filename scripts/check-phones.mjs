@@ -19,6 +19,7 @@ const PERMISSIONS = {
     'RECEIVE_BOOT_COMPLETED',
     'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
+    'WAKE_LOCK',
     'WRITE_EXTERNAL_STORAGE',
   ],
   ios: [
@@ -27,10 +28,23 @@ const PERMISSIONS = {
     'NSLocalNetworkUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ],
   iosBackgroundModes: ['location'],
-  iosEntitlements: [],
+  iosEntitlements: ['com.apple.security.application-groups'],
+};
+
+/** What every build needs, to launch and to show the running timer. */
+const EVERY_BUILD = {
+  permissions: PERMISSIONS,
+  scenes: { delegate: ['EXExpoAppSceneDelegate'], startsTwice: false },
+  liveActivity: { allowed: true, inExtension: true, inPodfile: true },
+  linked: {
+    android: ['@react-native-documents/picker', 'expo-device', 'react-native-notify-kit'],
+    ios: ['@expo/ui', 'expo-widgets'],
+  },
+  timerIcon: true,
 };
 
 const checks = chosenFrom({
@@ -53,9 +67,9 @@ const checks = chosenFrom({
     for (const withServices of [false, true]) {
       announce(`Prebuild ${withServices ? 'with' : 'without'} Maps keys and Firebase files`);
       const has = { android: withServices, ios: withServices };
-      deepStrictEqual(prebuildCopy(withServices), { permissions: PERMISSIONS, maps: has, crashlytics: has });
+      deepStrictEqual(prebuildCopy(withServices), { ...EVERY_BUILD, maps: has, crashlytics: has });
     }
-    console.log('Prebuild asks for just the permissions that the app needs.');
+    console.log('Prebuild has what the stores need, and just the permissions that the app uses.');
   },
 });
 

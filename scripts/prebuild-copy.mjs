@@ -7,6 +7,9 @@ const COPY = join(ROOT, 'dist/prebuild');
 const NOT_COPIED = /^(\.env.*|\.expo|test|ios|android|google-services\.json|GoogleService-Info\.plist)$/;
 const EMPTY_PLIST = '<?xml version="1.0" encoding="UTF-8"?><plist version="1.0"><dict/></plist>';
 
+/** @type {(name: string) => boolean} */
+const isForOnePlatform = (name) => /^(@expo\/ui|expo-widgets|expo-device)$|notify-kit|documents\/picker/.test(name);
+
 /** @type {(path: string) => string} */
 const read = (path) => readFileSync(join(COPY, path), 'utf8');
 
@@ -56,7 +59,25 @@ export function prebuildCopy(withServices) {
 
   const infoPlist = read('ios/DetentionPay/Info.plist');
   const [android, ios] = ['android', 'ios'].map((name) => autolinking('react-native-config', name).dependencies);
+  const appDelegate = read('ios/DetentionPay/AppDelegate.swift');
+  /** @type {(platform: string, others: object) => string[]} */
+  const linkedOn = (platform, others) => [
+    ...Object.keys(others),
+    ...autolinking('resolve', platform).modules.map((/** @type {any} */ { packageName }) => packageName),
+  ];
+  const [onAndroid, onIos] = [linkedOn('android', android), linkedOn('apple', ios)];
   const built = {
+    scenes: {
+      delegate: captured(infoPlist, /UIApplicationSceneManifest.*UISceneDelegateClassName<\/key>\s*<string>(.*?)</gs),
+      startsTwice: appDelegate.includes('startReactNative'),
+    },
+    liveActivity: {
+      allowed: /NSSupportsLiveActivities<\/key>\s*<true/.test(infoPlist),
+      inExtension: read('ios/ExpoWidgetsTarget/index.swift').includes('WidgetLiveActivity()'),
+      inPodfile: read('ios/Podfile').includes('expo_widgets_post_install(installer)'),
+    },
+    linked: { android: onAndroid.filter(isForOnePlatform).sort(), ios: onIos.filter(isForOnePlatform).sort() },
+    timerIcon: existsSync(join(COPY, 'android/app/src/main/res/drawable-mdpi/notification_icon.png')),
     permissions: {
       android: androidPermissions(android),
       ios: captured(infoPlist, /<key>(\w+UsageDescription)</g),
@@ -65,11 +86,12 @@ export function prebuildCopy(withServices) {
     },
     maps: {
       android: read('android/app/src/main/AndroidManifest.xml').includes('com.google.android.geo.API_KEY'),
-      ios: read('ios/Podfile').includes('react-native-maps/Google'),
+      ios:
+        read('ios/Podfile').includes('react-native-maps/Google') && appDelegate.includes('GMSServices.provideAPIKey'),
     },
     crashlytics: {
       android: '@react-native-firebase/crashlytics' in android,
-      ios: '@react-native-firebase/crashlytics' in ios,
+      ios: '@react-native-firebase/crashlytics' in ios && appDelegate.includes('FirebaseApp.configure()'),
     },
   };
   rmSync(COPY, { recursive: true });
