@@ -66,7 +66,7 @@ export const RECORD_TYPES = {
     fixed: [
       // What the tap recorded.
       ...(['kind', 'lat', 'lng', 'accuracyM', 'locationIssue', 'enteredLater'] as const),
-      ...(['clockOffsetMs', 'backwardsClockAt', 'deviceId'] as const),
+      ...(['clockOffsetMs', 'backwardsClockAt', 'crossingConfirmedAt', 'deviceId'] as const),
       // The history, which `admitStamp` keeps.
       ...(['originalAt', 'edits'] as const),
     ],

@@ -22,7 +22,7 @@ export const stampSchema = z
     lat: orNull(latitudeSchema),
     lng: orNull(longitudeSchema),
     accuracyM: orNull(z.number().min(0).max(1e8)),
-    /** As measured at the tap. Screens and invoices measure again from the stop's present pin. */
+    /** As measured at the tap. Screens and invoices measure again from the stop's own pin. */
     distanceFromPinM: orNull(z.number().min(0).max(1e8)),
     confirmedFar: z.boolean().default(false),
     locationIssue: orNull(locationIssueSchema),
@@ -35,8 +35,11 @@ export const stampSchema = z
     /** What the phone's clock read, when that was earlier than the stamp before. */
     backwardsClockAt: orNull(instantSchema),
     deviceId: orNull(idSchema),
-    /** Another phone's stamp stands. This one is kept in the history and does not count. */
+    /** When the driver tapped, for a stamp whose time is that of crossing the auto-detect zone. */
+    crossingConfirmedAt: orNull(instantSchema),
+    /** Kept in the history and not counted: another phone's stamp stands, or the driver removed this one. */
     setAside: z.boolean().default(false),
+    removedAt: orNull(instantSchema),
     versions: versionsSchema.default({}),
   })
   .refine((stamp) => (stamp.lat === null) === (stamp.lng === null), {

@@ -1,12 +1,32 @@
 import { z } from 'zod';
 import { isTimeZone } from '../time/wall-time';
-import { freeMinSchema, idSchema, instantSchema, orNull, rateCentsSchema, textSchema, versionsSchema } from './fields';
+import {
+  freeMinSchema,
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  orNull,
+  rateCentsSchema,
+  textSchema,
+  versionsSchema,
+} from './fields';
 
 export const stopStateSchema = z.enum(['planned', 'arrived', 'docked', 'completed', 'departed', 'cancelled']);
 export type StopState = z.infer<typeof stopStateSchema>;
 
 export const skippableKindSchema = z.enum(['dockIn', 'completed']);
 export type SkippableKind = z.infer<typeof skippableKindSchema>;
+
+/** The pin that a stop is stamped against, and the zone of its times. See `places/site.ts`. */
+export const siteSchema = z.object({
+  facilityId: orNull(idSchema),
+  pin: orNull(z.object({ lat: latitudeSchema, lng: longitudeSchema, setByDriver: z.boolean().default(true) })),
+  timeZone: textSchema(60),
+  /** The driver chose the zone against the map, so no pin changes it. */
+  zoneChosen: z.boolean().default(false),
+});
+export type Site = z.infer<typeof siteSchema>;
 
 export const stopSchema = z.object({
   id: idSchema,
@@ -15,6 +35,9 @@ export const stopSchema = z.object({
   type: z.enum(['pickup', 'delivery']),
   /** Null for first come, first served. */
   appointmentAt: orNull(instantSchema),
+  /** Where the appointment is a window, its end. */
+  appointmentUntil: orNull(instantSchema),
+  site: orNull(siteSchema),
   loadNo: textSchema(60).default(''),
   rateConNo: textSchema(60).default(''),
   freeMin: freeMinSchema,
@@ -33,4 +56,6 @@ export const stopSchema = z.object({
 });
 export type Stop = z.infer<typeof stopSchema>;
 
-export const stopWriteSchema = stopSchema.partial({ createdAt: true });
+export const stopWriteSchema = stopSchema.partial({ createdAt: true }).extend({
+  site: orNull(siteSchema.extend({ timeZone: textSchema(60).refine(isTimeZone, 'Must be an IANA time zone.') })),
+});
