@@ -52,8 +52,7 @@ type Stamped = Pick<StopDetail, 'stop' | 'stamps'>;
 /** The stamp that has stopped the clock, if one has. */
 export function clockEnd({ stop, stamps }: Stamped): { kind: Detention['endedBy']; at: string } | null {
   const { completed, departed } = standingStamps(stamps);
-  const terms: DetentionTerms = stop;
-  if (terms.clockEndsAt === 'completed' && completed) return { kind: 'completed', at: completed.at };
+  if (stop.clockEndsAt === 'completed' && completed) return { kind: 'completed', at: completed.at };
   return departed ? { kind: 'departed', at: departed.at } : null;
 }
 

@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { joinAddresses, splitAddresses } from '../text/addresses';
-import { emailSchema, idSchema, MAX_RECIPIENTS, orNull, recipientsSchema, textSchema, versionsSchema } from './fields';
+import {
+  emailSchema,
+  freeMinSchema,
+  idSchema,
+  MAX_RECIPIENTS,
+  orNull,
+  rateCentsSchema,
+  recipientsSchema,
+  textSchema,
+  versionsSchema,
+} from './fields';
+import { moreTermsSchema } from './terms';
 
 export const brokerSchema = z.object({
   id: idSchema,
@@ -11,6 +22,10 @@ export const brokerSchema = z.object({
   /** Where advance notices go, if not to the same people. */
   noticeEmail: orNull(recipientsSchema),
   mcNumber: orNull(textSchema(40)),
+  /** The terms that a stop starts with when this broker is picked. Null leaves the driver's usual one. */
+  freeMin: orNull(freeMinSchema),
+  rateCents: orNull(rateCentsSchema),
+  ...moreTermsSchema.shape,
   versions: versionsSchema.default({}),
 });
 export type Broker = z.infer<typeof brokerSchema>;

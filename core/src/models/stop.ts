@@ -11,6 +11,7 @@ import {
   textSchema,
   versionsSchema,
 } from './fields';
+import { agreementSchema, moreTermsSchema } from './terms';
 
 export const stopStateSchema = z.enum(['planned', 'arrived', 'docked', 'completed', 'departed', 'cancelled']);
 export type StopState = z.infer<typeof stopStateSchema>;
@@ -42,6 +43,19 @@ export const stopSchema = z.object({
   rateConNo: textSchema(60).default(''),
   freeMin: freeMinSchema,
   rateCents: rateCentsSchema,
+  ...moreTermsSchema.shape,
+  ...agreementSchema.shape,
+  truckNo: orNull(textSchema(30)),
+  trailerNo: orNull(textSchema(30)),
+  /** Printed on the invoice: a PO number, payment terms. */
+  invoiceNote: orNull(textSchema(300)),
+  /** The in and out times as the dock wrote them on the BOL. They never change the pay. */
+  bolInAt: orNull(instantSchema),
+  bolOutAt: orNull(instantSchema),
+  /** When the driver gave the advance notice by phone or in the broker's own app. */
+  toldBrokerAt: orNull(instantSchema),
+  /** Ends the reminders to invoice it. */
+  notBilling: z.boolean().default(false),
   /** Only "cancelled" is a choice; every other state follows from the stamps. */
   state: stopStateSchema.default('planned'),
   /** The stamps that the cancelling phone had seen. Any other takes the cancellation back. Null covers them all. */

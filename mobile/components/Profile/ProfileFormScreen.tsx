@@ -12,7 +12,7 @@ import { CODE_INPUT, EMAIL_INPUT, FormText } from '@/components/ui/TextField';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useAccount, useSession, useUser } from '@/stores/hooks';
 
-const formSchema = profileSchema.omit({ autoDetect: true, reminders: true }).extend({
+const formSchema = profileSchema.pick({ replyEmail: true }).extend({
   name: profileSchema.shape.name.min(1, 'Enter your name.'),
   company: blankAsNull(profileSchema.shape.company),
   mcNumber: blankAsNull(profileSchema.shape.mcNumber),

@@ -66,6 +66,17 @@ export const pins = pgTable(
   (table) => [index().on(table.ownerId, table.revision), index().on(table.facilityId, table.ownerId)],
 );
 
+const moreTermsColumns = {
+  clockEndsAt: text().$type<Stop['clockEndsAt']>().notNull().default('departed'),
+  stepMin: integer().notNull().default(1),
+  stepRounding: text().$type<Stop['stepRounding']>().notNull().default('up'),
+  capCents: integer(),
+  layoverAfterMin: integer(),
+  layoverCents: integer(),
+  noticeLeadMin: integer(),
+  submitWithinHours: integer(),
+};
+
 export const brokers = pgTable(
   'brokers',
   {
@@ -75,6 +86,9 @@ export const brokers = pgTable(
     moreEmails: text(),
     noticeEmail: text(),
     mcNumber: text(),
+    freeMin: integer(),
+    rateCents: integer(),
+    ...moreTermsColumns,
     ...versionsColumn,
   },
   (table) => [index().on(table.ownerId, table.revision)],
@@ -94,6 +108,16 @@ export const stops = pgTable(
     rateConNo: text().notNull(),
     freeMin: integer().notNull(),
     rateCents: integer().notNull(),
+    ...moreTermsColumns,
+    agreedCents: integer(),
+    agreedReason: text(),
+    truckNo: text(),
+    trailerNo: text(),
+    invoiceNote: text(),
+    bolInAt: instant(),
+    bolOutAt: instant(),
+    toldBrokerAt: instant(),
+    notBilling: boolean().notNull().default(false),
     state: text().$type<Stop['state']>().notNull(),
     cancelledWith: jsonb().$type<string[]>(),
     createdAt: instant().notNull(),
