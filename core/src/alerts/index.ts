@@ -1,3 +1,4 @@
+export * from './ending';
 export * from './ids';
 export * from './on-screen';
 export * from './reminders';

@@ -57,8 +57,11 @@ export function promptIdOf({ stopId, hasArrived }: Zone): string {
   return alertId(hasArrived ? 'logDeparted' : 'logArrived', stopId);
 }
 
-/** The prompt for a report that the truck is on `side`, if that is news and calls for a stamp. */
-export function promptFor({ zone, side: before }: ZoneWatch, side: Side, nowMs: number): Alert | null {
+/**
+ * The prompt for a report that the truck is on `side`, if that is news and calls for a stamp.
+ * Only a report that `isTimely` tells when the truck crossed.
+ */
+export function promptFor({ zone, side: before }: ZoneWatch, side: Side, nowMs: number, isTimely = true): Alert | null {
   const hasCrossed = before !== null && before !== side;
   const callsForStamp = side === (zone.hasArrived ? 'outside' : 'inside');
   if (!hasCrossed || !callsForStamp || nowMs >= (zone.untilMs ?? Infinity)) return null;
@@ -67,7 +70,9 @@ export function promptFor({ zone, side: before }: ZoneWatch, side: Side, nowMs: 
     id: promptIdOf(zone),
     atMs: nowMs,
     title: `Log ${label}?`,
-    body: `You ${verb} ${zone.facilityName} at ${formatTime(nowMs, zone.timeZone)}. Tap ${label} to log it.`,
+    body: isTimely
+      ? `You ${verb} ${zone.facilityName} at ${formatTime(nowMs, zone.timeZone)}. Tap ${label} to log it.`
+      : `You ${verb} ${zone.facilityName} while the phone was not watching. Log ${label}, and check its time.`,
   };
 }
 

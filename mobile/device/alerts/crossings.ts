@@ -2,6 +2,7 @@ import { promptFor, promptIdOf, watchZone, zoneKey, type Side, type Zone, type Z
 import { Mutex } from 'async-mutex';
 import { keyValue } from '../key-value';
 import { notifier } from './notifier';
+import { isReportTimely, noteRegistration } from './timeliness';
 
 const WATCH_KEY = 'zone-watch';
 
@@ -11,7 +12,10 @@ const load = async (): Promise<ZoneWatch | null> => JSON.parse((await keyValue.g
 const save = (watch: ZoneWatch): Promise<void> => keyValue.set(WATCH_KEY, JSON.stringify(watch));
 
 export function rememberZone(zone: Zone): Promise<void> {
-  return mutex.runExclusive(async () => save(watchZone(await load(), zone)));
+  return mutex.runExclusive(async () => {
+    noteRegistration();
+    await save(watchZone(await load(), zone));
+  });
 }
 
 export function forgetZone(): Promise<void> {
@@ -21,10 +25,11 @@ export function forgetZone(): Promise<void> {
 /** `key` names the circle that the report is about, which may have been replaced since. */
 export function reportSide(key: string, side: Side): Promise<void> {
   return mutex.runExclusive(async () => {
+    const isTimely = await isReportTimely();
     const watch = await load();
     if (!watch || zoneKey(watch.zone) !== key || watch.side === side) return;
     await save({ ...watch, side });
-    const prompt = promptFor(watch, side, Date.now());
+    const prompt = promptFor(watch, side, Date.now(), isTimely);
     // Crossing back makes an unanswered prompt untrue.
     if (!prompt) return notifier.cancel(promptIdOf(watch.zone));
     return notifier.schedule(prompt.id, new Date(prompt.atMs), prompt.title, prompt.body);

@@ -33,6 +33,8 @@ export function createInAppNotifier(clock: Clock): Required<Notifier> {
       waiting.delete(id);
       if (shown.some((alert) => alert.id === id)) setShown(shown.filter((alert) => alert.id !== id));
     },
+    // The strip makes the on-site alert tick by itself.
+    showTimer: async () => null,
     registerDevice: async () => undefined,
     pending: async () => [...waiting.values()],
     showing: async () => shown.map(({ id }) => id),

@@ -1,10 +1,10 @@
 import { alertSubject, SECOND_MS } from '@detention/core';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { LOUD_CHANNEL, QUIET_CHANNEL } from './channels';
 import type { Notifier } from './ports';
+import { systemTimer } from './timer';
 
-const LOUD_CHANNEL = 'dock-alerts';
-const QUIET_CHANNEL = 'on-site';
 /** Android drops a date in the past, and iOS rejects one less than a second away. */
 const SOONEST_SCHEDULE_MS = 2 * SECOND_MS;
 
@@ -38,6 +38,8 @@ export const notifier: Notifier = {
     await Notifications.dismissNotificationAsync(id);
   },
 
+  showTimer: systemTimer.show,
+
   async registerDevice() {
     if (Platform.OS !== 'android') return;
     const { HIGH, LOW } = Notifications.AndroidImportance;
@@ -55,7 +57,9 @@ export const notifier: Notifier = {
   },
 
   async showing() {
-    return (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier);
+    const ids = (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier);
+    // Android lists the timer too, under an id of expo-notifications' making.
+    return ids.filter((id) => alertSubject(id));
   },
 
   onTap(listener) {
@@ -73,6 +77,10 @@ export const notifier: Notifier = {
       echoOfLaunch = null;
     });
     if (launch) report(launch);
-    return () => subscription.remove();
+    const stopTimerTaps = systemTimer.onTap(listener);
+    return () => {
+      subscription.remove();
+      stopTimerTaps();
+    };
   },
 };

@@ -2,12 +2,25 @@ import type { Alert, Zone } from '@detention/core';
 
 type Unsubscribe = () => void;
 
+/** The on-site alert, with a clock that counts up from `atMs`. It must be gone by `untilMs`. */
+export interface RunningTimer extends Alert {
+  untilMs: number;
+}
+
+/** A timer that the system keeps running while the app is closed. */
+export interface SystemTimer {
+  /** Replaces the one timer, or with null takes it away. Gives the moment when it will stop, or null if none runs. */
+  show(timer: RunningTimer | null): Promise<number | null>;
+  onTap(listener: (id: string) => void): Unsubscribe;
+}
+
 /** On-device notifications. What a tap opens follows from the id. */
 export interface Notifier {
   /** Replaces whatever has this id. A time that is not in the future is shown at once. */
   schedule(id: string, at: Date, title: string, body: string): Promise<void>;
   /** Takes it back, whether it is still waiting or already showing. */
   cancel(id: string): Promise<void>;
+  showTimer: SystemTimer['show'];
   /** Readies this phone to show notifications. No push service is involved. */
   registerDevice(): Promise<void>;
   /** Those that are waiting for their time. */

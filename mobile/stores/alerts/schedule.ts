@@ -1,4 +1,4 @@
-import { allowedUntilMs, MINUTE_MS, planReminders, zoneOf } from '@detention/core';
+import { alertSubject, allowedUntilMs, endingWarning, MINUTE_MS, planReminders, zoneOf } from '@detention/core';
 import { Mutex } from 'async-mutex';
 import type { Foundation } from '../account/foundation';
 import { obstacleTo, TOGGLE_FEATURES, type AlertPermissions, type Grants, type Toggle } from './permissions';
@@ -21,9 +21,17 @@ function wantedNow({ device, profile, stops, serverClock }: Foundation, grants: 
   const active = activeIds.flatMap((id) => details[id] ?? []);
   const current = active.find(({ stop }) => stop.id === currentId);
   const zoneUntilMs = onUntilMs('autoDetect');
+  const remindersUntilMs = onUntilMs('reminders');
+  const { upcoming, due } = planReminders(active, { nowMs, dockRemindersUntilMs: remindersUntilMs });
+  const latestArrival = due.filter(({ id }) => alertSubject(id)?.kind === 'onSite').at(-1);
+  const toggles = { reminders: remindersUntilMs > nowMs, autoDetect: zoneUntilMs > nowMs };
+  const warning = endingWarning(active, toggles, Math.max(zoneUntilMs, remindersUntilMs));
+  if (warning) (warning.atMs > nowMs ? upcoming : due).push(warning);
   return {
-    ...planReminders(active, { nowMs, dockRemindersUntilMs: onUntilMs('reminders') }),
-    zone: current && zoneUntilMs > nowMs ? zoneOf(current, zoneUntilMs) : null,
+    upcoming,
+    due,
+    zone: current && toggles.autoDetect ? zoneOf(current, zoneUntilMs) : null,
+    timer: latestArrival ? { ...latestArrival, untilMs: remindersUntilMs } : null,
   };
 }
 

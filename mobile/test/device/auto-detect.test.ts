@@ -105,6 +105,48 @@ describe.each(['ios', 'android'] as const)('auto-detect on %s', (system) => {
     expect(phone.seen).toEqual(['Log Arrived?']);
   });
 
+  describe('gives the time of a crossing', () => {
+    const prompt = () => phone.presented.at(-1)!.content.body;
+
+    it('that it saw happen', async () => {
+      await watchingAStop();
+      waitUntil(chicago('07:52'));
+      await driveTo(JOLIET);
+      expect(prompt()).toContain('at 7:52 AM CST');
+    });
+
+    it('that started the app, only on Android', async () => {
+      await watchingAStop();
+      waitUntil(chicago('07:52'));
+      phone.appState = 'background';
+      startProcess();
+      await driveTo(JOLIET);
+      expect(prompt().includes('7:52')).toBe(system === 'android');
+    });
+
+    it.each([
+      ['the app is opened', () => launchApp()],
+      ['the zone is set again', (app: { comeToFront(): Promise<void> }) => app.comeToFront()],
+      [
+        'the phone is switched on',
+        async () => {
+          Object.assign(phone, { bootedMs: Date.now(), appState: 'background' });
+          startProcess();
+          reportFence();
+          await Promise.all(phone.work);
+        },
+      ],
+    ])('never when it is first heard of as %s', async (_name, wake) => {
+      const { app } = await watchingAStop();
+      phone.position = JOLIET;
+      waitUntil(chicago('09:40'));
+      await wake(app);
+      expect(prompt()).toBe(
+        'You reached Joliet Cold Storage while the phone was not watching. Log Arrived, and check its time.',
+      );
+    });
+  });
+
   it('moves its one zone to the current stop', async () => {
     const { app } = await watchingAStop();
     await app.planStop({}, aFacility(FAR_AWAY));

@@ -1,6 +1,8 @@
 import { answerFor, phone, prompt, type Request } from './phone';
 
 const IOS_LIMIT = 64;
+/** How Android lists a notification that another library posted. */
+const FOREIGN_ID = 'expo-notifications://foreign_notifications?id=1';
 
 const without = (requests: Request[], identifier: string) => requests.filter((each) => each.identifier !== identifier);
 
@@ -54,11 +56,13 @@ export const fakeNotifications = {
     phone.scheduled = without(phone.scheduled, identifier);
   },
   async dismissNotificationAsync(identifier: string) {
+    if (identifier === FOREIGN_ID) phone.chronometer = null;
     phone.presented = without(phone.presented, identifier);
   },
   getAllScheduledNotificationsAsync: async () =>
     phone.scheduled.map(({ identifier, content }) => ({ identifier, content })),
-  getPresentedNotificationsAsync: async () => phone.presented.map((request) => ({ request })),
+  getPresentedNotificationsAsync: async () =>
+    [...phone.presented, ...(phone.chronometer ? [{ identifier: FOREIGN_ID }] : [])].map((request) => ({ request })),
   getLastNotificationResponse: () => phone.lastResponse,
   clearLastNotificationResponse() {
     phone.lastResponse = null;

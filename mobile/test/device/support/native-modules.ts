@@ -4,12 +4,18 @@ import { disk, fakeFileSystem, fakeImageManipulator } from './fake-files';
 import { fakeLocation, fakeTaskManager } from './fake-location';
 import { fakeNotifications } from './fake-notifications';
 import { fakeKeyValueStore, fakeSecureStore, fakeSqlite } from './fake-storage';
-import { answerFor, prompt } from './phone';
+import { fakeNotifyKit, fakeWidgets } from './fake-timers';
+import { answerFor, phone, prompt } from './phone';
 
 export const natives = {
   'expo-location': fakeLocation,
   'expo-task-manager': fakeTaskManager,
   'expo-notifications': fakeNotifications,
+  'expo-widgets': fakeWidgets,
+  '@expo/ui/swift-ui': {},
+  '@expo/ui/swift-ui/modifiers': {},
+  'react-native-notify-kit': fakeNotifyKit,
+  'expo-device': { getUptimeAsync: async () => Date.now() - phone.bootedMs },
   'expo-sqlite': fakeSqlite,
   'expo-sqlite/kv-store': fakeKeyValueStore,
   'expo-secure-store': fakeSecureStore,

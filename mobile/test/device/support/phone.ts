@@ -13,11 +13,20 @@ export interface Request {
   trigger: { date?: Date; channelId?: string } | null;
 }
 
+export interface Activity {
+  layout: string;
+  props: object;
+  url: string;
+  staleDate: Date;
+  startedMs: number;
+}
+
 /** What lives as long as the app's process does. */
 export const newProcess = () => ({
   tasks: new Map<string, (body: object) => Promise<void>>(),
   foregroundListeners: new Set<(state: string) => void>(),
   tapListeners: new Set<(response: object) => void>(),
+  timerHandler: null as null | ((event: object) => void),
   notificationHandler: null as null | { handleNotification(notification: object): Promise<Record<string, boolean>> },
 });
 
@@ -43,6 +52,12 @@ const newPhone = (system: System) => ({
   /** The title of everything that ever appeared. */
   seen: [] as string[],
   lastResponse: null as object | null,
+  allowsActivities: true,
+  activities: [] as Activity[],
+  chronometer: null as null | { notification: any; goneMs: number },
+  timerLaunch: null as object | null,
+  appState: 'active',
+  bootedMs: 0,
   isLocked: false,
   keychain: new Map<string, { value: string; accessible: string }>(),
   keyValues: new Map<string, string>(),

@@ -11,6 +11,9 @@ export const reactNative = {
   },
   Linking: { openSettings: jest.fn(), sendIntent: jest.fn() },
   AppState: {
+    get currentState() {
+      return phone.appState;
+    },
     addEventListener(_event: string, listener: (state: string) => void) {
       const { foregroundListeners } = phone.process;
       foregroundListeners.add(listener);
@@ -22,6 +25,11 @@ export const reactNative = {
 // Expo loads its fetch on first use, and needs the real React Native for that.
 void globalThis.fetch;
 jest.doMock('react-native', () => reactNative);
+
+// Metro picks a file's Android twin, and Jest resolves for iOS alone.
+for (const path of ['@/device/alerts/timer', '@/device/alerts/late-start']) {
+  jest.doMock(path, () => jest.requireActual(phone.system === 'android' ? `${path}.android` : path));
+}
 
 /** Starts the app's code anew, as its entry file does. Whatever ran before is dead, with no chance to tidy up. */
 export function startProcess() {
