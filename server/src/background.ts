@@ -1,3 +1,4 @@
+import { abandonedUploadsJob } from './attachments/pieces';
 import { authCleanupJob } from './auth/cleanup';
 import { billingJobs } from './billing/jobs';
 import { advanceNoticeMail } from './claims/advance-notice-mail';
@@ -8,6 +9,7 @@ import { createJobRunner, type JobRunner } from './jobs';
 import { mailJobs } from './mail/jobs';
 import type { Correspondent } from './mail/types';
 import { fileRemovalJob } from './storage/removals';
+import { roomWarningJob } from './storage/room';
 
 export function correspondentFor(context: Context, topic: MailTopic): Correspondent {
   switch (topic.kind) {
@@ -24,7 +26,9 @@ export function backgroundJobs(context: Context): JobRunner {
   return createJobRunner(context, [
     ...billingJobs(context),
     ...mailJobs(context, correspondentFor),
+    abandonedUploadsJob(context),
     fileRemovalJob(context),
+    roomWarningJob(context),
     authCleanupJob(context),
   ]);
 }

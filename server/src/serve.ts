@@ -3,16 +3,19 @@ import { SECOND_MS } from '@detention/core';
 import { buildApp } from './app';
 import { backgroundJobs } from './background';
 import type { Context } from './context';
+import { exitIfHung } from './db/watchdog';
 import { preloadDirectory } from './directory/preload';
 import { OperatorError } from './operator-error';
 
 const SHUTDOWN_LIMIT_MS = 15 * SECOND_MS;
+const HANG_LIMIT_MS = 30 * SECOND_MS;
 
 /** Serves until SIGINT or SIGTERM, then lets running requests and jobs finish. */
 export async function serve(context: Context): Promise<void> {
   const { config, log } = context;
   // The listeners stay, because under npm one Ctrl-C arrives twice.
   const stopRequested = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  if (!config.DATABASE_URL) exitIfHung(HANG_LIMIT_MS);
   await preloadDirectory(context);
   const app = await buildApp(context);
   await app.ready();

@@ -11,4 +11,5 @@ export * from './stamp';
 export * from './stop';
 export * from './stop-detail';
 export * from './terms';
+export * from './upload';
 export * from './user';

@@ -1,4 +1,11 @@
-import { attachmentUploadSchema, FILE_TOO_LARGE, MAX_ATTACHMENT_BYTES, type AttachmentUpload } from '@detention/core';
+import { buffer } from 'node:stream/consumers';
+import {
+  attachmentUploadSchema,
+  FILE_TOO_LARGE,
+  MAX_ATTACHMENT_BYTES,
+  MAX_PIECE_BYTES,
+  type AttachmentUpload,
+} from '@detention/core';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../http/errors';
 
@@ -24,4 +31,15 @@ export async function readUpload(request: FastifyRequest): Promise<{ upload: Att
   if (error) throw malformed(error.issues[0]?.message ?? error.message, error.issues[0]?.path.join('.'));
   if (!bytes?.length) throw malformed('The file is missing or empty.', 'file');
   return { upload, bytes };
+}
+
+export async function readPiece({ headers, raw }: FastifyRequest): Promise<Buffer> {
+  const sizeBytes = Number(headers['content-length']);
+  if (headers['content-type'] !== 'application/octet-stream' || !sizeBytes) {
+    throw malformed('Send the piece as application/octet-stream, with its Content-Length.');
+  }
+  if (sizeBytes > MAX_PIECE_BYTES) {
+    throw new ApiError(413, { code: 'too_large', message: `A piece can be at most ${MAX_PIECE_BYTES} bytes.` });
+  }
+  return buffer(raw).catch(() => Promise.reject(malformed('The piece broke off.')));
 }

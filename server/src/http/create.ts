@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@detention/core';
+import { HOUR_MS, MINUTE_MS } from '@detention/core';
 import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -17,8 +17,9 @@ export async function createHttpApp(context: Context): Promise<App> {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: context.config.TRUST_PROXY,
     bodyLimit: MAX_JSON_BYTES,
-    // Long enough for a 10 MB upload on one bar of signal.
-    requestTimeout: 10 * MINUTE_MS,
+    // A request is cut when it stands still. One that moves has time for 10 MB at 12 kbit/s.
+    connectionTimeout: 3 * MINUTE_MS,
+    requestTimeout: 2 * HOUR_MS,
     // A request that arrives on an open connection during shutdown is served, and the connection then closed.
     return503OnClosing: false,
     frameworkErrors: answerFailure,

@@ -1,10 +1,15 @@
 import { SECOND_MS, type Problem } from '@detention/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isWriteFailure } from '../db/write-check';
 import { ApiError } from './errors';
 
 const UNREADABLE: Problem = { code: 'bad_request', message: 'The request could not be read.' };
 const NOT_JSON: Problem = { code: 'bad_request', message: 'The body must be valid JSON.' };
 const SERVER_FAULT: Problem = { code: 'server_error', message: 'The server had a problem. Try again in a moment.' };
+const CANT_SAVE: Problem = {
+  code: 'cannot_save',
+  message: "The server can't save anything just now. Try again later.",
+};
 export const NO_SUCH_ROUTE: Problem = { code: 'not_found', message: 'There is nothing at this address.' };
 
 const PROBLEMS_BY_CODE: Record<string, Problem> = {
@@ -21,6 +26,7 @@ interface Failure {
 
 function describeFailure(error: FastifyError): Failure {
   if (error instanceof ApiError) return { status: error.statusCode, problem: error.problem };
+  if (isWriteFailure(error) || error.code === 'ENOSPC') return { status: 503, problem: CANT_SAVE };
   const [fault] = error.validation ?? [];
   if (fault) {
     const field = fault.instancePath.slice(1).replaceAll('/', '.').slice(0, 100) || undefined;
@@ -35,6 +41,7 @@ function describeFailure(error: FastifyError): Failure {
 export function reportFailure(error: FastifyError, request: FastifyRequest): Failure {
   const failure = describeFailure(error);
   if (failure.problem === SERVER_FAULT) request.log.error({ err: error }, 'request failed');
+  if (failure.problem === CANT_SAVE) request.log.error({ err: error }, "can't write: a disk is full or read-only");
   return failure;
 }
 

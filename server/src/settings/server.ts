@@ -44,6 +44,8 @@ export const serverSettings = z
     AUTH_SECRET: z.string().min(32, 'must be at least 32 random characters').optional(),
     AUTH_RATE_LIMIT: wholeNumber(1, 1e9).default(300),
     ACCOUNT_RATE_LIMIT: wholeNumber(1, 1e9).default(6_000),
+    UPLOAD_MB_PER_DAY: wholeNumber(10, 1e6).default(500),
+    MIN_FREE_MB: wholeNumber(0, 1e6).default(500),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     S3_URL: httpUrl.optional(),
     S3_REGION: z.string().default('us-east-1'),

@@ -1,9 +1,11 @@
-import { join } from 'node:path';
+import { requireWritable } from '../data-dir';
 import type { Config } from '../settings/config';
 import { diskStorage } from './disk';
 import { openS3Storage } from './s3';
 import type { Storage } from './types';
 
 export async function openStorage(config: Config): Promise<Storage> {
-  return config.S3_URL ? openS3Storage(config.S3_URL, config) : diskStorage(join(config.DATA_DIR, 'files'));
+  if (config.S3_URL) return openS3Storage(config.S3_URL, config);
+  requireWritable(config.DATA_DIR);
+  return diskStorage(config.DATA_DIR);
 }

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import type { ReadableStream } from 'node:stream/web';
 import { MINUTE_MS } from '@detention/core';
 import { AwsClient } from 'aws4fetch';
 import { OperatorError } from '../operator-error';
@@ -14,25 +16,33 @@ export async function openS3Storage(bucketUrl: string, config: Config): Promise<
     retries: 2,
   });
 
-  /** The answer's body, or null for a key that does not exist. */
-  async function send(method: string, path: string, body?: Buffer): Promise<Buffer | null> {
+  /** Null for a key that does not exist. */
+  async function request(method: string, path: string, signal: AbortSignal, body?: Buffer): Promise<Response | null> {
     const response = await client.fetch(`${bucketUrl}/${path}`, {
       method,
       body: body && new Uint8Array(body),
-      signal: AbortSignal.timeout(MINUTE_MS),
+      signal,
+      // A compressed answer would not say how long the file is.
+      headers: { 'accept-encoding': 'identity' },
     });
-    const answer = Buffer.from(await response.arrayBuffer());
-    if (response.ok) return answer;
-    const code = /<Code>(\w+)</.exec(answer.toString())?.[1];
+    if (response.ok) return response;
+    const code = /<Code>(\w+)</.exec(await response.text())?.[1];
     if (code === 'NoSuchKey' && method !== 'PUT') return null;
     throw new Error(`S3 answered ${method} with ${response.status} ${code ?? response.statusText}`);
   }
 
-  /** Our keys hold nothing that XML or a URL would escape. */
-  async function firstKeysIn(folder: string): Promise<string[]> {
-    const listing = String(await send('GET', `?list-type=2&prefix=${encodeURIComponent(`${folder}/`)}`));
+  async function send(method: string, path: string, body?: Buffer): Promise<Buffer | null> {
+    const response = await request(method, path, AbortSignal.timeout(MINUTE_MS), body);
+    return response && Buffer.from(await response.arrayBuffer());
+  }
+
+  /** One page of them. Our keys hold nothing that XML would escape. */
+  async function listKeys(filter: { prefix: string } | { 'start-after': string }): Promise<string[]> {
+    const listing = String(await send('GET', `?list-type=2&${new URLSearchParams(filter)}`));
     return listing.match(/(?<=<Key>)[^<]+/g) ?? [];
   }
+
+  const firstKeysIn = (folder: string): Promise<string[]> => listKeys({ prefix: `${folder}/` });
 
   await firstKeysIn('start-check').catch((error: Error) => {
     const reason = error.cause instanceof Error ? error.cause.message : error.message;
@@ -42,6 +52,23 @@ export async function openS3Storage(bucketUrl: string, config: Config): Promise<
   return {
     put: async (key, bytes) => void (await send('PUT', key, bytes)),
     get: (key) => send('GET', key),
+    async open(key) {
+      // Only the start of the answer has a deadline: the rest goes at the reader's pace.
+      const late = new AbortController();
+      const deadline = setTimeout(() => late.abort(), MINUTE_MS);
+      const response = await request('GET', key, late.signal).finally(() => clearTimeout(deadline));
+      if (!response) return null;
+      const sizeBytes = Number(response.headers.get('content-length'));
+      return { sizeBytes, stream: Readable.fromWeb(response.body as ReadableStream) };
+    },
+    async *keys() {
+      let page = await listKeys({ prefix: '' });
+      for (let last = page.at(-1); last; last = page.at(-1)) {
+        yield* page;
+        page = await listKeys({ 'start-after': last });
+      }
+    },
+    freeBytes: async () => Infinity,
     async remove(key) {
       for (let keys = await firstKeysIn(key); keys.length > 0; keys = await firstKeysIn(key)) {
         for (const each of keys) await send('DELETE', each);

@@ -50,14 +50,18 @@ const RECORDLESS_BODIES: Record<string, Body> = {
   'POST /billing/google/notifications': { message: { data: '' } },
 };
 
-const recordOf = ({ url }: Route, { bodies }: Account) =>
-  (bodies as Record<string, object>)[`/${url.split('/')[1]}`] as Body | undefined;
+function recordOf({ url }: Route, { bodies }: Account) {
+  const byPath: Record<string, object> = { ...bodies, '/uploads': { ...bodies['/attachments'], sizeBytes: 1 } };
+  return byPath[`/${url.split('/')[1]}`] as Body | undefined;
+}
 const takesBody = ({ method }: Route) => method === 'POST' || method === 'PUT';
 const idFieldsOf = (body: Body) => Object.keys(body).filter((field) => idSchema.safeParse(body[field]).success);
 
 function send(route: Route, { driver }: Account, body: Body) {
   if (route.name === 'POST /attachments') return uploadFile(driver, body as Record<string, string>);
   const path = route.url.replace(/:\w+/, encodeURIComponent(String(body.id).toWellFormed()));
+  if (route.name === 'PUT /uploads/:id')
+    return driver.request('PUT', `${path}?offset=0`, 'x', { 'content-type': 'application/octet-stream' });
   return driver.request(route.method, path, takesBody(route) ? body : undefined);
 }
 

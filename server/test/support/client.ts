@@ -11,7 +11,7 @@ export interface Answer {
   bytes: Buffer;
 }
 
-/** A string, FormData or URLSearchParams goes as it is, and anything else as JSON. */
+/** A string, Buffer, FormData or URLSearchParams goes as it is, and anything else as JSON. */
 export async function call(
   url: string,
   method: string,
@@ -22,7 +22,7 @@ export async function call(
   const response = await fetch(url, {
     method,
     headers: { ...(body === undefined || isForm ? {} : { 'content-type': 'application/json' }), ...headers },
-    body: isForm || typeof body === 'string' ? body : JSON.stringify(body),
+    body: isForm || typeof body === 'string' || body instanceof Buffer ? body : JSON.stringify(body),
   });
   const bytes = Buffer.from(await response.arrayBuffer());
   const isJson = bytes.length > 0 && response.headers.get('content-type')?.includes('json');

@@ -177,6 +177,8 @@ export const attachments = pgTable(
     linkToken: text().notNull().unique(),
     storageKey: text().notNull(),
     sizeBytes: integer().notNull(),
+    /** False for a file of the first release, which kept a picture's EXIF. */
+    isStripped: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.ownerId, table.revision), index().on(table.stopId)],

@@ -1,0 +1,39 @@
+import { DAY_MS, MINUTE_MS, toInstant } from '@detention/core';
+import { and, eq, gt } from 'drizzle-orm';
+import type { Context } from '../context';
+import { uploadDays } from '../db/tables/uploads';
+import type { Db } from '../db/types';
+import { ApiError } from '../http/errors';
+import type { AccountWrite } from '../rows/write-account';
+import { hasRoomForUploads, MEGABYTE } from '../storage/room';
+
+/** So that the limit also bounds the number of files. */
+const LEAST_COUNTED_BYTES = 100 * 1024;
+
+export async function requireRoom(context: Context): Promise<void> {
+  if (await hasRoomForUploads(context)) return;
+  const message = 'The server has no room for files just now. This one is safe on your phone, and goes later.';
+  throw new ApiError(503, { code: 'storage_low', message }, 5 * MINUTE_MS);
+}
+
+/** The account's day as it would stand with this file. Refuses a file that does not fit in it. */
+export async function requireAllowance(
+  { config, clock }: Context,
+  db: Db,
+  ownerId: string,
+  sizeBytes: number,
+): Promise<typeof uploadDays.$inferSelect> {
+  const [day = { ownerId, bytes: 0, endsAt: toInstant(clock() + DAY_MS) }] = await db
+    .select()
+    .from(uploadDays)
+    .where(and(eq(uploadDays.ownerId, ownerId), gt(uploadDays.endsAt, toInstant(clock()))));
+  const bytes = day.bytes + Math.max(sizeBytes, LEAST_COUNTED_BYTES);
+  if (bytes <= config.UPLOAD_MB_PER_DAY * MEGABYTE) return { ...day, bytes };
+  const message = `An account can upload ${config.UPLOAD_MB_PER_DAY} MB a day. The rest is safe on your phone, and goes within a day.`;
+  throw new ApiError(429, { code: 'upload_limit', message }, Date.parse(day.endsAt) - clock());
+}
+
+export async function spendAllowance(context: Context, { tx, user }: AccountWrite, sizeBytes: number): Promise<void> {
+  const day = await requireAllowance(context, tx, user.id, sizeBytes);
+  await tx.insert(uploadDays).values(day).onConflictDoUpdate({ target: uploadDays.ownerId, set: day });
+}
