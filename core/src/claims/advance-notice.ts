@@ -1,6 +1,8 @@
 import { calculateDetention } from '../detention/detention';
+import { agreementPhrase, payPhrases } from '../detention/terms-words';
 import { carrierName } from '../invoices/invoice';
-import type { AdvanceNotice, Problem, StopDetail, User } from '../models';
+import { labelledAuthority } from '../invoices/wording';
+import type { AdvanceNotice, Problem, Stop, StopDetail, User } from '../models';
 import { stopTimeZone } from '../places/time-zone';
 import { standingStamps, stopState } from '../stamps/standing';
 import { formatDateTime, formatMinutes, formatMoney } from '../text/format';
@@ -26,6 +28,13 @@ export function latestAdvanceNotice(notices: readonly AdvanceNotice[]): AdvanceN
   );
 }
 
+function whatApplies(stop: Stop): string {
+  const agreement = agreementPhrase(stop);
+  if (agreement) return `This stop will be billed at the ${agreement}.`;
+  const terms = [...(stop.stepMin === 1 ? ['billed to the minute'] : []), ...payPhrases(stop)];
+  return `From then on, detention applies at ${formatMoney(stop.rateCents)} an hour, ${terms.join(', ')}.`;
+}
+
 /** The notice, or why it can't be sent. It is worded for the moment it leaves, which may be long after the tap. */
 export function advanceNoticeLetter(detail: StopDetail, user: User, nowMs: number): Letter | Problem {
   const { stop, facility } = detail;
@@ -41,7 +50,7 @@ export function advanceNoticeLetter(detail: StopDetail, user: User, nowMs: numbe
   const freeEnds = formatDateTime(freeEndsMs, timeZone);
   const place = facility?.name ?? `the ${stop.type === 'pickup' ? 'shipper' : 'receiver'}`;
   const facts: Fact[] = [
-    ['Carrier', [carrierName(user), user.mcNumber].filter(Boolean).join(', ')],
+    ['Carrier', [carrierName(user), labelledAuthority(user.mcNumber)].filter(Boolean).join(', ')],
     ['Load', stop.loadNo],
     ['Rate confirmation', stop.rateConNo],
     ['Facility', facility && `${facility.name}, ${facility.city}, ${facility.state}`],
@@ -54,7 +63,7 @@ export function advanceNoticeLetter(detail: StopDetail, user: User, nowMs: numbe
     subject: `Advance notice of detention${stop.loadNo && `: load ${stop.loadNo}`} at ${place}`,
     paragraphs: [
       `Our truck ${departed ? 'waited' : 'is waiting'} at ${place}. Free time ${freeEndsMs > nowMs ? 'ends' : 'ended'} ${freeEnds}. ` +
-        `From then on, detention applies at ${formatMoney(stop.rateCents)} an hour, billed to the minute.`,
+        whatApplies(stop),
       'Please reply to confirm that you have this notice.',
     ],
     facts: knownFacts(facts),

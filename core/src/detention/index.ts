@@ -1,3 +1,4 @@
 export * from './detention';
 export * from './lines';
 export * from './pay';
+export * from './terms-words';

@@ -7,15 +7,35 @@ import {
   type Problem,
 } from '../models';
 
-export const ATTACHMENT_LABELS: Record<AttachmentKind, string> = { bol: 'BOL photo', eld: 'ELD log' };
+type Labelled = Pick<Attachment, 'kind' | 'mime'>;
 
-const MOST_PER_STOP: Record<AttachmentKind, number> = { bol: MAX_PHOTOS_PER_STOP, eld: MAX_ELD_LOGS_PER_STOP };
+export const ATTACHMENT_LABELS: Record<AttachmentKind, string> = {
+  bol: 'BOL',
+  rateCon: 'Rate confirmation',
+  receipt: 'Receipt',
+  eld: 'ELD log',
+};
+
+const PAPERS = { most: MAX_PHOTOS_PER_STOP, name: 'BOL photos and other papers' };
+const ELD_LOGS = { most: MAX_ELD_LOGS_PER_STOP, name: 'ELD logs' };
+const limitOn = (kind: AttachmentKind): typeof PAPERS => (kind === 'eld' ? ELD_LOGS : PAPERS);
+
+/** A photo of a paper gets a page in the invoice. PDFs and ELD logs are only linked. */
+export function isPrinted({ kind, mime }: Labelled): boolean {
+  return kind !== 'eld' && mime !== 'application/pdf';
+}
+
+export function attachmentLabel(attachment: Labelled): string {
+  const label = ATTACHMENT_LABELS[attachment.kind];
+  return attachment.kind === 'bol' && isPrinted(attachment) ? `${label} photo` : label;
+}
 
 export const FILE_TOO_LARGE: Problem = { code: 'file_too_large', message: 'A file can be at most 10 MB.' };
 
 /** How many more of this kind the stop takes. */
 export function attachmentRoom(kind: AttachmentKind, attachments: readonly Pick<Attachment, 'kind'>[]): number {
-  return Math.max(0, MOST_PER_STOP[kind] - attachments.filter((attachment) => attachment.kind === kind).length);
+  const limit = limitOn(kind);
+  return Math.max(0, limit.most - attachments.filter((attachment) => limitOn(attachment.kind) === limit).length);
 }
 
 export function attachmentProblem(
@@ -27,7 +47,7 @@ export function attachmentProblem(
   if (attachmentRoom(kind, attachments) > 0) return null;
   return {
     code: 'too_many_files',
-    message: `A stop holds at most ${MOST_PER_STOP[kind]} ${ATTACHMENT_LABELS[kind]}s. Remove one to add another.`,
+    message: `A stop holds at most ${limitOn(kind).most} ${limitOn(kind).name}. Remove one to add another.`,
   };
 }
 

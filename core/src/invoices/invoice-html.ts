@@ -12,16 +12,15 @@ import {
   sideBySide,
   type TextStyle,
 } from '../documents/paper';
-import { attachmentKindSchema } from '../models';
 import { googleMapsUrl } from '../places/geo';
-import { formatCoordinates, formatMoney, formatPlural } from '../text/format';
-import { ATTACHMENT_LABELS } from './attachments';
+import { formatMoney, formatPlural } from '../text/format';
 import { invoiceReference, type Invoice, type InvoiceProof } from './invoice';
 import { siteDiagram } from './site-diagram';
 import { SITE_FRAME } from './site-layout';
+import { invoiceWording, type InvoiceWording } from './wording';
 
 export interface InvoiceImages {
-  /** Data URIs of the BOL photos, by attachment id. A photo that is missing keeps its link and gets no page. */
+  /** Data URIs of the photos, by attachment id. A photo that is missing keeps its link and gets no page. */
   photos?: Record<string, string | null>;
   /** A map snapshot as a data URI, shown in place of the diagram. */
   map?: string | null;
@@ -33,70 +32,43 @@ const STRONG: TextStyle = { size: 10, bold: true };
 const MOST_LINKS_ON_FIRST_PAGE = 3;
 const PHOTO_HEIGHT = 600;
 
-/** "123456" is labelled; "DOT 123456" says what it is already. */
-const authority = (number: string | null, label: string): Content =>
-  paragraph(number && (/^\d/.test(number) ? `${label} ${number}` : number));
-
-function masthead(invoice: Invoice): Content {
-  const { date, replacesDate, amountCents } = invoice;
+function masthead(invoice: Invoice, { title, dateLine, amountLabel }: InvoiceWording): Content {
   return sideBySide(
     [
       70,
       [
-        paragraph('Detention invoice', { size: 20, bold: true, color: 'green' }),
+        paragraph(title, { size: 20, bold: true, color: 'green' }),
         paragraph(invoiceReference(invoice), STRONG),
-        paragraph([`Invoice date ${date}`, replacesDate && ` · Replaces the invoice of ${replacesDate}`]),
+        paragraph(dateLine),
       ],
     ],
     [
       30,
       [
-        paragraph('Amount due', { color: 'muted', align: 'right', above: 4 }),
-        paragraph(formatMoney(amountCents), { size: 24, bold: true, align: 'right' }),
+        paragraph(amountLabel, { color: 'muted', align: 'right', above: 4 }),
+        paragraph(formatMoney(invoice.amountCents), { size: 24, bold: true, align: 'right' }),
       ],
     ],
   );
 }
 
-function parties({ carrier, broker, facility, stopType }: Invoice): Content {
-  const from = [
-    sectionTitle('Carrier'),
-    paragraph(carrier.name, STRONG),
-    paragraph(carrier.driver && `Driver: ${carrier.driver}`),
-    authority(carrier.mcNumber, 'MC/DOT'),
-    paragraph(carrier.email),
-    paragraph(carrier.remitTo.length > 0 && [inlineText('Remit to: ', { bold: true }), carrier.remitTo.join(', ')]),
-  ];
-  const to = [
-    sectionTitle('Bill to'),
-    paragraph(broker.name, STRONG),
-    authority(broker.mcNumber, 'MC'),
-    paragraph(broker.email),
-  ];
-  const where = [
-    sectionTitle(`${stopType} at`),
-    paragraph(facility.name, STRONG),
-    paragraph(facility.address),
-    paragraph(facility.place),
-  ];
+function parties(wording: InvoiceWording): Content {
+  const [from, to, where] = wording.parties.map(({ title, name, lines }) => [
+    sectionTitle(title),
+    paragraph(name, STRONG),
+    lines.map((line) => paragraph(line)),
+  ]);
   return sideBySide([34, from], [2, null], [30, to], [2, null], [32, where]);
 }
 
-function loadDetails({ loadNo, rateConNo, appointment, advanceNotice }: Invoice): Content {
-  const fate = advanceNotice?.undelivered ? ', but not delivered' : '';
+function loadDetails({ load, loadNotes }: InvoiceWording): Content {
   return [
     sectionTitle('Load'),
     ruledTable(
-      [
-        { title: 'Load number', percent: 26 },
-        { title: 'Rate confirmation', percent: 37 },
-        { title: 'Appointment', percent: 37 },
-      ],
-      [[loadNo, rateConNo || 'Not given', appointment ?? 'None: first come, first served']],
+      load.map(({ label }, index) => ({ title: label, percent: index === 0 ? 26 : 37 })),
+      [load.map(({ value }) => value)],
     ),
-    paragraph(advanceNotice && `Advance notice sent ${advanceNotice.sent} to ${advanceNotice.to}${fate}.`, {
-      above: 4,
-    }),
+    loadNotes.map((note, index) => paragraph(note, { above: index === 0 ? 4 : 0 })),
   ];
 }
 
@@ -120,35 +92,29 @@ function stampTable({ stamps }: Invoice): Content {
   return [sectionTitle('Time stamps'), ruledTable(columns, rows)];
 }
 
-function stopMap({ pin, stamps }: Invoice, snapshot: InvoiceImages['map']): Content {
+function stopMap({ pin, stamps }: Invoice, { pinNote }: InvoiceWording, snapshot: InvoiceImages['map']): Content {
   const marks = stamps.flatMap(({ position }, index) => (position ? [{ label: String(index + 1), position }] : []));
   const center = pin ?? marks[0]?.position;
   const drawing = snapshot
     ? picture(snapshot, 'Map of the stop', SITE_FRAME.width, SITE_FRAME.height)
     : paragraph(siteDiagram(pin, marks), { above: 3 });
-  const pinNote = pin
-    ? `${pin.setByDriver ? 'Pin set by the driver' : 'Facility pin'}: ${formatCoordinates(pin)}.`
-    : 'The facility has no exact pin.';
   return [
     sectionTitle('Map of the stop'),
     drawing,
-    paragraph([pinNote, marks.length === 0 && ' No stamp has a position.'], { ...NOTE, above: 3 }),
+    paragraph(pinNote, { ...NOTE, above: 3 }),
     center && paragraph(printedLink(googleMapsUrl(center)), NOTE),
   ];
 }
 
-function charges({ math, amountCents }: Invoice): Content {
+function charges({ math, amountCents }: Invoice, { totalLabel, clockNote }: InvoiceWording): Content {
   return [
     sectionTitle('Detention'),
     ruledTable(
       [{ percent: 54 }, { percent: 46, align: 'right' }],
       math.map(({ label, value }) => [label, value]),
-      ['Total due', formatMoney(amountCents)].map((text) => inlineText(text, { size: 12 })),
+      [totalLabel, formatMoney(amountCents)].map((text) => inlineText(text, { size: 12 })),
     ),
-    paragraph('The clock starts at the later of arrival and the appointment, and runs in whole minutes.', {
-      ...NOTE,
-      above: 4,
-    }),
+    paragraph(clockNote, { ...NOTE, above: 4 }),
   ];
 }
 
@@ -159,17 +125,15 @@ function proofLinks(proofs: InvoiceProof[]): Content {
   );
 }
 
-function proofCount(proofs: InvoiceProof[]): Content {
-  const counts = attachmentKindSchema.options.flatMap((kind) => {
-    const { length } = proofs.filter((proof) => proof.kind === kind);
-    return length > 0 ? [formatPlural(length, ATTACHMENT_LABELS[kind])] : [];
-  });
-  return paragraph(`The next page links to ${counts.join(' and ')}.`);
+function ending({ blocks, closing }: InvoiceWording): Content {
+  const [first, second] = blocks.map(({ title, lines }) => [sectionTitle(title), lines.map((line) => paragraph(line))]);
+  return [first && sideBySide([48.2, first], [3.8, null], [48, second]), paragraph(closing, { above: 10 })];
 }
 
 /** Every page is made to name the load itself, since not every renderer repeats a header. */
 export function invoiceHtml(invoice: Invoice, { photos = {}, map }: InvoiceImages = {}): string {
-  const { number, loadNo, proofs, carrier } = invoice;
+  const { proofs } = invoice;
+  const wording = invoiceWording(invoice);
   const reference = invoiceReference(invoice);
   const laterPage = (title: string, ...content: Content[]): Content =>
     newPage(paragraph(title, { size: 14, bold: true, color: 'green' }), paragraph(reference, STRONG), content);
@@ -180,13 +144,16 @@ export function invoiceHtml(invoice: Invoice, { photos = {}, map }: InvoiceImage
     element(
       'main',
       {},
-      masthead(invoice),
-      parties(invoice),
-      loadDetails(invoice),
+      masthead(invoice, wording),
+      parties(wording),
+      loadDetails(wording),
       stampTable(invoice),
-      sideBySide([48.2, stopMap(invoice, map)], [3.8, null], [48, charges(invoice)]),
-      proofs.length > 0 && [sectionTitle('Proof'), linksFit ? proofLinks(proofs) : proofCount(proofs)],
-      paragraph(`Please pay ${carrier.name} directly, and quote invoice ${number} and load ${loadNo}.`, { above: 10 }),
+      sideBySide([48.2, stopMap(invoice, wording, map)], [3.8, null], [48, charges(invoice, wording)]),
+      proofs.length > 0 && [
+        sectionTitle('Proof'),
+        linksFit ? proofLinks(proofs) : paragraph(`The next page links to ${formatPlural(proofs.length, 'file')}.`),
+      ],
+      ending(wording),
       !linksFit && laterPage('Proof', proofLinks(proofs)),
       proofs.map(({ attachmentId, label, url }) => {
         const photo = photos[attachmentId];

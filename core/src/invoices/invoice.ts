@@ -2,10 +2,12 @@ import { finalDetention } from '../detention/detention';
 import { detentionLines, type DetentionLine } from '../detention/lines';
 import { oneLine } from '../documents/markup';
 import {
+  attachmentKindSchema,
   stampKindSchema,
   type AttachmentKind,
   type Stamp,
   type StampKind,
+  type Stop,
   type StopDetail,
   type User,
 } from '../models';
@@ -15,7 +17,7 @@ import { STAMP_LABELS, standingStamps } from '../stamps/standing';
 import { describePosition, timeCaveats } from '../stamps/wording';
 import { formatCoordinates, formatDate, formatDateTime } from '../text/format';
 import { toInstant } from '../time/units';
-import { ATTACHMENT_LABELS, proofUrl } from './attachments';
+import { attachmentLabel, proofUrl } from './attachments';
 import { invoiceBlockers, invoiceFingerprint, invoiceNumber } from './checks';
 
 export interface InvoiceStamp {
@@ -35,23 +37,43 @@ export interface InvoiceProof {
   url: string;
 }
 
-/** Everything that an invoice says, as plain JSON, so that a claim can keep it as it was sent. */
+/**
+ * Everything that an invoice says, as plain JSON, so that a claim can keep it as it was sent.
+ * The optional fields are left out when there is nothing to print, as they are in older stored invoices.
+ */
 export interface Invoice {
   number: string;
   date: string;
   /** The date of an earlier invoice for this stop. */
   replacesDate: string | null;
+  /** A leased-on driver's record for their own carrier, which demands no payment. */
+  isRecord?: true;
   amountCents: number;
+  /** The amount was agreed, and replaces the math. */
+  isAgreed?: true;
   billableMin: number;
   loadNo: string;
   rateConNo: string;
-  carrier: { name: string; driver: string | null; mcNumber: string | null; email: string; remitTo: string[] };
+  truckNo?: string;
+  trailerNo?: string;
+  note?: string[];
+  carrier: {
+    name: string;
+    driver: string | null;
+    mcNumber: string | null;
+    email: string;
+    remitTo: string[];
+    phone?: string;
+    address?: string[];
+  };
   broker: { name: string; mcNumber: string | null; email: string };
   facility: { name: string; address: string; place: string };
   stopType: 'Pickup' | 'Delivery';
   stopDate: string;
   appointment: string | null;
   advanceNotice: { sent: string; to: string; undelivered: boolean } | null;
+  /** When the driver told the broker by phone or app. */
+  toldBroker?: string;
   stamps: InvoiceStamp[];
   math: DetentionLine[];
   pin: SitePin | null;
@@ -70,13 +92,27 @@ export function carrierName({ company, name, replyEmail }: Pick<User, 'company' 
   return company || name || replyEmail;
 }
 
-export function invoiceReference({ number, loadNo }: Pick<Invoice, 'number' | 'loadNo'>): string {
-  return oneLine(`Invoice ${number} · Load ${loadNo}`);
+export function invoiceReference({
+  number,
+  loadNo,
+  isRecord,
+}: Pick<Invoice, 'number' | 'loadNo' | 'isRecord'>): string {
+  return oneLine(`${isRecord ? 'Record' : 'Invoice'} ${number} · Load ${loadNo}`);
 }
 
 export function invoiceFileName({ number, loadNo }: Pick<Invoice, 'number' | 'loadNo'>): string {
   const load = loadNo.match(/[A-Za-z0-9]+/g) ?? [];
   return `${['Detention', number, ...(load.length > 0 ? ['load', ...load] : [])].join('-')}.pdf`;
+}
+
+const linesOf = (text: string | null): string[] | undefined => text?.match(/\S[^\r\n]*/g) ?? undefined;
+
+export function printedAppointment({ appointmentAt }: Stop, timeZone: string): string | null {
+  return appointmentAt && formatDateTime(appointmentAt, timeZone);
+}
+
+export function stampFlags({ originalAt, enteredLater }: Stamp): string[] {
+  return [originalAt !== null && 'edited', enteredLater && 'entered later'].filter((flag) => flag !== false);
 }
 
 function invoiceStamp(kind: StampKind, stamp: Stamp | undefined, pin: SitePin | null, timeZone: string): InvoiceStamp {
@@ -86,9 +122,7 @@ function invoiceStamp(kind: StampKind, stamp: Stamp | undefined, pin: SitePin | 
   return {
     label,
     time: formatDateTime(stamp.at, timeZone, { seconds: true }),
-    flags: [stamp.originalAt !== null && 'edited', stamp.enteredLater && 'entered later'].filter(
-      (flag) => flag !== false,
-    ),
+    flags: stampFlags(stamp),
     timeNotes: timeCaveats(stamp, timeZone),
     position,
     positionNotes: [
@@ -101,13 +135,13 @@ function invoiceStamp(kind: StampKind, stamp: Stamp | undefined, pin: SitePin | 
 
 function invoiceProofs({ attachments }: StopDetail, serverUrl: string): InvoiceProof[] {
   const inOrder = [...attachments].sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
-  return (['bol', 'eld'] as const).flatMap((kind) =>
+  return attachmentKindSchema.options.flatMap((kind) =>
     inOrder
       .filter((attachment) => attachment.kind === kind)
       .map((attachment, index, { length }) => ({
         attachmentId: attachment.id,
         kind,
-        label: length > 1 ? `${ATTACHMENT_LABELS[kind]} ${index + 1}` : ATTACHMENT_LABELS[kind],
+        label: length > 1 ? `${attachmentLabel(attachment)} ${index + 1}` : attachmentLabel(attachment),
         url: proofUrl(serverUrl, attachment),
       })),
   );
@@ -137,23 +171,31 @@ export function buildInvoice(detail: StopDetail, user: User, { serverUrl, nowMs,
     number: invoiceNumber(stop.id),
     date: formatDate(issuedAt, timeZone),
     replacesDate: isReplacement && claim.billedAt ? formatDate(claim.billedAt, timeZone) : null,
+    isRecord: user.leasedOn || undefined,
     amountCents: detention.payCents,
+    isAgreed: stop.agreedCents ? true : undefined,
     billableMin: detention.billableMin,
     loadNo: stop.loadNo,
     rateConNo: stop.rateConNo,
+    truckNo: stop.truckNo || undefined,
+    trailerNo: stop.trailerNo || undefined,
+    note: linesOf(stop.invoiceNote),
     carrier: {
       name: carrierName(user),
       driver: (user.company && user.name) || null,
       mcNumber: user.mcNumber || null,
       email: user.replyEmail,
-      remitTo: user.remitTo?.match(/\S[^\r\n]*/g) ?? [],
+      remitTo: linesOf(user.leasedOn ? null : user.remitTo) ?? [],
+      phone: user.phone || undefined,
+      address: linesOf(user.address),
     },
     broker: { name: broker.name, mcNumber: broker.mcNumber || null, email: broker.email },
     facility: { name: facility.name, address: facility.address, place: `${facility.city}, ${facility.state}` },
     stopType: stop.type === 'pickup' ? 'Pickup' : 'Delivery',
     stopDate: formatDate(detention.startMs, timeZone),
-    appointment: stop.appointmentAt && formatDateTime(stop.appointmentAt, timeZone),
+    appointment: printedAppointment(stop, timeZone),
     advanceNotice: firstAdvanceNotice(detail, timeZone),
+    toldBroker: stop.toldBrokerAt ? formatDateTime(stop.toldBrokerAt, timeZone) : undefined,
     stamps: stampKindSchema.options.map((kind) => invoiceStamp(kind, standing[kind], pin, timeZone)),
     math: detentionLines(stop, detention, timeZone),
     pin,

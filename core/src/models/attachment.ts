@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './fields';
 
+/** BOLs, rate confirmations and receipts together, as photos or PDFs. */
 export const MAX_PHOTOS_PER_STOP = 20;
 export const MAX_ELD_LOGS_PER_STOP = 5;
 export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
 
-export const attachmentKindSchema = z.enum(['bol', 'eld']);
+export const attachmentKindSchema = z.enum(['bol', 'rateCon', 'receipt', 'eld']);
 export type AttachmentKind = z.infer<typeof attachmentKindSchema>;
 
 /** 128 random bits or more, made by the phone so that an invoice printed offline has its links. */

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { claimWeaknesses, invoiceBlockers } from '../../src';
-import { aDetail, chicago } from '../builders';
+import { aDetail, aUser, chicago } from '../builders';
 
+const weaknesses = (detail, user = aUser({ address: '1 Main St' }), at = chicago('14:00')) =>
+  claimWeaknesses(detail, user, Date.parse(at));
 const codes = (list) => list.map(({ code }) => code);
 
 test.each([
@@ -18,8 +20,8 @@ test.each([
 
 test('the checklist names each weakness', () => {
   const detail = aDetail({ arrived: '08:30', departed: '13:00' });
-  expect(codes(claimWeaknesses(detail))).toEqual(['no_bol', 'no_notice', 'late_arrival']);
+  expect(codes(weaknesses(detail))).toEqual(['no_bol', 'no_notice', 'late_arrival']);
   Object.assign(detail.stamps[0], { lat: 41.6 });
   Object.assign(detail.stamps[1], { originalAt: chicago('12:00'), lat: null, lng: null });
-  expect(codes(claimWeaknesses(detail)).slice(3)).toEqual(['edited_stamps', 'no_position', 'far_from_pin']);
+  expect(codes(weaknesses(detail)).slice(3)).toEqual(['edited_stamps', 'no_position', 'far_from_pin']);
 });

@@ -109,7 +109,7 @@ describe('the invoice', () => {
     const tagsIn = (text: string) => {
       const detail = aDetail(undefined, { loadNo: `1${text}`, rateConNo: text });
       detail.broker!.name = detail.facility!.name = `A${text}`;
-      const invoice = build(detail, aUser({ company: `A${text}`, remitTo: `A${text}` }));
+      const invoice = build(detail, aUser({ company: `A${text}`, remitTo: `A${text.replaceAll('\n', '')}` }));
       expect(invoiceFileName(invoice)).toMatch(/^[\w-]+\.pdf$/);
       return invoiceHtml(invoice).match(/<\/?\w+/g);
     };

@@ -1,4 +1,4 @@
-import { claimWeaknesses, formatPlural, type StopDetail } from '@detention/core';
+import { claimWeaknesses, floorTo, formatPlural, MINUTE_MS, type StopDetail } from '@detention/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinWords } from '@/components/shared/stop-words';
@@ -6,11 +6,14 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useClockValue } from '@/components/ui/useClockValue';
+import { useUser } from '@/stores/hooks';
 
 /** What a broker may hold against the claim, in one row that opens. */
 export function Checklist({ detail }: { detail: StopDetail }): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const weaknesses = claimWeaknesses(detail);
+  const minuteMs = useClockValue((nowMs) => floorTo(nowMs, MINUTE_MS));
+  const weaknesses = claimWeaknesses(detail, useUser(), minuteMs);
   if (weaknesses.length === 0) {
     return (
       <Card>

@@ -1,4 +1,4 @@
-import { ATTACHMENT_LABELS } from '@detention/core';
+import { attachmentLabel } from '@detention/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -18,11 +18,11 @@ export function PhotoScreen({ route: { params }, navigation }: ScreenProps<'Phot
   const styles = useStyles();
   const { attachments } = useAccount();
   const attachment = useStopDetail(params.stopId)?.attachments.find(({ id }) => id === params.attachmentId);
-  const title = ATTACHMENT_LABELS[attachment?.kind ?? 'bol'];
+  const title = attachment ? attachmentLabel(attachment) : 'Photo';
 
   async function remove(): Promise<void> {
     const message = 'Its link stops working on any invoice that you already sent.';
-    if (!attachment || !(await confirm({ title: `Remove this ${title}?`, message, label: 'Remove', kind: 'danger' })))
+    if (!attachment || !(await confirm({ title: 'Remove this photo?', message, label: 'Remove', kind: 'danger' })))
       return;
     await attachments.remove(attachment);
     navigation.goBack();

@@ -1,4 +1,4 @@
-import { ATTACHMENT_LABELS, STAMP_LABELS } from '@detention/core';
+import { attachmentLabel, STAMP_LABELS } from '@detention/core';
 import type { ReactElement } from 'react';
 import { stopSubtitle } from '@/components/shared/stop-words';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +21,7 @@ const NOUNS = {
 
 function nameOf({ type, record }: UnsentChange): string {
   if (type === 'stamp') return `${STAMP_LABELS[record.kind]} stamp`;
-  if (type === 'attachment') return ATTACHMENT_LABELS[record.kind];
+  if (type === 'attachment') return attachmentLabel(record);
   return type === 'broker' || type === 'facility' ? record.name : NOUNS[type];
 }
 

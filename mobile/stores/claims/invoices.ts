@@ -2,6 +2,7 @@ import {
   buildInvoice,
   invoiceFileName,
   invoiceHtml,
+  isPrinted,
   proofUrl,
   type Attachment,
   type Invoice,
@@ -19,7 +20,7 @@ import { until } from '../until';
 export interface Invoices {
   /** Throws unless `invoiceBlockers` is empty. */
   build(detail: StopDetail, user: User): Invoice;
-  /** The BOL photos, sized for the page. */
+  /** The photos, sized for the page. */
   photos(attachments: readonly Attachment[]): Promise<NonNullable<InvoiceImages['photos']>>;
   /** `map` goes into the phone's own PDF only. */
   output(action: OutputAction, detail: StopDetail, map?: string | null): Promise<void>;
@@ -32,7 +33,7 @@ export function createInvoices({ device, client, outbox, profile, sync, serverCl
   const photos: Invoices['photos'] = async (attachments) => {
     const printable: Record<string, string | null> = {};
     // One at a time: twenty decoded photos at once would not fit in a phone's memory.
-    for (const photo of attachments.filter(({ kind }) => kind === 'bol')) {
+    for (const photo of attachments.filter(isPrinted)) {
       printable[photo.id] = await device.files.printableDataUri(photo, proofUrl(device.serverUrl, photo));
     }
     return printable;

@@ -55,7 +55,7 @@ export async function storeFile(
   { isCounted }: { isCounted: boolean },
 ): Promise<AttachmentRow> {
   const { db, clock, storage } = context;
-  const { mime, kept } = await inspectFile(ownerId, upload.kind, bytes);
+  const { mime, kept } = await inspectFile(ownerId, bytes);
   const file = {
     ...upload,
     ownerId,

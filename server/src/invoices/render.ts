@@ -1,4 +1,4 @@
-import type { Invoice } from '@detention/core';
+import { isPrinted, type Invoice } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import { printablePicture } from '../attachments/pictures';
 import type { Context } from '../context';
@@ -10,8 +10,8 @@ export const PHOTO_BUDGET_BYTES = 6_000_000;
 
 export async function renderInvoice({ db, storage }: Context, stopId: string, invoice: Invoice): Promise<Buffer> {
   const files = await db.select().from(attachments).where(eq(attachments.stopId, stopId));
-  const printed = files.filter(({ id }) =>
-    invoice.proofs.some((proof) => proof.attachmentId === id && proof.kind === 'bol'),
+  const printed = files.filter(
+    (file) => isPrinted(file) && invoice.proofs.some((proof) => proof.attachmentId === file.id),
   );
   const photos: Record<string, string | null> = {};
   for (const { id, ownerId, storageKey } of printed) {
