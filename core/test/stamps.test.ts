@@ -11,7 +11,7 @@ import {
   locationIssueSchema,
   nextTapKind,
   revise,
-  sitePin,
+  facilityPin,
   stampKindSchema,
   standingStamps,
   stopState,
@@ -186,7 +186,7 @@ describe('positions', () => {
   });
 
   test('an approximate pin is not measured from', () => {
-    expect(sitePin({ facility: aFacility({ pinApproximate: true }), ownPin: null })).toBeNull();
+    expect(facilityPin({ facility: aFacility({ pinApproximate: true }), ownPin: null })).toBeNull();
   });
 
   test('each kind of trouble has its own words', () => {

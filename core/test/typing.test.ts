@@ -4,6 +4,7 @@ import {
   dollarsText,
   emailSchema,
   formatMoney,
+  freeMinText,
   parseDollars,
   readTypedTime,
   toInstant,
@@ -15,12 +16,21 @@ import {
 const errorOf = (schema, text) => schema.safeParse(text).error?.issues[0].message;
 
 describe('a rate', () => {
-  test.each(['$75', '75.00', ' 75 ', '75.', '$ 75', '75,00', '75/hr', '$75 per hour', '75 USD'])(
-    '%j is $75',
-    (text) => {
-      expect(typedRateSchema.parse(text)).toBe(7500);
-    },
-  );
+  test.each([
+    '$75',
+    '75.00',
+    ' 75 ',
+    '75.',
+    '$ 75',
+    '75,00',
+    '75/hr',
+    '$75 per hour',
+    '75 USD',
+    '$75/hr.',
+    '75 dollars an hour',
+  ])('%j is $75', (text) => {
+    expect(typedRateSchema.parse(text)).toBe(7500);
+  });
 
   test.each([
     ['0', 'The rate must be above $0.'],
@@ -47,19 +57,39 @@ describe('free minutes', () => {
     ['120 min', 120],
     ['2h', 120],
     ['1.5 Hours', 90],
+    ['1.5', 90],
+    ['1,5 h', 90],
+    ['1.1 h', 66],
+    ['2:00', 120],
+    ['0:45', 45],
+    ['1 hr 30 min', 90],
+    ['1h30', 90],
+    ['2 hrs.', 120],
+    ['1 hour and 30 minutes', 90],
+    ['2 min', 2],
+    ['15', 15],
   ])('%j is %i', (text, minutes) => {
     expect(typedFreeMinSchema.parse(text)).toBe(minutes);
   });
 
-  test.each(['-1', '601', '1.5', '', 'two'])('%j is refused', (text) =>
+  test.each(['-1', '601', '1.01', '1 30', '1:75', '', 'two', 'h'])('%j is refused', (text) =>
     expect(errorOf(typedFreeMinSchema, text)).toMatch(/minutes/),
   );
+
+  test.each(['1', ' 2 ', '10'])('%j could be either unit, so the field asks', (text) =>
+    expect(errorOf(typedFreeMinSchema, text)).toBe('Is that hours or minutes?'),
+  );
+
+  test('reads back whatever a field starts with', () => {
+    for (let minutes = 0; minutes <= 600; minutes++)
+      expect(typedFreeMinSchema.parse(freeMinText(minutes))).toBe(minutes);
+  });
 });
 
 test('an email is one address whatever its case and spaces', () => {
   expect(emailSchema.parse(' Name@Example.com ')).toBe('name@example.com');
   for (const text of ['name', 'name@example', 'a@example.com, b@example.com', 'a@example.com\r\nBcc: b@example.com']) {
-    expect(errorOf(emailSchema, text)).toMatch('Enter an email address');
+    expect(errorOf(emailSchema, text)).toMatch(/^Enter (an email|just one) address/);
   }
 });
 

@@ -1,9 +1,12 @@
 import type { Stop, StopDetail } from '../models';
 import { standingStamps } from '../stamps/standing';
+import { windowEnd } from '../time/appointment';
 import { floorTo, MINUTE_MS, SECOND_MS } from '../time/units';
 import { payFor, type Pay, type PayTerms } from './pay';
 
-export type DetentionTerms = PayTerms & Pick<Stop, 'appointmentAt' | 'freeMin'>;
+export type DetentionTerms = PayTerms &
+  Pick<Stop, 'appointmentAt' | 'freeMin'> &
+  Partial<Pick<Stop, 'appointmentUntil'>>;
 
 export interface Detention extends Pay {
   startMs: number;
@@ -13,7 +16,7 @@ export interface Detention extends Pay {
   endedBy: 'departed' | 'completed';
   waitMin: number;
   billableMin: number;
-  /** Whole minutes by which Arrived missed the appointment. */
+  /** Whole minutes by which Arrived missed the appointment, or the end of its window. */
   lateMin: number;
 }
 
@@ -31,6 +34,7 @@ export function calculateDetention(
   const arrivedMs = toWholeSecond(arrivedAt);
   const appointmentMs = terms.appointmentAt === null ? null : toWholeSecond(terms.appointmentAt);
   const startMs = Math.max(arrivedMs, appointmentMs ?? arrivedMs);
+  const windowEndAt = windowEnd({ appointmentUntil: null, ...terms });
   const endMs = toWholeSecond(end);
   const waitMin = wholeMinutes(startMs, endMs);
   const billableMin = Math.max(0, waitMin - terms.freeMin);
@@ -43,7 +47,7 @@ export function calculateDetention(
     waitMin,
     billableMin,
     ...payFor(billableMin, terms),
-    lateMin: wholeMinutes(appointmentMs ?? arrivedMs, arrivedMs),
+    lateMin: wholeMinutes(windowEndAt ? toWholeSecond(windowEndAt) : (appointmentMs ?? arrivedMs), arrivedMs),
   };
 }
 

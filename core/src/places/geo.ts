@@ -1,5 +1,6 @@
 import { getDistance } from 'geolib';
-import type { Stamp, StopDetail } from '../models';
+import type { Site, Stamp, Stop, StopDetail } from '../models';
+import { standingStamps } from '../stamps/standing';
 
 export const FAR_PIN_METERS = 1_000;
 
@@ -20,11 +21,22 @@ export function metersBetween(from: Position, to: Position): number {
   return getDistance(from, to);
 }
 
-/** The pin to measure from and geofence. Null when there is none, or only an approximate one. */
-export function sitePin({ facility, ownPin }: Pick<StopDetail, 'facility' | 'ownPin'>): SitePin | null {
+/** A facility's pin for this driver. Null when there is none, or only an approximate one. */
+export function facilityPin({ facility, ownPin }: Pick<StopDetail, 'facility' | 'ownPin'>): SitePin | null {
   if (ownPin) return { lat: ownPin.lat, lng: ownPin.lng, setByDriver: true };
   const position = facility && !facility.pinApproximate ? positionOf(facility) : null;
   return position && { ...position, setByDriver: facility?.source === 'user' };
+}
+
+/** Null for a stop from a client that keeps no site, or that has changed the facility without it. */
+export function ownSite({ site, facilityId }: Pick<Stop, 'site' | 'facilityId'>): Site | null {
+  return site?.facilityId === facilityId ? site : null;
+}
+
+/** The pin to measure from and geofence: the facility's until Arrived, and from then on the stop's own. */
+export function sitePin(detail: Pick<StopDetail, 'stop' | 'facility' | 'ownPin' | 'stamps'>): SitePin | null {
+  const site = ownSite(detail.stop);
+  return site && standingStamps(detail.stamps).arrived ? site.pin : facilityPin(detail);
 }
 
 export function metersFromPin(stamp: Pick<Stamp, 'lat' | 'lng'>, pin: Position | null): number | null {

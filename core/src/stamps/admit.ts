@@ -45,8 +45,8 @@ function admitNew(others: readonly Stamp[], write: Stamp, time: AdmissionTime): 
   const hasRival = write.kind in standingStamps(others);
   const problem = orderProblem(write.kind, at, others);
   // A phone checks the order before it writes, so its stamp can only clash with another phone's.
-  if (problem && !hasRival && write.deviceId === null) return { problem };
-  const stamp = { ...write, at, setAside: write.setAside || hasRival || problem !== null };
+  if (problem && !hasRival && !write.removedAt && write.deviceId === null) return { problem };
+  const stamp = { ...write, at, setAside: write.setAside || write.removedAt !== null || hasRival || problem !== null };
   return { stamp, changed: [stamp] };
 }
 
@@ -54,8 +54,8 @@ function admitChange(stored: Stamp, others: readonly Stamp[], write: Stamp, time
   if (stored.kind !== write.kind) {
     return { problem: { code: 'stamp_kind', field: 'kind', message: "A stamp's kind can't be changed." } };
   }
-  // A stamp is set aside only by choosing another, so a kind is never left with none.
-  const wanted = { ...write, setAside: write.setAside ? undefined : false };
+  // Only a removal or the choice of another sets a stamp aside, so no stale copy leaves a kind with none.
+  const wanted = { ...write, setAside: write.setAside && !write.removedAt ? undefined : write.setAside };
   const merged = mergeWrite(stored, wanted, RECORD_TYPES.stamp.editable);
   const isMoved = merged.at !== stored.at;
   const isChosen = stored.setAside && !merged.setAside;
@@ -67,7 +67,8 @@ function admitChange(stored: Stamp, others: readonly Stamp[], write: Stamp, time
   if (merged === stored && JSON.stringify(edits) === JSON.stringify(stored.edits)) {
     return { stamp: stored, changed: [] };
   }
-  const stamp = { ...merged, at, edits, originalAt: stored.originalAt ?? (edits.length > 0 ? stored.at : null) };
+  const originalAt = stored.originalAt ?? (edits.length > 0 ? stored.at : null);
+  const stamp = { ...merged, at, edits, originalAt, removedAt: merged.setAside ? merged.removedAt : null };
 
   const problem =
     (isMoved ? futureProblem(stamp, time) : null) ??

@@ -1,4 +1,7 @@
 export * from './admit';
+export * from './arrival';
+export * from './current-stop';
 export * from './order';
+export * from './removal';
 export * from './standing';
 export * from './wording';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { freeMinSchema, rateCentsSchema } from '../models';
+import { freeMinSchema, MAX_FREE_MIN, rateCentsSchema } from '../models';
 
 const DOLLARS = /^(-?)\$?(-?)(\d{1,3}(?:,\d{3})+|\d*)(?:\.(\d{0,2})|,(\d{1,2}))?$/;
-const DOLLAR_SUFFIX = /(\$|usd)?((\/|per|an)(h|hr|hour))?$/;
+const DOLLAR_SUFFIX = /(\$|usd|dollars?)?((\/|per|an)(h|hrs?|hour)\.?|hourly)?$/;
 
 /** Cents from "$75", "75.00", " 75 ", "75,50", "1,250" or "75/hr"; null for anything else. */
 export function parseDollars(text: string): number | null {
@@ -14,10 +14,33 @@ export function parseDollars(text: string): number | null {
   return signBefore || signAfter ? -cents : cents;
 }
 
-/** Minutes from "120", "120 min", "2 h" or "1.5 hours"; null for anything else. */
+const HOURS_AND_MINUTES = /^(?:(\d*[.,]?\d+)(?:h|hrs?|hours?)\.?(?:,|and|&)?)?(?:(\d+)(?:(?:m|mins?|minutes?)\.?)?)?$/;
+const CLOCK_STYLE = /^(\d{1,2}):([0-5]\d)(?:h|hrs?|hours?)?\.?$/;
+const BARE_FRACTION = /^\d*[.,]\d+$/;
+/** Free time is at most ten hours, so a bare number up to here could be either unit. */
+const MOST_HOURS = MAX_FREE_MIN / 60;
+
+/** Minutes from "120", "120 min", "2 h", "1.5", "2:00" or "1 hr 30 min"; null for anything else. */
 export function parseMinutes(text: string): number | null {
-  const match = /^(-?\d+(?:\.\d+)?)\s*(?:(h|hrs?|hours?)|m|mins?|minutes?)?$/i.exec(text.trim());
-  return match && Number(match[1]) * (match[2] ? 60 : 1);
+  const typed = text.toLowerCase().replace(/\s/g, '');
+  // "1 30" could be 90 or 130.
+  if (!/\d/.test(typed) || /\d\s+\d/.test(text)) return null;
+  const match = CLOCK_STYLE.exec(typed) ?? HOURS_AND_MINUTES.exec(BARE_FRACTION.test(typed) ? `${typed}h` : typed);
+  if (!match) return null;
+  const [, hours = '0', minutes = '0'] = match;
+  // Rounded only as far as 1.1 × 60 needs, so that "1.01 h" is still no whole minute.
+  return Number((Number(hours.replace(',', '.')) * 60).toFixed(6)) + Number(minutes);
+}
+
+/** The number in a text such as "2", which could mean hours or minutes. Null for any other. */
+export function hoursOrMinutes(text: string): number | null {
+  const count = /^\s*\d{1,2}\s*$/.test(text) ? Number(text) : 0;
+  return count > 0 && count <= MOST_HOURS ? count : null;
+}
+
+/** What a free time field starts out holding: "120", or "10 min" where the number alone could be hours. */
+export function freeMinText(minutes: number): string {
+  return hoursOrMinutes(String(minutes)) ? `${minutes} min` : String(minutes);
 }
 
 type TypedNumber = z.ZodType<number, string>;
@@ -30,7 +53,7 @@ function typedNumber(
   return z
     .string()
     .transform((text, context) => {
-      const value = text.length > 20 ? null : parse(text);
+      const value = text.length > 30 ? null : parse(text);
       if (value === null) context.addIssue(hint);
       return value ?? z.NEVER;
     })
@@ -42,7 +65,10 @@ export function typedDollarsSchema(range: z.ZodType<number, number>): TypedNumbe
 }
 
 export const typedRateSchema = typedDollarsSchema(rateCentsSchema);
-export const typedFreeMinSchema = typedNumber(parseMinutes, 'Enter minutes, like 120.', freeMinSchema);
+export const typedFreeMinSchema: TypedNumber = z
+  .string()
+  .refine((text) => hoursOrMinutes(text) === null, 'Is that hours or minutes?')
+  .pipe(typedNumber(parseMinutes, 'Enter minutes or hours, like 120 or 2:00.', freeMinSchema));
 
 /** What a dollar field starts out holding: "75" or "62.50". */
 export function dollarsText(cents: number): string {

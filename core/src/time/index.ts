@@ -1,3 +1,4 @@
+export * from './appointment';
 export * from './days';
 export * from './trusted-time';
 export * from './typed-time';

@@ -3,7 +3,7 @@ import {
   formatDistance,
   metersBetween,
   positionOf,
-  sitePin,
+  facilityPin,
   type Facility,
   type FacilityType,
   type Position,
@@ -26,7 +26,7 @@ interface Props {
 
 export function FacilityCard({ facility, view, here, onPress }: Props): ReactElement {
   const { id, name, address, city, state, type, source } = facility;
-  const pin = sitePin({ facility, ownPin: view.ownPins.get(id) ?? null });
+  const pin = facilityPin({ facility, ownPin: view.ownPins.get(id) ?? null });
   const facts = joinWords(
     FACILITY_TYPE_LABELS[type],
     view.recentIds.includes(id) && 'Recent',

@@ -5,8 +5,9 @@ import { pins } from '../db/tables/records';
 import { deleted } from '../http/errors';
 import type { App } from '../http/types';
 import { toRecord } from '../rows/models';
-import { deleteRow, findWritable, isUsable, putRow } from '../rows/ownership';
+import { deleteRow, findRow, findWritable, isUsable, putRow } from '../rows/ownership';
 import { mergeSent } from '../rows/sent';
+import { keepSites } from '../rows/sites';
 import { writeAccount } from '../rows/write-account';
 import { recountScores } from '../scores/recount';
 import { deleteTarget } from './rated-target';
@@ -20,6 +21,7 @@ export function registerFacilityRoutes(app: App, context: Context): void {
         ? mergeSent(stored, sent, RECORD_TYPES.facility.editable, context.clock())
         : { ...sent.record, source: 'user' as const };
       if (facility !== stored) {
+        if (stored) await keepSites(write, stored.id);
         await putRow(write, 'facility', facility);
         if (stored) await recountScores(write.tx, write.user.id, [facility.id]);
       }
@@ -46,5 +48,9 @@ export function registerFacilityRoutes(app: App, context: Context): void {
     }),
   );
 
-  addDeleteRoute(app, context, 'pin', async (write, id) => void (await deleteRow(write, 'pin', id)));
+  addDeleteRoute(app, context, 'pin', async (write, id) => {
+    const pin = await findRow(write.tx, 'pin', id);
+    if (pin?.ownerId === write.user.id) await keepSites(write, pin.facilityId);
+    await deleteRow(write, 'pin', id);
+  });
 }

@@ -1,5 +1,5 @@
-import type { StopDetail } from '@detention/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { ownPinFor, type StopDetail } from '@detention/core';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { advanceNotices, claims } from '../db/tables/claims';
 import { attachments, brokers, facilities, pins, ratings, stamps, stops } from '../db/tables/records';
@@ -27,15 +27,13 @@ export function loadStopDetail(
 function prepareReader(db: Db): DetailReader {
   const [owner, id] = [sql.placeholder('ownerId'), sql.placeholder('stopId')];
   const stopQuery = db
-    .select({ stop: stops, facility: facilities, broker: brokers, ownPin: pins, claim: claims })
+    .select({ stop: stops, facility: facilities, broker: brokers, pin: pins, claim: claims })
     .from(stops)
     .leftJoin(facilities, eq(facilities.id, stops.facilityId))
     .leftJoin(brokers, eq(brokers.id, stops.brokerId))
     .leftJoin(pins, and(eq(pins.facilityId, stops.facilityId), eq(pins.ownerId, owner)))
     .leftJoin(claims, and(eq(claims.stopId, stops.id), eq(claims.ownerId, owner)))
     .where(and(eq(stops.id, id), eq(stops.ownerId, owner)))
-    .orderBy(desc(pins.setAt), desc(pins.id))
-    .limit(1)
     .prepare('detail_stop');
   const stampQuery = db
     .select()
@@ -63,14 +61,17 @@ function prepareReader(db: Db): DetailReader {
     .prepare('detail_ratings');
 
   return async (publicUrl, ownerId, stopId) => {
-    const [found] = await stopQuery.execute({ ownerId, stopId });
+    const rowPerPin = await stopQuery.execute({ ownerId, stopId });
+    const [found] = rowPerPin;
     if (!found) throw await missingStop(db, ownerId, stopId);
+    const stamped = (await stampQuery.execute({ stopId })).map((row) => toRecord('stamp', row));
+    const ownPins = rowPerPin.flatMap(({ pin }) => (pin ? [toRecord('pin', pin)] : []));
     return {
       stop: toRecord('stop', found.stop),
       facility: found.facility && toRecord('facility', found.facility),
-      ownPin: found.ownPin && toRecord('pin', found.ownPin),
+      ownPin: ownPinFor(stamped, ownPins),
       broker: found.broker && toRecord('broker', found.broker),
-      stamps: (await stampQuery.execute({ stopId })).map((row) => toRecord('stamp', row)),
+      stamps: stamped,
       attachments: (await attachmentQuery.execute({ stopId })).map((row) => toAttachment(row, publicUrl)),
       advanceNotices: (await noticeQuery.execute({ stopId })).map((row) => toRecord('advanceNotice', row)),
       claim: found.claim && toRecord('claim', found.claim),

@@ -1,5 +1,6 @@
 import { facilities } from '../../db/tables/records';
 import type { Db } from '../../db/types';
+import { keepEveryonesSites } from '../../rows/sites';
 import { placeId, placeKey, type Place } from '../place';
 import { isPreloaded, savePlaces, writeDirectory, type SharedPlace } from '../shared-rows';
 import type { PlaceList } from './read-places';
@@ -66,6 +67,7 @@ export function importPlaces(db: Db, { places, skipped }: PlaceList): Promise<Ro
       const pin = place.lat === null ? 'no pin' : `${place.lat}, ${place.lng}`;
       return { row, outcome: 'added', name, reason: `${place.city}, ${place.state}, ${place.type}, ${pin}` };
     });
+    if (outcomes.some(({ outcome }) => outcome === 'updated')) await keepEveryonesSites(tx, isPreloaded);
     await savePlaces(tx, writes);
     return [...outcomes, ...skipped.map((row): RowOutcome => ({ ...row, outcome: 'skipped' }))].sort(
       (a, b) => a.row - b.row,
