@@ -89,6 +89,8 @@ test('reminders follow a stop from its appointment to the hourly total', async (
   await app.setTime('07:45');
   await app.tap('Arrived');
   await expect(notification(app)).toContainText('On site since 7:45 AM CST');
+  await app.setTime('07:47');
+  await expect(notification(app)).toContainText('0:02:0');
   await app.shot('alerts-on-site');
 
   await app.setTime('09:30');
@@ -102,7 +104,10 @@ test('reminders follow a stop from its appointment to the hourly total', async (
   await expect(notification(app)).toBeHidden();
 });
 
-test('after the trial the toggles open the Paywall, and only the open-stop reminder comes', async ({ app, driver }) => {
+test('after the trial Log Stop says so, the toggles give way to the Paywall, and only the open-stop reminder comes', async ({
+  app,
+  driver,
+}) => {
   okBody(await driver.put('/me', { reminders: true }));
   const invoiced = aDetail({ arrived: '01:00', departed: '06:00' }, { appointmentAt: null });
   await saveStop(driver, invoiced);
@@ -111,15 +116,21 @@ test('after the trial the toggles open the Paywall, and only the open-stop remin
   await saveStop(driver, aDetail({ arrived: '07:00' }));
   await app.page.emulateMedia({ colorScheme: 'dark' });
   await app.signIn(driver);
-  await openProfile(app);
-  await expect(toggle(app, 'Dock reminders')).not.toBeChecked();
+  await app.sees('Reminders stopped');
+  await scrollTo(app, 'Got it');
+  await app.shot('alerts-stopped');
+  await app.tap('Got it');
+  await expect(app.button('Got it')).toBeHidden();
+  await app.tap('Profile');
+  await app.button(/Dock reminders/).scrollIntoViewIfNeeded();
+  await expect(app.page.getByRole('switch')).toHaveCount(0);
   await expect(notification(app)).toBeHidden();
 
   await app.setTime('19:00');
   await expect(notification(app)).toContainText('Still on site?');
   await app.shot('alerts-locked');
   await app.tap('Dismiss notification');
-  await toggle(app, 'Auto-detect arrival').click();
+  await app.tap(/Auto-detect arrival/);
   await app.tap(/^Subscribe/);
   await expect(toggle(app, 'Auto-detect arrival')).toBeChecked();
   await expect(toggle(app, 'Dock reminders')).toBeChecked();

@@ -22,13 +22,13 @@ async function closeDialog(app: App, choice: string) {
 const GATES = {
   autoDetect: {
     path: () => '/app/profile',
-    use: (app: App) => toggle(app, 'Auto-detect arrival').click(),
+    use: (app: App) => app.text('Auto-detect arrival').click(),
     paywall: 'Auto-detect with Pro',
     works: (app: App) => expect(toggle(app, 'Auto-detect arrival')).toBeChecked(),
   },
   dockReminders: {
     path: () => '/app/profile',
-    use: (app: App) => toggle(app, 'Dock reminders').click(),
+    use: (app: App) => app.text('Dock reminders').click(),
     paywall: 'Reminders with Pro',
     works: (app: App) => expect(toggle(app, 'Dock reminders')).toBeChecked(),
   },

@@ -28,7 +28,7 @@ export function AlertsCard(): ReactElement {
       <SwitchRow
         icon="notifications-outline"
         title="Dock reminders"
-        subtitle="Your appointment, the end of free time and an hourly total."
+        subtitle="Your appointment, a running timer, the end of free time and an hourly total."
         {...switchFor('reminders')}
       />
       <AlertWarnings />

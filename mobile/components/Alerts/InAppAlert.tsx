@@ -1,10 +1,12 @@
-import { alertSubject, SECOND_MS } from '@detention/core';
+import { alertSubject, formatElapsed, SECOND_MS } from '@detention/core';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useClockValue } from '@/components/ui/useClockValue';
 import { useAccount } from '@/stores/hooks';
 import { makeStyles, SIZES } from '@/styles/theme';
 
@@ -15,13 +17,14 @@ export function InAppAlert(): ReactElement | null {
   const styles = useStyles();
   const { alerts } = useAccount();
   const alert = useStore(alerts.store, ({ inApp }) => inApp.at(-1));
+  const isOnSite = alertSubject(alert?.id ?? '')?.kind === 'onSite';
 
   // Log Stop has the running timer, so this one need not keep its room.
   useEffect(() => {
-    if (!alert || alertSubject(alert.id)?.kind !== 'onSite') return;
+    if (!alert || !isOnSite) return;
     const timer = setTimeout(() => alerts.dismiss(alert.id), ON_SITE_SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [alert, alerts]);
+  }, [alert, alerts, isOnSite]);
 
   if (!alert) return null;
   const open = (): void => {
@@ -31,12 +34,24 @@ export function InAppAlert(): ReactElement | null {
   return (
     <View role="alert" style={styles.strip} testID="notification">
       <Touchable onPress={open} style={styles.words}>
-        <Row icon="notifications" title={alert.title} subtitle={alert.body} />
+        <Row icon={isOnSite ? undefined : 'notifications'} title={alert.title} subtitle={alert.body}>
+          {isOnSite && <Elapsed sinceMs={alert.atMs} />}
+        </Row>
       </Touchable>
       <Touchable aria-label="Dismiss notification" onPress={() => alerts.dismiss(alert.id)} style={styles.dismiss}>
         <Icon name="close" size={24} color="secondary" />
       </Touchable>
     </View>
+  );
+}
+
+function Elapsed({ sinceMs }: { sinceMs: number }): ReactElement {
+  const elapsed = useClockValue((nowMs) => formatElapsed(nowMs - sinceMs));
+  // Inside an alert, a screen reader would read out every second.
+  return (
+    <Text variant="figure" aria-hidden>
+      {elapsed}
+    </Text>
   );
 }
 

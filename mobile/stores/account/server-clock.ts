@@ -1,10 +1,13 @@
-import { advanceTrustedTime, heardFromServer, SECOND_MS, type TrustedTime } from '@detention/core';
+import { advanceTrustedTime, heardFromServer, MINUTE_MS, SECOND_MS, type TrustedTime } from '@detention/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/device/ports';
 import type { Settings } from '@/sync/settings';
 
 const KEY = 'trustedTime';
 const TICK_MS = 15 * SECOND_MS;
+const CHECKPOINT_MS = 30 * MINUTE_MS;
+/** The server's time comes in whole seconds, and a little late. */
+const JITTER_MS = 5 * SECOND_MS;
 
 /** The time by which Pro ends: the server's, so that turning the phone's clock back gains nothing. */
 export interface ServerClock {
@@ -12,10 +15,22 @@ export interface ServerClock {
   store: StoreApi<TrustedTime>;
   now(): number;
   hear(serverMs: number): void;
+  /** Puts the present on disk, for a moment that a clock turned back must never undo. */
+  save(): void;
+}
+
+/** While both clocks run on together, a start works out the present from the saved time, and no write is needed. */
+function isOutdated(saved: TrustedTime, time: TrustedTime): boolean {
+  const workedOutMs = advanceTrustedTime(saved, time.phoneMs).trustedMs;
+  return (
+    Math.abs(workedOutMs - time.trustedMs) > JITTER_MS ||
+    Math.abs(time.phoneMs - saved.phoneMs) >= CHECKPOINT_MS ||
+    (saved.offsetMs === null) !== (time.offsetMs === null)
+  );
 }
 
 export async function openServerClock(device: Device, settings: Settings, signal: AbortSignal): Promise<ServerClock> {
-  const saved = (await settings.get<TrustedTime>(KEY)) ?? heardFromServer(device.clock(), device.clock());
+  let saved = (await settings.get<TrustedTime>(KEY)) ?? heardFromServer(device.clock(), device.clock());
   let time = saved;
   const store = createStore(() => time);
 
@@ -24,12 +39,19 @@ export async function openServerClock(device: Device, settings: Settings, signal
     return time.trustedMs;
   }
 
-  function publish(): void {
+  function save(): void {
     now();
-    store.setState(time);
-    if (!signal.aborted) settings.set(KEY, time).catch(device.reportError);
+    saved = time;
+    if (!signal.aborted) settings.set(KEY, saved).catch(device.reportError);
   }
 
+  function publish(): void {
+    now();
+    if (isOutdated(saved, time)) save();
+    store.setState(time);
+  }
+
+  save();
   publish();
   const timer = setInterval(publish, TICK_MS);
   signal.addEventListener('abort', () => clearInterval(timer));
@@ -38,6 +60,7 @@ export async function openServerClock(device: Device, settings: Settings, signal
   return {
     store,
     now,
+    save,
     hear(serverMs) {
       time = heardFromServer(serverMs, device.clock());
       publish();

@@ -11,6 +11,7 @@ import {
 import { startAlertSchedule } from './schedule';
 
 const OFFER_KEY = 'remindersOfferAnswered';
+const LOCK_KEY = 'alertsLockAcknowledged';
 
 export interface AlertTarget {
   screen: 'LogStop' | 'AdvanceNotice' | 'StopSummary';
@@ -24,6 +25,8 @@ export interface AlertsState {
   target: AlertTarget | null;
   /** True until the driver has said yes or no to reminders on this phone. */
   mayOffer: boolean;
+  /** Whether the driver has been told that the plan stopped the toggles. It is told again each time. */
+  knowsOfLock: boolean;
 }
 
 export interface Alerts {
@@ -33,6 +36,7 @@ export interface Alerts {
   turnOn(toggle: Toggle, explainAlways?: () => Promise<boolean>): Promise<Obstacle | 'locked' | null>;
   turnOff(toggle: Toggle): Promise<void>;
   endOffer(): void;
+  acknowledgeLock(): void;
   open(alertId: string): void;
   dismiss(alertId: string): void;
   clearTarget(): void;
@@ -42,7 +46,7 @@ export interface Alerts {
 
 export function createAlerts(foundation: Foundation): Alerts {
   const { device, profile, stops, records, settings, onClose } = foundation;
-  const store = createStore<AlertsState>(() => ({ inApp: [], target: null, mayOffer: false }));
+  const store = createStore<AlertsState>(() => ({ inApp: [], target: null, mayOffer: false, knowsOfLock: true }));
   const permissions = createAlertPermissions(device.permissions);
 
   /** The stop may have moved on since the notification was made, or be another account's. */
@@ -66,6 +70,20 @@ export function createAlerts(foundation: Foundation): Alerts {
     settings.set(OFFER_KEY, true).catch(device.reportError);
   }
 
+  function setKnowsOfLock(knowsOfLock: boolean): void {
+    store.setState({ knowsOfLock });
+    settings.set(LOCK_KEY, knowsOfLock || null).catch(device.reportError);
+  }
+
+  function forgetLiftedLock(): void {
+    if (store.getState().knowsOfLock && profile.store.getState().access.can.dockReminders) setKnowsOfLock(false);
+  }
+
+  settings.get(LOCK_KEY).then((isAcknowledged) => {
+    store.setState({ knowsOfLock: !!isAcknowledged });
+    forgetLiftedLock();
+  }, device.reportError);
+  onClose(profile.store.subscribe(forgetLiftedLock));
   settings.get(OFFER_KEY).then((isAnswered) => store.setState({ mayOffer: !isAnswered }), device.reportError);
   onClose(device.notifier.onTap(open));
   if (device.notifier.onInApp) onClose(device.notifier.onInApp((inApp) => store.setState({ inApp })));
@@ -84,6 +102,7 @@ export function createAlerts(foundation: Foundation): Alerts {
       await profile.save({ [toggle]: false });
     },
     endOffer,
+    acknowledgeLock: () => setKnowsOfLock(true),
     open,
     dismiss: (alertId) => void device.notifier.cancel(alertId).catch(device.reportError),
     clearTarget: () => store.setState({ target: null }),

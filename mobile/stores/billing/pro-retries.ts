@@ -5,7 +5,8 @@ import type { Receipts } from './receipts';
 const lacksPro = ({ failure }: OutboxEntry): boolean => failure?.code === 'pro_required';
 
 /** Asks the store again whenever the server may be behind it, and resends what was refused for lack of Pro. */
-export function watchForPro({ device, profile, outbox, sync, onClose }: Foundation, receipts: Receipts): void {
+export function watchForPro(foundation: Foundation, receipts: Receipts): void {
+  const { device, profile, outbox, serverClock, sync, onClose } = foundation;
   const isPro = (): boolean => profile.store.getState().access.isPro;
   const resend = (): void => void outbox.setFailure(lacksPro, null).catch(device.reportError);
   // Each refusal is looked into once, so a server that goes on refusing is not asked in a loop.
@@ -24,7 +25,9 @@ export function watchForPro({ device, profile, outbox, sync, onClose }: Foundati
   onClose(
     profile.store.subscribe(({ user, access }, before) => {
       if (access.isPro && (!before.access.isPro || user.proExpiresAt !== before.user.proExpiresAt)) resend();
-      if (!access.isPro && before.access.isPro) void receipts.recheck();
+      if (access.isPro || !before.access.isPro) return;
+      serverClock.save();
+      void receipts.recheck();
     }),
   );
   // A pending purchase is approved, or a card is fixed, while the driver is in another app.

@@ -93,6 +93,24 @@ describe('a document', () => {
     expect(invoice.fromServer).not.toHaveBeenCalled();
   });
 
+  it("is printed at one size, whatever the phone's font size", async () => {
+    await device.documents.outputPdf('share', invoice);
+    expect(natives['expo-print'].printToFileAsync.mock.lastCall![0]).toMatchObject({ textZoom: 100 });
+  });
+
+  it("is exported through Android's Save dialog, which tells of a failed copy", async () => {
+    switchOn('android');
+    const { documents } = startProcess();
+    const { saveDocuments } = natives['@react-native-documents/picker'];
+    saveDocuments.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
+    await documents.outputPdf('export', invoice);
+    saveDocuments.mockResolvedValueOnce([{ uri: '', name: '', error: 'No data was copied to the destination file' }]);
+    await expect(documents.outputPdf('export', invoice)).rejects.toThrow('could not be saved');
+    expect(disk.has('content://downloads/DP-1234.pdf')).toBe(false);
+    await documents.outputPdf('export', invoice);
+    expect(disk.get('content://downloads/DP-1234.pdf')).toBe('PDF of the invoice');
+  });
+
   it('is exported to the folder that the driver picks, and backing out is no error', async () => {
     Directory.pickDirectoryAsync.mockRejectedValueOnce({ code: 'ERR_PICKER_CANCELLED' });
     await device.documents.outputCsv('export', 'tax.csv', 'a,b');

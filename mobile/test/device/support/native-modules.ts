@@ -40,6 +40,13 @@ export const natives = {
       return { uri };
     }),
   },
+  '@react-native-documents/picker': {
+    saveDocuments: jest.fn(async ({ sourceUris, fileName }: { sourceUris: string[]; fileName: string }) => {
+      const uri = `content://downloads/${fileName}`;
+      disk.set(uri, disk.get(sourceUris[0])!);
+      return [{ uri, name: fileName, error: null as string | null }];
+    }),
+  },
   'expo-sharing': { shareAsync: jest.fn() },
   'expo-crypto': { randomUUID },
   'expo-haptics': { NotificationFeedbackType: {}, notificationAsync: async () => undefined },

@@ -27,7 +27,7 @@ void globalThis.fetch;
 jest.doMock('react-native', () => reactNative);
 
 // Metro picks a file's Android twin, and Jest resolves for iOS alone.
-for (const path of ['@/device/alerts/timer', '@/device/alerts/late-start']) {
+for (const path of ['@/device/alerts/timer', '@/device/alerts/late-start', '@/device/documents/save-as']) {
   jest.doMock(path, () => jest.requireActual(phone.system === 'android' ? `${path}.android` : path));
 }
 
