@@ -28,7 +28,7 @@ const GATES = {
   },
   dockReminders: {
     path: () => '/app/profile',
-    use: (app: App) => app.text('Dock reminders').click(),
+    use: (app: App) => app.text(/^Dock reminders$/).click(),
     paywall: 'Reminders with Pro',
     works: (app: App) => expect(toggle(app, 'Dock reminders')).toBeChecked(),
   },

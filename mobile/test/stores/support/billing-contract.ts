@@ -86,7 +86,7 @@ export function describeBillingContract(store: Billing['store'], open: () => Bil
 
     test('ties a purchase to the account that made it, even if another reports it first', async () => {
       const receipt = await buy();
-      expect((await report(receipt, await server.signUp())).statusCode).toBe(409);
+      expect((await report(receipt, await server.signUp())).status).toBe(409);
       expect(await planAfter([receipt])).toBe('pro');
     });
 
