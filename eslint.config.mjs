@@ -18,7 +18,7 @@ const APP_LAYERS = {
 const SERVER_LAYERS = [
   ...['settings', 'db', 'storage', 'http', 'rows', 'mail'],
   ...['directory', 'scores', 'auth', 'records', 'attachments', 'invoices', 'claims'],
-  ...['sync', 'billing', 'legal', 'account'],
+  ...['sync', 'billing', 'legal', 'account', 'backup'],
 ];
 
 const MISSING_ON_HERMES = [

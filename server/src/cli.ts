@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { addBackupCommands } from './backup/command';
 import { openContext, type Context } from './context';
 import { addImportCommand } from './directory/command';
 import { OperatorError } from './operator-error';
@@ -19,6 +20,7 @@ program
   .description('serve the API and the browser app (the default)')
   .action(() => withContext(serve));
 addImportCommand(program, withContext);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();

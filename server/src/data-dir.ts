@@ -10,6 +10,7 @@ const CAUSES: Record<string, string> = {
   EPERM: NOT_ALLOWED,
   ENOSPC: 'the disk is full',
   EDQUOT: 'the disk quota is used up',
+  ENOENT: 'its folder does not exist',
   EEXIST: NOT_A_FOLDER,
   ENOTDIR: NOT_A_FOLDER,
 };

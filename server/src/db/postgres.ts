@@ -8,7 +8,12 @@ import { DRIZZLE_OPTIONS, type Database, type Db } from './types';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
-export async function openPostgres(url: string, poolSize: number, log: Logger): Promise<Database> {
+export async function openPostgres(
+  url: string,
+  poolSize: number,
+  log: Logger,
+  { migrates } = { migrates: true },
+): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
@@ -19,7 +24,9 @@ export async function openPostgres(url: string, poolSize: number, log: Logger): 
   // The pool does not listen to a connection that is lent out, and an unheard error would end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
   try {
-    await migrateAlone(pool);
+    const client = await connect(pool);
+    // Closing the connection gives the migrations' lock back.
+    await (migrates ? migrateAlone(client) : Promise.resolve()).finally(() => client.release(true));
   } catch (error) {
     await pool.end();
     throw error;
@@ -40,15 +47,13 @@ function pooledTransaction(pool: pg.Pool): Db['transaction'] {
   };
 }
 
-async function migrateAlone(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+function connect(pool: pg.Pool): Promise<pg.PoolClient> {
+  return pool.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Could not connect to the database at DATABASE_URL: ${error.message || error.code}`);
   });
-  try {
-    await client.query("select pg_advisory_lock(hashtext('detention-pay migrations'))");
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
-  } finally {
-    // Closing the connection gives the lock back.
-    client.release(true);
-  }
+}
+
+async function migrateAlone(client: pg.PoolClient): Promise<void> {
+  await client.query("select pg_advisory_lock(hashtext('detention-pay migrations'))");
+  await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
 }

@@ -4,8 +4,8 @@ import { diskStorage } from './disk';
 import { openS3Storage } from './s3';
 import type { Storage } from './types';
 
-export async function openStorage(config: Config): Promise<Storage> {
+export async function openStorage(config: Config, { writes } = { writes: true }): Promise<Storage> {
   if (config.S3_URL) return openS3Storage(config.S3_URL, config);
-  requireWritable(config.DATA_DIR);
+  if (writes) requireWritable(config.DATA_DIR);
   return diskStorage(config.DATA_DIR);
 }

@@ -1,0 +1,73 @@
+import { existsSync } from 'node:fs';
+import { mkdtemp, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Logger } from 'pino';
+import { loadAuthSecret } from '../auth/secret';
+import { openDatabase } from '../db/open';
+import type { Database, Db } from '../db/types';
+import { OperatorError } from '../operator-error';
+import type { Config } from '../settings/config';
+import { openStorage } from '../storage/open';
+import { MANIFEST, writeArchive, type Entry, type Manifest } from './archive';
+import { copyLiveDatabase } from './hot-copy';
+import { newestMigration, rowPages, sequenceValues, tableNames } from './tables';
+
+const nothingAt = (place: string): OperatorError => new OperatorError(`There is no database to back up at ${place}.`);
+
+/** Never migrated, so that a backup taken with a newer release changes nothing. */
+async function openSource(config: Config, log: Logger, workFolder: string): Promise<Database> {
+  if (config.DATABASE_URL) return openDatabase(config, log, { migrates: false });
+  const live = join(config.DATA_DIR, 'database');
+  if (!existsSync(live)) throw nothingAt(config.DATA_DIR);
+  await copyLiveDatabase(live, join(workFolder, 'database'));
+  return openDatabase({ ...config, DATA_DIR: workFolder }, log, { migrates: false });
+}
+
+async function addDatabase(config: Config, tx: Db, add: (entry: Entry) => Promise<void>): Promise<void> {
+  const tables = await tableNames(tx);
+  if (!tables.includes('users')) throw nothingAt(config.DATABASE_URL ? 'DATABASE_URL' : config.DATA_DIR);
+  const manifest: Manifest = {
+    format: 1,
+    madeAt: new Date().toISOString(),
+    migratedTo: await newestMigration(tx),
+    sequences: await sequenceValues(tx),
+    authSecret: await loadAuthSecret(config),
+  };
+  await add({ name: MANIFEST, bytes: Buffer.from(JSON.stringify(manifest)) });
+  for (const table of tables) {
+    let page = 0;
+    for await (const json of rowPages(tx, table)) {
+      await add({ name: `tables/${table}/${page++}.json`, bytes: Buffer.from(json) });
+    }
+  }
+}
+
+/** One instant of the database, and then the files. The archive appears whole or not at all. Counts the files. */
+export async function writeBackup(config: Config, log: Logger, path: string): Promise<number> {
+  const workFolder = await mkdtemp(`${path}.part-`);
+  const draft = join(workFolder, 'archive');
+  let fileCount = 0;
+  try {
+    await writeArchive(draft, async (add) => {
+      const source = await openSource(config, log, workFolder);
+      await source.db
+        .transaction((tx) => addDatabase(config, tx, add), {
+          isolationLevel: 'repeatable read',
+          accessMode: 'read only',
+        })
+        .finally(() => source.close());
+      // A file is stored before its row, so every row above has its file here unless it has been deleted since.
+      const storage = await openStorage(config, { writes: false });
+      for await (const key of storage.keys()) {
+        const bytes = await storage.get(key);
+        if (!bytes) continue;
+        await add({ name: `files/${key}`, bytes });
+        fileCount++;
+      }
+    });
+    await rename(draft, path);
+    return fileCount;
+  } finally {
+    await rm(workFolder, { recursive: true, force: true });
+  }
+}
