@@ -1,4 +1,12 @@
-import { sessionSchema, type Credentials, type PasswordReset, type Session } from '@detention/core';
+import {
+  accountFateSchema,
+  sessionSchema,
+  type AccountFate,
+  type Credentials,
+  type PasswordReset,
+  type Session,
+} from '@detention/core';
+import { z } from 'zod';
 import type { Client } from './client';
 import { NO_CONTENT } from './records';
 
@@ -20,4 +28,9 @@ export async function requestResetCode(client: Client, email: string): Promise<v
 
 export function resetPassword(client: Client, reset: PasswordReset): Promise<Session> {
   return client({ method: 'POST', url: '/auth/reset', data: reset }, sessionSchema);
+}
+
+export async function getFate(client: Client, userId: string, mark?: string): Promise<AccountFate> {
+  const answer = z.object({ fate: accountFateSchema.catch('unknown') });
+  return (await client({ method: 'POST', url: '/auth/fate', data: { userId, mark } }, answer)).fate;
 }

@@ -2,7 +2,10 @@ import { sessionSchema } from '@detention/core';
 import { create, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import type { Tokens, TokenVault } from '@/device/ports';
+import { version } from '../package.json';
 import { NoAnswer, Refusal, toApiError } from './errors';
+
+export const APP_VERSION: string = version;
 
 const TIMEOUT_MS = 20_000;
 
@@ -10,10 +13,11 @@ const TIMEOUT_MS = 20_000;
 export type Client = <Answer>(request: AxiosRequestConfig, answer: z.ZodType<Answer>) => Promise<Answer>;
 
 export function createPublicClient(serverUrl: string, signal?: AbortSignal): Client {
-  const http = create({ baseURL: serverUrl, timeout: TIMEOUT_MS, signal });
+  const http = create({ baseURL: serverUrl, timeout: TIMEOUT_MS, signal, headers: { 'App-Version': APP_VERSION } });
   return async (request, answer) => {
     const response = await http.request(request).catch((error: unknown) => Promise.reject(toApiError(error)));
-    const parsed = answer.safeParse(response.data);
+    // A Wi-Fi portal may answer an empty 200, which must not pass for the server's 204.
+    const parsed = answer.safeParse(response.status === 204 ? undefined : response.data);
     if (!parsed.success) throw new NoAnswer();
     return parsed.data;
   };
@@ -71,7 +75,7 @@ export function createAccountClient({
 
   return async (request, answer) => {
     const sendWith = ({ accessToken }: Tokens): Promise<z.infer<typeof answer>> =>
-      send({ ...request, headers: { Authorization: `Bearer ${accessToken}` } }, answer);
+      send({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } }, answer);
     const used = await currentTokens();
     try {
       return await sendWith(used);

@@ -1,4 +1,4 @@
-import { problemSchema, type Problem } from '@detention/core';
+import { problemSchema, SECOND_MS, type Problem } from '@detention/core';
 import { isAxiosError } from 'axios';
 
 /** A rule or the server said no, in words fit to show. */
@@ -7,8 +7,19 @@ export class Refusal extends Error {
     readonly problem: Problem,
     /** The HTTP status, when it was the server. */
     readonly status?: number,
+    /** How long the server asked to be left alone. */
+    readonly retryAfterMs?: number,
   ) {
     super(problem.message);
+  }
+
+  get needsUpdate(): boolean {
+    return this.status === 426;
+  }
+
+  /** The next request would be refused as well, whatever it asked for. */
+  get isForAll(): boolean {
+    return this.needsUpdate || this.status === 429 || this.retryAfterMs !== undefined;
   }
 }
 
@@ -23,7 +34,8 @@ export function toApiError(error: unknown): unknown {
   if (!isAxiosError(error)) return error;
   const body: unknown = error.response?.data;
   const problem = problemSchema.safeParse(body instanceof ArrayBuffer ? parseJsonBytes(body) : body).data;
-  if (problem) return new Refusal(problem, error.response?.status);
+  const retryAfterMs = Number(error.response?.headers['retry-after']) * SECOND_MS || undefined;
+  if (problem) return new Refusal(problem, error.response?.status, retryAfterMs);
   // A proxy in front of the server refuses an oversized body with a page of its own.
   if (error.response?.status === 413)
     return new Refusal({ code: 'too_large', message: 'This is too large to send.' }, 413);
@@ -42,7 +54,7 @@ function parseJsonBytes(bytes: ArrayBuffer): unknown {
 export function isFinalRefusal(error: unknown): error is Refusal {
   if (!(error instanceof Refusal)) return false;
   const { status = 400 } = error;
-  return status < 500 && ![401, 408, 429].includes(status);
+  return status < 500 && ![401, 408, 426, 429].includes(status);
 }
 
 /** A fault of the app's own, as opposed to a refusal, a lost signal or work that a sign-out cut short. */

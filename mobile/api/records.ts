@@ -4,27 +4,34 @@ import {
   RECORD_TYPES,
   syncPageSchema,
   type Attachment,
-  type RecordLists,
   type RecordOf,
   type RecordType,
-  type SyncPage,
+  type SyncQuery,
 } from '@detention/core';
 import { z } from 'zod';
 import type { Client } from './client';
 
-export const NO_CONTENT = z.literal('');
+export const NO_CONTENT = z.undefined();
 
 /** Long enough for 10 MB on one bar of signal. */
 const UPLOAD_TIMEOUT_MS = 300_000;
 
-export function putRecord(client: Client, type: RecordType, id: string, body: unknown): Promise<RecordOf<RecordType>> {
-  const route =
-    type === 'claim' ? { method: 'PUT', url: `/claims/${id}` } : { method: 'POST', url: RECORD_TYPES[type].path };
-  return client<RecordOf<RecordType>>({ ...route, data: body }, RECORD_TYPES[type].schema);
+/** Null when the server took the write but answers with a record that only a newer app can read. */
+export function putRecord(
+  client: Client,
+  type: RecordType,
+  id: string,
+  body: unknown,
+): Promise<RecordOf<RecordType> | null> {
+  const { path, schema } = RECORD_TYPES[type];
+  const route = type === 'claim' ? { method: 'PUT', url: `${path}/${id}` } : { method: 'POST', url: path };
+  const unreadable = z.object({ id: z.literal(id) }).transform(() => null);
+  return client<RecordOf<RecordType> | null>({ ...route, data: body }, z.union([schema, unreadable]));
 }
 
-export async function deleteRecord(client: Client, type: RecordType, id: string): Promise<void> {
-  await client({ method: 'DELETE', url: `${RECORD_TYPES[type].path}/${id}` }, NO_CONTENT);
+export async function deleteRecord(client: Client, type: RecordType, id: string, request: object = {}): Promise<void> {
+  const params = 'seen' in request ? { seen: String(request.seen) } : undefined;
+  await client({ method: 'DELETE', url: `${RECORD_TYPES[type].path}/${id}`, params }, NO_CONTENT);
 }
 
 export function uploadAttachment(client: Client, attachment: Attachment, file: Blob): Promise<Attachment> {
@@ -34,9 +41,15 @@ export function uploadAttachment(client: Client, attachment: Attachment, file: B
   return client({ method: 'POST', url: '/attachments', data: form, timeout: UPLOAD_TIMEOUT_MS }, attachmentSchema);
 }
 
-// The envelope shows that it is the server's answer. Checking each record too would slow a restore for nothing.
-const changesSchema = syncPageSchema.extend({ records: z.custom<RecordLists>((records) => !!records) });
+const listSchema = z.custom<{ id: string }[]>(Array.isArray);
 
-export function getChanges(client: Client, since: number): Promise<SyncPage> {
-  return client({ url: '/sync', params: { since } }, changesSchema);
+// The envelope shows that it is the server's answer. Records are stored as they come, and parsed when they are read.
+const changesSchema = syncPageSchema.extend({
+  records: z.record(z.string(), listSchema).default({}),
+  deleted: listSchema.default([]),
+});
+export type Changes = z.infer<typeof changesSchema>;
+
+export function getChanges(client: Client, query: SyncQuery): Promise<Changes> {
+  return client({ url: '/sync', params: query }, changesSchema);
 }

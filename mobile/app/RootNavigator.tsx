@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { AlertsHost } from '@/components/Alerts/AlertsHost';
 import type { Routes } from '@/components/routes';
 import { StampPrompts } from '@/components/Stamps/StampPrompts';
+import { SyncPrompts } from '@/components/Sync/SyncPrompts';
 import { AccountContext, useSession, useUser } from '@/stores/hooks';
 import { useColors, useIsDark } from '@/styles/theme';
 import { LINKING } from './links';
@@ -28,6 +29,7 @@ export function RootNavigator({ followsLink }: { followsLink: boolean }): ReactE
     <AccountContext value={account}>
       <QueryClientProvider client={account.queries}>
         <SignedIn followsLink={followsLink && account === accountAtLaunch} />
+        <SyncPrompts />
       </QueryClientProvider>
     </AccountContext>
   );

@@ -21,7 +21,10 @@ export interface TokenVault {
   /** Rejects when the keychain can't be read just now, which is not the same as holding nothing. */
   read(): Promise<Tokens | null>;
   write(tokens: Tokens): Promise<void>;
+  /** Removes the tokens. */
   clear(): Promise<void>;
+  readDeviceId(): Promise<string | null>;
+  writeDeviceId(id: string): Promise<void>;
 }
 
 export interface Fix {
@@ -61,6 +64,8 @@ export interface FileStore {
   /** A photo downsized for a printed page, from this phone or else from `remoteUrl`. Null if neither has it. */
   printableDataUri(file: StoredFile, remoteUrl: string): Promise<string | null>;
   remove(file: StoredFile): Promise<void>;
+  /** Removes what pickers, downloads and shared documents left behind. */
+  clearCache(): Promise<void>;
 }
 
 export type OutputAction = 'export' | 'share';

@@ -95,7 +95,13 @@ export function useRecord<Type extends RecordType>(
   return id ? data : null;
 }
 
-/** True while a phone that has just signed in is still being given the account's records. */
-export function useIsRestoring(): boolean {
-  return useStore(useAccount().sync.store, ({ restoring, reachable }) => restoring && reachable !== false);
+/** How the phone and the server differ, apart from the unsent changes. */
+export type SyncGap = 'needsUpdate' | 'restoring' | 'notRestored' | 'rechecking';
+
+export function useSyncGap(): SyncGap | null {
+  return useStore(useAccount().sync.store, ({ needsUpdate, restoring, rechecking, reachable }) => {
+    if (needsUpdate) return 'needsUpdate';
+    if (restoring) return reachable === false ? 'notRestored' : 'restoring';
+    return rechecking ? 'rechecking' : null;
+  });
 }

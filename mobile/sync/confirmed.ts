@@ -1,38 +1,76 @@
-import type { Attachment, RecordType } from '@detention/core';
+import { mergeWrite, PROFILE_FIELDS, type Attachment, type Tombstone, type User } from '@detention/core';
 import type { SqlConnection } from '@/device/ports';
-import { parseRow, recordsOfType, ROW_COLUMNS, rowValues, type Typed } from './rows';
+import { readRows, recordsOfType, ROW_COLUMNS, rowValues, type Row, type Typed } from './rows';
 
 /* Writes to the phone's copy of what the server holds. Each removal gives back the attachments whose files can go. */
 
-type RemovedRow = { type: string; data: string };
+/** Why a row is not yet proven to be on the server. A pull that brings the row clears it. */
+export const DOUBT = { answered: 1, recheck: 2 } as const;
+export type Doubt = (typeof DOUBT)[keyof typeof DOUBT];
 
-const attachmentsIn = (rows: RemovedRow[]): Attachment[] => recordsOfType(rows.map(parseRow), 'attachment');
+const attachmentsIn = (rows: Row[]): Attachment[] => recordsOfType(readRows(rows), 'attachment');
 
 /** One statement however many there are, since each statement is a round trip to SQLite's thread. */
-export function storeConfirmed(sql: SqlConnection, owner: string, list: readonly Typed[]): Promise<void> {
+export function storeConfirmed(
+  sql: SqlConnection,
+  owner: string,
+  list: readonly Typed[],
+  doubt: Doubt | null = null,
+): Promise<void> {
   return sql.run(
-    `INSERT OR REPLACE INTO records (owner, ${ROW_COLUMNS})
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?)`,
-    [owner, JSON.stringify(list.map(rowValues))],
+    `INSERT OR REPLACE INTO records (owner, doubt, ${ROW_COLUMNS})
+     SELECT ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?)`,
+    [owner, doubt, JSON.stringify(list.map(rowValues))],
   );
 }
 
+export async function readConfirmed(
+  sql: Pick<SqlConnection, 'all'>,
+  owner: string,
+  type: Typed['type'],
+  id: string,
+): Promise<Typed | undefined> {
+  const where = 'id = ? AND type = ? AND owner = ?';
+  return readRows(await sql.all<Row>(`SELECT type, data FROM records WHERE ${where}`, [id, type, owner]))[0];
+}
+
+export async function confirmedUser(sql: Pick<SqlConnection, 'all'>, owner: string): Promise<User | null> {
+  return ((await readConfirmed(sql, owner, 'user', owner))?.record as User | undefined) ?? null;
+}
+
+/** Stores what the server answered outside a pull, in such a way that the next pull can tell if it has lost it. */
+export async function storeAnswer(sql: SqlConnection, owner: string, answer: Typed): Promise<void> {
+  const held = await readConfirmed(sql, owner, answer.type, answer.record.id);
+  if (answer.type === 'user') {
+    const record = held?.type === 'user' ? mergeWrite(answer.record, held.record, PROFILE_FIELDS) : answer.record;
+    return storeConfirmed(sql, owner, [{ type: 'user', record }]);
+  }
+  // A write that changed nothing comes in no pull.
+  if (JSON.stringify(held) !== JSON.stringify(answer)) await storeConfirmed(sql, owner, [answer], DOUBT.answered);
+}
+
+/** The tombstones are kept, so that a deletion which the server loses can be made again. */
 export async function removeConfirmed(
   sql: SqlConnection,
   owner: string,
-  deleted: readonly { type: RecordType; id: string }[],
+  deleted: readonly Tombstone[],
+  doubt: Doubt | null = null,
 ): Promise<Attachment[]> {
   if (deleted.length === 0) return [];
-  const stopIds = deleted.filter(({ type }) => type === 'stop').map(({ id }) => id);
-  const others = deleted.filter(({ type }) => type !== 'stop').map(({ type, id }) => [id, type]);
-  await sql.run('INSERT OR IGNORE INTO deleted_stops SELECT ?, value FROM json_each(?)', [
-    owner,
-    JSON.stringify(stopIds),
-  ]);
-  const rows = await sql.all<RemovedRow>(
-    `DELETE FROM records WHERE +owner = ? AND (id, type) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))
+  const list = JSON.stringify(deleted.map(({ id, type, seen }) => [id, type, seen ?? null]));
+  await sql.run(
+    `INSERT OR ${doubt ? 'IGNORE' : 'REPLACE'} INTO tombstones (owner, doubt, id, type, seen)
+     SELECT ?, ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+    [owner, doubt, list],
+  );
+  await sql.run(
+    "INSERT OR IGNORE INTO deleted_stops SELECT ?, value ->> 0 FROM json_each(?) WHERE value ->> 1 = 'stop'",
+    [owner, list],
+  );
+  const rows = await sql.all<Row>(
+    `DELETE FROM records WHERE +owner = ? AND type != 'stop' AND (id, type) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))
      RETURNING type, data`,
-    [owner, JSON.stringify(others)],
+    [owner, list],
   );
   return [...attachmentsIn(rows), ...(await sweepDeletedStops(sql, owner))];
 }
@@ -40,11 +78,12 @@ export async function removeConfirmed(
 /** A stop that another phone deleted stays here for as long as this one holds unsent work for it. */
 export async function sweepDeletedStops(sql: SqlConnection, owner: string): Promise<Attachment[]> {
   const gone = await sql.all<{ id: string }>(
-    'DELETE FROM deleted_stops WHERE owner = ? AND id NOT IN (SELECT parent_id FROM outbox WHERE owner = ?) RETURNING id',
+    `DELETE FROM deleted_stops WHERE owner = ?
+     AND NOT EXISTS (SELECT 1 FROM outbox WHERE parent_id = deleted_stops.id AND +owner = ?) RETURNING id`,
     [owner, owner],
   );
   if (gone.length === 0) return [];
-  const rows = await sql.all<RemovedRow>(
+  const rows = await sql.all<Row>(
     `DELETE FROM records WHERE +owner = ? AND type != 'claim' AND parent_id IN (SELECT value FROM json_each(?))
      RETURNING type, data`,
     [owner, JSON.stringify(gone.map(({ id }) => id))],
@@ -52,18 +91,7 @@ export async function sweepDeletedStops(sql: SqlConnection, owner: string): Prom
   return attachmentsIn(rows);
 }
 
-export async function hasUnsentWork(sql: SqlConnection, owner: string): Promise<boolean> {
-  return (await sql.all('SELECT 1 FROM outbox WHERE owner = ? LIMIT 1', [owner])).length > 0;
-}
-
-export async function removeAccountCopy(sql: SqlConnection, owner: string): Promise<Attachment[]> {
-  const rows = await sql.all<RemovedRow>(
-    `SELECT type, data FROM records WHERE owner = ? AND type = 'attachment'
-     UNION ALL SELECT type, data FROM outbox WHERE owner = ? AND type = 'attachment'`,
-    [owner, owner],
-  );
-  for (const table of ['records', 'outbox', 'deleted_stops', 'settings']) {
-    await sql.run(`DELETE FROM ${table} WHERE owner = ?`, [owner]);
-  }
-  return attachmentsIn(rows);
+/** For a deletion that the server did not make. */
+export function forgetTombstone(sql: SqlConnection, owner: string, { type, record }: Typed): Promise<void> {
+  return sql.run('DELETE FROM tombstones WHERE id = ? AND type = ? AND owner = ?', [record.id, type, owner]);
 }

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { isUnexpected } from '@/api/errors';
+import { isUnexpected, Refusal } from '@/api/errors';
 import type { Device } from '@/device/ports';
-import type { Outbox } from './outbox';
+import { PROGRESS_KEY, type Progress } from './progress';
 import { createPuller, type Puller, type PullOptions } from './pull';
-import { pushLane, type Pusher } from './push';
-import { repeatWithBackoff } from './rounds';
+import { push, type Pusher } from './push';
+import { repeatWithBackoff, type Rounds } from './rounds';
 import { nextToSend, type Lane } from './send-order';
 
 const RESTORED_KEY = 'restored';
@@ -14,6 +14,10 @@ export interface SyncState {
   reachable: boolean | null;
   /** True until this phone has been given the whole account once. */
   restoring: boolean;
+  /** The server has lost work, and the phone is finding out which. */
+  rechecking: boolean;
+  /** The server no longer serves this version of the app. */
+  needsUpdate: boolean;
 }
 
 export interface SyncEngine extends Pick<Puller, 'acceptUser'> {
@@ -22,43 +26,70 @@ export interface SyncEngine extends Pick<Puller, 'acceptUser'> {
   syncNow(): Promise<void>;
 }
 
-interface EngineOptions extends PullOptions, Pick<Pusher, 'onAnswer'> {
+interface EngineOptions extends PullOptions, Pick<Pusher, 'onAnswer' | 'onStopKept'> {
   device: Device;
-  outbox: Outbox;
 }
 
 export async function startSyncEngine(options: EngineOptions): Promise<SyncEngine> {
-  const { device, settings, outbox, client, signal, onAnswer } = options;
-  const restoring = !(await settings.get(RESTORED_KEY));
-  const store = createStore<SyncState>(() => ({ reachable: null, restoring }));
-  const pusher: Pusher = { client, outbox, files: device.files, onAnswer };
-  const { pull, acceptUser } = createPuller(options, device.clock);
-  const isReady = (lane: Lane): boolean => nextToSend(outbox.store.getState().entries, lane, new Set()) !== undefined;
+  const { device, settings, outbox, signal } = options;
+  const [isRestored, progress] = await Promise.all([settings.get(RESTORED_KEY), settings.get<Progress>(PROGRESS_KEY)]);
+  const store = createStore<SyncState>(() => ({
+    reachable: null,
+    restoring: !isRestored,
+    rechecking: !!isRestored && !!progress?.isRechecking && progress.cursor > 0,
+    needsUpdate: false,
+  }));
+  const pusher: Pusher = { ...options, files: device.files };
+  const { pull, acceptUser } = createPuller(options, device.clock, () => store.setState({ rechecking: true }));
+  const isReady = (...lanes: Lane[]): boolean => nextToSend(outbox.store.getState().entries, lanes) !== undefined;
+  const givesWay = (): boolean => isReady('records');
 
-  function reportUnexpected(error: unknown): void {
-    if (isUnexpected(error, signal)) device.reportError(error);
+  /** A round that the server has put off is left out until the time that it named. */
+  function politely(round: () => Promise<void>, onFault?: (error: unknown) => void): Rounds {
+    let notBeforeMs = -Infinity;
+    let askedAtMs = -Infinity;
+    return repeatWithBackoff(async () => {
+      if (device.clock() >= askedAtMs && device.clock() < notBeforeMs) return;
+      await round().catch((error: unknown) => {
+        if (isUnexpected(error, signal)) device.reportError(error);
+        askedAtMs = device.clock();
+        notBeforeMs = askedAtMs + ((error instanceof Refusal && error.retryAfterMs) || 0);
+        onFault?.(error);
+      });
+    }, signal);
   }
 
   // Pushes and pulls take turns, so that an older page can never land on top of a newer answer.
-  const records = repeatWithBackoff(async () => {
-    try {
-      do await pushLane(pusher, 'records');
-      while (await pull(() => isReady('records')));
-      if (store.getState().restoring && !signal.aborted) await settings.set(RESTORED_KEY, true);
-      store.setState({ reachable: true, restoring: false });
-    } catch (error) {
-      reportUnexpected(error);
-      store.setState({ reachable: false });
+  async function exchange(): Promise<void> {
+    for (let more = true; more;) {
+      await push(pusher, ['records']);
+      const hasClaims = isReady('claims');
+      more = await pull({ givesWay, renews: hasClaims });
+      if (more || !hasClaims) continue;
+      await push(pusher, ['records', 'claims']);
+      more = await pull({ givesWay });
     }
-  }, signal);
-  const uploads = repeatWithBackoff(() => pushLane(pusher, 'uploads').catch(reportUnexpected), signal);
+    if (store.getState().restoring && !signal.aborted) await settings.set(RESTORED_KEY, true);
+    store.setState({ reachable: true, restoring: false, rechecking: false, needsUpdate: false });
+  }
+
+  const records = politely(exchange, (error) =>
+    store.setState({ reachable: false, needsUpdate: error instanceof Refusal && error.needsUpdate }),
+  );
+  const uploads = politely(async () => {
+    if (!isReady('uploads')) return;
+    const before = outbox.store.getState().entries;
+    await push(pusher, ['uploads']);
+    // Only a pull proves that the server has kept them.
+    if (outbox.store.getState().entries.length < before.length) void records.run();
+  });
 
   const syncNow = async (): Promise<void> => void (await Promise.all([records.run(), uploads.run()]));
   const stopListening = [
     device.onConnection(syncNow),
     device.onForeground(syncNow),
     outbox.store.subscribe(() => {
-      if (isReady('records')) void records.run();
+      if (isReady('records', 'claims')) void records.run();
       if (isReady('uploads')) void uploads.run();
     }),
   ];

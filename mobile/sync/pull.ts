@@ -1,91 +1,151 @@
-import { recordTypeSchema, SECOND_MS, type Attachment, type Clock, type SyncPage, type User } from '@detention/core';
-import type { Client } from '@/api/client';
-import { getChanges } from '@/api/records';
-import { removeConfirmed, storeConfirmed } from './confirmed';
-import type { Database } from './database';
-import type { Typed } from './rows';
+import {
+  FIRST_VERSIONS,
+  mergeWrite,
+  PROFILE_FIELDS,
+  recordTypeSchema,
+  SECOND_MS,
+  tombstoneSchema,
+  type Clock,
+  type Tombstone,
+  type User,
+} from '@detention/core';
+import { APP_VERSION, type Client } from '@/api/client';
+import { getChanges, type Changes } from '@/api/records';
+import { confirmedUser, removeConfirmed, storeAnswer, storeConfirmed } from './confirmed';
+import type { Change, OutboxEntry, Write } from './outbox';
+import { PROGRESS_KEY, type Progress } from './progress';
+import { FILE_MISSING } from './push';
+import { compare, finishRecheck, startRecheck, unechoed, type Copy } from './recheck';
+import { familyOf, type Typed } from './rows';
 import { writeSetting, type Settings } from './settings';
 
-const CURSOR_KEY = 'syncCursor';
 /** An answer that took longer, as when the app slept, says nothing about the clocks. */
 const PROMPT_ANSWER_MS = 30 * SECOND_MS;
 
-export interface PullOptions {
-  database: Database;
-  owner: string;
+export interface PullOptions extends Copy {
   settings: Settings;
   client: Client;
   signal: AbortSignal;
-  /** Awaited after each change to what screens show, with the attachments whose files can go. */
-  onChange(removedFiles: Attachment[]): Promise<void>;
+  onChange(change: Change): Promise<void>;
   onServerTime(serverMs: number): void;
 }
 
+export interface PullRequest {
+  /** Asked between pages: true when there is something to send. */
+  givesWay(): boolean;
+  /** Asks for a mark that no backup holds yet, so that any restore from here on is noticed. */
+  renews?: boolean;
+}
+
 export interface Puller {
-  /** Takes pages until there are no more, or `givesWay` says that there is something to send. True if more remain. */
-  pull(givesWay: () => boolean): Promise<boolean>;
+  /** Takes pages until there are no more, or it gives way. True if more remain. */
+  pull(request: PullRequest): Promise<boolean>;
   /** Takes the account from an answer outside the sync, such as to a purchase. */
   acceptUser(user: User): Promise<void>;
 }
 
 interface Fetched {
-  page: SyncPage;
-  since: number;
+  page: Changes;
   acceptedUsers: number;
 }
 
-export function createPuller(options: PullOptions, clock: Clock): Puller {
-  const { database, owner, settings, client, signal, onChange, onServerTime } = options;
-  let lastUser = '';
+/** A newer server may send kinds of record and of deletion that this version has never heard of. */
+function knownIn(page: Changes): { pulled: Typed[]; deleted: Tombstone[]; isAll: boolean } {
+  const lists = Object.entries(page.records).filter(([, list]) => list.length > 0);
+  const known = lists.filter(([type]) => recordTypeSchema.safeParse(type).success);
+  const deleted = page.deleted.flatMap((tombstone) => tombstoneSchema.safeParse(tombstone).data ?? []);
+  return {
+    pulled: known.flatMap(([type, list]) => list.map((record) => ({ type, record }) as Typed)),
+    deleted,
+    isAll: known.length === lists.length && deleted.length === page.deleted.length,
+  };
+}
+
+function lostProfile(held: User | null, user: User): Write[] {
+  const lost = PROFILE_FIELDS.filter((field) => held && mergeWrite(user, held, [field]) !== user);
+  if (!held || lost.length === 0) return [];
+  const versions = Object.fromEntries(lost.map((field) => [field, held.versions[field] ?? 0]));
+  return [{ type: 'user', record: { ...held, versions: { ...FIRST_VERSIONS, ...versions } } }];
+}
+
+export function createPuller(options: PullOptions, clock: Clock, onRecheck: () => void): Puller {
+  const { database, owner, outbox, settings, client, signal, onChange, onServerTime } = options;
   let acceptedUsers = 0;
 
-  async function fetchPage(since: number): Promise<Fetched> {
-    const asked = { since, acceptedUsers };
-    const askedMs = clock();
-    const page = await getChanges(client, since);
-    if (Math.abs(clock() - askedMs) < PROMPT_ANSWER_MS) onServerTime(Date.parse(page.serverTime));
-    return { ...asked, page };
+  async function fetchPage({ cursor, mark }: Pick<Progress, 'cursor' | 'mark'>, renew?: boolean): Promise<Fetched> {
+    const asked = { acceptedUsers, ms: clock() };
+    const page = await getChanges(client, { since: cursor, mark, renew });
+    if (Math.abs(clock() - asked.ms) < PROMPT_ANSWER_MS) onServerTime(Date.parse(page.serverTime));
+    return { page, acceptedUsers: asked.acceptedUsers };
   }
 
-  async function storePage({ page, ...asked }: Fetched): Promise<void> {
-    const records = recordTypeSchema.options.flatMap((type) =>
-      page.records[type].map((record) => ({ type, record }) as Typed),
-    );
-    const user = JSON.stringify(page.user);
+  async function storePage(before: Progress, { page, ...asked }: Fetched): Promise<Progress> {
+    const { pulled, deleted, isAll } = knownIn(page);
+    const held = await confirmedUser(database, owner);
     // A page that left before a purchase must not undo it.
-    const hasNewUser = acceptedUsers === asked.acceptedUsers && user !== lastUser;
+    const hasNewUser = acceptedUsers === asked.acceptedUsers && JSON.stringify(page.user) !== JSON.stringify(held);
+    if (!hasNewUser && page.cursor === before.cursor && page.mark === before.mark) return before;
+
+    const { records, resends, hasSkipped } = await compare(options, pulled, deleted);
+    await outbox.resend(hasNewUser ? [...lostProfile(held, page.user), ...resends] : resends);
     if (hasNewUser) records.push({ type: 'user', record: page.user });
-    if (records.length === 0 && page.cursor === asked.since) return;
+    const skippedBy = hasSkipped || !isAll ? APP_VERSION : before.skippedBy;
+    const progress = { ...before, cursor: page.cursor, mark: page.mark, skippedBy };
     // The cursor moves in the same transaction, so a page is never half taken.
     const removedFiles = await database.transaction(async (sql) => {
       await storeConfirmed(sql, owner, records);
-      await writeSetting(sql, owner, CURSOR_KEY, page.cursor);
-      return removeConfirmed(sql, owner, page.deleted);
+      await writeSetting(sql, owner, PROGRESS_KEY, progress);
+      return removeConfirmed(sql, owner, deleted);
     });
-    if (hasNewUser) lastUser = user;
-    await onChange(removedFiles);
+    await onChange({ removedFiles, families: [...records.map(familyOf), ...deleted.map(({ id }) => id)] });
+    return progress;
+  }
+
+  /** The phone that has a lost file has sent it again, or its driver has deleted it. */
+  async function dropMissingFiles({ records, deleted }: Changes): Promise<void> {
+    const ids = new Set([...(records.attachment ?? []), ...deleted].map(({ id }) => id));
+    const isSettled = ({ failure, record }: OutboxEntry): boolean =>
+      failure?.code === FILE_MISSING.code && ids.has(record.id);
+    if (outbox.store.getState().entries.some(isSettled)) await outbox.discard(isSettled);
+  }
+
+  function recheck(): Promise<Progress> {
+    onRecheck();
+    return startRecheck(options);
   }
 
   return {
-    async pull(givesWay) {
-      let fetched = await fetchPage((await settings.get<number>(CURSOR_KEY)) ?? 0);
-      while (!signal.aborted) {
-        const { more, cursor } = fetched.page;
+    async pull({ givesWay, renews }) {
+      const saved = await settings.get<Progress>(PROGRESS_KEY);
+      let progress = saved && (saved.skippedBy ?? APP_VERSION) === APP_VERSION ? saved : await startRecheck(options);
+      const answered = new Set(await unechoed(options));
+      let fetching: Promise<Fetched> | null = fetchPage(progress, renews);
+      let more = true;
+      while (fetching && !signal.aborted) {
+        const fetched: Fetched = await fetching;
+        const { page } = fetched;
+        if (page.restarted) progress = await recheck();
+        more = page.more;
         // The next page travels while this one is stored.
-        const next = more && !givesWay() ? fetchPage(cursor) : null;
-        next?.catch(() => undefined);
-        await storePage(fetched);
-        if (!next) return more;
-        fetched = await next;
+        fetching = more && !givesWay() ? fetchPage(page) : null;
+        fetching?.catch(() => undefined);
+        progress = await storePage(progress, fetched);
+        await dropMissingFiles(page);
       }
-      return false;
+      if (signal.aborted || more) return !signal.aborted;
+      if (progress.isRechecking) {
+        await finishRecheck(options);
+        await settings.set(PROGRESS_KEY, { ...progress, isRechecking: false });
+      }
+      if (answered.size === 0 || !(await unechoed(options)).some((key) => answered.has(key))) return false;
+      await recheck();
+      return true;
     },
-    async acceptUser(user) {
+    async acceptUser(record) {
       if (signal.aborted) return;
       acceptedUsers += 1;
-      lastUser = '';
-      await database.exclusively((sql) => storeConfirmed(sql, owner, [{ type: 'user', record: user }]));
-      await onChange([]);
+      await database.exclusively((sql) => storeAnswer(sql, owner, { type: 'user', record }));
+      await onChange({ families: [owner] });
     },
   };
 }

@@ -5,50 +5,92 @@ import { deleteRecord, putRecord, uploadAttachment } from '@/api/records';
 import type { FileStore } from '@/device/ports';
 import type { Outbox, OutboxEntry } from './outbox';
 import type { Typed } from './rows';
-import { nextToSend, type Lane } from './send-order';
+import { nextToSend, sendsMail, type Lane } from './send-order';
+
+/** Several stops share each round trip's wait. Files would only share the signal, so they go one by one. */
+const RECORDS_AT_ONCE = 4;
+
+export const FILE_MISSING = {
+  code: 'file_missing',
+  message: 'Neither the server nor this phone has the file. If another phone took it, open the app there.',
+};
+
+/** The refusals of a deletion that mean the stop is in use, so it is simply shown again. */
+const STAYS = ['unseen_work', 'claim_open'];
 
 export interface Pusher {
   client: Client;
   outbox: Outbox;
   files: FileStore;
   onAnswer(entry: OutboxEntry, answer: Typed | null): void;
+  onStopKept(stopId: string, why: Refusal): void;
 }
 
-async function send({ client, files }: Pusher, entry: OutboxEntry): Promise<Typed | null> {
+async function send({ client, files, outbox }: Pusher, entry: OutboxEntry): Promise<Typed | null> {
   if (entry.type === 'user') return { type: 'user', record: await putProfile(client, entry.record) };
   if (entry.removes) {
-    await deleteRecord(client, entry.type, entry.record.id);
+    await deleteRecord(client, entry.type, entry.record.id, entry.request);
     return null;
   }
   if (entry.type === 'attachment') {
     const file = await files.uploadPart(entry.record);
-    if (!file) throw new Refusal({ code: 'file_missing', message: 'The file is no longer on this phone.' });
+    if (!file) throw new Refusal(FILE_MISSING);
     return { type: 'attachment', record: await uploadAttachment(client, entry.record, file) };
   }
-  const record = await putRecord(client, entry.type, entry.record.id, entry.request ?? entry.record);
-  return { type: entry.type, record } as Typed;
+  if (sendsMail(entry)) await outbox.markTried(entry);
+  const answer = await putRecord(client, entry.type, entry.record.id, entry.request ?? entry.record);
+  return { type: entry.type, record: answer ?? entry.record } as Typed;
+}
+
+async function settle(pusher: Pusher, entry: OutboxEntry): Promise<void> {
+  const { outbox } = pusher;
+  const isThis = ({ seq }: OutboxEntry): boolean => seq === entry.seq;
+  try {
+    const answer = await send(pusher, entry);
+    await outbox.confirm(entry, answer);
+    pusher.onAnswer(entry, answer);
+  } catch (error) {
+    if (!isFinalRefusal(error)) throw error;
+    if (!entry.removes || !STAYS.includes(error.problem.code)) return outbox.setFailure(isThis, error.problem);
+    await outbox.discard(isThis);
+    pusher.onStopKept(entry.record.id, error);
+  }
 }
 
 /**
- * Sends all that is ready in one lane. An entry that meets a passing fault is left for the next
- * round, so that it holds back nothing else. Rejects when the server can't be reached at all.
+ * Sends all that is ready in these lanes. An entry that meets a passing fault is left for the next round, so that it
+ * holds back nothing else. Rejects when the server can't be reached, or wants no more for now.
  */
-export async function pushLane(pusher: Pusher, lane: Lane): Promise<void> {
+export async function push(pusher: Pusher, lanes: readonly Lane[]): Promise<void> {
   const { outbox } = pusher;
-  const passedOver = new Set<number>();
-  const next = (): OutboxEntry | undefined => nextToSend(outbox.store.getState().entries, lane, passedOver);
+  const atOnce = lanes.includes('uploads') ? 1 : RECORDS_AT_ONCE;
+  const taken = new Set<number>();
+  const underWay = new Set<Promise<void>>();
+  const endings: unknown[] = [];
   let unanswered = 0;
-  for (let entry = next(); entry; entry = next()) {
-    const { seq } = entry;
-    try {
-      const answer = await send(pusher, entry);
-      await outbox.confirm(entry, answer);
-      pusher.onAnswer(entry, answer);
-    } catch (error) {
-      if (isFinalRefusal(error)) await outbox.setFailure((each) => each.seq === seq, error.problem);
-      // One request may go unanswered for its own reasons, as a large photo does. Two mean no signal.
-      else if (error instanceof Refusal || (error instanceof NoAnswer && ++unanswered < 2)) passedOver.add(seq);
-      else throw error;
-    }
+
+  function start(entry: OutboxEntry): void {
+    taken.add(entry.seq);
+    const sending: Promise<void> = settle(pusher, entry)
+      .then(
+        () => void taken.delete(entry.seq),
+        (error: unknown) => {
+          if (error instanceof Refusal) outbox.setDelay(entry, error.problem);
+          // One request may go unanswered for its own reasons, as a large photo does. Two mean no signal.
+          const isItsOwn = error instanceof Refusal ? !error.isForAll : error instanceof NoAnswer && ++unanswered < 2;
+          if (!isItsOwn) endings.push(error);
+        },
+      )
+      .finally(() => underWay.delete(sending));
+    underWay.add(sending);
   }
+
+  for (;;) {
+    const hasRoom = endings.length === 0 && underWay.size < atOnce;
+    const entry = hasRoom && nextToSend(outbox.store.getState().entries, lanes, taken);
+    if (entry) start(entry);
+    else if (underWay.size > 0) await Promise.race(underWay);
+    else break;
+  }
+  if (endings.length > 0) throw endings[0];
 }

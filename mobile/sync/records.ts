@@ -1,6 +1,7 @@
-import type { RecordOf, RecordType, Stop, StopDetail, User } from '@detention/core';
+import { workIn, type RecordOf, type RecordType, type Stop, type StopDetail, type User } from '@detention/core';
+import { confirmedUser } from './confirmed';
 import { placeholders, type Database } from './database';
-import { familyOf, parseRow, recordsOfType, type Typed } from './rows';
+import { familyOf, readRows, recordsOfType, type Row, type Typed } from './rows';
 
 type Site = Pick<StopDetail, 'facility' | 'ownPin'>;
 type ListedType = 'stop' | 'claim' | 'broker' | 'facility' | 'pin';
@@ -19,26 +20,30 @@ export interface Records {
   activeStopIds(): Promise<string[]>;
   /** The account as the server last gave it, without unsent changes. */
   confirmedUser(): Promise<User | null>;
+  /** All that this phone has seen of a stop, with what it has removed but not yet told the server. */
+  work(stopId: string): Promise<string[]>;
+  /** True for a stop that is only still here because of this phone's unsent work. */
+  isDeletedElsewhere(stopId: string): Promise<boolean>;
 }
 
 export function createRecords(database: Database, owner: string): Records {
-  async function select<Item>(rest: string, params: (string | number)[], table = 'latest'): Promise<Item[]> {
-    const rows = await database.all<{ data: string }>(`SELECT data FROM ${table} WHERE owner = ? AND ${rest}`, [
+  async function select<Item>(rest: string, params: (string | number)[]): Promise<Item[]> {
+    const rows = await database.all<Row>(`SELECT type, data, sort_key FROM latest WHERE owner = ? AND ${rest}`, [
       owner,
       ...params,
     ]);
-    return rows.map((row) => JSON.parse(row.data));
+    return readRows(rows).map(({ record }) => record as Item);
   }
 
   async function byParent(parentIds: readonly string[]): Promise<Map<string, Typed[]>> {
     const families = new Map<string, Typed[]>(parentIds.map((id) => [id, []]));
     if (families.size === 0) return families;
     const ids = [...families.keys()];
-    const rows = await database.all<{ type: string; data: string }>(
+    const rows = await database.all<Row>(
       `SELECT type, data, seq, id FROM latest WHERE +owner = ? AND parent_id IN (${placeholders(ids)}) ORDER BY seq, id`,
       [owner, ...ids],
     );
-    for (const typed of rows.map(parseRow)) families.get(familyOf(typed))?.push(typed);
+    for (const typed of readRows(rows)) families.get(familyOf(typed))?.push(typed);
     return families;
   }
 
@@ -46,13 +51,12 @@ export function createRecords(database: Database, owner: string): Records {
     get: async <Type extends RecordType>(type: Type, id: string) =>
       (await select<RecordOf<Type>>('type = ? AND id = ?', [type, id]))[0] ?? null,
     list: (type) => select('type = ? AND sort_key IS NOT NULL ORDER BY sort_key', [type]),
-    async page(type, limit, after) {
-      const rows = await database.all<{ data: string }>(
-        'SELECT data, sort_key FROM latest WHERE owner = ? AND type = ? AND sort_key < ? ORDER BY sort_key DESC LIMIT ?',
-        [owner, type, after ? after.createdAt + after.id : '~', limit],
-      );
-      return rows.map((row) => JSON.parse(row.data));
-    },
+    page: (type, limit, after) =>
+      select('type = ? AND sort_key < ? ORDER BY sort_key DESC LIMIT ?', [
+        type,
+        after ? after.createdAt + after.id : '~',
+        limit,
+      ]),
     async details(stopIds) {
       const families = await byParent(stopIds);
       const stops = [...families.values()].flatMap((family) => recordsOfType(family, 'stop'));
@@ -72,7 +76,17 @@ export function createRecords(database: Database, owner: string): Records {
       const rows = await database.all<{ id: string }>('SELECT id FROM latest WHERE owner = ? AND active = 1', [owner]);
       return rows.map((row) => row.id);
     },
-    confirmedUser: async () => (await select<User>("type = 'user' AND id = ?", [owner], 'records'))[0] ?? null,
+    confirmedUser: () => confirmedUser(database, owner),
+    async work(stopId) {
+      const rows = await database.all<Row>(
+        `SELECT type, data FROM records WHERE parent_id = ?1 AND +owner = ?2 AND type != 'claim'
+         UNION ALL SELECT type, data FROM outbox WHERE parent_id = ?1 AND +owner = ?2 AND type != 'claim'`,
+        [stopId, owner],
+      );
+      return workIn(readRows(rows).map(({ record }) => record));
+    },
+    isDeletedElsewhere: async (stopId) =>
+      (await database.all('SELECT 1 FROM deleted_stops WHERE owner = ? AND id = ?', [owner, stopId])).length > 0,
   };
 }
 

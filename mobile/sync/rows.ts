@@ -1,4 +1,13 @@
-import { isActive, parentIdOf, referencedIds, type RecordOf, type RecordType, type User } from '@detention/core';
+import {
+  isActive,
+  parentIdOf,
+  RECORD_TYPES,
+  referencedIds,
+  userSchema,
+  type RecordOf,
+  type RecordType,
+  type User,
+} from '@detention/core';
 import type { SqlValue } from '@/device/ports';
 
 export type LocalType = RecordType | 'user';
@@ -30,8 +39,23 @@ export function rowValues(typed: Typed): SqlValue[] {
   return [typed.type, typed.record.id, familyOf(typed), sortKeyOf(typed), active, JSON.stringify(typed.record)];
 }
 
-export function parseRow({ type, data }: { type: string; data: string }): Typed {
-  return { type, record: JSON.parse(data) } as Typed;
+export interface Row {
+  type: string;
+  data: string;
+}
+
+/**
+ * The only way that a stored record is read, so a field that an older version did not store gets its default.
+ * Null for one that only a newer version can read, which stays on disk for that version.
+ */
+export function readRow({ type, data }: Row): Typed | null {
+  const schema = type === 'user' ? userSchema : RECORD_TYPES[type as RecordType]?.schema;
+  const record = schema?.safeParse(JSON.parse(data)).data;
+  return record ? ({ type, record } as Typed) : null;
+}
+
+export function readRows(rows: readonly Row[]): Typed[] {
+  return rows.flatMap((row) => readRow(row) ?? []);
 }
 
 export function recordsOfType<Type extends LocalType>(list: readonly Typed[], type: Type): LocalRecordOf<Type>[] {

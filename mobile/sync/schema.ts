@@ -37,4 +37,20 @@ export const MIGRATIONS = [
 
   CREATE TABLE settings (owner TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL, PRIMARY KEY (owner, key));
   `,
+  `
+  ALTER TABLE records ADD COLUMN doubt INTEGER;
+  CREATE INDEX records_in_doubt ON records (owner, doubt) WHERE doubt IS NOT NULL;
+
+  ALTER TABLE outbox ADD COLUMN tried INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX outbox_by_parent ON outbox (parent_id);
+  CREATE INDEX outbox_in_order ON outbox (owner, type, sort_key) WHERE sort_key IS NOT NULL;
+
+  CREATE TABLE tombstones (
+    owner TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL, seen TEXT, doubt INTEGER,
+    PRIMARY KEY (id, type, owner)
+  );
+  CREATE INDEX tombstones_in_doubt ON tombstones (owner, doubt) WHERE doubt IS NOT NULL;
+
+  DELETE FROM settings WHERE key = 'syncCursor';
+  `,
 ];

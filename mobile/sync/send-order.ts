@@ -1,44 +1,86 @@
+import { isClaimSend, type ClaimWrite } from '@detention/core';
 import type { OutboxEntry } from './outbox';
 import { familyOf, referencesOf } from './rows';
 
-export type Lane = 'records' | 'uploads';
+/** "claims" is for what must go straight after a pull: by then the phone knows if the server was restored. */
+export type Lane = 'records' | 'claims' | 'uploads';
 
-export function laneOf(entry: OutboxEntry): Lane {
-  return entry.type === 'attachment' && !entry.removes ? 'uploads' : 'records';
+export function laneOf({ type, removes }: OutboxEntry): Lane {
+  if (type === 'claim' || type === 'advanceNotice') return 'claims';
+  return type === 'attachment' && !removes ? 'uploads' : 'records';
 }
 
-const isMail = ({ type }: OutboxEntry): boolean => type === 'claim' || type === 'advanceNotice';
-
-function refersTo(entry: OutboxEntry, earlier: OutboxEntry): boolean {
-  const isHead = earlier.record.id === familyOf(earlier) && earlier.type !== 'claim';
-  return isHead && [familyOf(entry), ...referencesOf(entry)].includes(earlier.record.id);
+function sendsInvoice({ type, request }: OutboxEntry): boolean {
+  return type === 'claim' && request !== undefined && isClaimSend(request as ClaimWrite);
 }
 
-/** Whether `entry` must wait while `earlier` is still in the outbox. */
-export function waitsFor(entry: OutboxEntry, earlier: OutboxEntry): boolean {
-  if (earlier.type === entry.type && earlier.record.id === entry.record.id) return true;
-  if (refersTo(entry, earlier)) return true;
-  const sameStop = familyOf(earlier) === familyOf(entry);
-  // An invoice is made from the server's copy, so all of its evidence has to be there first.
-  const isEvidence = earlier.type === 'stamp' || earlier.type === 'attachment';
-  if (sameStop && isEvidence && entry.type === 'claim' && entry.request && 'to' in entry.request) return true;
-  if (earlier.failure) return false;
-  // Mail also prints the driver's profile, the broker, the facility and the pin.
-  if (isMail(entry) && ['user', 'broker', 'facility', 'pin'].includes(earlier.type)) return true;
-  return sameStop && laneOf(earlier) === 'records';
+export function sendsMail(entry: OutboxEntry): boolean {
+  const { type, request = {}, removes } = entry;
+  if (type === 'advanceNotice') return !removes && !('restored' in request);
+  return sendsInvoice(entry) && !('selfSentAt' in request && request.selfSentAt);
 }
 
+/** An invoice is made from the server's copy, so all of its evidence has to be there first. */
+const EVIDENCE = ['stamp', 'attachment'];
+/** What mail prints, beside its own stop. */
+const PRINTED = ['user', 'broker', 'facility', 'pin'];
+
+/** The entries before the one in hand, as far as they can hold it back. */
+class Line {
+  private readonly records = new Set<string>();
+  private readonly busyFamilies = new Set<string>();
+  private readonly familiesWithEvidence = new Set<string>();
+  private readonly referenced = new Set<string>();
+  private hasPrintedChange = false;
+
+  holdsBack(entry: OutboxEntry, family: string): boolean {
+    const { type, record, removes } = entry;
+    return (
+      this.busyFamilies.has(family) ||
+      this.records.has(`${type} ${record.id}`) ||
+      this.records.has(`stop ${family}`) ||
+      this.records.has(`facility ${family}`) ||
+      referencesOf(entry).some((id) => this.records.has(`facility ${id}`) || this.records.has(`broker ${id}`)) ||
+      (!!removes && this.referenced.has(record.id)) ||
+      (sendsInvoice(entry) && this.familiesWithEvidence.has(family)) ||
+      (laneOf(entry) === 'claims' && this.hasPrintedChange)
+    );
+  }
+
+  /** A refused entry holds back only what can't do without it. */
+  add(entry: OutboxEntry, family: string): void {
+    const { type, record, failure } = entry;
+    // Each profile entry holds only its own fields.
+    if (type !== 'user') this.records.add(`${type} ${record.id}`);
+    if (EVIDENCE.includes(type)) this.familiesWithEvidence.add(family);
+    if (failure) return;
+    if (laneOf(entry) !== 'uploads') this.busyFamilies.add(family);
+    for (const id of referencesOf(entry)) this.referenced.add(id);
+    this.hasPrintedChange ||= PRINTED.includes(type);
+  }
+}
+
+/** A write that kept a refused one's place in line may name a broker or facility that was added after it. */
+function namesLaterRecord(entry: OutboxEntry, entries: readonly OutboxEntry[]): boolean {
+  const ids = referencesOf(entry);
+  return (
+    ids.length > 0 && entries.some(({ record, failure, removes }) => ids.includes(record.id) && !failure && !removes)
+  );
+}
+
+/** The first entry of these lanes that waits for nothing. One pass, which ends there. */
 export function nextToSend(
   entries: readonly OutboxEntry[],
-  lane: Lane,
-  passedOver: ReadonlySet<number>,
+  lanes: readonly Lane[],
+  passedOver: ReadonlySet<number> = new Set(),
 ): OutboxEntry | undefined {
-  return entries.find(
-    (entry, index) =>
-      laneOf(entry) === lane &&
-      !entry.heldFor &&
-      !entry.failure &&
-      !passedOver.has(entry.seq) &&
-      !entries.slice(0, index).some((earlier) => waitsFor(entry, earlier)),
-  );
+  if (!entries.some((entry) => lanes.includes(laneOf(entry)))) return undefined;
+  const line = new Line();
+  return entries.find((entry) => {
+    const family = familyOf(entry);
+    const isWanted = lanes.includes(laneOf(entry)) && !entry.heldFor && !entry.failure && !passedOver.has(entry.seq);
+    if (isWanted && !line.holdsBack(entry, family) && !namesLaterRecord(entry, entries)) return true;
+    line.add(entry, family);
+    return false;
+  });
 }

@@ -29,13 +29,33 @@ export type Session = z.infer<typeof sessionSchema>;
 export const accountFateSchema = z.enum(['deleted', 'stored', 'unknown']);
 export type AccountFate = z.infer<typeof accountFateSchema>;
 
+export const tombstoneSchema = z.object({
+  type: recordTypeSchema,
+  id: idSchema,
+  /** For a stop, the `workIn` it that the deletion covered. */
+  seen: z.array(z.string()).optional(),
+});
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+export const syncQuerySchema = z.object({
+  since: z.coerce.number().int().min(0).default(0),
+  /** The `mark` that came with the cursor. */
+  mark: idSchema.optional(),
+  /** Asks for a mark that no backup holds yet. */
+  renew: z.stringbool().optional(),
+});
+export type SyncQuery = z.infer<typeof syncQuerySchema>;
+
 export const syncPageSchema = z.object({
   user: userSchema,
   /** Changed records, and the preloaded facilities that the page's stops and pins refer to. */
   records: recordListsSchema,
   /** A deleted stop takes its records with it, all but its claim. */
-  deleted: z.array(z.object({ type: recordTypeSchema, id: idSchema })),
+  deleted: z.array(tombstoneSchema),
   cursor: z.int(),
+  mark: idSchema.optional(),
+  /** The server has lost history that the caller had seen, so this is the first page again. */
+  restarted: z.boolean().optional(),
   more: z.boolean(),
   serverTime: instantSchema,
 });

@@ -53,10 +53,11 @@ export const userSchema = profileSchema.extend({
   carrierEmail: carrierFields.carrierEmail.default(null),
   id: idSchema,
   email: emailSchema,
-  plan: z.enum(['free', 'pro']),
+  // A plan or store that a newer server names must not stop this version from syncing.
+  plan: z.enum(['free', 'pro']).catch('free'),
   proExpiresAt: instantSchema.nullable(),
   firstInvoiceSentAt: instantSchema.nullable(),
-  subscription: subscriptionSchema.nullable(),
+  subscription: subscriptionSchema.nullable().catch(null),
   versions: versionsSchema,
 });
 export type User = z.infer<typeof userSchema>;

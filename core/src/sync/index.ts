@@ -1,1 +1,3 @@
+export * from './lost';
 export * from './versions';
+export * from './work';

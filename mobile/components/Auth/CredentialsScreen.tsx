@@ -17,13 +17,24 @@ import { PasswordField } from './PasswordField';
 export function CredentialsScreen({ route, navigation }: ScreenProps<'SignIn' | 'SignUp'>): ReactElement {
   const isNew = route.name === 'SignUp';
   const session = useSession();
-  const wasEnded = useStore(session.store, (state) => state.wasEnded);
+  const ending = useStore(session.store, (state) => state.ending);
   const form = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email: '', password: '' } });
   const submit = useSubmit(form, isNew ? session.signUp : session.signIn, { guardsLeaving: false });
   return (
     <AuthFrame message={isNew ? 'Create your free account.' : 'Stamp the wait. Get paid for it.'}>
-      {wasEnded && !isNew && (
-        <Banner title="You were signed out" message="Sign in again. Anything unsent is still on this phone." />
+      {ending === 'deleted' && !isNew && (
+        <Banner
+          tone="neutral"
+          icon="trash-outline"
+          title="Your account is deleted"
+          message="Nothing of it is left on this phone."
+        />
+      )}
+      {ending === 'ended' && !isNew && (
+        <Banner
+          title="You were signed out"
+          message="Your stops are still on this phone. Sign in again, or if the account is gone, sign up with the same email."
+        />
       )}
       <FormText
         control={form.control}

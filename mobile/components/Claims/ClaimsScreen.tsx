@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
 import { joinWords } from '@/components/shared/stop-words';
+import { SyncBanner, WhenRestored } from '@/components/Sync/SyncBanner';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row, Wrap } from '@/components/ui/Row';
@@ -10,13 +11,12 @@ import { ListScreen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { useAccount, useIsRestoring, useLocalPages } from '@/stores/hooks';
+import { useAccount, useLocalPages } from '@/stores/hooks';
 import { useClaimStanding } from './useClaimStanding';
 
 export function ClaimsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { lists, sync } = useAccount();
-  const isRestoring = useIsRestoring();
   const claims = useLocalPages('claims', lists.claims);
   return (
     <ListScreen
@@ -30,18 +30,22 @@ export function ClaimsScreen(): ReactElement {
       onEndReached={() => void claims.fetchNextPage({ cancelRefetch: false })}
       onRefresh={sync.syncNow}
       empty={
-        claims.isPending || isRestoring ? (
+        claims.isPending ? (
           <Skeleton />
         ) : (
-          <EmptyState
-            icon="receipt-outline"
-            title="No claims yet"
-            message="Send a finished stop's invoice, and track its payment here."
-            action={{ label: 'Go to your stops', onPress: () => navigation.navigate('Tabs', { screen: 'Stops' }) }}
-          />
+          <WhenRestored>
+            <EmptyState
+              icon="receipt-outline"
+              title="No claims yet"
+              message="Send a finished stop's invoice, and track its payment here."
+              action={{ label: 'Go to your stops', onPress: () => navigation.navigate('Tabs', { screen: 'Stops' }) }}
+            />
+          </WhenRestored>
         )
       }
-    />
+    >
+      <SyncBanner />
+    </ListScreen>
   );
 }
 

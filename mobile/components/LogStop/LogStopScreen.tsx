@@ -15,7 +15,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useClockValue } from '@/components/ui/useClockValue';
-import { useAccount, useIsRestoring, useUnsent } from '@/stores/hooks';
+import { useAccount, useSyncGap, useUnsent } from '@/stores/hooks';
 import { ForgotButton } from './ForgotButton';
 import { LiveTotals } from './LiveTotals';
 import { OnSiteActions } from './OnSiteActions';
@@ -32,12 +32,12 @@ export function LogStopScreen(): ReactElement {
 function NoStop(): ReactElement {
   const navigation = useAppNavigation();
   const { stamping, sync } = useAccount();
-  const isRestoring = useIsRestoring();
+  const gap = useSyncGap();
   const hasUnsent = useUnsent().length > 0;
   return (
     <Screen
       title="Log Stop"
-      subtitle={isRestoring ? 'Restoring your stops…' : undefined}
+      subtitle={gap === 'restoring' ? 'Restoring your stops…' : undefined}
       back={false}
       actions={<ProfileButton />}
       onRefresh={sync.syncNow}
@@ -54,7 +54,7 @@ function NoStop(): ReactElement {
           Stamps Arrived at once. Add the details while you wait.
         </Text>
       </Card>
-      {hasUnsent && <SyncLine />}
+      {(hasUnsent || (gap && gap !== 'restoring')) && <SyncLine />}
     </Screen>
   );
 }

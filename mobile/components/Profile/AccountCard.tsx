@@ -1,25 +1,32 @@
 import { formatPlural } from '@detention/core';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/Dialog';
-import { showToast } from '@/components/ui/toast';
-import { useSession, useUnsent } from '@/stores/hooks';
+import { useAccount, useIsReachable, useSession, useUnsent } from '@/stores/hooks';
 
 export function AccountCard(): ReactElement {
   const session = useSession();
   const unsentCount = useUnsent().length;
+  const hasPurchase = useStore(useAccount().billing.store, ({ unreported }) => unreported.length > 0);
+  const isReachable = useIsReachable();
 
   async function signOut(): Promise<void> {
-    const hasUnsent = unsentCount > 0;
-    const isSure = await confirm({
-      title: hasUnsent ? `${formatPlural(unsentCount, 'change')} not sent yet` : 'Sign out?',
-      message: hasUnsent
-        ? 'Unsent work stays on this phone only, and goes out when you next sign in here.'
-        : 'Everything is synced. You will need signal to sign in again.',
-      label: hasUnsent ? 'Sign out anyway' : 'Sign out',
-      kind: hasUnsent ? 'danger' : 'primary',
-    });
+    const unsent = [unsentCount > 0 && formatPlural(unsentCount, 'change'), hasPurchase && 'Pro purchase'].filter(
+      Boolean,
+    );
+    const synced = isReachable ? 'Everything is synced.' : 'Your stops are cleared from this phone once it has signal.';
+    const isSure = await confirm(
+      unsent.length > 0
+        ? {
+            title: `${unsent.join(' and ')} not sent yet`,
+            message: 'Unsent work stays on this phone only, and goes out when you next sign in here.',
+            label: 'Sign out anyway',
+            kind: 'danger',
+          }
+        : { title: 'Sign out?', message: `${synced} You will need signal to sign in again.`, label: 'Sign out' },
+    );
     if (isSure) await session.signOut();
   }
 
@@ -32,9 +39,7 @@ export function AccountCard(): ReactElement {
       label: 'Delete everything',
       kind: 'danger',
     });
-    if (!isSure) return;
-    await session.deleteAccount();
-    showToast({ title: 'Your account is deleted' });
+    if (isSure) await session.deleteAccount();
   }
 
   return (

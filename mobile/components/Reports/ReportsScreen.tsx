@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
+import { SyncBanner, WhenRestored } from '@/components/Sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
@@ -41,17 +42,20 @@ export function ReportsScreen(): ReactElement {
       actions={<ProfileButton />}
       onRefresh={sync.syncNow}
     >
+      <SyncBanner />
       {!ledger ? (
         <Skeleton />
       ) : ledger.claims.length > 0 ? (
         <ReportPages ledger={ledger} />
       ) : (
-        <EmptyState
-          icon="bar-chart-outline"
-          title="Nothing billed yet"
-          message="Send an invoice, or record that you sent it yourself. Your weekly totals and tax report then show here."
-          action={{ label: 'Go to your stops', onPress: () => navigation.navigate('Tabs', { screen: 'Stops' }) }}
-        />
+        <WhenRestored>
+          <EmptyState
+            icon="bar-chart-outline"
+            title="Nothing billed yet"
+            message="Send an invoice, or record that you sent it yourself. Your weekly totals and tax report then show here."
+            action={{ label: 'Go to your stops', onPress: () => navigation.navigate('Tabs', { screen: 'Stops' }) }}
+          />
+        </WhenRestored>
       )}
     </Screen>
   );

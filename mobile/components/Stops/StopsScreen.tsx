@@ -1,25 +1,25 @@
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
+import { SyncBanner, WhenRestored } from '@/components/Sync/SyncBanner';
 import { useSyncStatus } from '@/components/Sync/useSyncStatus';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderButton } from '@/components/ui/Header';
 import { ListScreen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useAccount, useIsRestoring, useLocalPages } from '@/stores/hooks';
+import { useAccount, useLocalPages } from '@/stores/hooks';
 import { StopCard } from './StopCard';
 
 export function StopsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { lists, sync } = useAccount();
-  const isRestoring = useIsRestoring();
   const { label } = useSyncStatus();
   const history = useLocalPages('stops', lists.stops);
   const plan = (): void => navigation.navigate('PlanStop');
   return (
     <ListScreen
       title="Stops"
-      subtitle={isRestoring ? 'Restoring your stops…' : label}
+      subtitle={label}
       back={false}
       actions={
         <>
@@ -33,17 +33,21 @@ export function StopsScreen(): ReactElement {
       onEndReached={() => void history.fetchNextPage({ cancelRefetch: false })}
       onRefresh={sync.syncNow}
       empty={
-        history.isPending || isRestoring ? (
+        history.isPending ? (
           <Skeleton />
         ) : (
-          <EmptyState
-            icon="list-outline"
-            title="No stops yet"
-            message="Every stop you log is kept here, with what it earned."
-            action={{ label: 'Plan your first stop', onPress: plan }}
-          />
+          <WhenRestored>
+            <EmptyState
+              icon="list-outline"
+              title="No stops yet"
+              message="Every stop you log is kept here, with what it earned."
+              action={{ label: 'Plan your first stop', onPress: plan }}
+            />
+          </WhenRestored>
         )
       }
-    />
+    >
+      <SyncBanner />
+    </ListScreen>
   );
 }

@@ -5,16 +5,19 @@ import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useIsReachable } from '@/stores/hooks';
+import { useIsReachable, useSyncGap } from '@/stores/hooks';
+import { SyncBanner } from './SyncBanner';
 import { useSyncStatus } from './useSyncStatus';
 
 export function SyncLine({ stopId }: { stopId?: string }): ReactElement {
   const navigation = useAppNavigation();
   const { label, icon, firstFailure, isSynced } = useSyncStatus(stopId);
   const isReachable = useIsReachable();
+  const gap = useSyncGap();
   const open = (): void => navigation.navigate('Sync');
   if (firstFailure)
     return <Banner tone="red" title={label} message={firstFailure} action={{ label: 'Review', onPress: open }} />;
+  if (gap && gap !== 'restoring') return <SyncBanner />;
   return (
     <Touchable onPress={open} style={styles.line}>
       <Icon name={icon} size={16} color="secondary" />

@@ -5,13 +5,15 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
-import { useAccount, useIsReachable, useUnsent } from '@/stores/hooks';
+import { useAccount, useIsReachable, useSyncGap, useUnsent } from '@/stores/hooks';
+import { SyncBanner, WhenRestored } from './SyncBanner';
 import { UnsentCard } from './UnsentCard';
 
 export function SyncScreen(): ReactElement {
   const { sync } = useAccount();
   const changes = useUnsent();
   const isReachable = useIsReachable();
+  const gap = useSyncGap();
   return (
     <ListScreen
       title="Sync"
@@ -22,14 +24,19 @@ export function SyncScreen(): ReactElement {
       onRefresh={sync.syncNow}
       footer={<Button label="Sync now" icon="sync-outline" onPress={sync.syncNow} />}
       empty={
-        <EmptyState
-          icon="cloud-done-outline"
-          title="Everything is synced"
-          message="Sign in on any phone and your stops will be there."
-        />
+        <WhenRestored>
+          {!gap && (
+            <EmptyState
+              icon="cloud-done-outline"
+              title="Everything is synced"
+              message="Sign in on any phone and your stops will be there."
+            />
+          )}
+        </WhenRestored>
       }
     >
-      {!isReachable && (
+      <SyncBanner />
+      {!isReachable && !gap && (
         <Card>
           <Row
             icon="cloud-offline-outline"

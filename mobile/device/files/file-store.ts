@@ -40,4 +40,7 @@ export const files: FileStore = {
     const place = placeOf(file);
     if (place.exists) place.delete();
   },
+  async clearCache() {
+    for (const entry of new Directory(Paths.cache).list()) entry.delete();
+  },
 };

@@ -40,4 +40,8 @@ export const files: FileStore = {
     URL.revokeObjectURL(objectUrls.get(id) ?? '');
     objectUrls.delete(id);
   },
+  async clearCache() {
+    for (const url of objectUrls.values()) URL.revokeObjectURL(url);
+    objectUrls.clear();
+  },
 };

@@ -12,6 +12,7 @@ import {
 } from '@detention/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { OutboxEntry, Write } from '@/sync/outbox';
 import { recordsOfType } from '@/sync/rows';
 import type { Workspace } from './workspace';
 
@@ -27,15 +28,26 @@ export interface ProfileStore {
   save(changes: Partial<Profile>): Promise<void>;
 }
 
+/** Carries versions for the changed fields alone, so that a refusal of one holds back no other. */
+export function profileWrite(user: User, changes: Partial<Profile>, nowMs: number): Write {
+  const revised = revise(user, changes, nowMs);
+  const changed = Object.entries(revised.versions).filter(([field, version]) => version !== user.versions[field]);
+  return { type: 'user', record: { ...revised, versions: { ...FIRST_VERSIONS, ...Object.fromEntries(changed) } } };
+}
+
+/** Unsent changes cover the profile's own fields only: the plan is always the server's. */
+export function withUnsent(confirmed: User, entries: readonly OutboxEntry[]): User {
+  return recordsOfType(entries, 'user').reduce((user, write) => mergeWrite(user, write, PROFILE_FIELDS), confirmed);
+}
+
 export async function openProfile(workspace: Workspace): Promise<ProfileStore> {
   const { device, records, outbox, serverClock } = workspace;
 
-  /** Unsent changes cover the profile's own fields only: the plan is always the server's. */
   async function readUser(): Promise<User> {
-    const unsent = recordsOfType(outbox.store.getState().entries, 'user');
+    const { entries } = outbox.store.getState();
     const confirmed = await records.confirmedUser();
     if (!confirmed) throw new Error('This account is not on this phone.');
-    return unsent.reduce((user, write) => mergeWrite(user, write, PROFILE_FIELDS), confirmed);
+    return withUnsent(confirmed, entries);
   }
 
   function stateOf(user: User): { user: User; access: Access } {
@@ -48,7 +60,9 @@ export async function openProfile(workspace: Workspace): Promise<ProfileStore> {
   const first = stateOf(await readUser());
   const store = createStore(() => first);
   const show = (user: User): void => store.setState((state) => replaceEqualDeep(state, stateOf(user)), true);
-  workspace.onRecordsChange(async () => show(await readUser()));
+  workspace.onRecordsChange(async (families) => {
+    if (families?.includes(workspace.userId) ?? true) show(await readUser());
+  });
   workspace.onClose(serverClock.store.subscribe(() => show(store.getState().user)));
 
   return {
@@ -57,9 +71,6 @@ export async function openProfile(workspace: Workspace): Promise<ProfileStore> {
       show(store.getState().user);
       return store.getState().access.can[feature];
     },
-    save(changes) {
-      const user = revise(store.getState().user, changes, device.clock());
-      return outbox.add([{ type: 'user', record: { ...user, versions: { ...FIRST_VERSIONS, ...user.versions } } }]);
-    },
+    save: (changes) => outbox.add([profileWrite(store.getState().user, changes, device.clock())]),
   };
 }

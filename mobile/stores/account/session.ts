@@ -1,22 +1,27 @@
 import { weakPasswordProblem, type Credentials, type PasswordReset, type Session } from '@detention/core';
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import * as auth from '@/api/auth';
 import { createPublicClient } from '@/api/client';
 import { Refusal } from '@/api/errors';
 import { deleteAccount } from '@/api/me';
 import type { Device } from '@/device/ports';
-import { hasUnsentWork, removeAccountCopy, storeConfirmed } from '@/sync/confirmed';
+import { storeAnswer } from '@/sync/confirmed';
 import { openDatabase } from '@/sync/database';
 import { createSettings, THIS_PHONE, writeSetting } from '@/sync/settings';
 import { openAccount, type Account } from './account';
+import { createKeptCopies, type KeptWork } from './kept-copies';
+import { openPhoneIdentity } from './this-phone';
 
 const USER_KEY = 'signedInUser';
-const DEVICE_KEY = 'deviceId';
+
+type Ending = 'ended' | 'deleted';
 
 export interface SessionState {
   account: Account | null;
-  /** True when the server ended the last session, rather than the driver. */
-  wasEnded: boolean;
+  /** Why the last session is over, unless the driver signed out. */
+  ending: Ending | null;
+  keptWork: KeptWork | null;
 }
 
 export interface SessionStore {
@@ -26,7 +31,9 @@ export interface SessionStore {
   signIn(credentials: Credentials): Promise<void>;
   requestResetCode(email: string): Promise<void>;
   resetPassword(reset: PasswordReset): Promise<void>;
-  /** Unsent work stays on the phone for the account's next sign-in. Without any, the phone's copy goes. */
+  /** Makes `keptWork` the signed-in account's, and uploads it. */
+  uploadKeptWork(): Promise<void>;
+  /** The phone's copy goes once the server has shown that it holds all of it. Until then it waits for a sign-in. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
   /** Stops all work without signing out, as the end of the process would. */
@@ -44,55 +51,64 @@ export async function openSession(device: Device): Promise<SessionStore> {
   const database = await openDatabase(await device.openDatabase());
   const settings = createSettings(database, THIS_PHONE);
   const client = createPublicClient(device.serverUrl);
-  const store = createStore<SessionState>(() => ({ account: null, wasEnded: false }));
+  const identity = await openPhoneIdentity(device, database);
+  const copies = createKeptCopies(device, database, client);
+  const store = createStore<SessionState>(() => ({ account: null, ending: null, keptWork: null }));
+  /** Entering, leaving and erasing take turns. */
+  const turns = new Mutex();
   let lifetime = new AbortController();
-  /** Other requests hear that the account is gone before the deletion's own answer does. */
-  let isDeleting = false;
-
-  let knownDeviceId = await settings.get<string>(DEVICE_KEY);
-  if (!knownDeviceId) {
-    // The iOS keychain outlives an uninstall.
-    await device.vault.clear().catch(device.reportError);
-    knownDeviceId = device.newId();
-    await settings.set(DEVICE_KEY, knownDeviceId);
-  }
-  const deviceId = knownDeviceId;
 
   async function open(userId: string): Promise<void> {
     lifetime = new AbortController();
     const { signal } = lifetime;
-    const onSessionEnded = (reason: 'ended' | 'deleted'): void => {
-      if (!isDeleting) leave(userId, reason).catch(device.reportError);
-    };
-    const account = await openAccount({ device, database, userId, deviceId, signal, onSessionEnded });
-    if (!signal.aborted) store.setState({ account, wasEnded: false });
+    const onSessionEnded = (ending: Ending): void => void leave(userId, ending).catch(device.reportError);
+    const account = await openAccount({ device, database, userId, deviceId: identity.id(), signal, onSessionEnded });
+    const keptWork = await copies.workFor(account.profile.store.getState().user);
+    if (!signal.aborted) store.setState({ account, ending: null, keptWork });
   }
 
-  async function enter({ user, accessToken, refreshToken }: Session): Promise<void> {
-    await device.vault.write({ userId: user.id, accessToken, refreshToken });
-    await database.transaction(async (sql) => {
-      await storeConfirmed(sql, user.id, [{ type: 'user', record: user }]);
-      await writeSetting(sql, THIS_PHONE, USER_KEY, user.id);
+  const enter = ({ user, accessToken, refreshToken }: Session): Promise<void> =>
+    turns.runExclusive(async () => {
+      await identity.check();
+      await device.vault.write({ userId: user.id, accessToken, refreshToken });
+      await copies.markSignedOut(user.id, false);
+      await database.transaction(async (sql) => {
+        await storeAnswer(sql, user.id, { type: 'user', record: user });
+        await writeSetting(sql, THIS_PHONE, USER_KEY, user.id);
+      });
+      await open(user.id);
     });
-    await open(user.id);
-  }
 
-  async function leave(userId: string, reason: 'signedOut' | 'ended' | 'deleted'): Promise<void> {
+  /** Only a deletion erases at once. A server that has lost the session may have lost the work too. */
+  const leave = (userId: string, ending: Ending | null): Promise<void> => {
     lifetime.abort();
-    const files = await database.transaction(async (sql) => {
-      await writeSetting(sql, THIS_PHONE, USER_KEY, null);
-      // A session also ends when the server is restored from a backup, and this may then be the only copy.
-      const staysHere = reason === 'ended' || (reason === 'signedOut' && (await hasUnsentWork(sql, userId)));
-      return staysHere ? [] : removeAccountCopy(sql, userId);
+    return turns.runExclusive(async () => {
+      await settings.set(USER_KEY, null);
+      await (ending === 'deleted' ? copies.erase(userId) : copies.markSignedOut(userId, ending === null));
+      await Promise.all([device.vault.clear(), device.files.clearCache()]).catch(device.reportError);
+      store.setState({ account: null, ending, keptWork: null });
     });
-    await Promise.all([device.vault.clear(), ...files.map((file) => device.files.remove(file))]).catch(
-      device.reportError,
-    );
-    store.setState({ account: null, wasEnded: reason === 'ended' });
+  };
+
+  async function eraseWhatMayGo(): Promise<void> {
+    await turns.runExclusive(copies.overwriteIfDue);
+    for (const { owner, fate } of await copies.erasable(await settings.get<string>(USER_KEY))) {
+      await turns.runExclusive(async () => {
+        if ((await settings.get<string>(USER_KEY)) === owner) return;
+        await copies.erase(owner);
+        store.setState(({ account, ending, keptWork }) => ({
+          ending: !account && fate === 'deleted' ? 'deleted' : ending,
+          keptWork: keptWork?.owner === owner ? null : keptWork,
+        }));
+      });
+    }
   }
 
   const userId = await settings.get<string>(USER_KEY);
-  if (userId) await open(userId);
+  if (userId) await turns.runExclusive(() => open(userId));
+  const tidyUp = (): Promise<void> => eraseWhatMayGo().catch(device.reportError);
+  const stopListening = [device.onConnection(tidyUp), device.onForeground(tidyUp)];
+  void tidyUp();
 
   return {
     device,
@@ -107,20 +123,33 @@ export async function openSession(device: Device): Promise<SessionStore> {
       await requireStrongPassword(reset);
       await enter(await auth.resetPassword(client, reset));
     },
+    uploadKeptWork: () =>
+      turns.runExclusive(async () => {
+        const { account, keptWork } = store.getState();
+        if (!account || !keptWork) return;
+        lifetime.abort();
+        await copies.giveTo(account.userId, keptWork).finally(() => open(account.userId));
+      }),
     async signOut() {
       const tokens = await device.vault.read().catch(() => null);
       const { account } = store.getState();
-      if (account) await leave(account.userId, 'signedOut');
+      if (account) await leave(account.userId, null);
       // With no signal the token is simply never used again.
       if (tokens) auth.logOut(client, tokens.refreshToken).catch(() => undefined);
+      await tidyUp();
     },
     async deleteAccount() {
       const { account } = store.getState();
       if (!account) return;
-      isDeleting = true;
-      await deleteAccount(account.client).finally(() => (isDeleting = false));
+      await deleteAccount(account.client).catch(async (error: unknown) => {
+        // The answer may have been lost on its way back.
+        if ((await auth.getFate(client, account.userId).catch(() => null)) !== 'deleted') throw error;
+      });
       await leave(account.userId, 'deleted');
     },
-    close: () => lifetime.abort(),
+    close() {
+      lifetime.abort();
+      stopListening.forEach((stop) => stop());
+    },
   };
 }

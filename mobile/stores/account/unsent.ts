@@ -1,7 +1,10 @@
-import { FIRST_VERSIONS, standingStamps, type Attachment, type Stamp } from '@detention/core';
+import { FIRST_VERSIONS, standingStamps, type Attachment, type Rating, type Stamp } from '@detention/core';
+import { Refusal } from '@/api/errors';
 import { isSameRecord, type OutboxEntry, type Write } from '@/sync/outbox';
 import { familyOf } from '@/sync/rows';
 import type { Foundation } from './foundation';
+
+const NOT_DELETED = { code: 'not_deleted', message: 'This stop has not been deleted.' };
 
 export type UnsentChange = OutboxEntry;
 
@@ -14,7 +17,9 @@ export interface Unsent {
   retry(matches: (change: UnsentChange) => boolean): Promise<void>;
   /** Gives a change up, which uncovers the server's copy. */
   discard(change: UnsentChange): Promise<void>;
-  /** Saves a stop that another phone deleted under new ids, with every stamp and each photo that is on this phone. */
+  /** For a stop that another phone deleted, the files that only that phone had. Null for any other stop. */
+  filesLostWith(stopId: string): Promise<Attachment[] | null>;
+  /** Saves a stop that another phone deleted under new ids, with all that this phone has of it. */
   keepAsNewStop(stopId: string): Promise<void>;
 }
 
@@ -31,17 +36,32 @@ export function createUnsent({ device, outbox, records, stops, sync }: Foundatio
   return {
     retry: (matches) => outbox.setFailure((entry) => entry.failure !== null && matches(entry), null),
     async discard(change) {
-      await outbox.discard((entry) => isSameRecord(entry, change) && entry.seq >= change.seq);
+      // Later entries build on it, but for the profile's, which each hold their own fields.
+      const lastSeq = change.type === 'user' ? change.seq : Infinity;
+      await outbox.discard((entry) => isSameRecord(entry, change) && entry.seq >= change.seq && entry.seq <= lastSeq);
       // With no copy on the server, there is nothing left for its stamps or pins to belong to.
       const { type, record } = change;
       if (type !== 'user' && !(await records.get(type, record.id)))
         await outbox.discard((entry) => familyOf(entry) === record.id && entry.type !== type);
       void sync.syncNow();
     },
+    async filesLostWith(stopId) {
+      const [detail] = (await records.isDeletedElsewhere(stopId)) ? await records.details([stopId]) : [];
+      if (!detail) return null;
+      const uris = await Promise.all(detail.attachments.map((attachment) => device.files.uri(attachment)));
+      return detail.attachments.filter((_, index) => !uris[index]);
+    },
     keepAsNewStop: (oldId) =>
-      stops.act(oldId, async ({ stop, stamps, attachments }) => {
+      stops.act(oldId, async ({ stop, stamps, attachments, ratings }) => {
+        if (!(await records.isDeletedElsewhere(oldId))) throw new Refusal(NOT_DELETED);
         const stopId = device.newId();
         const standing = Object.values(standingStamps(stamps));
+        // Those that do not count go first, as they did.
+        const inOrder = [...stamps.filter((stamp) => !standing.includes(stamp)), ...standing];
+        const copyRating = (rating: Rating): Write => ({
+          type: 'rating',
+          record: { ...rating, id: device.newId(), stopId },
+        });
         const copyStamp = (stamp: Stamp): Write => ({
           type: 'stamp',
           record: {
@@ -54,7 +74,12 @@ export function createUnsent({ device, outbox, records, stops, sync }: Foundatio
         });
         const files = await Promise.all(attachments.map((attachment) => copyFile(attachment, stopId)));
         await outbox.add(
-          [{ type: 'stop', record: { ...stop, id: stopId } }, ...stamps.map(copyStamp), ...files.flat()],
+          [
+            { type: 'stop', record: { ...stop, id: stopId } },
+            ...inOrder.map(copyStamp),
+            ...files.flat(),
+            ...ratings.map(copyRating),
+          ],
           (entry) => familyOf(entry) === oldId,
         );
       }),

@@ -1,17 +1,24 @@
-import type { Attachment, Stamp } from '@detention/core';
+import type { Stamp } from '@detention/core';
 import { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createAccountClient, type Client } from '@/api/client';
 import type { Device } from '@/device/ports';
 import type { Database } from '@/sync/database';
 import { startSyncEngine, type SyncEngine } from '@/sync/engine';
-import { openOutbox, type Outbox } from '@/sync/outbox';
+import { openOutbox, type Change, type Outbox } from '@/sync/outbox';
 import { createRecords, type Records } from '@/sync/records';
 import { createSettings, type Settings } from '@/sync/settings';
 import { openServerClock, type ServerClock } from './server-clock';
 
 /** The first part of the key of every query that reads this phone's records. */
 export const LOCAL_QUERY = 'local';
+
+interface KeptStop {
+  stopId: string;
+  reason: string;
+}
+
+type ChangeListener = (families: Change['families']) => Promise<void> | void;
 
 /** One signed-in account's storage and connection, on which every store is built. */
 export interface Workspace {
@@ -33,10 +40,12 @@ export interface Workspace {
   queries: QueryClient;
   /** The stamp of this phone that the server last set aside for another phone's. */
   conflicts: StoreApi<{ setAside: Stamp | null }>;
+  /** The last stop that this phone deleted and the server kept, with the reason. */
+  keptStops: StoreApi<KeptStop | null>;
   /** For a write that goes past the outbox: makes screens read again. */
   recordsChanged(): Promise<void>;
   /** The listener runs after any record changes, and the write that caused it waits for it: keep it short. */
-  onRecordsChange(listener: () => Promise<void> | void): void;
+  onRecordsChange(listener: ChangeListener): void;
 }
 
 export interface WorkspaceOptions extends Pick<Workspace, 'device' | 'userId' | 'deviceId' | 'database' | 'signal'> {
@@ -53,12 +62,13 @@ export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptio
   const queries = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } });
   onClose(() => queries.clear());
   const conflicts: Workspace['conflicts'] = createStore(() => ({ setAside: null as Stamp | null }));
-  const listeners: (() => Promise<void> | void)[] = [];
+  const keptStops = createStore<KeptStop | null>(() => null);
+  const listeners: ChangeListener[] = [];
 
-  async function onChange(removedFiles: Attachment[]): Promise<void> {
+  async function onChange({ removedFiles = [], families }: Change): Promise<void> {
     for (const file of removedFiles) device.files.remove(file).catch(device.reportError);
     if (signal.aborted) return;
-    await Promise.all(listeners.map((listener) => listener()));
+    await Promise.all(listeners.map((listener) => listener(families)));
     void queries.invalidateQueries({ queryKey: [LOCAL_QUERY] });
   }
 
@@ -72,6 +82,7 @@ export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptio
     client,
     onChange,
     onServerTime: serverClock.hear,
+    onStopKept: (stopId, { message }) => keptStops.setState({ stopId, reason: message }, true),
     onAnswer(entry, answer) {
       if (entry.type !== 'stamp' || answer?.type !== 'stamp') return;
       if (answer.record.setAside && !entry.record.setAside) conflicts.setState({ setAside: answer.record });
@@ -95,7 +106,8 @@ export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptio
     serverClock,
     queries,
     conflicts,
-    recordsChanged: () => onChange([]),
+    keptStops,
+    recordsChanged: () => onChange({}),
     onRecordsChange: (listener) => void listeners.push(listener),
   };
 }

@@ -5,7 +5,7 @@ import { postReceipt } from '@/api/billing';
 import { isFinalRefusal, isUnexpected, type Refusal } from '@/api/errors';
 import type { Foundation } from '../account/foundation';
 
-const UNREPORTED_KEY = 'unreportedReceipts';
+export const UNREPORTED_KEY = 'unreportedReceipts';
 
 /** Gets every purchase to the server, however long that takes. */
 export interface Receipts {

@@ -85,7 +85,7 @@ export function createPlanning(foundation: Foundation, pinCheck: PinCheck): Plan
         // An unsent claim still has to reach the server, with its evidence, to count in the tax report.
         const hasUnsentClaim = unsent.some(({ type, failure }) => type === 'claim' && !failure);
         await outbox.add(
-          [{ type: 'stop', record: stop, removes: true }],
+          [{ type: 'stop', record: stop, removes: true, request: { seen: await records.work(stopId) } }],
           (entry) => familyOf(entry) === stopId && (!hasUnsentClaim || entry.failure !== null),
         );
         pinCheck.withdraw(stopId);

@@ -38,19 +38,35 @@ export function addSaveRoute<Schema extends z.ZodObject>(
   );
 }
 
+const stopQuerySchema = z.object({
+  /** The work that the caller has seen, parted by commas. A stop that holds any other is not deleted. */
+  seen: z
+    .string()
+    .regex(/^[\w.,]{0,8000}$/)
+    .transform((list) => list.split(','))
+    .optional(),
+});
+
 /** `DELETE /<records>/:id`. `remove` may return the storage key of files that go with the record. */
 export function addDeleteRoute(
   app: App,
   context: Context,
   type: RecordType,
-  remove: (write: AccountWrite, id: string) => Promise<string | void>,
+  remove: (write: AccountWrite, id: string, seen?: string[]) => Promise<string | void>,
 ): void {
   app.delete(
     `${RECORD_TYPES[type].path}/:id`,
-    { schema: { summary: `Delete the ${type}`, params: z.object({ id: idSchema }), response: NO_CONTENT } },
-    async ({ user, params }, reply) => {
+    {
+      schema: {
+        summary: `Delete the ${type}`,
+        params: z.object({ id: idSchema }),
+        ...(type === 'stop' && { querystring: stopQuerySchema }),
+        response: NO_CONTENT,
+      },
+    },
+    async ({ user, params, query }, reply) => {
       const filesKey = await writeAccount(context.db, user.id, async (write) => {
-        const key = await remove(write, params.id);
+        const key = await remove(write, params.id, (query as z.output<typeof stopQuerySchema>).seen);
         if (key) await scheduleRemoval(write.tx, key, context.clock());
         return key;
       });

@@ -1,12 +1,16 @@
 import {
   revise,
+  isSeen,
   RECORD_TYPES,
   stopDeletionProblem,
   stopState,
   stopWriteSchema,
   targetTypeSchema,
   toInstant,
+  UNSEEN_WORK,
+  workIn,
   type Stop,
+  type Work,
 } from '@detention/core';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -14,7 +18,7 @@ import { claims } from '../db/tables/claims';
 import { ratings, stamps } from '../db/tables/records';
 import { ApiError } from '../http/errors';
 import type { App } from '../http/types';
-import { toRecord } from '../rows/models';
+import { RECORD_TABLES, toRecord } from '../rows/models';
 import { deleteRow, findWritable, isUsable, putRow } from '../rows/ownership';
 import { mergeSent } from '../rows/sent';
 import { writeAccount, type AccountWrite } from '../rows/write-account';
@@ -48,8 +52,10 @@ export function registerStopRoutes(app: App, context: Context): void {
     }),
   );
 
-  addDeleteRoute(app, context, 'stop', async (write, id) => {
+  addDeleteRoute(app, context, 'stop', async (write, id, seen) => {
     const { tx, user } = write;
+    const work = await workOnStop(write, id);
+    if (seen && !work.every((record) => isSeen(record, seen))) throw new ApiError(409, UNSEEN_WORK);
     const [claim] = await tx
       .select({ status: claims.status })
       .from(claims)
@@ -57,11 +63,27 @@ export function registerStopRoutes(app: App, context: Context): void {
     const problem = stopDeletionProblem(claim ?? null);
     if (problem) throw new ApiError(409, problem);
     const rated = await tx.select({ targetId: ratings.targetId }).from(ratings).where(eq(ratings.stopId, id));
-    const stop = await deleteRow(write, 'stop', id);
+    const stop = await deleteRow(write, 'stop', id, seen ?? workIn(work));
     if (!stop) return;
     await recountScores(tx, user.id, [stop.brokerId, stop.facilityId, ...rated.map(({ targetId }) => targetId)]);
     return stopFolder(user.id, id);
   });
+}
+
+/** The stop, and every record that would go with it. */
+async function workOnStop({ tx, user }: AccountWrite, stopId: string): Promise<Work[]> {
+  const work: Work[] = [];
+  for (const [type, table] of Object.entries(RECORD_TABLES)) {
+    const column = type === 'stop' ? table.id : 'stopId' in table && type !== 'claim' && table.stopId;
+    if (column)
+      work.push(
+        ...(await tx
+          .select()
+          .from(table)
+          .where(and(eq(column, stopId), eq(table.ownerId, user.id)))),
+      );
+  }
+  return work;
 }
 
 /**

@@ -22,8 +22,13 @@ export async function isDeleted(db: Db, ownerId: string, type: RecordType, id: s
 }
 
 /** Tells the account's other phones of a deletion, and refuses the id from now on. */
-export async function addTombstone({ tx, user, revision }: AccountWrite, type: RecordType, id: string): Promise<void> {
-  await tx.insert(tombstones).values({ ownerId: user.id, type, id, revision }).onConflictDoNothing();
+export async function addTombstone(
+  { tx, user, revision }: AccountWrite,
+  type: RecordType,
+  id: string,
+  seen?: string[],
+): Promise<void> {
+  await tx.insert(tombstones).values({ ownerId: user.id, type, id, seen, revision }).onConflictDoNothing();
 }
 
 /** The row that a write to this id changes, if any. Refuses somebody else's id and a deleted one. */
@@ -60,6 +65,7 @@ export async function deleteRow<Type extends RecordType>(
   write: AccountWrite,
   type: Type,
   id: string,
+  seen?: string[],
 ): Promise<RowOf<Type> | undefined> {
   const table = RECORD_TABLES[type as RecordType];
   const [row] = await write.tx
@@ -67,7 +73,7 @@ export async function deleteRow<Type extends RecordType>(
     .where(and(eq(table.id, id), eq(table.ownerId, write.user.id)))
     .returning();
   if (!row && (await findRow(write.tx, type, id))) throw notFound(type);
-  await addTombstone(write, type, id);
+  await addTombstone(write, type, id, seen);
   return row as RowOf<Type> | undefined;
 }
 

@@ -47,7 +47,7 @@ export async function readChanges(
   }
   return {
     records,
-    deleted: (await read('tombstones')).map(({ type, id }) => ({ type, id })),
+    deleted: (await read('tombstones')).map(({ type, id, seen }) => ({ type, id, seen: seen ?? undefined })),
     cursor,
   };
 }

@@ -1,12 +1,11 @@
-import { syncPageSchema, toInstant, type SyncPage } from '@detention/core';
-import { z } from 'zod';
+import { syncPageSchema, syncQuerySchema, toInstant, type SyncPage } from '@detention/core';
 import type { Context } from '../context';
 import { skipAnswerChecks } from '../http/create';
 import type { App } from '../http/types';
 import { toUser } from '../rows/user';
+import { writeAccount } from '../rows/write-account';
 import { readChanges } from './changes';
-
-const querystring = z.object({ since: z.coerce.number().int().min(0).default(0) });
+import { findMark, markOf } from './marks';
 
 export function registerSyncRoutes(app: App, context: Context): void {
   skipAnswerChecks(app);
@@ -15,15 +14,21 @@ export function registerSyncRoutes(app: App, context: Context): void {
     {
       schema: {
         summary: "A page of the account's changes after a cursor",
-        querystring,
+        querystring: syncQuerySchema,
         response: { 200: syncPageSchema },
       },
     },
-    async ({ user, query }): Promise<SyncPage> => {
-      // A cursor from the future means that the database was restored from a backup.
-      const changes = await readChanges(context, user, query.since > user.revision ? 0 : query.since);
+    async ({ user: caller, query }): Promise<SyncPage> => {
+      const { db } = context;
+      const known = query.mark === undefined ? undefined : await findMark(db, caller.id, query.mark);
+      // Either means that the database was restored from a backup, and the cursor counts another history.
+      const restarted = (query.mark !== undefined && !known) || query.since > caller.revision;
+      const user = query.renew ? await writeAccount(db, caller.id, async (write) => write.user) : caller;
+      const changes = await readChanges(context, user, restarted ? 0 : query.since);
       return {
         ...changes,
+        restarted,
+        mark: known?.revision === user.revision ? known.id : await markOf(db, user),
         more: changes.cursor < user.revision,
         user: toUser(user, context.clock()),
         serverTime: toInstant(context.clock()),

@@ -11,6 +11,9 @@ class Directory {
     this.uri = join(parts);
   }
   create() {}
+  list() {
+    return [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+  }
 }
 
 class File {

@@ -4,8 +4,9 @@ import { phone } from './phone';
 const sqlJs = initSqlJs();
 
 export const fakeSqlite = {
-  async openDatabaseAsync() {
-    const database = (phone.database ??= new (await sqlJs).Database());
+  async openDatabaseAsync(name: string) {
+    const { Database } = await sqlJs;
+    const database = name === 'ExpoSQLiteStorage' ? new Database() : (phone.database ??= new Database());
     return {
       execAsync: async (sql: string) => void database.exec(sql),
       runAsync: async (sql: string, params: SqlValue[]) => void database.run(sql, params),

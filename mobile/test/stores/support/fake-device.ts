@@ -16,6 +16,7 @@ export function createHardware(serverUrl: string, clock: () => number) {
     clock,
     sqlite: new SQL.Database(),
     tokens: null as Tokens | null,
+    deviceId: null as string | null,
     isKeychainLocked: false,
     files: new Map<string, Blob>(),
     locate: async () => GOOD_FIX,
@@ -23,6 +24,7 @@ export function createHardware(serverUrl: string, clock: () => number) {
     waits: [] as { ms: number; end: () => void }[],
     /** What the next picker gives. */
     picks: [] as Blob[],
+    connectionListeners: new Set<() => unknown>(),
     reportedErrors: [] as unknown[],
     /** Runs before each SQL statement, so that a test can kill the app between any two. */
     beforeSql: () => undefined as void,
@@ -78,9 +80,14 @@ export function createFakeDevice(hardware: Hardware, isAlive: () => boolean): De
       read: whileAlive(() => (hardware.isKeychainLocked ? Promise.reject(new Error('Locked')) : hardware.tokens)),
       write: whileAlive((tokens) => void (hardware.tokens = tokens)),
       clear: whileAlive(() => void (hardware.tokens = null)),
+      readDeviceId: whileAlive(() => hardware.deviceId),
+      writeDeviceId: whileAlive((id) => void (hardware.deviceId = id)),
     },
     locate: () => hardware.locate(),
-    onConnection: () => () => undefined,
+    onConnection(listener) {
+      hardware.connectionListeners.add(listener);
+      return () => hardware.connectionListeners.delete(listener);
+    },
     onForeground: () => () => undefined,
     haptic: () => undefined,
     reportError: (error) => void (isAlive() && hardware.reportedErrors.push(error)),
@@ -91,6 +98,7 @@ export function createFakeDevice(hardware: Hardware, isAlive: () => boolean): De
       uploadPart: async ({ id }) => hardware.files.get(id) ?? null,
       printableDataUri: async () => null,
       remove: whileAlive(({ id }) => void hardware.files.delete(id)),
+      clearCache: async () => picked.clear(),
     },
     documents: { outputPdf: nothing, outputCsv: nothing },
     notifier: createInAppNotifier(() => hardware.clock()),

@@ -1,0 +1,106 @@
+import { PROFILE_FIELDS, type AccountFate, type User } from '@detention/core';
+import { getFate } from '@/api/auth';
+import type { Client } from '@/api/client';
+import type { Device } from '@/device/ports';
+import {
+  accountsOnPhone,
+  countStops,
+  filesOf,
+  hasUnprovenWork,
+  moveAccountCopy,
+  overwriteFreedPages,
+  removeAccountCopy,
+} from '@/sync/account-copy';
+import { confirmedUser } from '@/sync/confirmed';
+import type { Database } from '@/sync/database';
+import { insertEntries, readEntries } from '@/sync/outbox-rows';
+import { PROGRESS_KEY, type Progress } from '@/sync/progress';
+import { createSettings, THIS_PHONE, writeSetting } from '@/sync/settings';
+import { UNREPORTED_KEY } from '../billing/receipts';
+import { profileWrite, withUnsent } from './profile';
+
+const SIGNED_OUT_KEY = 'signedOutByDriver';
+const OVERWRITE_KEY = 'mustOverwrite';
+
+/** What this phone holds of an account that has the signed-in one's email, and that the server no longer knows. */
+export interface KeptWork {
+  owner: string;
+  stopCount: number;
+}
+
+/** The accounts that are on this phone but not signed in. Each stays until the server proves that it may go. */
+export interface KeptCopies {
+  markSignedOut(owner: string, isSignedOut: boolean): Promise<void>;
+  /** Each copy that may be erased, with the server's word on it. A copy that it can't be asked about stays. */
+  erasable(signedInId: string | null): Promise<{ owner: string; fate: AccountFate }[]>;
+  /** Leaves no byte of it in the database's files, the app's folder or its cache. */
+  erase(owner: string): Promise<void>;
+  /** Finishes an erasure that the end of the process cut short. */
+  overwriteIfDue(): Promise<void>;
+  workFor(user: Pick<User, 'id' | 'email'>): Promise<KeptWork | null>;
+  /** Neither account may be open. */
+  giveTo(userId: string, work: KeptWork): Promise<void>;
+}
+
+export function createKeptCopies(device: Device, database: Database, client: Client): KeptCopies {
+  const phoneSettings = createSettings(database, THIS_PHONE);
+
+  async function fateIfErasable(owner: string): Promise<AccountFate | null> {
+    const settings = createSettings(database, owner);
+    const progress = await settings.get<Progress>(PROGRESS_KEY);
+    const fate = await getFate(client, owner, progress?.mark).catch(() => null);
+    if (fate === 'deleted') return fate;
+    if (!(await settings.get(SIGNED_OUT_KEY)) || (await settings.get(UNREPORTED_KEY))) return null;
+    return fate === 'stored' && !(await hasUnprovenWork(database, owner)) ? fate : null;
+  }
+
+  async function overwriteIfDue(): Promise<void> {
+    if (!(await phoneSettings.get(OVERWRITE_KEY))) return;
+    await device.files.clearCache();
+    await database.exclusively(overwriteFreedPages);
+    await phoneSettings.set(OVERWRITE_KEY, null);
+  }
+
+  return {
+    overwriteIfDue,
+    markSignedOut: (owner, isSignedOut) => createSettings(database, owner).set(SIGNED_OUT_KEY, isSignedOut || null),
+    async erasable(signedInId) {
+      const owners = (await accountsOnPhone(database)).filter((owner) => owner !== signedInId);
+      const fates = await Promise.all(owners.map(fateIfErasable));
+      return owners.flatMap((owner, index) => (fates[index] ? { owner, fate: fates[index] } : []));
+    },
+    async erase(owner) {
+      // Files first: only the rows say which they are.
+      await Promise.all((await filesOf(database, owner)).map((file) => device.files.remove(file)));
+      await database.transaction(async (sql) => {
+        await removeAccountCopy(sql, owner);
+        await writeSetting(sql, THIS_PHONE, OVERWRITE_KEY, true);
+      });
+      await overwriteIfDue();
+    },
+    async workFor({ id, email }) {
+      for (const owner of await accountsOnPhone(database)) {
+        if (owner === id || (await confirmedUser(database, owner))?.email !== email) continue;
+        return { owner, stopCount: await countStops(database, owner) };
+      }
+      return null;
+    },
+    giveTo: (userId, { owner }) =>
+      database.transaction(async (sql) => {
+        const [old, user] = [await confirmedUser(sql, owner), await confirmedUser(sql, userId)];
+        if (!old || !user) return;
+        const kept = withUnsent(old, await readEntries(sql, owner));
+        const shown = withUnsent(user, await readEntries(sql, userId));
+        // What the driver has already set in the new account stands.
+        const fields = PROFILE_FIELDS.filter((field) => !(field in shown.versions));
+        const profile = profileWrite(
+          shown,
+          Object.fromEntries(fields.map((field) => [field, kept[field]])),
+          device.clock(),
+        );
+        await writeSetting(sql, owner, SIGNED_OUT_KEY, null);
+        await moveAccountCopy(sql, owner, userId);
+        await insertEntries(sql, userId, [profile], () => undefined);
+      }),
+  };
+}
