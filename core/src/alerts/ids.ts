@@ -6,6 +6,8 @@ const REMINDER_KINDS = [
   'freeTimeOver',
   'hourlyTotal',
   'stillOpen',
+  'toInvoice',
+  'invoiceDeadline',
 ] as const;
 const PROMPT_KINDS = ['logArrived', 'logDeparted'] as const;
 const ALERT_KINDS = [...REMINDER_KINDS, ...PROMPT_KINDS, 'proEnding'] as const;

@@ -8,7 +8,7 @@ export interface DetentionLine {
   value: string;
 }
 
-function adjustmentLabel(adjustment: Adjustment, terms: DetentionTerms): string {
+export function adjustmentLabel(adjustment: Adjustment, terms: DetentionTerms): string {
   const amount = formatMoney(adjustment.payCents);
   switch (adjustment.kind) {
     case 'step':

@@ -58,7 +58,12 @@ function parties(wording: InvoiceWording): Content {
     paragraph(name, STRONG),
     lines.map((line) => paragraph(line)),
   ]);
-  return sideBySide([34, from], [2, null], [30, to], [2, null], [32, where]);
+  // Up here, where the carrier's longer column leaves room, they are always on the first page.
+  const [first, second] = wording.blocks.map(({ title, lines }) => [
+    sectionTitle(title),
+    lines.map((line) => paragraph(line)),
+  ]);
+  return sideBySide([34, from], [2, null], [30, [to, first]], [2, null], [32, [where, second]]);
 }
 
 function loadDetails({ load, loadNotes }: InvoiceWording): Content {
@@ -125,11 +130,6 @@ function proofLinks(proofs: InvoiceProof[]): Content {
   );
 }
 
-function ending({ blocks, closing }: InvoiceWording): Content {
-  const [first, second] = blocks.map(({ title, lines }) => [sectionTitle(title), lines.map((line) => paragraph(line))]);
-  return [first && sideBySide([48.2, first], [3.8, null], [48, second]), paragraph(closing, { above: 10 })];
-}
-
 /** Every page is made to name the load itself, since not every renderer repeats a header. */
 export function invoiceHtml(invoice: Invoice, { photos = {}, map }: InvoiceImages = {}): string {
   const { proofs } = invoice;
@@ -149,11 +149,11 @@ export function invoiceHtml(invoice: Invoice, { photos = {}, map }: InvoiceImage
       loadDetails(wording),
       stampTable(invoice),
       sideBySide([48.2, stopMap(invoice, wording, map)], [3.8, null], [48, charges(invoice, wording)]),
+      paragraph(wording.closing, { above: 10 }),
       proofs.length > 0 && [
         sectionTitle('Proof'),
         linksFit ? proofLinks(proofs) : paragraph(`The next page links to ${formatPlural(proofs.length, 'file')}.`),
       ],
-      ending(wording),
       !linksFit && laterPage('Proof', proofLinks(proofs)),
       proofs.map(({ attachmentId, label, url }) => {
         const photo = photos[attachmentId];

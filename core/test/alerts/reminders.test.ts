@@ -38,7 +38,7 @@ describe('the reminders of one stop', () => {
     ]);
     expect(textsOf(upcoming.slice(0, 5))).toEqual([
       [at('08:00'), 'Time for your 8:00 AM CST appointment', expect.stringContaining('runs until 10:00 AM CST')],
-      [at('09:30'), 'Free time ends at 10:00 AM CST', expect.stringContaining('Send the advance notice')],
+      [at('09:15'), 'Free time ends at 10:00 AM CST', expect.stringContaining('Send the advance notice by 9:30 AM')],
       [at('10:00'), 'Free time ended at 10:00 AM CST', 'Joliet Cold Storage. Detention is running at $75.00 / h.'],
       [at('11:00'), '$75.00 owed so far', 'Joliet Cold Storage. 60 min billable as of 11:00 AM CST.'],
       [at('12:00'), '$150.00 owed so far', 'Joliet Cold Storage. 120 min billable as of 12:00 PM CST.'],
@@ -66,8 +66,11 @@ describe('the reminders of one stop', () => {
     expect(due.map(({ title }) => title)).toEqual(['On site since 8:00 AM CST', '$225.00 owed so far']);
   });
 
-  it('are none once it is departed or cancelled', () => {
-    const over = [aDetail(), aDetail({ arrived: '08:00' }, { state: 'cancelled' })];
+  it('are none once it is cancelled, or departed with nothing owed', () => {
+    const over = [
+      aDetail({ arrived: '08:00', departed: '09:00' }),
+      aDetail({ arrived: '08:00' }, { state: 'cancelled' }),
+    ];
     expect(plan(over, at('08:00'))).toEqual({ upcoming: [], due: [] });
   });
 });

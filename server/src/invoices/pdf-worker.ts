@@ -1,15 +1,13 @@
-import { createRequire } from 'node:module';
 import { invoiceHtml, invoiceReference, PAPER, PAPER_COLORS, type Invoice, type InvoiceImages } from '@detention/core';
 import htmlToPdfmake from 'html-to-pdfmake';
 import { JSDOM } from 'jsdom';
 import pdfmake from 'pdfmake';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
 import { answerTasks } from '../helper-process';
+import { loadFallbacks, ROBOTO } from './fonts';
+import { assignFonts } from './text-runs';
 
 const RULE_WIDTH = 0.5;
-
-const fontFile = (face: string): string =>
-  createRequire(import.meta.url).resolve(`pdfmake/fonts/Roboto/Roboto-${face}.ttf`);
 
 const tableLayout = (padX: number, padY: number, ruleWidth: number): CustomTableLayout => ({
   hLineWidth: (index) => (index === 0 ? 0 : ruleWidth),
@@ -21,18 +19,17 @@ const tableLayout = (padX: number, padY: number, ruleWidth: number): CustomTable
   paddingBottom: () => padY,
 });
 
-// Roboto covers Latin with its accents, Vietnamese, Greek and Cyrillic.
-const roboto = { normal: fontFile('Regular'), bold: fontFile('Medium') };
-pdfmake.setFonts({ Roboto: roboto });
 pdfmake.setTableLayouts({ beside: tableLayout(0, 0, 0), ruled: tableLayout(PAPER.cellX, PAPER.cellY, RULE_WIDTH) });
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => Object.values(roboto).includes(path));
+pdfmake.setLocalAccessPolicy((path) => Object.values(ROBOTO).includes(path));
 
 const { window } = new JSDOM('');
 
 async function renderPdf({ invoice, images }: { invoice: Invoice; images: InvoiceImages }): Promise<Uint8Array> {
   const [html, title] = [invoiceHtml(invoice, images), invoiceReference(invoice)];
   const content = htmlToPdfmake(html, { window, defaultStyles: { table: null, th: null, a: null } });
+  const footer = { text: title };
+  pdfmake.setFonts({ Roboto: ROBOTO, ...(await loadFallbacks(assignFonts([content, footer]))) });
   return pdfmake
     .createPdf({
       info: { title, creator: 'Detention Pay' },
@@ -42,7 +39,7 @@ async function renderPdf({ invoice, images }: { invoice: Invoice; images: Invoic
       defaultStyle: { fontSize: PAPER.fontSize, lineHeight: PAPER.lineHeight / 1.17, color: PAPER_COLORS.ink },
       content: content as Content,
       footer: (page, pages) => ({
-        text: `${title} · Page ${page} of ${pages}`,
+        text: [structuredClone(footer), ` · Page ${page} of ${pages}`],
         margin: [PAPER.margin, 8],
         alignment: 'right',
         fontSize: 7.5,
