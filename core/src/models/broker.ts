@@ -26,6 +26,8 @@ export const brokerSchema = z.object({
   freeMin: orNull(freeMinSchema),
   rateCents: orNull(rateCentsSchema),
   ...moreTermsSchema.shape,
+  /** Left out of the driver's lists. Stops that use it keep it. */
+  hidden: z.boolean().default(false),
   versions: versionsSchema.default({}),
 });
 export type Broker = z.infer<typeof brokerSchema>;

@@ -23,6 +23,8 @@ export const facilitySchema = z.object({
   /** The pin is only the town's centre: good for the time zone and "nearby", never for a distance. */
   pinApproximate: z.boolean().default(false),
   source: z.enum(['preloaded', 'user']).default('user'),
+  /** Left out of the directory. Stops that use it keep it. */
+  hidden: z.boolean().default(false),
   versions: versionsSchema.default({}),
 });
 export type Facility = z.infer<typeof facilitySchema>;

@@ -6,13 +6,16 @@ import pinned from './starter/pinned.json' with { type: 'json' };
 
 const STARTER = pinned as SharedPlace[];
 
-/** Adds the starter places that are missing, and leaves alone any that an import has improved. */
+/** Adds the starter places that are missing and hides those withdrawn. It leaves alone any that an import has improved. */
 export function preloadDirectory({ db }: Pick<Context, 'db'>): Promise<void> {
   return writeDirectory(db, async (tx) => {
     const ids = STARTER.map(({ id }) => id);
-    const stored = await tx.select({ id: facilities.id }).from(facilities).where(inArray(facilities.id, ids));
-    const storedIds = new Set(stored.map(({ id }) => id));
-    const missing = STARTER.filter(({ id }) => !storedIds.has(id));
-    await savePlaces(tx, missing);
+    const rows = await tx.select().from(facilities).where(inArray(facilities.id, ids));
+    const storedById = new Map(rows.map((row) => [row.id, row]));
+    const due = STARTER.filter(({ id, hidden, lat }) => {
+      const stored = storedById.get(id);
+      return !stored || (hidden && !stored.hidden && stored.pinApproximate && stored.lat === lat && !stored.address);
+    });
+    await savePlaces(tx, due);
   });
 }

@@ -33,7 +33,7 @@ export async function savePlaces(tx: Db, places: readonly SharedPlace[]): Promis
     source: 'preloaded' as const,
     revision: revision + index + 1,
   }));
-  const changing = ['revision', 'name', 'address', 'city', 'type', 'lat', 'lng'].map((name) => [
+  const changing = ['revision', 'name', 'address', 'city', 'type', 'lat', 'lng', 'hidden'].map((name) => [
     name,
     sql.raw(`excluded.${name}`),
   ]);

@@ -21,6 +21,7 @@ const CAFE = {
   lat: 41.525,
   lng: -88.0817,
   pinApproximate: false,
+  hidden: false,
 };
 const HEADER = 'name,address,city,state,type,lat,lng';
 const ROW = '"Café Foods, Inc.",1 Dock Rd,Joliet,IL,dock,41.525,-88.0817';

@@ -2,6 +2,7 @@ import { metersBetween, type Position } from '@detention/core';
 import { describe, expect, it } from 'vitest';
 import zipcodes from 'zipcodes';
 import { placeId } from '../../src/directory/place';
+import { NOT_PORTS } from '../../src/directory/starter/not-ports';
 import { pinStarterPlaces } from '../../src/directory/starter/pin-places';
 
 describe('the starter directory', () => {
@@ -18,6 +19,13 @@ describe('the starter directory', () => {
     expect(Math.min(count('ramp'), count('port'), count('dock'))).toBeGreaterThan(75);
     expect(new Set(places.map(({ state }) => state)).size).toBeGreaterThan(40);
     expect(places.filter((place) => !place.pinApproximate || place.address !== '')).toEqual([]);
+  });
+
+  it('hides each town that has no port, and no other', () => {
+    const hidden = places.filter((place) => place.hidden).map(({ city, state }) => `${city} ${state}`);
+    const listed = Object.entries(NOT_PORTS).flatMap(([state, towns]) => towns.map((town) => `${town} ${state}`));
+    expect(hidden.sort()).toEqual(listed.sort());
+    expect(hidden).toEqual(expect.arrayContaining(['Denver CO', 'Las Vegas NV', 'Damascus AR', 'Jacksonville OR']));
   });
 
   it('pins every place near the town that it names', () => {

@@ -42,6 +42,7 @@ export const facilities = pgTable(
     lng: doublePrecision(),
     pinApproximate: boolean().notNull().default(false),
     source: text().$type<Facility['source']>().notNull(),
+    hidden: boolean().notNull().default(false),
     ...versionsColumn,
   },
   (table) => [
@@ -89,6 +90,7 @@ export const brokers = pgTable(
     freeMin: integer(),
     rateCents: integer(),
     ...moreTermsColumns,
+    hidden: boolean().notNull().default(false),
     ...versionsColumn,
   },
   (table) => [index().on(table.ownerId, table.revision)],

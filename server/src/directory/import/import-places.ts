@@ -20,6 +20,7 @@ const FIELD_LABELS: Partial<Record<keyof Place, string>> = {
   lat: 'pin',
   lng: 'pin',
   pinApproximate: 'pin',
+  hidden: 'listing',
 };
 
 /** A list with less detail never takes away an address or a better pin. */

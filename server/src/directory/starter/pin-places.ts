@@ -4,6 +4,7 @@ import { nameKey, toStateCode, US_STATES, type Position } from '@detention/core'
 import Papa from 'papaparse';
 import zipcodes from 'zipcodes';
 import { placeKey, placeSchema, type Place } from '../place';
+import { NOT_PORTS } from './not-ports';
 
 interface SeaPort {
   name: string;
@@ -36,7 +37,9 @@ function seaPorts(): object[] {
     if (!state || !(state in US_STATES) || name.endsWith(' Apt')) return [];
     const city = name.replace(/[/,].*/, '');
     const pin = coordinates ? { lng: mean([coordinates[0]]), lat: mean([coordinates[1]]) } : centreOf(city, state);
-    return { name: city.startsWith('Port ') ? city : `Port of ${city}`, city, state, type: 'port', ...pin };
+    // Hidden and not left out, because a stop may name it: also one that a phone restores to a new server.
+    const hidden = NOT_PORTS[state]?.includes(city);
+    return { name: city.startsWith('Port ') ? city : `Port of ${city}`, city, state, type: 'port', hidden, ...pin };
   });
 }
 
