@@ -1,7 +1,10 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import type { Stamp } from '@detention/core';
 import { aDetail } from '@detention/core/testing';
 import { expect, onTestFinished } from 'vitest';
@@ -58,15 +61,20 @@ export function keepStamping(drivers: TestDriver[]) {
   );
   const count = () => [...acknowledged.values()].reduce((sum, stamps) => sum + stamps.length, 0);
 
+  async function finish() {
+    isRunning = false;
+    expect((await phones).filter(({ status }) => status === 'rejected')).toEqual([]);
+  }
+
   return {
     count,
     async untilMore(more: number) {
       const wanted = count() + more;
       await expect.poll(count, { timeout: 60_000, interval: 7 }).toBeGreaterThanOrEqual(wanted);
     },
+    stop: finish,
     async expectNoneLost() {
-      isRunning = false;
-      expect((await phones).filter(({ status }) => status === 'rejected')).toEqual([]);
+      await finish();
       for (const [driver, stamps] of acknowledged) {
         const pages = await pullPages(driver);
         expect(pages.flatMap(({ records }) => records.stamp)).toEqual(stamps);
@@ -76,4 +84,17 @@ export function keepStamping(drivers: TestDriver[]) {
       }
     },
   };
+}
+
+export const runCommand = (settings: Record<string, string>, ...args: string[]) =>
+  promisify(execFile)(process.execPath, [BUILT_CLI, ...args], { env: settings });
+
+/** The request that uploads this file whole, for a drill that sends it at its own pace. */
+export async function encodedUpload({ session }: TestDriver, stopId: string, bytes: Buffer) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries({ id: randomUUID(), stopId, kind: 'bol' })) form.append(name, value);
+  form.append('file', new Blob([bytes]));
+  const encoded = new Response(form);
+  const headers = { ...Object.fromEntries(encoded.headers), authorization: `Bearer ${session.accessToken}` };
+  return { options: { method: 'POST', headers, agent: false }, body: Buffer.from(await encoded.arrayBuffer()) };
 }

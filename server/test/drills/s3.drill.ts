@@ -8,7 +8,8 @@ import { expect, it, onTestFinished } from 'vitest';
 import { freePort } from '../../../scripts/throwaway-postgres.mjs';
 import { aPhoto, call, okBody, saveStop, signUpAt, uploadFile } from '../support';
 import { allFiles } from '../support/inspect';
-import { postgresRig, startInstance, tempFolder } from './rig';
+import { pieceUpload } from '../support/pieces';
+import { postgresRig, runCommand, startInstance, tempFolder } from './rig';
 
 async function startSeaweed() {
   const folder = tempFolder();
@@ -82,6 +83,15 @@ it.skipIf(spawnSync('weed', ['version']).error)(
     expect((await onSecond('GET', `/proof/${uploads[0].linkToken}`)).bytes.equals(photo)).toBe(true);
     expect((await onSecond('GET', `/stops/${kept.stop.id}/invoice.pdf`)).bytes.includes('/Subtype /Image')).toBe(true);
     expect(await allFiles(settings.DATA_DIR)).toEqual([]);
+
+    const inPieces = pieceUpload(driver, { stopId: kept.stop.id }, photo.subarray(0, 40_000));
+    for (const step of [inPieces.begin, () => inPieces.send(0, 20_000)]) okBody(await step());
+    const [archive, onDisk] = [join(tempFolder(), 'pay.tar.gz'), { DATA_DIR: tempFolder() }];
+    await runCommand(settings, 'backup', archive);
+    await runCommand(onDisk, 'restore', archive);
+    expect((await allFiles(join(onDisk.DATA_DIR, 'files'))).sort()).toEqual(await seaweed.keys());
+    okBody(await inPieces.send(20_000));
+    okBody(await driver.delete(`/attachments/${inPieces.id}`));
 
     okBody(await driver.post('/billing/receipts', { store: 'local', plan: 'yearly' }));
     okBody(await driver.put(`/claims/${randomUUID()}`, { stopId: kept.stop.id, to: 'ap@broker.example' }));
