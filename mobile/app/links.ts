@@ -33,6 +33,7 @@ export const LINKING: LinkingOptions<Routes> = {
         path: 'app/stops/:stopId/stamps/:kind',
         parse: { kind: (kind) => stampKindSchema.catch('arrived').parse(kind) },
       },
+      Pin: 'app/stops/:stopId/pin',
       Photo: 'app/stops/:stopId/photos/:attachmentId',
       AdvanceNotice: 'app/stops/:stopId/notice',
       InvoicePreview: 'app/stops/:stopId/invoice',

@@ -9,6 +9,7 @@ import { ClaimDetailScreen } from '@/components/Claims/ClaimDetailScreen';
 import { MarkPaidScreen } from '@/components/Claims/MarkPaidScreen';
 import { FacilitiesScreen } from '@/components/Facilities/FacilitiesScreen';
 import { FacilityFormScreen } from '@/components/Facilities/FacilityFormScreen';
+import { PinScreen } from '@/components/Facilities/PinScreen';
 import { InvoicePreviewScreen } from '@/components/Invoice/InvoicePreviewScreen';
 import { SendInvoiceScreen } from '@/components/Invoice/SendInvoiceScreen';
 import { PaywallScreen } from '@/components/Paywall/PaywallScreen';
@@ -57,6 +58,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="FacilityForm" component={FacilityFormScreen} />
       <Stack.Screen name="StopSummary" component={StopSummaryScreen} />
       <Stack.Screen name="Stamp" component={StampScreen} />
+      <Stack.Screen name="Pin" component={PinScreen} />
       <Stack.Screen name="Photo" component={PhotoScreen} />
       <Stack.Screen name="AdvanceNotice" component={AdvanceNoticeScreen} />
       <Stack.Screen name="InvoicePreview" component={InvoicePreviewScreen} />

@@ -29,6 +29,7 @@ export type Routes = {
   FacilityForm: (Picking & { facilityId?: string; name?: string }) | undefined;
   StopSummary: { stopId: string };
   Stamp: { stopId: string; kind: StampKind };
+  Pin: { stopId: string };
   Photo: { stopId: string; attachmentId: string };
   AdvanceNotice: { stopId: string };
   InvoicePreview: { stopId: string };

@@ -1,4 +1,12 @@
-import { workIn, type RecordOf, type RecordType, type Stop, type StopDetail, type User } from '@detention/core';
+import {
+  ownPinFor,
+  workIn,
+  type RecordOf,
+  type RecordType,
+  type Stop,
+  type StopDetail,
+  type User,
+} from '@detention/core';
 import { confirmedUser } from './confirmed';
 import { placeholders, type Database } from './database';
 import { familyOf, readRows, recordsOfType, type Row, type Typed } from './rows';
@@ -94,8 +102,8 @@ const oldestFirst = <Item extends { createdAt: string }>(items: Item[]): Item[] 
   items.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 
 function siteIn(related: Typed[]): Site {
-  const pins = recordsOfType(related, 'pin').sort((a, b) => Date.parse(b.setAt) - Date.parse(a.setAt));
-  return { facility: recordsOfType(related, 'facility')[0] ?? null, ownPin: pins[0] ?? null };
+  const ownPin = ownPinFor(recordsOfType(related, 'stamp'), recordsOfType(related, 'pin'));
+  return { facility: recordsOfType(related, 'facility')[0] ?? null, ownPin };
 }
 
 function assembleDetail(stop: Stop, related: Typed[]): StopDetail {

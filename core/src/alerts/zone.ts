@@ -1,6 +1,7 @@
 import type { StopDetail } from '../models';
 import { metersBetween, sitePin, type Position } from '../places/geo';
 import { stopTimeZone } from '../places/time-zone';
+import { stampsInOrder } from '../stamps/removal';
 import { isActive, isOnSite, STAMP_LABELS, stopState } from '../stamps/standing';
 import { formatTime } from '../text/format';
 import { alertId, type Alert } from './ids';
@@ -24,6 +25,14 @@ export interface ZoneWatch {
   zone: Zone;
   /** Null until the first report, which only says where the truck already was. */
   side: Side | null;
+  /** When the truck came to that side, if that led to a prompt and the time is known. */
+  crossedMs?: number;
+}
+
+export interface Crossing {
+  stopId: string;
+  side: Side;
+  atMs: number;
 }
 
 /** Null when the stop is over or has no exact pin. */
@@ -49,7 +58,24 @@ export function zoneKey({ stopId, lat, lng }: Zone): string {
 
 /** Watching the same circle again keeps the side, so the report that follows is no crossing. */
 export function watchZone(previous: ZoneWatch | null, zone: Zone): ZoneWatch {
-  return { zone, side: previous && zoneKey(previous.zone) === zoneKey(zone) ? previous.side : null };
+  return previous && zoneKey(previous.zone) === zoneKey(zone) ? { ...previous, zone } : { zone, side: null };
+}
+
+export function crossingOf({ zone, side, crossedMs }: ZoneWatch): Crossing | null {
+  return side && crossedMs !== undefined ? { stopId: zone.stopId, side, atMs: crossedMs } : null;
+}
+
+/** The stamp that a crossing can give its time to. A stamp made since then shows that the truck had not left. */
+export function crossingOffer(
+  { stop, stamps }: Pick<StopDetail, 'stop' | 'stamps'>,
+  crossing: Crossing | null,
+): { kind: 'arrived' | 'departed'; atMs: number } | null {
+  if (crossing?.stopId !== stop.id) return null;
+  const { side, atMs } = crossing;
+  const state = stopState(stop, stamps);
+  if (side === 'inside') return state === 'planned' ? { kind: 'arrived', atMs } : null;
+  const isLatest = stampsInOrder(stamps).every(({ at }) => Date.parse(at) <= atMs);
+  return isOnSite(state) && isLatest ? { kind: 'departed', atMs } : null;
 }
 
 /** The id of the one prompt that makes sense for the stop as it stands. */

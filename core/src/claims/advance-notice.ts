@@ -6,6 +6,7 @@ import type { AdvanceNotice, Problem, Stop, StopDetail, User } from '../models';
 import { stopTimeZone } from '../places/time-zone';
 import { standingStamps, stopState } from '../stamps/standing';
 import { formatDateTime, formatMinutes, formatMoney } from '../text/format';
+import { formatAppointment } from '../time/appointment';
 
 /** An email in our fixed wording. */
 export interface Letter {
@@ -54,7 +55,7 @@ export function advanceNoticeLetter(detail: StopDetail, user: User, nowMs: numbe
     ['Load', stop.loadNo],
     ['Rate confirmation', stop.rateConNo],
     ['Facility', facility && `${facility.name}, ${facility.city}, ${facility.state}`],
-    ['Appointment', stop.appointmentAt && formatDateTime(stop.appointmentAt, timeZone)],
+    ['Appointment', formatAppointment(stop, timeZone)],
     ['Arrived', formatDateTime(arrived.at, timeZone)],
     ['Departed', departed ? formatDateTime(departed.at, timeZone) : null],
     ['Free time', formatMinutes(stop.freeMin)],

@@ -7,15 +7,15 @@ import {
   type AttachmentKind,
   type Stamp,
   type StampKind,
-  type Stop,
   type StopDetail,
   type User,
 } from '../models';
 import { positionOf, sitePin, type Position, type SitePin } from '../places/geo';
 import { stopTimeZone } from '../places/time-zone';
 import { STAMP_LABELS, standingStamps } from '../stamps/standing';
-import { describePosition, timeCaveats } from '../stamps/wording';
+import { describePosition, removalNotes, timeCaveats } from '../stamps/wording';
 import { formatCoordinates, formatDate, formatDateTime } from '../text/format';
+import { formatAppointment } from '../time/appointment';
 import { toInstant } from '../time/units';
 import { attachmentLabel, proofUrl } from './attachments';
 import { invoiceBlockers, invoiceFingerprint, invoiceNumber } from './checks';
@@ -107,23 +107,20 @@ export function invoiceFileName({ number, loadNo }: Pick<Invoice, 'number' | 'lo
 
 const linesOf = (text: string | null): string[] | undefined => text?.match(/\S[^\r\n]*/g) ?? undefined;
 
-export function printedAppointment({ appointmentAt }: Stop, timeZone: string): string | null {
-  return appointmentAt && formatDateTime(appointmentAt, timeZone);
-}
-
 export function stampFlags({ originalAt, enteredLater }: Stamp): string[] {
   return [originalAt !== null && 'edited', enteredLater && 'entered later'].filter((flag) => flag !== false);
 }
 
-function invoiceStamp(kind: StampKind, stamp: Stamp | undefined, pin: SitePin | null, timeZone: string): InvoiceStamp {
+function invoiceStamp(kind: StampKind, stamps: Stamp[], pin: SitePin | null, timeZone: string): InvoiceStamp {
   const label = STAMP_LABELS[kind];
+  const stamp = standingStamps(stamps)[kind];
   if (!stamp) return { label, time: null, flags: [], timeNotes: [], position: null, positionNotes: [] };
   const position = positionOf(stamp);
   return {
     label,
     time: formatDateTime(stamp.at, timeZone, { seconds: true }),
     flags: stampFlags(stamp),
-    timeNotes: timeCaveats(stamp, timeZone),
+    timeNotes: [...timeCaveats(stamp, timeZone), ...removalNotes(stamp, stamps, timeZone)],
     position,
     positionNotes: [
       position && formatCoordinates(position),
@@ -163,7 +160,6 @@ export function buildInvoice(detail: StopDetail, user: User, { serverUrl, nowMs,
 
   const timeZone = stopTimeZone(detail);
   const pin = sitePin(detail);
-  const standing = standingStamps(detail.stamps);
   const isAsClaimed = !reissue && claim?.fingerprint === invoiceFingerprint(detail);
   const issuedAt = (isAsClaimed && claim.sentAt) || toInstant(nowMs);
   const isReplacement = claim?.billedAt && (!isAsClaimed || claim.billedAt !== claim.sentAt);
@@ -193,10 +189,10 @@ export function buildInvoice(detail: StopDetail, user: User, { serverUrl, nowMs,
     facility: { name: facility.name, address: facility.address, place: `${facility.city}, ${facility.state}` },
     stopType: stop.type === 'pickup' ? 'Pickup' : 'Delivery',
     stopDate: formatDate(detention.startMs, timeZone),
-    appointment: printedAppointment(stop, timeZone),
+    appointment: formatAppointment(stop, timeZone),
     advanceNotice: firstAdvanceNotice(detail, timeZone),
     toldBroker: stop.toldBrokerAt ? formatDateTime(stop.toldBrokerAt, timeZone) : undefined,
-    stamps: stampKindSchema.options.map((kind) => invoiceStamp(kind, standing[kind], pin, timeZone)),
+    stamps: stampKindSchema.options.map((kind) => invoiceStamp(kind, detail.stamps, pin, timeZone)),
     math: detentionLines(stop, detention, timeZone),
     pin,
     proofs: invoiceProofs(detail, serverUrl),

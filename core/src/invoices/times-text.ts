@@ -4,7 +4,8 @@ import { stampKindSchema, type StopDetail } from '../models';
 import { stopTimeZone } from '../places/time-zone';
 import { STAMP_LABELS, standingStamps } from '../stamps/standing';
 import { formatDateTime, formatMoney } from '../text/format';
-import { printedAppointment, stampFlags } from './invoice';
+import { formatAppointment } from '../time/appointment';
+import { stampFlags } from './invoice';
 
 /** The stop as plain lines, to paste into a broker's own app. */
 export function timesText(detail: StopDetail): string {
@@ -12,7 +13,7 @@ export function timesText(detail: StopDetail): string {
   const timeZone = stopTimeZone(detail);
   const standing = standingStamps(detail.stamps);
   const detention = finalDetention(detail);
-  const appointment = printedAppointment(stop, timeZone);
+  const appointment = formatAppointment(stop, timeZone);
   const stamps = stampKindSchema.options.flatMap((kind) => standing[kind] ?? []);
   const math = detention
     ? detentionLines(stop, detention, timeZone).filter(({ label }) => label !== STAMP_LABELS[detention.endedBy])

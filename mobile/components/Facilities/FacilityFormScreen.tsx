@@ -1,7 +1,6 @@
 import {
   facilitySchema,
   formatCoordinates,
-  parseCoordinates,
   stateCodeSchema,
   toStateCode,
   type Facility,
@@ -22,16 +21,12 @@ import { CODE_INPUT, FormText } from '@/components/ui/TextField';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useAccount, useLocalQuery } from '@/stores/hooks';
 import { TYPE_OPTIONS } from './facility-types';
+import { confirmPin, typedPinSchema } from './pin-form';
 import { PinField } from './PinField';
 
 const formSchema = facilitySchema.pick({ name: true, address: true, city: true, type: true }).extend({
   state: z.string().transform(toStateCode).pipe(stateCodeSchema),
-  pin: z.string().transform((text, context) => {
-    const pin = text.trim() === '' ? null : parseCoordinates(text);
-    if (!pin || 'lat' in pin) return pin;
-    context.addIssue(pin.message);
-    return z.NEVER;
-  }),
+  pin: typedPinSchema,
 });
 
 export function FacilityFormScreen({ route }: ScreenProps<'FacilityForm'>): ReactElement {
@@ -61,6 +56,8 @@ function FacilityForm({ facility, pin = null, pick, name = '' }: Props): ReactEl
   });
   const { control } = form;
   const submit = useSubmit(form, async (details, changes) => {
+    const isPlaced = !facility || 'pin' in changes || 'state' in changes;
+    if (isPlaced && !(await confirmPin(details.pin, details.state))) return;
     const { id } = await directory.save(facility ? changes : details, facility);
     if (pick) returnToPlan(navigation, { facilityId: id });
     else navigation.goBack();

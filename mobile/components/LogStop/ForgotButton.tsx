@@ -7,7 +7,7 @@ import { useAccount } from '@/stores/hooks';
 
 export function ForgotButton({ detail }: { detail: StopDetail }): ReactElement | null {
   const navigation = useAppNavigation();
-  const { corrections } = useAccount();
+  const { corrections, crossings } = useAccount();
   const kind = nextTapKind(detail);
   if (!kind) return null;
   const stopId = detail.stop.id;
@@ -23,9 +23,11 @@ export function ForgotButton({ detail }: { detail: StopDetail }): ReactElement |
         choices: [
           { value: 'type', label: 'Type in the time' },
           { value: 'skip', label: `Skip ${label}`, kind: 'secondary' },
+          { value: 'leave', label: 'I have left: go to Departed', kind: 'secondary' },
         ],
       }));
     if (skippable && answer === 'skip') await corrections.skip(stopId, skippable);
+    else if (answer === 'leave') crossings.leadToDeparted(stopId);
     else if (answer !== null) navigation.navigate('Stamp', { stopId, kind });
   };
 

@@ -1,5 +1,13 @@
-import { formatTimeNear, isOnSite, stopState, stopTimeZone, type StopDetail } from '@detention/core';
-import type { ReactElement } from 'react';
+import {
+  formatAppointment,
+  hasRivalStamps,
+  isOnSite,
+  MINUTE_MS,
+  stopState,
+  stopTimeZone,
+  type StopDetail,
+} from '@detention/core';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { RemindersOffer } from '@/components/Alerts/RemindersOffer';
 import { useAppNavigation } from '@/components/routes';
@@ -24,7 +32,10 @@ import { StampButton } from './StampButton';
 import { StampSteps } from './StampSteps';
 
 export function LogStopScreen(): ReactElement {
-  const detail = useStore(useAccount().stops.store, ({ details, currentId }) => details[currentId ?? '']);
+  const { stops } = useAccount();
+  const minute = useClockValue((nowMs) => Math.floor(nowMs / MINUTE_MS));
+  useEffect(() => stops.reorder(), [stops, minute]);
+  const detail = useStore(stops.store, ({ details, currentId }) => details[currentId ?? '']);
   // The key scrolls back to the buttons when another stop takes the screen.
   return detail ? <CurrentStop key={detail.stop.id} detail={detail} /> : <NoStop />;
 }
@@ -65,7 +76,7 @@ function CurrentStop({ detail }: { detail: StopDetail }): ReactElement {
   const { stop, stamps } = detail;
   const timeZone = stopTimeZone(detail);
   const appointment = useClockValue(
-    (nowMs) => stop.appointmentAt && `Appt ${formatTimeNear(stop.appointmentAt, nowMs, timeZone)}`,
+    (nowMs) => stop.appointmentAt && `Appt ${formatAppointment(stop, timeZone, nowMs)}`,
   );
   const openSummary = (): void => navigation.navigate('StopSummary', { stopId: stop.id });
   return (
@@ -86,7 +97,7 @@ function CurrentStop({ detail }: { detail: StopDetail }): ReactElement {
     >
       <LiveTotals detail={detail} timeZone={timeZone} />
       <StampSteps detail={detail} timeZone={timeZone} />
-      {stamps.some(({ setAside }) => setAside) && (
+      {hasRivalStamps(stamps) && (
         <Banner
           icon="phone-portrait-outline"
           title="Two phones stamped this stop"
@@ -107,7 +118,7 @@ function CurrentStop({ detail }: { detail: StopDetail }): ReactElement {
           onPress={openSummary}
         />
       </Card>
-      <OtherStops />
+      <OtherStops sameLoadAs={stop.id} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { formatDateTime, stopState, stopTimeZone } from '@detention/core';
+import { formatAppointment, stopState, stopTimeZone } from '@detention/core';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -13,7 +13,7 @@ import { useAccount } from '@/stores/hooks';
 /** The rest are on the Stops tab. */
 const MOST_SHOWN = 5;
 
-export function OtherStops(): ReactElement {
+export function OtherStops({ sameLoadAs }: { sameLoadAs: string }): ReactElement {
   const navigation = useAppNavigation();
   const { stops, stamping } = useAccount();
   const others = useStore(
@@ -25,21 +25,24 @@ export function OtherStops(): ReactElement {
   return (
     <Card title="Other stops">
       {others.map((detail) => {
-        const { id, appointmentAt } = detail.stop;
+        const { id } = detail.stop;
         return (
           <Row
             key={id}
             title={facilityName(detail)}
-            subtitle={joinWords(
-              loadLabel(detail),
-              appointmentAt && formatDateTime(appointmentAt, stopTimeZone(detail)),
-            )}
+            subtitle={joinWords(loadLabel(detail), formatAppointment(detail.stop, stopTimeZone(detail)))}
             onPress={() => stops.choose(id)}
           >
             <Tag {...STATE_TAGS[stopState(detail.stop, detail.stamps)]} />
           </Row>
         );
       })}
+      <Button
+        kind="secondary"
+        icon="repeat-outline"
+        label="Next stop, same load"
+        onPress={() => navigation.navigate('PlanStop', { sameLoadAs })}
+      />
       <Button kind="secondary" icon="add" label="Plan another stop" onPress={() => navigation.navigate('PlanStop')} />
       <Button kind="secondary" icon="location-outline" label="I'm at another dock now" onPress={stamping.arriveNow} />
     </Card>

@@ -1,6 +1,6 @@
 import { positionOf, standingStamps } from '@detention/core';
 import type { ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
 import { ScoreLine } from '@/components/Scores/ScoreLine';
 import { STOP_TYPE_LABELS } from '@/components/shared/stop-words';
@@ -12,17 +12,12 @@ import { Chips } from '@/components/ui/Chips';
 import { Columns } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SelectField } from '@/components/ui/SelectField';
-import { Text } from '@/components/ui/Text';
 import { CODE_INPUT, FormText } from '@/components/ui/TextField';
-import { ZonedTimeField } from '@/components/ui/ZonedTimeField';
 import { useAccount } from '@/stores/hooks';
+import { AppointmentCard } from './AppointmentCard';
 import { usePlanForm, type PlanSource } from './usePlanForm';
 
 const TYPES = (['pickup', 'delivery'] as const).map((value) => ({ value, label: STOP_TYPE_LABELS[value] }));
-const APPOINTMENT_KINDS = [
-  { value: true, label: 'I have one' },
-  { value: false, label: 'None, first come' },
-];
 
 export function PlanStopScreen({ route: { params } }: ScreenProps<'PlanStop'>): ReactElement {
   const sourceId = params?.stopId ?? params?.sameLoadAs;
@@ -40,9 +35,8 @@ function PlanForm(source: PlanSource): ReactElement {
   const { editing, sameLoad } = source;
   const navigation = useAppNavigation();
   const { lists } = useAccount();
-  const { form, facility, broker, timeZone, submit } = usePlanForm(source);
+  const { form, facility, broker, placing, timeZone, submit } = usePlanForm(source);
   const { control } = form;
-  const hasAppointment = useWatch({ control, name: 'hasAppointment' });
 
   function chooseFacility(): void {
     const { arrived } = standingStamps(editing?.stamps ?? []);
@@ -90,35 +84,7 @@ function PlanForm(source: PlanSource): ReactElement {
         />
         {broker && <ScoreLine targetType="broker" targetId={broker.id} />}
       </Card>
-      <Card title="Appointment">
-        <Controller
-          control={control}
-          name="hasAppointment"
-          render={({ field }) => (
-            <Chips label="Appointment kind" options={APPOINTMENT_KINDS} value={field.value} onChange={field.onChange} />
-          )}
-        />
-        {hasAppointment ? (
-          <Controller
-            control={control}
-            name="appointment"
-            render={({ field, fieldState }) => (
-              <ZonedTimeField
-                label="Appointment time"
-                hint={facility || editing ? undefined : 'Local time at the facility'}
-                value={field.value}
-                onChange={field.onChange}
-                timeZone={timeZone}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-        ) : (
-          <Text variant="small" color="secondary">
-            With no appointment, the clock starts at Arrived.
-          </Text>
-        )}
-      </Card>
+      <AppointmentCard control={control} placing={facility || editing ? placing : undefined} timeZone={timeZone} />
       <Card title="Load and terms">
         <Columns>
           <FormText control={control} name="loadNo" label="Load number" {...CODE_INPUT} />

@@ -1,15 +1,12 @@
 import {
   dollarsText,
-  readTypedTime,
+  freeMinText,
   stopSchema,
-  stopTimeZone,
-  toTypedTime,
   typedFreeMinSchema,
   typedRateSchema,
   type Broker,
   type Facility,
   type StopDetail,
-  type TypedTime,
   type User,
 } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -18,13 +15,21 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useAppNavigation, type Routes } from '@/components/routes';
 import { useSubmit } from '@/components/ui/useSubmit';
+import { Refusal } from '@/stores/errors';
 import { useAccount, useLocalQuery, useRecord, useUser } from '@/stores/hooks';
+import type { Placing } from '@/stores/stops/placing';
+import {
+  appointmentChecks,
+  appointmentFieldsSchema,
+  confirmAppointment,
+  readAppointment,
+  startingAppointment,
+} from './appointment-fields';
 
 const fieldsSchema = stopSchema.pick({ type: true, loadNo: true, rateConNo: true }).extend({
   facilityId: z.string().nullable(),
   brokerId: z.string().nullable(),
-  hasAppointment: z.boolean(),
-  appointment: z.custom<TypedTime>(),
+  ...appointmentFieldsSchema.shape,
   freeMin: typedFreeMinSchema,
   rateCents: typedRateSchema,
 });
@@ -42,6 +47,7 @@ export interface PlanForm {
   form: UseFormReturn<Fields, unknown, z.output<typeof fieldsSchema>>;
   facility: Facility | null | undefined;
   broker: Broker | null | undefined;
+  placing: Placing | undefined;
   timeZone: string;
   submit(): Promise<void>;
 }
@@ -52,12 +58,10 @@ function startingFields({ editing, sameLoad }: PlanSource, user: User): Fields {
     facilityId: editing?.stop.facilityId ?? null,
     brokerId: load?.brokerId ?? null,
     type: editing?.stop.type ?? (sameLoad ? 'delivery' : 'pickup'),
-    // After "I'm here now" the driver has to say so when there was no appointment, since it changes the pay.
-    hasAppointment: !editing?.stop.termsConfirmed || editing.stop.appointmentAt !== null,
-    appointment: editing ? toTypedTime(editing.stop.appointmentAt, stopTimeZone(editing)) : { wall: null, pass: null },
+    ...startingAppointment(editing),
     loadNo: load?.loadNo ?? '',
     rateConNo: load?.rateConNo ?? '',
-    freeMin: String(load?.freeMin ?? user.defaultFreeMin),
+    freeMin: freeMinText(load?.freeMin ?? user.defaultFreeMin),
     rateCents: dollarsText(load?.rateCents ?? user.defaultRateCents),
   };
 }
@@ -67,20 +71,6 @@ export function usePlanForm(source: PlanSource): PlanForm {
   const navigation = useAppNavigation();
   const { planning, device } = useAccount();
   const defaultValues = startingFields(source, useUser());
-  const facilityId = params?.facilityId ?? defaultValues.facilityId;
-  const { data: place } = useLocalQuery(['place', facilityId], () => planning.place(facilityId));
-  const zoneWithoutFacility = editing ? stopTimeZone(editing) : device.timeZone();
-
-  // Reads the zone afresh, so that a quick Save can't take the appointment for the last facility's time.
-  async function readAppointment(
-    fields: Pick<Fields, 'facilityId' | 'hasAppointment' | 'appointment'>,
-  ): Promise<{ at: string | null } | { error: string }> {
-    if (!fields.hasAppointment) return { at: null };
-    return readTypedTime(
-      fields.appointment,
-      (await planning.place(fields.facilityId))?.timeZone ?? zoneWithoutFacility,
-    );
-  }
 
   const schema = fieldsSchema.extend({
     facilityId: fieldsSchema.shape.facilityId.refine((id) => editing !== null || id !== null, 'Choose the facility.'),
@@ -88,9 +78,8 @@ export function usePlanForm(source: PlanSource): PlanForm {
   const form = useForm({
     defaultValues,
     resolver: async (fields, context, options) => {
-      const time = await readAppointment(fields);
-      const appointment = z.custom<TypedTime>(() => !('error' in time), 'error' in time ? time.error : undefined);
-      return zodResolver(schema.extend({ appointment }))(fields, context, options);
+      const checks = appointmentChecks(fields, await planning.place(fields.facilityId, editing, fields.timeZone));
+      return zodResolver(schema.extend(checks))(fields, context, options);
     },
   }) satisfies PlanForm['form'];
 
@@ -101,21 +90,46 @@ export function usePlanForm(source: PlanSource): PlanForm {
     }
   }, [params, setValue]);
 
-  const submit = useSubmit(form, async ({ hasAppointment, appointment, ...fields }, changes) => {
-    const time = await readAppointment({ ...fields, hasAppointment, appointment });
-    const appointmentAt = 'at' in time ? time.at : null;
+  const facilityId = useWatch({ control: form.control, name: 'facilityId' });
+  const pickedZone = useWatch({ control: form.control, name: 'timeZone' });
+  // A zone was picked for one facility, and says nothing of the next.
+  useEffect(() => setValue('timeZone', null), [facilityId, setValue]);
+  const { data: place } = useLocalQuery(['place', editing?.stop.id, facilityId], () =>
+    planning.place(facilityId, editing),
+  );
+  const placing =
+    place && pickedZone ? { ...place, site: { ...place.site, timeZone: pickedZone }, isZoneUnknown: false } : place;
+
+  const submit = useSubmit(form, async (values, changes) => {
+    const { appointmentKind, appointment, windowEnd, ...fields } = values;
+    // Reads the zone afresh, so that a quick Save can't take the appointment for the last facility's time.
+    const saving = await planning.place(fields.facilityId, editing, fields.timeZone);
+    const time = readAppointment(values, saving);
+    if ('error' in time) throw new Refusal({ code: 'bad_time', field: time.field, message: time.error });
     if (editing) {
-      const { hasAppointment: newKind, appointment: newTime, ...changed } = changes;
-      // The time on the form is the dock's, so another facility can make it another instant.
-      const isRetimed = newKind !== undefined || newTime !== undefined || 'facilityId' in changed;
-      await planning.update(editing.stop.id, { ...changed, ...(isRetimed && { appointmentAt }), termsConfirmed: true });
+      const { appointmentKind: newKind, appointment: newStart, windowEnd: newEnd, ...changed } = changes;
+      const isRetimed = Boolean(newKind ?? newStart ?? newEnd);
+      if (isRetimed && !(await confirmAppointment(time, editing, saving.site.timeZone))) return;
+      await planning.update(editing.stop.id, {
+        ...changed,
+        ...(isRetimed && time),
+        timeZone: fields.timeZone,
+        termsConfirmed: true,
+      });
       navigation.goBack();
     } else {
-      await planning.plan({ ...fields, appointmentAt });
+      await planning.plan({ ...fields, ...time });
       navigation.popTo('Tabs', { screen: 'LogStop' });
     }
   });
 
   const broker = useRecord('broker', useWatch({ control: form.control, name: 'brokerId' }));
-  return { form, facility: place?.facility, broker, timeZone: place?.timeZone ?? zoneWithoutFacility, submit };
+  return {
+    form,
+    facility: place?.facility,
+    broker,
+    placing,
+    timeZone: placing?.site.timeZone ?? device.timeZone(),
+    submit,
+  };
 }

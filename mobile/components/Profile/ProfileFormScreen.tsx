@@ -1,4 +1,11 @@
-import { blankAsNull, dollarsText, profileSchema, typedFreeMinSchema, typedRateSchema } from '@detention/core';
+import {
+  blankAsNull,
+  dollarsText,
+  freeMinText,
+  profileSchema,
+  typedFreeMinSchema,
+  typedRateSchema,
+} from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -35,7 +42,7 @@ export function ProfileFormScreen({ route, navigation }: ScreenProps<'ProfileSet
       mcNumber: user.mcNumber ?? '',
       remitTo: user.remitTo ?? '',
       replyEmail: user.replyEmail,
-      defaultFreeMin: String(user.defaultFreeMin),
+      defaultFreeMin: freeMinText(user.defaultFreeMin),
       defaultRateCents: isSetup ? '' : dollarsText(user.defaultRateCents),
     },
   });

@@ -49,8 +49,8 @@ export function StampHistory({ detail, kind, timeZone }: Props): ReactElement {
         <Banner
           key={other.id}
           tone="neutral"
-          icon="phone-portrait-outline"
-          title={`${other.deviceId === deviceId ? 'This phone' : 'Another phone'}: ${formatTimeNear(other.at, stamp?.at ?? other.at, timeZone)}`}
+          icon={other.removedAt ? 'trash-outline' : 'phone-portrait-outline'}
+          title={`${other.removedAt ? 'Removed' : other.deviceId === deviceId ? 'This phone' : 'Another phone'}: ${formatTimeNear(other.at, stamp?.at ?? other.at, timeZone)}`}
           message={`Not counted. ${describePosition(other, sitePin(detail))}`}
           action={{ label: 'Use it', onPress: () => corrections.choose(detail.stop.id, other.id) }}
         />

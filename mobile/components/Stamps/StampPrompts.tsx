@@ -1,44 +1,29 @@
-import { formatDistance, STAMP_LABELS } from '@detention/core';
+import { STAMP_LABELS } from '@detention/core';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAppNavigation } from '@/components/routes';
-import { ask, type Question } from '@/components/ui/Dialog';
+import { ask } from '@/components/ui/Dialog';
 import { showToast } from '@/components/ui/toast';
-import { useAccount } from '@/stores/hooks';
-import type { PinAnswer, PinQuestion } from '@/stores/stamps/pin-check';
-
-function wordPinQuestion({ meters, facilityName, canMovePin, cancelsStamp }: PinQuestion): Question<PinAnswer> {
-  if (meters === null) {
-    return {
-      title: 'Are you at the gate?',
-      message: `The pin for ${facilityName} is only approximate. Set the real one, and the invoice can show that you were there.`,
-      choices: [{ value: 'movePin', label: 'Set the pin here' }],
-      dismiss: 'Not now',
-    };
-  }
-  const movePin = { value: 'movePin', kind: 'secondary', label: "I'm at the gate: move the pin here" } as const;
-  return {
-    title: `You are ${formatDistance(meters)} from the pin`,
-    message: `Is this ${facilityName}? If you confirm, Arrived keeps the time of your tap and the invoice shows the distance.`,
-    choices: [{ value: 'confirm', label: 'Confirm Arrived' }, ...(canMovePin ? [movePin] : [])],
-    dismiss: cancelsStamp ? 'Cancel' : 'Wrong facility',
-  };
-}
+import { useAccount, useStopDetail } from '@/stores/hooks';
+import { cancelLabel, wordPinQuestion } from './pin-question';
 
 /** Puts the stores' questions and news about stamps to the driver, whichever screen is open. */
 export function StampPrompts(): null {
   const navigation = useAppNavigation();
   const { pinCheck, conflicts } = useAccount();
   const question = useStore(pinCheck.store, ({ questions }) => questions[0]);
+  const stamps = useStopDetail(question?.stopId)?.stamps;
+  const cancel = question && cancelLabel(question, stamps ?? []);
 
   useEffect(() => {
-    if (!question) return undefined;
+    if (!question || !cancel) return undefined;
     const asking = new AbortController();
-    void ask(wordPinQuestion(question), asking.signal).then((answer) => {
-      if (!asking.signal.aborted) question.answer(answer ?? 'cancel');
+    const { dismissal, ...words } = wordPinQuestion(question, cancel);
+    void ask(words, asking.signal).then((answer) => {
+      if (!asking.signal.aborted) question.answer(answer ?? dismissal);
     });
     return () => asking.abort();
-  }, [question]);
+  }, [question, cancel]);
 
   useEffect(
     () =>
@@ -47,7 +32,7 @@ export function StampPrompts(): null {
         showToast({
           tone: 'amber',
           icon: 'phone-portrait-outline',
-          title: "Another phone's stamp got there first",
+          title: setAside.removedAt ? 'Another phone removed this stamp' : "Another phone's stamp got there first",
           message: `Your ${STAMP_LABELS[setAside.kind]} is kept but not counted. Tap to choose.`,
           onPress: () => navigation.navigate('StopSummary', { stopId: setAside.stopId }),
         });

@@ -1,6 +1,8 @@
 import {
   describePosition,
-  formatTimeNear,
+  floorTo,
+  formatStampTime,
+  HOUR_MS,
   isFarFromPin,
   locationCaveat,
   metersFromPin,
@@ -20,6 +22,7 @@ import { Wrap } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useClockValue } from '@/components/ui/useClockValue';
 import { useAccount } from '@/stores/hooks';
 import { makeStyles } from '@/styles/theme';
 
@@ -33,9 +36,10 @@ interface Props {
 export function StampRow({ detail, kind, timeZone }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { stamping } = useAccount();
-  const standing = standingStamps(detail.stamps);
-  const stamp = standing[kind];
+  const { stamping, device } = useAccount();
+  const stamp = standingStamps(detail.stamps)[kind];
+  // Days and zones change on the hour.
+  const nowMs = useClockValue((epochMs) => floorTo(epochMs, HOUR_MS));
   const isLocating = useStore(stamping.store, ({ locatingIds }) => locatingIds.includes(stamp?.id ?? ''));
   const pin = sitePin(detail);
   const isWeak = stamp && !isLocating && (locationCaveat(stamp) !== null || isFarFromPin(metersFromPin(stamp, pin)));
@@ -55,7 +59,7 @@ export function StampRow({ detail, kind, timeZone }: Props): ReactElement {
           <Text variant="strong">{STAMP_LABELS[kind]}</Text>
           {stamp?.originalAt && <Tag label="edited" tone="amber" />}
           <Text variant="figure" color={stamp ? 'text' : 'green'} style={styles.time}>
-            {stamp ? formatTimeNear(stamp.at, standing.arrived?.at ?? stamp.at, timeZone, { zone: false }) : 'Add'}
+            {stamp ? formatStampTime(stamp, detail.stamps, timeZone, { nowMs, timeZone: device.timeZone() }) : 'Add'}
           </Text>
         </Wrap>
         <Text variant="small" color={isWeak ? 'amber' : 'secondary'}>

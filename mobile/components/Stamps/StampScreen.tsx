@@ -2,14 +2,17 @@ import {
   describePosition,
   formatCoordinates,
   formatDateTime,
+  formatSpan,
+  longStayWith,
   neighboursOf,
+  orderProblem,
   positionOf,
   readTypedTime,
   sitePin,
   STAMP_LABELS,
   standingStamps,
   stopTimeZone,
-  toInstant,
+  timeToTypeFrom,
   toTypedTime,
   type StampKind,
   type StopDetail,
@@ -21,6 +24,7 @@ import { joinWords, stopSubtitle } from '@/components/shared/stop-words';
 import { WithStop } from '@/components/shared/WithStop';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { confirm } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -28,6 +32,7 @@ import { useSubmit } from '@/components/ui/useSubmit';
 import { ZonedTimeField } from '@/components/ui/ZonedTimeField';
 import { Refusal } from '@/stores/errors';
 import { useAccount } from '@/stores/hooks';
+import { RemoveStampButton } from './RemoveStampButton';
 import { StampHistory } from './StampHistory';
 
 export function StampScreen({ route: { params } }: ScreenProps<'Stamp'>): ReactElement {
@@ -38,6 +43,17 @@ export function StampScreen({ route: { params } }: ScreenProps<'Stamp'>): ReactE
   );
 }
 
+function confirmLongStay(stayMs: number, typed: string): Promise<boolean> {
+  return confirm({
+    title: `On site for ${formatSpan(stayMs)}?`,
+    message: `You entered ${typed}. Check the day, and AM and PM.`,
+    label: 'Yes, save it',
+    kind: 'secondary',
+    dismiss: 'Change the time',
+    dismissFirst: true,
+  });
+}
+
 function StampForm({ detail, kind }: { detail: StopDetail; kind: StampKind }): ReactElement {
   const navigation = useAppNavigation();
   const { corrections, device } = useAccount();
@@ -45,12 +61,16 @@ function StampForm({ detail, kind }: { detail: StopDetail; kind: StampKind }): R
   const stamp = standingStamps(detail.stamps)[kind];
   const position = stamp && positionOf(stamp);
   const { before, after } = neighboursOf(kind, detail.stamps);
-  const shownTime = toTypedTime(stamp?.at ?? after?.at ?? toInstant(device.clock()), timeZone);
+  const shownTime = toTypedTime(timeToTypeFrom(kind, detail.stamps, timeZone, device.clock()), timeZone);
   const form = useForm({ defaultValues: { at: shownTime } });
 
   const submit = useSubmit(form, async ({ at }) => {
     const time = readTypedTime(at, timeZone);
     if ('error' in time) throw new Refusal({ code: 'bad_time', field: 'at', message: time.error });
+    // A time that will be refused needs no question first.
+    const mayStand = Date.parse(time.at) <= device.clock() && !orderProblem(kind, time.at, detail.stamps);
+    const longMs = mayStand && longStayWith(kind, time.at, detail.stamps);
+    if (longMs && !(await confirmLongStay(longMs, formatDateTime(time.at, timeZone)))) return;
     await corrections.setTime(detail.stop.id, kind, time.at);
     if (kind === 'departed' && !stamp) navigation.popTo('StopSummary', { stopId: detail.stop.id });
     else navigation.goBack();
@@ -92,6 +112,10 @@ function StampForm({ detail, kind }: { detail: StopDetail; kind: StampKind }): R
           <StampHistory detail={detail} kind={kind} timeZone={timeZone} />
         </Card>
       )}
+      {!stamp && detail.stamps.some((each) => each.kind === kind) && (
+        <StampHistory detail={detail} kind={kind} timeZone={timeZone} />
+      )}
+      {stamp && <RemoveStampButton detail={detail} stamp={stamp} />}
       {(before ?? after) && (
         <Card title="It has to be">
           {before && (

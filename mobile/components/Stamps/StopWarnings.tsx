@@ -1,8 +1,12 @@
 import {
   describeClockOffset,
   detentionSoFar,
+  formatSpan,
   isActive,
   lateArrivalWeakness,
+  LONG_STAY_MS,
+  standingStamps,
+  stayMs,
   stopState,
   type StopDetail,
 } from '@detention/core';
@@ -30,14 +34,32 @@ export function StopWarnings({ detail }: { detail: StopDetail }): ReactElement {
   const detention = detentionSoFar(detail, 0);
   const late = detention && lateArrivalWeakness(detention);
   const missing = detention && state !== 'cancelled' ? missingDetails(detail) : [];
+  const { id: stopId, appointmentAt } = detail.stop;
+  const departed = state === 'departed' && !detail.claim && standingStamps(detail.stamps).departed;
   return (
     <>
+      {departed && appointmentAt && appointmentAt > departed.at && (
+        <Banner
+          icon="calendar-outline"
+          title="The appointment is after Departed"
+          message="Check AM and PM, and the day."
+          action={{ label: 'Check', onPress: () => navigation.push('PlanStop', { stopId }) }}
+        />
+      )}
+      {departed && !departed.enteredLater && !departed.originalAt && stayMs(detail.stamps) > LONG_STAY_MS && (
+        <Banner
+          icon="time-outline"
+          title={`On site for ${formatSpan(stayMs(detail.stamps))}?`}
+          message="If you tapped Departed late, put in the time that you left."
+          action={{ label: 'Edit', onPress: () => navigation.navigate('Stamp', { stopId, kind: 'departed' }) }}
+        />
+      )}
       {missing.length > 0 && (
         <Banner
           icon="create-outline"
           title="Add the details"
           message={`The invoice needs: ${missing.join(', ')}.`}
-          action={{ label: 'Add', onPress: () => navigation.push('PlanStop', { stopId: detail.stop.id }) }}
+          action={{ label: 'Add', onPress: () => navigation.push('PlanStop', { stopId }) }}
         />
       )}
       {late && <Banner icon="time-outline" title={late.title} message={late.message} />}

@@ -1,4 +1,4 @@
-import { formatDateTime, formatMinutes, formatRate, type StopDetail } from '@detention/core';
+import { formatAppointment, formatMinutes, formatRate, type StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { STOP_TYPE_LABELS } from '@/components/shared/stop-words';
@@ -18,10 +18,7 @@ export function LoadCard({ detail, timeZone }: { detail: StopDetail; timeZone: s
         label={STOP_TYPE_LABELS[stop.type]}
         value={facility ? `${facility.name}, ${facility.city}, ${facility.state}` : NOT_GIVEN}
       />
-      <Line
-        label="Appointment"
-        value={stop.appointmentAt ? formatDateTime(stop.appointmentAt, timeZone) : noAppointment}
-      />
+      <Line label="Appointment" value={formatAppointment(stop, timeZone) ?? noAppointment} />
       <Line label="Broker" value={broker?.name ?? NOT_GIVEN} />
       <Line label="Load" value={stop.loadNo || NOT_GIVEN} />
       <Line label="Rate confirmation" value={stop.rateConNo || NOT_GIVEN} />

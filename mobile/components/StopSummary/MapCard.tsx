@@ -9,6 +9,7 @@ import {
 } from '@detention/core';
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
+import { useAppNavigation } from '@/components/routes';
 import { joinWords } from '@/components/shared/stop-words';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -19,6 +20,7 @@ import { SIZES, useColors } from '@/styles/theme';
 import { SiteDiagram } from './SiteDiagram';
 
 export function MapCard({ detail }: { detail: StopDetail }): ReactElement | null {
+  const navigation = useAppNavigation();
   const colors = useColors();
   const showsTiles = useIsReachable() && hasNativeMap;
   const pin = sitePin(detail);
@@ -54,6 +56,14 @@ export function MapCard({ detail }: { detail: StopDetail }): ReactElement | null
         label="Open in Google Maps"
         onPress={() => Linking.openURL(googleMapsUrl(center))}
       />
+      {detail.facility && (
+        <Button
+          kind="quiet"
+          icon="location-outline"
+          label={pin ? 'Correct the pin' : 'Add the pin'}
+          onPress={() => navigation.navigate('Pin', { stopId: detail.stop.id })}
+        />
+      )}
     </Card>
   );
 }

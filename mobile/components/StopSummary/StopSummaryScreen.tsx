@@ -3,6 +3,7 @@ import {
   formatDate,
   formatZone,
   invoiceBlockers,
+  isActive,
   stampKindSchema,
   standingStamps,
   stopState,
@@ -99,6 +100,7 @@ function Summary({ detail }: { detail: StopDetail }): ReactElement {
           <NextStopOffer detail={detail} />
         </>
       )}
+      {isActive(state) && <NextStopOffer detail={detail} />}
       <EndStopButtons detail={detail} />
     </Screen>
   );

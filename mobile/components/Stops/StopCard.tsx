@@ -2,6 +2,7 @@ import {
   finalDetention,
   formatDateTime,
   formatMoney,
+  hasRivalStamps,
   standingStamps,
   stopState,
   stopTimeZone,
@@ -47,7 +48,7 @@ export function StopCard({ detail }: { detail: StopDetail }): ReactElement {
               : STATE_TAGS[state])}
         />
         {!sync.isSynced && <Tag label={sync.label} tone={sync.tone} icon={sync.icon} />}
-        {stamps.some(({ setAside }) => setAside) && <Tag label="Two phones" tone="amber" />}
+        {hasRivalStamps(stamps) && <Tag label="Two phones" tone="amber" />}
         <Text variant="small" color="secondary" numberOfLines={1}>
           {joinWords(loadLabel(detail), broker?.name)}
         </Text>

@@ -1,5 +1,16 @@
+import {
+  formatPlural,
+  formatRate,
+  formatSpan,
+  freeMinText,
+  hoursOrMinutes,
+  MINUTE_MS,
+  typedFreeMinSchema,
+  typedRateSchema,
+} from '@detention/core';
 import type { ReactElement } from 'react';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { Chips } from '@/components/ui/Chips';
 import { Columns } from '@/components/ui/Row';
 import { FormText } from '@/components/ui/TextField';
 
@@ -9,15 +20,48 @@ interface Props<Values extends FieldValues, Output> {
   rate: FieldPath<Values>;
 }
 
+/** Each field says below it what it has made of the text. */
 export function TermsFields<Values extends FieldValues, Output>({
   control,
   freeMin,
   rate,
 }: Props<Values, Output>): ReactElement {
+  const { field: free } = useController({ control, name: freeMin });
+  const { field: hourly } = useController({ control, name: rate });
+  const minutes = typedFreeMinSchema.safeParse(free.value).data;
+  const cents = typedRateSchema.safeParse(hourly.value).data;
+  const count = hoursOrMinutes(free.value);
   return (
-    <Columns>
-      <FormText control={control} name={freeMin} label="Free minutes" inputMode="numeric" selectTextOnFocus />
-      <FormText control={control} name={rate} label="Hourly rate ($)" inputMode="decimal" selectTextOnFocus />
-    </Columns>
+    <>
+      <Columns>
+        <FormText
+          control={control}
+          name={freeMin}
+          label="Free minutes"
+          hint={minutes === undefined ? undefined : `${formatSpan(minutes * MINUTE_MS)} free`}
+          inputMode="decimal"
+          selectTextOnFocus
+        />
+        <FormText
+          control={control}
+          name={rate}
+          label="Hourly rate ($)"
+          hint={cents === undefined ? undefined : formatRate(cents)}
+          inputMode="decimal"
+          selectTextOnFocus
+        />
+      </Columns>
+      {count !== null && (
+        <Chips
+          label="Hours or minutes"
+          options={[
+            { value: freeMinText(count * 60), label: formatPlural(count, 'hour') },
+            { value: freeMinText(count), label: formatPlural(count, 'minute') },
+          ]}
+          value=""
+          onChange={free.onChange}
+        />
+      )}
+    </>
   );
 }

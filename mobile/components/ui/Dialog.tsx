@@ -13,6 +13,8 @@ export interface Question<Value> {
   choices: { value: Value; label: string; kind?: ButtonKind; icon?: IconName }[];
   /** The way out, which answers null. Defaults to "Cancel", and null leaves none. */
   dismiss?: string | null;
+  /** Makes the way out the main button, where going on is most likely a mistake. */
+  dismissFirst?: boolean;
 }
 
 interface Asked {
@@ -51,21 +53,22 @@ export function DialogHost(): ReactElement | null {
   const styles = useStyles();
   const asked = useAsked((all) => all[0]);
   if (!asked) return null;
-  const { title, message, choices, dismiss = 'Cancel' } = asked.question;
+  const { title, message, choices, dismiss = 'Cancel', dismissFirst } = asked.question;
   return (
     <Overlay title={title} onClose={() => dismiss && asked.answer(null)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
-        <Card style={[styles.dialog, !dismiss && styles.withoutDismiss]}>
+        <Card style={[styles.dialog, (!dismiss || dismissFirst) && styles.withoutDismiss]}>
           <View style={styles.words}>
             <Text variant="title" role="heading" aria-level={2}>
               {title}
             </Text>
             {!!message && <Text color="secondary">{message}</Text>}
           </View>
+          {dismiss && dismissFirst && <Button label={dismiss} onPress={() => asked.answer(null)} />}
           {choices.map(({ value, ...button }) => (
             <Button key={button.label} {...button} onPress={() => asked.answer(value)} />
           ))}
-          {dismiss && <Button kind="quiet" label={dismiss} onPress={() => asked.answer(null)} />}
+          {dismiss && !dismissFirst && <Button kind="quiet" label={dismiss} onPress={() => asked.answer(null)} />}
         </Card>
       </ScrollView>
     </Overlay>

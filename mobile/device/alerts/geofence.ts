@@ -2,10 +2,11 @@ import { ZONE_RADIUS_METERS, zoneKey } from '@detention/core';
 import { startGeofencingAsync } from 'expo-location';
 import { isTaskRegisteredAsync, unregisterTaskAsync } from 'expo-task-manager';
 import { GEOFENCE_TASK } from './background';
-import { forgetZone, rememberZone } from './crossings';
+import { forgetZone, onCrossing, rememberZone } from './crossings';
 import type { Geofence } from './ports';
 
 export const geofence: Geofence = {
+  onCrossing,
   async watch(zone) {
     await rememberZone(zone);
     await startGeofencingAsync(GEOFENCE_TASK, [

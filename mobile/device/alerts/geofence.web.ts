@@ -1,10 +1,11 @@
 import { sideOfFix, zoneKey } from '@detention/core';
 import { reportError } from '../crash-reports';
 import { watchPosition } from '../location/browser-position';
-import { forgetZone, rememberZone, reportSide } from './crossings';
+import { forgetZone, onCrossing, rememberZone, reportSide } from './crossings';
 import type { Geofence } from './ports';
 
 export const geofence: Geofence = {
+  onCrossing,
   async watch(zone) {
     await rememberZone(zone);
     watchPosition(({ coords }) => {

@@ -1,4 +1,4 @@
-import type { Alert, Zone } from '@detention/core';
+import type { Alert, Crossing, Zone } from '@detention/core';
 
 type Unsubscribe = () => void;
 
@@ -36,6 +36,8 @@ export interface Notifier {
 /** Watches one zone and prompts on a crossing. It has no way to write a stamp. */
 export interface Geofence {
   watch(zone: Zone): Promise<void>;
+  /** Reports the crossing that a stamp could take its time from: the one on disk, and then each change. */
+  onCrossing(listener: (crossing: Crossing | null) => void): Unsubscribe;
   stop(): Promise<void>;
 }
 

@@ -5,6 +5,7 @@ import { createReports, type Reports } from '../claims/reports';
 import { createDirectory, type Directory } from '../directory/directory';
 import { createScores, type Scores } from '../directory/scores';
 import { createStampCorrections, type StampCorrections } from '../stamps/corrections';
+import { createCrossings, type Crossings } from '../stamps/crossings';
 import { createPinCheck, type PinCheck } from '../stamps/pin-check';
 import { createStamping, type Stamping } from '../stamps/stamping';
 import { createAttachments, type Attachments } from '../stops/attachments';
@@ -20,6 +21,7 @@ import { openWorkspace, type WorkspaceOptions } from './workspace';
 export interface Account extends Foundation {
   pinCheck: PinCheck;
   stamping: Stamping;
+  crossings: Crossings;
   corrections: StampCorrections;
   planning: Planning;
   attachments: Attachments;
@@ -44,17 +46,19 @@ export async function openAccount(options: WorkspaceOptions): Promise<Account> {
     stops: await openStops(workspace),
   };
   const pinCheck = createPinCheck(foundation);
+  const crossings = createCrossings(foundation);
   void workspace.sync.syncNow();
   return {
     ...foundation,
     pinCheck,
+    crossings,
     stamping: createStamping(foundation, pinCheck),
-    corrections: createStampCorrections(foundation),
+    corrections: createStampCorrections(foundation, pinCheck),
     planning: createPlanning(foundation, pinCheck),
     attachments: createAttachments(foundation),
     unsent: createUnsent(foundation),
     claims: createClaims(foundation),
-    alerts: createAlerts(foundation),
+    alerts: createAlerts(foundation, crossings),
     billing: createBillingStore(foundation),
     directory: createDirectory(foundation),
     scores: createScores(foundation),

@@ -1,6 +1,7 @@
 import { alertSubject, isActive, isOnSite, stopState, type Alert } from '@detention/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Foundation } from '../account/foundation';
+import type { Crossings } from '../stamps/crossings';
 import {
   createAlertPermissions,
   TOGGLE_FEATURES,
@@ -44,7 +45,7 @@ export interface Alerts {
   settled(): Promise<void>;
 }
 
-export function createAlerts(foundation: Foundation): Alerts {
+export function createAlerts(foundation: Foundation, crossings: Crossings): Alerts {
   const { device, profile, stops, records, settings, onClose } = foundation;
   const store = createStore<AlertsState>(() => ({ inApp: [], target: null, mayOffer: false, knowsOfLock: true }));
   const permissions = createAlertPermissions(device.permissions);
@@ -58,6 +59,7 @@ export function createAlerts(foundation: Foundation): Alerts {
     const state = stopState(detail.stop, detail.stamps);
     if (!isActive(state)) return { screen: 'StopSummary', stopId };
     stops.choose(stopId);
+    if (kind === 'logDeparted') crossings.leadToDeparted(stopId);
     return { screen: kind === 'noticeDue' && isOnSite(state) ? 'AdvanceNotice' : 'LogStop', stopId };
   }
 

@@ -1,6 +1,7 @@
 import {
   createFacilitySearch,
   directoryEntry,
+  facilityPin,
   facilitySchema,
   FIRST_VERSIONS,
   HOUR_MS,
@@ -15,11 +16,9 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isUnexpected, Refusal } from '@/api/errors';
 import { storeConfirmed } from '@/sync/confirmed';
-import type { Write } from '@/sync/outbox';
 import type { Foundation } from '../account/foundation';
-import { keepLocalAppointments } from '../stops/appointments';
-import { newPin } from '../stops/new-records';
 import { createDirectoryCopy } from './directory-copy';
+import { correctStopPin, pinWrites } from './pins';
 
 const CHECK_EVERY_MS = 6 * HOUR_MS;
 const RECENT_STOPS = 20;
@@ -56,6 +55,11 @@ export interface Directory {
   /** Where the phone is. With `exact`, refuses a fix too rough to be a pin. */
   locate(options?: { exact: boolean }): Promise<Position>;
   save(details: Partial<FacilityDetails>, existing?: Facility | null): Promise<Facility>;
+  /** The exact pin that any facility has now, for this driver. */
+  pinOf(facilityId: string): Promise<Position | null>;
+  /** For this driver's planned stops, the one on Log Stop and all to come. Null clears it. */
+  setPin(facility: Facility, pin: Position | null): Promise<void>;
+  correctStopPin(stopId: string, pin: Position | null): Promise<void>;
 }
 
 export function createDirectory(foundation: Foundation): Directory {
@@ -117,18 +121,19 @@ export function createDirectory(foundation: Foundation): Directory {
     return { search, recentIds, ownPins, hasSharedList: shared.length > 0 };
   }
 
+  const own: Directory['own'] = async (facilityId) => {
+    const { facility, ownPin } = await records.site(facilityId);
+    return facility?.source === 'user' ? { facility, pin: positionOf(ownPin ?? facility) } : null;
+  };
+
   async function save({ pin, ...fields }: Partial<FacilityDetails>, existing?: Facility | null): Promise<Facility> {
     const changes = pin === undefined ? fields : { ...fields, lat: pin?.lat ?? null, lng: pin?.lng ?? null };
     const record = existing
       ? revise(existing, changes, device.clock())
       : facilitySchema.parse({ id: device.newId(), versions: FIRST_VERSIONS, ...changes });
-    const writes: Write[] = [{ type: 'facility', record }];
-    // A pin that was set on arrival outranks the facility's own, so it has to move too.
-    const { ownPin } = await records.site(record.id);
-    const isMoved = ownPin && pin && (pin.lat !== ownPin.lat || pin.lng !== ownPin.lng);
-    const movedPin = isMoved ? newPin(foundation, record.id, { ownPin }, pin) : null;
-    if (movedPin) writes.push({ type: 'pin', record: movedPin });
-    await outbox.add([...writes, ...keepLocalAppointments(foundation, record, movedPin ?? ownPin)]);
+    // An edit that leaves the pin alone does not name it.
+    const standingPin = pin === undefined ? ((await own(record.id))?.pin ?? null) : pin;
+    await outbox.add([{ type: 'facility', record }, ...(await pinWrites(foundation, record, standingPin))]);
     nextEdition();
     return record;
   }
@@ -139,10 +144,16 @@ export function createDirectory(foundation: Foundation): Directory {
     update,
     save,
     keep: (facility) => keepAll(facility.source === 'preloaded' ? [facility] : []),
-    async own(facilityId) {
-      const { facility, ownPin } = await records.site(facilityId);
-      return facility?.source === 'user' ? { facility, pin: positionOf(ownPin ?? facility) } : null;
+    own,
+    async pinOf(facilityId) {
+      return facilityPin(await records.site(facilityId));
     },
+    async setPin(facility, pin) {
+      if (facility.source === 'user') return void (await save({ pin }, facility));
+      await outbox.add(await pinWrites(foundation, facility, pin));
+      nextEdition();
+    },
+    correctStopPin: (stopId, pin) => correctStopPin(foundation, stopId, pin),
     async locate(options) {
       const fix = await device.locate();
       const position = positionOf(fix);

@@ -1,5 +1,6 @@
 import {
   admitStamp,
+  canRemove,
   editedStamp,
   floorTo,
   MINUTE_MS,
@@ -13,23 +14,29 @@ import {
 import { Refusal } from '@/api/errors';
 import type { Foundation } from '../account/foundation';
 import { newStamp } from '../stops/new-records';
+import { arrivalWrites } from '../stops/sites';
+import type { PinCheck } from './pin-check';
+import { removalWrites } from './removal';
 
 /** Each rejects with a `Refusal` when the stamps would be out of order or in the future. */
 export interface StampCorrections {
   /** Edits the stamp of this kind, or types in one that was forgotten. */
   setTime(stopId: string, kind: StampKind, at: string): Promise<void>;
   skip(stopId: string, kind: SkippableKind): Promise<void>;
-  /** Makes a stamp that was set aside the one that counts. */
+  /** Removes the stamp of this kind, if it is the latest. The history keeps it. */
+  remove(stopId: string, kind: StampKind): Promise<void>;
+  /** Makes a stamp that was set aside or removed the one that counts. */
   choose(stopId: string, stampId: string): Promise<void>;
 }
 
-export function createStampCorrections(foundation: Foundation): StampCorrections {
+export function createStampCorrections(foundation: Foundation, pinCheck: PinCheck): StampCorrections {
   const { device, outbox, stops } = foundation;
 
-  async function save({ stamps }: StopDetail, write: Stamp): Promise<void> {
-    const admission = admitStamp(stamps, write, { nowMs: device.clock() });
+  async function save(detail: StopDetail, write: Stamp): Promise<void> {
+    const admission = admitStamp(detail.stamps, write, { nowMs: device.clock() });
     if ('problem' in admission) throw new Refusal(admission.problem);
-    if (admission.changed.length > 0) await outbox.add([{ type: 'stamp', record: admission.stamp }]);
+    if (admission.changed.length === 0) return;
+    await outbox.add([...arrivalWrites(foundation, detail), { type: 'stamp', record: admission.stamp }]);
   }
 
   return {
@@ -50,6 +57,16 @@ export function createStampCorrections(foundation: Foundation): StampCorrections
         const skipped = [...new Set([...stop.skipped, kind])];
         return outbox.add([{ type: 'stop', record: revise(stop, { skipped }, device.clock()) }]);
       }),
+    remove: (stopId, kind) =>
+      stops.act(stopId, async (detail) => {
+        const stamp = standingStamps(detail.stamps)[kind];
+        if (!stamp) return;
+        if (!canRemove(stamp, detail.stamps)) {
+          throw new Refusal({ code: 'stamp_order', message: 'Remove the later stamps first.' });
+        }
+        await outbox.add(removalWrites(foundation, detail, [stamp]));
+        if (kind === 'arrived') pinCheck.withdraw(stopId);
+      }),
     choose: (stopId, stampId) =>
       stops.act(stopId, async (detail) => {
         const stamp = detail.stamps.find(({ id }) => id === stampId);
@@ -58,7 +75,7 @@ export function createStampCorrections(foundation: Foundation): StampCorrections
         const afterMs = Math.max(device.clock(), ...detail.stamps.map(({ versions }) => (versions.setAside ?? 0) + 1));
         const setAside = { ...stamp, setAside: true };
         const stamps = detail.stamps.map((each) => (each === stamp ? setAside : each));
-        await save({ ...detail, stamps }, revise(setAside, { setAside: false }, afterMs));
+        await save({ ...detail, stamps }, revise(setAside, { setAside: false, removedAt: null }, afterMs));
       }),
   };
 }

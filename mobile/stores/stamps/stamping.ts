@@ -1,8 +1,10 @@
 import {
   canTap,
+  isOnSite,
   metersFromPin,
   SECOND_MS,
   sitePin,
+  stopState,
   timeOfTap,
   type Stamp,
   type StampKind,
@@ -13,6 +15,7 @@ import type { OutboxEntry, Write } from '@/sync/outbox';
 import { familyOf } from '@/sync/rows';
 import type { Foundation } from '../account/foundation';
 import { newStamp, newStop } from '../stops/new-records';
+import { arrivalWrites } from '../stops/sites';
 import { until } from '../until';
 import type { PinCheck } from './pin-check';
 
@@ -28,10 +31,17 @@ export interface StampingState {
   resting: boolean;
 }
 
+export interface TapOptions {
+  /** Stamps the time at which the truck crossed the zone, in place of the present. */
+  crossedMs?: number;
+  /** Lets Departed pass over the stamps that were missed. */
+  isLeaving?: boolean;
+}
+
 export interface Stamping {
   store: StoreApi<StampingState>;
   /** Resolves once the stamp is on disk, before GPS is asked. Null when that button is not the one to tap. */
-  tap(stopId: string, kind: StampKind): Promise<Stamp | null>;
+  tap(stopId: string, kind: StampKind, options?: TapOptions): Promise<Stamp | null>;
   /** Starts a stop with nothing but Arrived. */
   arriveNow(): Promise<Stamp | null>;
   undo(): Promise<void>;
@@ -45,6 +55,7 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
   const unsent = (): OutboxEntry[] => outbox.store.getState().entries;
   /** The undo window may end while an undo is still being written, and must not release that stamp. */
   const takenBack = new WeakSet<Stamp>();
+  const beganStop = new WeakSet<Stamp>();
 
   async function once(write: (tappedMs: number) => Promise<Stamp | null>): Promise<Stamp | null> {
     if (store.getState().resting) return null;
@@ -61,10 +72,13 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
     { stop, stamps }: Pick<StopDetail, 'stop' | 'stamps'>,
     kind: StampKind,
     tappedMs: number,
-    before: Write[] = [],
+    before: Write[],
+    crossedMs?: number,
   ): Promise<Stamp> {
     const clockOffsetMs = serverClock.store.getState().offsetMs;
-    const stamp = newStamp(foundation, { stopId: stop.id, kind, ...timeOfTap(kind, tappedMs, stamps), clockOffsetMs });
+    const time = timeOfTap(kind, crossedMs ?? tappedMs, stamps);
+    const crossingConfirmedAt = crossedMs === undefined ? null : timeOfTap(kind, tappedMs, stamps).at;
+    const stamp = newStamp(foundation, { stopId: stop.id, kind, ...time, crossingConfirmedAt, clockOffsetMs });
     store.setState(({ locatingIds }) => ({ locatingIds: [...locatingIds, stamp.id] }));
     const writes: Write[] = [...before, { type: 'stamp', record: stamp }];
     await outbox.add(writes.map((write) => ({ ...write, heldFor: stamp.id })));
@@ -89,8 +103,10 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
   async function addPosition(stamp: Stamp): Promise<void> {
     const isWanted = (): boolean =>
       !signal.aborted && !takenBack.has(stamp) && unsent().some(({ heldFor }) => heldFor === stamp.id);
+    const check = stamp.kind === 'arrived' && { stopId: stamp.stopId, stampId: stamp.id };
     try {
       const fix = await device.locate();
+      if (check && isWanted()) await pinCheck.expect(check);
       if (!isWanted()) return;
       await stops.act(stamp.stopId, (detail) =>
         outbox.amend(stamp.id, { ...fix, distanceFromPinM: metersFromPin(fix, sitePin(detail)) }),
@@ -98,9 +114,7 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
     } finally {
       store.setState(({ locatingIds }) => ({ locatingIds: locatingIds.filter((id) => id !== stamp.id) }));
     }
-    if (stamp.kind !== 'arrived' || !isWanted()) return;
-    const detail = await stops.act(stamp.stopId, async (current) => current);
-    if (!(await pinCheck.run(detail, { cancelsStamp: true }))) await takeBack(stamp);
+    if (check && isWanted()) await pinCheck.run(check, () => takeBack(stamp));
   }
 
   /** Removes a held stamp with all that rests on it: later stamps, the pin it set, a stop that it began. */
@@ -110,7 +124,7 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
     const restsOnIt = (entry: OutboxEntry): boolean => {
       if (entry.seq < first.seq || familyOf(entry) !== stamp.stopId) return false;
       return (
-        first.type === 'stop' || (entry.type === 'stamp' && (stamp.kind === 'arrived' || entry.record.id === stamp.id))
+        beganStop.has(stamp) || (entry.type === 'stamp' && (stamp.kind === 'arrived' || entry.record.id === stamp.id))
       );
     };
     takenBack.add(stamp);
@@ -121,14 +135,20 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
 
   return {
     store,
-    tap: (stopId, kind) =>
+    tap: (stopId, kind, { crossedMs, isLeaving } = {}) =>
       once((tappedMs) =>
-        stops.act(stopId, async (detail) => (canTap(detail, kind) ? stampAt(detail, kind, tappedMs) : null)),
+        stops.act(stopId, async (detail) => {
+          const mayLeave = isLeaving && kind === 'departed' && isOnSite(stopState(detail.stop, detail.stamps));
+          if (!mayLeave && !canTap(detail, kind)) return null;
+          return stampAt(detail, kind, tappedMs, arrivalWrites(foundation, detail), crossedMs);
+        }),
       ),
     arriveNow: () =>
-      once((tappedMs) => {
+      once(async (tappedMs) => {
         const stop = newStop(foundation, { termsConfirmed: false });
-        return stampAt({ stop, stamps: [] }, 'arrived', tappedMs, [{ type: 'stop', record: stop }]);
+        const stamp = await stampAt({ stop, stamps: [] }, 'arrived', tappedMs, [{ type: 'stop', record: stop }]);
+        beganStop.add(stamp);
+        return stamp;
       }),
     keep: () => store.setState({ undoable: null }),
     async undo() {

@@ -1,17 +1,17 @@
-import { isActive, isOnSite, standingStamps, stopState, type StopDetail } from '@detention/core';
+import { currentStopId, inWorkingOrder, isChoiceInForce, type StopChoice, type StopDetail } from '@detention/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Refusal } from '@/api/errors';
 import type { Workspace } from '../account/workspace';
 
-const CHOSEN_KEY = 'chosenStop';
+const CHOSEN_KEY = 'stopChoice';
 
 /** Holds the stops in hand, never the history, so that nothing here slows as the history grows. */
 export interface StopsState {
   /** The planned and open stops and those that a screen is showing. Null for one that does not exist. */
   details: Record<string, StopDetail | null>;
-  /** Open stops, latest arrival first, then planned ones, soonest first. */
+  /** The planned and open stops, in working order. */
   activeIds: string[];
   /** The stop on Log Stop. */
   currentId: string | null;
@@ -23,19 +23,10 @@ export interface StopsStore {
   watch(stopId: string): () => void;
   /** Puts a planned or open stop on Log Stop. */
   choose(stopId: string): void;
+  /** Applies the time that has passed, in which a planned stop may have been missed. */
+  reorder(): void;
   /** Runs one action at a time on the stop as it then stands, so that a check and its write can't be parted. */
   act<Result>(stopId: string, action: (detail: StopDetail) => Promise<Result>): Promise<Result>;
-}
-
-function inWorkingOrder(details: StopDetail[]): string[] {
-  const rank = ({ stop, stamps }: StopDetail): number =>
-    isOnSite(stopState(stop, stamps))
-      ? -Date.parse(standingStamps(stamps).arrived?.at ?? stop.createdAt)
-      : Date.parse(stop.appointmentAt ?? stop.createdAt);
-  return details
-    .filter(({ stop, stamps }) => isActive(stopState(stop, stamps)))
-    .sort((a, b) => rank(a) - rank(b))
-    .map(({ stop }) => stop.id);
 }
 
 export async function openStops(workspace: Workspace): Promise<StopsStore> {
@@ -44,10 +35,23 @@ export async function openStops(workspace: Workspace): Promise<StopsStore> {
   const watched: string[] = [];
   const loading = new Mutex();
   const acting = new Mutex();
-  let chosenId = await settings.get<string>(CHOSEN_KEY);
+  let choice = await settings.get<StopChoice>(CHOSEN_KEY);
 
-  function show({ details, activeIds }: Omit<StopsState, 'currentId'>): void {
-    const currentId = activeIds.find((id) => id === chosenId) ?? activeIds[0] ?? null;
+  function keepChoice(next: StopChoice | null): void {
+    choice = next;
+    settings.set(CHOSEN_KEY, next).catch(device.reportError);
+  }
+
+  function show(details: StopsState['details']): void {
+    const nowMs = device.clock();
+    const active = inWorkingOrder(
+      Object.values(details).filter((each) => each !== null),
+      nowMs,
+    );
+    // Dropped for good, so that reopening its stop does not bring it back.
+    if (choice && !isChoiceInForce(choice, active, nowMs)) keepChoice(null);
+    const activeIds = active.map(({ stop }) => stop.id);
+    const currentId = currentStopId(active, choice, nowMs);
     store.setState((state) => replaceEqualDeep(state, { details, activeIds, currentId }), true);
   }
 
@@ -59,24 +63,26 @@ export async function openStops(workspace: Workspace): Promise<StopsStore> {
         ...ids.map((id) => [id, null]),
         ...found.map((each) => [each.stop.id, each]),
       ]);
-      show({ details, activeIds: inWorkingOrder(found) });
+      show(details);
     });
 
   await reload();
   workspace.onRecordsChange(reload);
+  const reorder = (): void => show(store.getState().details);
+  workspace.onClose(device.onForeground(reorder));
 
   return {
     store,
+    reorder,
     watch(stopId) {
       watched.push(stopId);
       if (!(stopId in store.getState().details) || loading.isLocked()) reload().catch(device.reportError);
       return () => void watched.splice(watched.indexOf(stopId), 1);
     },
     choose(stopId) {
-      if (chosenId === stopId) return;
-      chosenId = stopId;
-      show(store.getState());
-      settings.set(CHOSEN_KEY, stopId).catch(device.reportError);
+      if (store.getState().currentId === stopId) return;
+      keepChoice({ stopId, atMs: device.clock() });
+      reorder();
     },
     act: (stopId, action) =>
       acting.runExclusive(async () => {

@@ -97,7 +97,7 @@ test('only Arrived asks about the pin, and a mocked position may not move it', a
   const questions = () => phone.account.pinCheck.store.getState().questions;
   phone.hardware.locate = async () => ({ ...FAR_FIX, locationIssue: 'mocked' });
   await phone.stamp(stopId, 'arrived');
-  expect(questions()).toMatchObject([{ canMovePin: false }]);
+  expect(questions()).toMatchObject([{ canSetPin: false }]);
   answer('confirm');
   await phone.stamp(stopId, 'dockIn');
   expect(questions()).toEqual([]);

@@ -1,7 +1,7 @@
 import {
   revise,
   isSeen,
-  RECORD_TYPES,
+  mergeStop,
   stopDeletionProblem,
   stopState,
   stopWriteSchema,
@@ -9,6 +9,7 @@ import {
   toInstant,
   UNSEEN_WORK,
   workIn,
+  windowEnd,
   type Stop,
   type Work,
 } from '@detention/core';
@@ -20,11 +21,17 @@ import { ApiError } from '../http/errors';
 import type { App } from '../http/types';
 import { RECORD_TABLES, toRecord } from '../rows/models';
 import { deleteRow, findWritable, isUsable, putRow } from '../rows/ownership';
-import { mergeSent } from '../rows/sent';
+import { hasVersions, versionedWrite } from '../rows/sent';
 import { writeAccount, type AccountWrite } from '../rows/write-account';
 import { recountScores } from '../scores/recount';
 import { stopFolder } from '../storage/keys';
 import { addDeleteRoute, addSaveRoute } from './record-routes';
+
+const BACKWARDS_WINDOW = {
+  code: 'bad_window',
+  field: 'appointmentUntil',
+  message: 'The window must end after the appointment starts.',
+};
 
 export function registerStopRoutes(app: App, context: Context): void {
   addSaveRoute(app, 'stop', stopWriteSchema, (sent, request) =>
@@ -38,10 +45,12 @@ export function registerStopRoutes(app: App, context: Context): void {
         state: stopState(sent.record, stamped),
         createdAt: sent.record.createdAt ?? toInstant(nowMs),
       };
-      const merged = stored
-        ? mergeSent(stored, { ...sent, record: wanted }, RECORD_TYPES.stop.editable, nowMs)
-        : wanted;
+      const merged = stored ? mergeStop(stored, versionedWrite(stored, { ...sent, record: wanted }, nowMs)) : wanted;
       if (merged === stored) return toRecord('stop', stored);
+
+      // A phone may hold such a window from two phones' edits, and refusing its stop would strand the stamps.
+      const setsWindow = !hasVersions(sent) && sent.record.appointmentUntil !== null;
+      if (setsWindow && !windowEnd(merged)) throw new ApiError(422, BACKWARDS_WINDOW);
 
       const stop = await checkTargets(write, { ...merged, state: stopState(merged, stamped) }, nowMs);
       await putRow(write, 'stop', stop);

@@ -102,7 +102,7 @@ export function createFakeDevice(hardware: Hardware, isAlive: () => boolean): De
     },
     documents: { outputPdf: nothing, outputCsv: nothing },
     notifier: createInAppNotifier(() => hardware.clock()),
-    geofence: { watch: nothing, stop: nothing },
+    geofence: { watch: nothing, stop: nothing, onCrossing: () => () => undefined },
     permissions: { check: granted, request: granted, openSettings: null, openExactAlarmSettings: null },
     billing: createLocalBilling(randomUUID),
   };

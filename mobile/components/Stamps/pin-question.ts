@@ -1,0 +1,48 @@
+import { formatDistance, STAMP_LABELS, stampsInOrder, US_STATES, type Stamp } from '@detention/core';
+import { facilityName } from '@/components/shared/stop-words';
+import type { Question } from '@/components/ui/Dialog';
+import type { PinAnswer, PinQuestion } from '@/stores/stamps/pin-check';
+
+/** "Cancel", or "Cancel Arrived, Check-in and Dock In" when later stamps go with it. */
+export function cancelLabel({ cancelsStamp }: PinQuestion, stamps: readonly Stamp[]): string {
+  if (!cancelsStamp) return 'Wrong facility';
+  const names = stampsInOrder(stamps).map(({ kind }) => STAMP_LABELS[kind]);
+  const last = names.pop();
+  return names.length > 0 ? `Cancel ${names.join(', ')} and ${last}` : 'Cancel';
+}
+
+/** `dismissal` is the answer that the dialog's way out stands for. */
+export function wordPinQuestion(
+  { finding, meters, facility, canSetPin, otherStop }: PinQuestion,
+  cancel: string,
+): Question<PinAnswer> & { dismissal: PinAnswer } {
+  const other = otherStop ? [{ value: 'otherStop', label: `I'm at ${facilityName(otherStop)}` } as const] : [];
+  const atOther = otherStop ? ` You seem to be at ${facilityName(otherStop)}, which you have also planned.` : '';
+  const isRemote = finding === 'remote';
+  const kind = otherStop || isRemote ? 'secondary' : 'primary';
+
+  if (finding !== 'far' && !isRemote) {
+    const lack =
+      finding === 'noPin' ? `${facility.name} has no pin` : `The pin for ${facility.name} is only approximate`;
+    return {
+      title: 'Are you at the gate?',
+      message: `${lack}. Set the real one, and the invoice can show that you were there.${atOther}`,
+      choices: [...other, { value: 'movePin', label: 'Set the pin here', kind }],
+      dismiss: 'Not now',
+      dismissal: 'confirm',
+    };
+  }
+  const movePin = { value: 'movePin', kind: 'secondary', label: "I'm at the gate: move the pin here" } as const;
+  const from = isRemote ? `${facility.city}, ${facility.state}` : 'the pin';
+  return {
+    title:
+      meters === null
+        ? `You are far from ${US_STATES[facility.state]?.name}`
+        : `You are ${formatDistance(meters)} from ${from}`,
+    message: `Is this ${facility.name}?${atOther} If you confirm, Arrived keeps its time and the invoice shows where you were.`,
+    choices: [...other, { value: 'confirm', label: 'Confirm Arrived', kind }, ...(canSetPin ? [movePin] : [])],
+    dismiss: cancel,
+    dismissFirst: isRemote && !otherStop,
+    dismissal: 'cancel',
+  };
+}

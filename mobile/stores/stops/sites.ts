@@ -1,0 +1,50 @@
+import {
+  ownSite,
+  siteAt,
+  stopState,
+  stopTimeZone,
+  withSite,
+  withSiteKept,
+  type Facility,
+  type FacilityPlace,
+  type Site,
+  type StopDetail,
+} from '@detention/core';
+import type { Write } from '@/sync/outbox';
+import type { Foundation } from '../account/foundation';
+
+/** Empty when the stop has this site already. */
+export function siteWrites({ device }: Foundation, detail: StopDetail, site: Site): Write[] {
+  const stop = withSite(detail, site, device.clock());
+  return stop.versions.site === detail.stop.versions.site ? [] : [{ type: 'stop', record: stop }];
+}
+
+/** Goes with Arrived, from when on the stop keeps the facility's pin as it stands. Usually nothing has changed. */
+export function arrivalWrites(foundation: Foundation, detail: StopDetail): Write[] {
+  if (!detail.facility || stopState(detail.stop, detail.stamps) !== 'planned') return [];
+  const site = siteAt(detail, detail);
+  const readsTheSame = !ownSite(detail.stop) && site.timeZone === stopTimeZone(detail);
+  return readsTheSame ? [] : siteWrites(foundation, detail, site);
+}
+
+/** Goes with a change to a facility or its pin. Its planned stops follow it, and so does `atIt`. No other stop does. */
+export function followingWrites(
+  foundation: Foundation,
+  place: FacilityPlace & { facility: Facility },
+  atIt: StopDetail | null | undefined,
+): Write[] {
+  const { activeIds, details } = foundation.stops.store.getState();
+  const planned = activeIds
+    .flatMap((id) => details[id] ?? [])
+    .filter(({ stop, stamps }) => stop.id !== atIt?.stop.id && stopState(stop, stamps) === 'planned');
+  return [...planned, ...(atIt ? [atIt] : [])]
+    .filter(({ stop }) => stop.facilityId === place.facility.id)
+    .flatMap((detail) => siteWrites(foundation, detail, siteAt(detail, place)));
+}
+
+/** Goes before a facility moves or loses a pin, for the finished stops that still read their site from it. */
+export async function keepingWrites({ records }: Foundation, facilityId: string): Promise<Write[]> {
+  const reading = (await records.list('stop')).filter((stop) => stop.facilityId === facilityId && !ownSite(stop));
+  const details = await records.details(reading.map(({ id }) => id));
+  return details.flatMap((detail) => withSiteKept(detail) ?? []).map((record) => ({ type: 'stop', record }));
+}
