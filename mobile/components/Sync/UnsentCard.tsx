@@ -1,4 +1,4 @@
-import { attachmentLabel, STAMP_LABELS } from '@detention/core';
+import { attachmentLabel, formatPlural, STAMP_LABELS } from '@detention/core';
 import type { ReactElement } from 'react';
 import { stopSubtitle } from '@/components/shared/stop-words';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +7,7 @@ import { confirm } from '@/components/ui/Dialog';
 import { Columns, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { stopIdOf, type UnsentChange } from '@/stores/account/unsent';
-import { useAccount, useStopDetail } from '@/stores/hooks';
+import { useAccount, useLocalQuery, useStopDetail } from '@/stores/hooks';
 import { syncStatusOf } from './useSyncStatus';
 
 const NOUNS = {
@@ -31,7 +31,20 @@ export function UnsentCard({ change }: { change: UnsentChange }): ReactElement {
   const detail = useStopDetail(stopId);
   const { icon, tone } = syncStatusOf([change]);
   const title = `${nameOf(change)}${change.removes ? ' deleted' : ''}`;
-  const deletedStopId = change.failure?.code === 'deleted' && detail ? detail.stop.id : null;
+  const isDeleted = change.failure?.code === 'deleted';
+  const { data: lostFiles } = useLocalQuery(['files lost with', stopId, isDeleted], async () =>
+    stopId && isDeleted ? unsent.filesLostWith(stopId) : null,
+  );
+
+  async function keep(): Promise<void> {
+    if (!stopId || !lostFiles) return;
+    const question = {
+      title: `${formatPlural(lostFiles.length, 'file')} can't be kept`,
+      message: `Deleted with the stop, and not on this phone: ${lostFiles.map((file) => attachmentLabel(file)).join(', ')}.`,
+      label: 'Keep the rest',
+    };
+    if (lostFiles.length === 0 || (await confirm(question))) await unsent.keepAsNewStop(stopId);
+  }
 
   async function discard(): Promise<void> {
     const message = 'This phone goes back to what the server has. A stamp or photo that never reached it is lost.';
@@ -46,9 +59,8 @@ export function UnsentCard({ change }: { change: UnsentChange }): ReactElement {
         <>
           <Text color="red">{change.failure.message}</Text>
           <Columns>
-            {deletedStopId ? (
-              <Button kind="secondary" label="Keep the stop" onPress={() => unsent.keepAsNewStop(deletedStopId)} />
-            ) : (
+            {lostFiles && <Button kind="secondary" label="Keep the stop" onPress={keep} />}
+            {!isDeleted && (
               <Button kind="secondary" label="Retry" onPress={() => unsent.retry(({ seq }) => seq === change.seq)} />
             )}
             <Button kind="danger" label="Discard" onPress={discard} />

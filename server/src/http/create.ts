@@ -3,6 +3,7 @@ import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
+import { refuseOldApps } from './app-version';
 import { answerFailure, NO_SUCH_ROUTE } from './error-handler';
 import { addRateLimits, addSafeHeaders } from './guards';
 import { describeApi } from './openapi';
@@ -32,6 +33,7 @@ export async function createHttpApp(context: Context): Promise<App> {
   logRequests(app);
 
   addSafeHeaders(app, context);
+  refuseOldApps(app, context);
   await addRateLimits(app, context);
   await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   await describeApi(app);

@@ -46,6 +46,10 @@ export const serverSettings = z
     ACCOUNT_RATE_LIMIT: wholeNumber(1, 1e9).default(6_000),
     UPLOAD_MB_PER_DAY: wholeNumber(10, 1e6).default(500),
     MIN_FREE_MB: wholeNumber(0, 1e6).default(500),
+    MIN_APP_VERSION: z
+      .string()
+      .regex(/^\d+\.\d+\.\d+$/, 'must be a version like 0.2.0')
+      .optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     S3_URL: httpUrl.optional(),
     S3_REGION: z.string().default('us-east-1'),

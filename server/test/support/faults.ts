@@ -8,6 +8,10 @@ export interface Fault {
   drop?: 'before' | 'after';
   /** Answers with this status and does nothing. */
   refuse?: number;
+  /** Seconds, sent with a refusal. */
+  retryAfter?: number;
+  /** Answers an empty 200 and does nothing, as a Wi-Fi portal may. */
+  portal?: boolean;
 }
 
 export type FaultPicker = (request: {
@@ -19,11 +23,15 @@ export type FaultPicker = (request: {
 export function withFaults(handle: RequestListener, picker: () => FaultPicker | null) {
   return async (request: IncomingMessage, response: ServerResponse) => {
     const { method = 'GET', url = '/', headers } = request;
-    const { delay, drop, refuse } = picker()?.({ method, path: url.split('?')[0]!, headers }) || {};
+    const { delay, drop, refuse, retryAfter, portal } = picker()?.({ method, path: url.split('?')[0]!, headers }) || {};
     if (delay) await (typeof delay === 'number' ? sleep(delay) : delay);
     if (drop === 'before') return void request.socket.destroy();
+    if (portal) return void response.end();
     if (refuse) {
-      response.writeHead(refuse, { 'content-type': 'application/json' });
+      response.writeHead(refuse, {
+        'content-type': 'application/json',
+        ...(retryAfter && { 'retry-after': retryAfter }),
+      });
       return void response.end(JSON.stringify({ code: 'refused', message: 'The server refused this.' }));
     }
     if (drop === 'after') {

@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, toInstant, type Clock } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import type { DestinationStream } from 'pino';
@@ -75,18 +76,33 @@ export async function startTestServer(options: TestServerOptions = {}) {
   });
   if (options.preload !== false) await preloadDirectory(context);
   const app = await buildApp(context);
+  const running = new Set<unknown>();
+  app.addHook('onRequest', async (request) => void running.add(request));
+  app.addHook('onSend', async (request) => void running.delete(request));
   await app.ready();
 
   let faults: FaultPicker | null = null;
+  let isStopped = false;
   const listener = createServer(
     { keepAliveTimeout: 0 },
-    withFaults(app.routing, () => faults),
+    withFaults(
+      (request, response) => (isStopped ? request.socket.destroy() : app.routing(request, response)),
+      () => faults,
+    ),
   );
   await once(listener.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
   context.publicUrl = config.PUBLIC_URL ?? url;
   const jobs = backgroundJobs(context);
   if (options.liveJobs) jobs.start();
+
+  /** Takes no request during `work`, and lets those under way end first. */
+  async function whileStopped<Result>(work: () => Promise<Result>) {
+    isStopped = true;
+    do await sleep(5);
+    while (running.size > 0);
+    return work().finally(() => (isStopped = false));
+  }
 
   return {
     url,
@@ -97,8 +113,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     clock,
     /** Asked about every request from now on; null ends the faults. */
     setFaults: (picker: FaultPicker | null) => void (faults = picker),
-    backUp: () => takeSnapshot(context.db, dataDir),
-    restore: (backup: Snapshot) => loadSnapshot(context.db, dataDir, backup),
+    /** Mail that is due leaves first. */
+    backUp: () => whileStopped(() => jobs.runOnce().then(() => takeSnapshot(context.db, dataDir))),
+    restore: (backup: Snapshot) => whileStopped(() => loadSnapshot(context.db, dataDir, backup)),
     runJobs: jobs.runOnce,
     signUp: (email?: string) => signUpAt(url, email),
     /** A request with no account. */
