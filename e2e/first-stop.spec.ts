@@ -120,7 +120,7 @@ test('a newcomer gets from sign-up to a $225.00 invoice with no signal and a rel
   await expect(app.testId('Detention owed')).toHaveText('$225.00');
   await app.sees('Saved on this phone');
   await app.tap('Preview invoice');
-  await expect(page.frameLocator('iframe').getByText('$225.00').first()).toBeVisible();
+  await expect(app.testId('Invoice preview').getByText('$225.00').first()).toBeVisible();
 
   await app.setSignal(true);
   const { body: session } = await server.request('POST', '/auth/login', {

@@ -1,4 +1,4 @@
-import type { Attachment, Clock, LocationIssue } from '@detention/core';
+import type { Attachment, Clock, LocationIssue, Problem } from '@detention/core';
 import type { Billing } from './billing/port';
 import type { Geofence, Notifier, Permissions } from './alerts/ports';
 
@@ -41,15 +41,18 @@ export interface PickedFile {
   sizeBytes: number;
 }
 
+/** A file that can't be read gives its problem, so that the others of its pick are still kept. */
+export type Picked = PickedFile | Problem;
+
 export type PhotoSource = 'camera' | 'gallery';
 
 /** Each gives nothing when the driver backs out, and rejects with a message fit to show. */
 export interface Pickers {
-  pickPhotos(source: PhotoSource, limit: number): Promise<PickedFile[]>;
-  /** A PDF, or a screenshot from the files app. */
-  pickDocument(): Promise<PickedFile[]>;
+  pickPhotos(source: PhotoSource, limit: number): Promise<Picked[]>;
+  /** PDFs or pictures from the files app. */
+  pickDocument(): Promise<Picked[]>;
   /** Photos that were taken while Android had killed the app. */
-  recoverPhotos(): Promise<PickedFile[]>;
+  recoverPhotos(): Promise<Picked[]>;
 }
 
 export type StoredFile = Pick<Attachment, 'id' | 'mime'>;

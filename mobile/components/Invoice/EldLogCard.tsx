@@ -1,12 +1,10 @@
-import { attachmentRoom, type Attachment, type StopDetail } from '@detention/core';
+import { attachmentRoom, type StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { usePaywall } from '@/components/Paywall/usePaywall';
-import { useAppNavigation } from '@/components/routes';
+import { FileRow } from '@/components/Photos/FileRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ask } from '@/components/ui/Dialog';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAccount, useEntitlement } from '@/stores/hooks';
 
@@ -36,7 +34,7 @@ export function EldLogCard({ detail }: { detail: StopDetail }): ReactElement {
         </Text>
       )}
       {logs.map((log) => (
-        <LogRow key={log.id} log={log} />
+        <FileRow key={log.id} file={log} />
       ))}
       {attachmentRoom('eld', logs) > 0 && (
         <Button
@@ -47,33 +45,5 @@ export function EldLogCard({ detail }: { detail: StopDetail }): ReactElement {
         />
       )}
     </Card>
-  );
-}
-
-function LogRow({ log }: { log: Attachment }): ReactElement {
-  const navigation = useAppNavigation();
-  const { attachments } = useAccount();
-  const isPdf = log.mime === 'application/pdf';
-
-  async function managePdf(): Promise<void> {
-    const choice = await ask({
-      title: 'ELD log',
-      message: 'Removing it ends its link on any invoice that you already sent.',
-      choices: [
-        ...(log.remoteUrl ? [{ value: 'open', label: 'Open the PDF' }] : []),
-        { value: 'remove', label: 'Remove', kind: 'danger' },
-      ],
-    });
-    if (choice === 'open' && log.remoteUrl) await Linking.openURL(log.remoteUrl);
-    if (choice === 'remove') await attachments.remove(log);
-  }
-
-  return (
-    <Row
-      icon={isPdf ? 'document-text-outline' : 'image-outline'}
-      title={isPdf ? 'PDF' : 'Screenshot'}
-      subtitle={log.uploaded ? 'Uploaded' : 'Saved on this phone'}
-      onPress={isPdf ? managePdf : () => navigation.navigate('Photo', { stopId: log.stopId, attachmentId: log.id })}
-    />
   );
 }

@@ -1,6 +1,6 @@
 import { formatMoney, type Invoice, type StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { StopClaimCard } from '@/components/Claims/StopClaimCard';
 import type { ScreenProps } from '@/components/routes';
 import { NextStopOffer } from '@/components/shared/NextStopOffer';
@@ -8,9 +8,11 @@ import { joinWords, loadLabel } from '@/components/shared/stop-words';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { HtmlView, putsMapInPdf, SiteMap } from '@/device/views';
-import { makeStyles, SIZES, useColors } from '@/styles/theme';
+import { putsMapInPdf, SiteMap } from '@/device/views';
+import { SIZES, useColors } from '@/styles/theme';
 import { Checklist } from './Checklist';
+import { CopyTimesButton } from './CopyTimesButton';
+import { InvoiceView } from './InvoiceView';
 import { useInvoicePreview } from './useInvoicePreview';
 import { WithInvoice } from './WithInvoice';
 
@@ -23,12 +25,11 @@ export function InvoicePreviewScreen({ route }: ScreenProps<'InvoicePreview'>): 
 }
 
 function Preview({ detail }: { detail: StopDetail }): ReactElement {
-  const styles = useStyles();
   const { state, handlers } = useInvoicePreview(detail);
   const { invoice, isUnbilled } = state;
   return (
     <Screen
-      title="Invoice"
+      title={invoice.isRecord ? 'Detention record' : 'Invoice'}
       subtitle={joinWords(formatMoney(invoice.amountCents), loadLabel(detail))}
       footer={
         <>
@@ -42,10 +43,9 @@ function Preview({ detail }: { detail: StopDetail }): ReactElement {
     >
       <StopClaimCard detail={detail} />
       {isUnbilled && <Checklist detail={detail} />}
-      <View style={styles.sheet}>
-        <HtmlView title="Invoice preview" html={state.html} />
-      </View>
+      <InvoiceView invoice={invoice} attachments={detail.attachments} map={state.map} />
       {putsMapInPdf && <MapForPdf invoice={invoice} onSnapshot={handlers.setMap} />}
+      <CopyTimesButton detail={detail} />
       {isUnbilled && (
         <Button kind="secondary" icon="checkmark" label="I sent it myself" onPress={handlers.askIfSelfSent} />
       )}
@@ -64,19 +64,9 @@ function MapForPdf({ invoice, onSnapshot }: { invoice: Invoice; onSnapshot(dataU
       pinColor={colors.headerFrom}
       markerColor={colors.billableBar}
       onSnapshot={onSnapshot}
-      style={useStyles().map}
+      style={styles.map}
     />
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  sheet: {
-    aspectRatio: 8.5 / 11,
-    overflow: 'hidden',
-    borderRadius: SIZES.listRadius,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.paper,
-  },
-  map: { height: 180, borderRadius: SIZES.listRadius, overflow: 'hidden' },
-}));
+const styles = StyleSheet.create({ map: { height: 180, borderRadius: SIZES.listRadius, overflow: 'hidden' } });

@@ -1,5 +1,4 @@
-import { invoiceHtml, isClaimOutdated, type Invoice, type StopDetail } from '@detention/core';
-import { useQuery } from '@tanstack/react-query';
+import { isClaimOutdated, type Invoice, type StopDetail } from '@detention/core';
 import { useState } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import type { IconName } from '@/components/ui/Icon';
@@ -9,7 +8,7 @@ import { useAskIfSelfSent, useOpenSend } from './useSending';
 export interface InvoicePreview {
   state: {
     invoice: Invoice;
-    html: string;
+    map: string | null;
     /** The broker does not have this invoice as it now stands. */
     isUnbilled: boolean;
     mainAction: { label: string; icon?: IconName };
@@ -31,25 +30,20 @@ export function useInvoicePreview(detail: StopDetail): InvoicePreview {
   const askIfSelfSent = useAskIfSelfSent(detail);
   const [map, setMap] = useState<string | null>(null);
   const invoice = invoices.build(detail, useUser());
-  const { claim, attachments } = detail;
-  const { data: photos } = useQuery({
-    queryKey: ['invoice photos', ...attachments.map(({ id }) => id)],
-    queryFn: () => invoices.photos(attachments),
-    gcTime: 0,
-  });
+  const { claim } = detail;
   const isOutdated = isClaimOutdated(detail);
   const neverLeft = claim?.status === 'open' && claim.delivery === 'failed' && claim.sentAt === null;
   const isUnbilled = !claim || neverLeft || isOutdated;
   const maySend = isUnbilled || (claim.selfSent && claim.status === 'open');
   const sendAction = {
-    label: isOutdated ? 'Send corrected invoice' : 'Send to broker',
+    label: isOutdated ? 'Send corrected invoice' : `Send to ${invoice.isRecord ? 'my carrier' : 'broker'}`,
     icon: can.sendInvoice ? 'paper-plane-outline' : 'lock-closed-outline',
   } as const;
 
   return {
     state: {
       invoice,
-      html: invoiceHtml(invoice, { photos, map }),
+      map,
       isUnbilled,
       mainAction: maySend ? sendAction : { label: 'Open the claim' },
     },

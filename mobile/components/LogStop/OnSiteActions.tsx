@@ -1,4 +1,4 @@
-import { attachmentRoom, formatTime, MAX_PHOTOS_PER_STOP, standingStamps, type StopDetail } from '@detention/core';
+import { formatTime, standingStamps, type StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { AdvanceNoticeButton } from '@/components/AdvanceNotice/AdvanceNoticeButton';
@@ -17,7 +17,7 @@ export function OnSiteActions({ detail, timeZone }: { detail: StopDetail; timeZo
   const stopId = detail.stop.id;
   const addPhotos = useAddPhotos(stopId);
   const { checkin, completed } = standingStamps(detail.stamps);
-  const photoCount = MAX_PHOTOS_PER_STOP - attachmentRoom('bol', detail.attachments);
+  const photoCount = detail.attachments.filter(({ kind }) => kind === 'bol').length;
   const hasSignedBol = detail.attachments.some(
     ({ kind, createdAt }) => kind === 'bol' && createdAt >= (completed?.at ?? ''),
   );

@@ -1,4 +1,4 @@
-import { MAX_PHOTOS_PER_STOP, type StopDetail } from '@detention/core';
+import { attachmentRoom, isPrinted, type StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '@/components/routes';
@@ -10,6 +10,7 @@ import { Wrap } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { makeStyles } from '@/styles/theme';
 import { AttachmentImage } from './AttachmentImage';
+import { FileRow } from './FileRow';
 import { useAddPhotos } from './useAddPhotos';
 
 export function PhotosCard({ detail }: { detail: StopDetail }): ReactElement {
@@ -17,8 +18,8 @@ export function PhotosCard({ detail }: { detail: StopDetail }): ReactElement {
   const navigation = useAppNavigation();
   const stopId = detail.stop.id;
   const addPhotos = useAddPhotos(stopId);
-  const photos = detail.attachments.filter(({ kind }) => kind === 'bol');
-  if (photos.length === 0) {
+  const bols = detail.attachments.filter(({ kind }) => kind === 'bol');
+  if (bols.length === 0) {
     return (
       <Banner
         title="No signed BOL yet"
@@ -28,9 +29,9 @@ export function PhotosCard({ detail }: { detail: StopDetail }): ReactElement {
     );
   }
   return (
-    <Card title={`BOL photos · ${photos.length} of ${MAX_PHOTOS_PER_STOP}`}>
+    <Card title={`BOL photos · ${bols.length} of ${bols.length + attachmentRoom('bol', detail.attachments)}`}>
       <Wrap>
-        {photos.map((photo, index) => (
+        {bols.filter(isPrinted).map((photo, index) => (
           <Touchable
             key={photo.id}
             aria-label={`BOL photo ${index + 1}, ${photo.uploaded ? 'uploaded' : 'not uploaded yet'}`}
@@ -47,6 +48,7 @@ export function PhotosCard({ detail }: { detail: StopDetail }): ReactElement {
           </Touchable>
         ))}
       </Wrap>
+      {bols.map((file) => !isPrinted(file) && <FileRow key={file.id} file={file} />)}
       <Button kind="secondary" icon="camera-outline" label="Add a BOL photo" onPress={addPhotos} />
     </Card>
   );

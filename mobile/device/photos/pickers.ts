@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-import type { PhotoSource, PickedFile, Pickers } from '../ports';
+import { Platform } from 'react-native';
+import type { PhotoSource, Picked, PickedFile, Pickers } from '../ports';
 import { toKeptJpeg } from './jpeg';
 
 const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = {
@@ -9,25 +10,47 @@ const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = {
   preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
+const UNREADABLE = {
+  code: 'file_damaged',
+  message: "That file is empty, or isn't one that the app can read. Try a JPEG, PNG or PDF.",
+};
+
 function failWith(message: string): (cause: unknown) => never {
   return (cause) => {
     throw new Error(message, { cause });
   };
 }
 
-const unreadablePhoto = failWith("That file isn't a photo that the app can read. Try a JPEG or PNG.");
+const unopened = failWith("That file couldn't be opened. Save it to the phone and try again.");
+
+interface Asset {
+  uri: string;
+  name?: string;
+  mimeType?: string;
+  size?: number;
+}
+
+async function read({ uri, name = '', mimeType, size }: Asset): Promise<PickedFile> {
+  if (mimeType !== 'application/pdf' && !/\.pdf$/i.test(name)) return toKeptJpeg(uri);
+  // Some of Android's file providers give no size.
+  return { uri, mime: 'application/pdf', sizeBytes: size ?? (await (await fetch(uri)).blob()).size };
+}
 
 /** One at a time: twenty decoded photos at once would exhaust a phone's memory. */
-async function toJpegs(assets: readonly { uri: string }[]): Promise<PickedFile[]> {
-  const jpegs: PickedFile[] = [];
-  for (const { uri } of assets) jpegs.push(await toKeptJpeg(uri).catch(unreadablePhoto));
-  return jpegs;
+async function readAll(assets: readonly Asset[] | null): Promise<Picked[]> {
+  const files: Picked[] = [];
+  for (const asset of assets ?? []) files.push(await read(asset).catch(() => UNREADABLE));
+  return files;
+}
+
+async function pickFiles(type: string[]): Promise<Picked[]> {
+  return readAll((await getDocumentAsync({ type, multiple: true, base64: false }).catch(unopened)).assets);
 }
 
 async function launch(source: PhotoSource, limit: number): Promise<ImagePicker.ImagePickerResult> {
   if (source === 'gallery') {
     const several = { allowsMultipleSelection: limit > 1, selectionLimit: limit };
-    return ImagePicker.launchImageLibraryAsync({ ...PHOTO_OPTIONS, ...several }).catch(unreadablePhoto);
+    return ImagePicker.launchImageLibraryAsync({ ...PHOTO_OPTIONS, ...several }).catch(unopened);
   }
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
     throw new Error('The camera is off for this app. Allow it in Settings, or choose a photo from the gallery.');
@@ -39,21 +62,16 @@ async function launch(source: PhotoSource, limit: number): Promise<ImagePicker.I
 
 export const pickers: Pickers = {
   // A picker may ignore the limit. The caller then refuses the extra photos aloud.
-  pickPhotos: async (source, limit) => toJpegs((await launch(source, limit)).assets ?? []),
-
-  async pickDocument() {
-    const { assets } = await getDocumentAsync({ type: ['application/pdf', 'image/*'], base64: false }).catch(
-      failWith("That file couldn't be opened. Save it to the phone and try again."),
-    );
-    const [asset] = assets ?? [];
-    if (!asset) return [];
-    const isPdf = asset.mimeType === 'application/pdf' || /\.pdf$/i.test(asset.name);
-    if (isPdf) return [{ uri: asset.uri, mime: 'application/pdf', sizeBytes: asset.size ?? 0 }];
-    return [await toKeptJpeg(asset.uri).catch(failWith('Choose a PDF or a screenshot.'))];
+  async pickPhotos(source, limit) {
+    // In a browser the image picker drops a whole pick for one file that is no picture.
+    if (source === 'gallery' && Platform.OS === 'web') return pickFiles(['image/*']);
+    return readAll((await launch(source, limit)).assets);
   },
+
+  pickDocument: () => pickFiles(['application/pdf', 'image/*']),
 
   async recoverPhotos() {
     const result = await ImagePicker.getPendingResultAsync();
-    return toJpegs((result && 'assets' in result && result.assets) || []);
+    return readAll(result && 'assets' in result ? result.assets : null);
   },
 };

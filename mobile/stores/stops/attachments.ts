@@ -5,12 +5,14 @@ import {
   toInstant,
   type Attachment,
   type AttachmentKind,
+  type Problem,
 } from '@detention/core';
 import { Refusal } from '@/api/errors';
-import type { PhotoSource, PickedFile } from '@/device/ports';
+import type { PhotoSource, Picked } from '@/device/ports';
 import type { Foundation } from '../account/foundation';
 
 const PICKING_KEY = 'pickingFor';
+const FILE_EMPTY: Problem = { code: 'file_empty', message: 'That file is empty. Download or save it again.' };
 
 interface PickTarget {
   stopId: string;
@@ -26,31 +28,40 @@ export interface Attachments {
 }
 
 export function createAttachments({ device, outbox, stops, settings }: Foundation): Attachments {
-  async function keep({ stopId, kind }: PickTarget, files: PickedFile[]): Promise<void> {
-    let refusal: Refusal | null = null;
+  async function keepOne({ stopId, kind }: PickTarget, picked: Picked): Promise<Problem | null> {
+    if ('code' in picked) return picked;
+    if (picked.sizeBytes === 0) return FILE_EMPTY;
+    const attachment: Attachment = {
+      id: device.newId(),
+      stopId,
+      kind,
+      mime: picked.mime,
+      linkToken: device.newLinkToken(),
+      createdAt: toInstant(device.clock()),
+      uploaded: false,
+      remoteUrl: null,
+    };
+    // Copied outside `act`, so that a large file never holds up a stamp.
+    await device.files.keep(attachment, picked);
+    const problem = await stops.act(stopId, async ({ attachments }) => {
+      const found = attachmentProblem(kind, picked.sizeBytes, attachments);
+      if (!found) await outbox.add([{ type: 'attachment', record: attachment }]);
+      return found;
+    });
+    if (problem) await device.files.remove(attachment);
+    return problem;
+  }
+
+  async function keep(target: PickTarget, files: Picked[]): Promise<void> {
+    const problems: Problem[] = [];
     for (const picked of files) {
-      const attachment: Attachment = {
-        id: device.newId(),
-        stopId,
-        kind,
-        mime: picked.mime,
-        linkToken: device.newLinkToken(),
-        createdAt: toInstant(device.clock()),
-        uploaded: false,
-        remoteUrl: null,
-      };
-      // Copied outside `act`, so that a large file never holds up a stamp.
-      await device.files.keep(attachment, picked);
-      const problem = await stops.act(stopId, async ({ attachments }) => {
-        const found = attachmentProblem(kind, picked.sizeBytes, attachments);
-        if (!found) await outbox.add([{ type: 'attachment', record: attachment }]);
-        return found;
-      });
-      if (!problem) continue;
-      await device.files.remove(attachment);
-      refusal = new Refusal(problem);
+      const problem = await keepOne(target, picked);
+      if (problem) problems.push(problem);
     }
-    if (refusal) throw refusal;
+    const [first] = problems;
+    if (!first) return;
+    const tally = files.length > 1 ? `Added ${files.length - problems.length} of ${files.length}. ` : '';
+    throw new Refusal({ ...first, message: tally + first.message });
   }
 
   /** Android may kill the app while the camera is open, and hands the photo over at the next start. */

@@ -41,11 +41,15 @@ describe('picking', () => {
     expect([await device.pickers.pickPhotos('camera', 1), await device.pickers.pickDocument()]).toEqual([[], []]);
   });
 
-  it('says what to do about a refused camera or a file that is no photo', async () => {
+  it('says what to do about a refused camera or a file that is no photo, and keeps the rest', async () => {
     phone.refuses = ['camera'];
     await expect(device.pickers.pickPhotos('camera', 1)).rejects.toThrow('Allow it in Settings');
-    imagePicker.launchImageLibraryAsync.mockResolvedValue(picked('plain text'));
-    await expect(device.pickers.pickPhotos('gallery', 1)).rejects.toThrow('Try a JPEG or PNG');
+    const assets = ['plain text', 'jpeg 100x100'].flatMap((contents) => picked(contents).assets);
+    imagePicker.launchImageLibraryAsync.mockResolvedValue({ assets });
+    expect(await device.pickers.pickPhotos('gallery', 2)).toMatchObject([
+      { message: expect.stringContaining('Try a JPEG, PNG or PDF') },
+      { mime: 'image/jpeg' },
+    ]);
   });
 
   it('recovers the photo that Android killed the app for', async () => {
