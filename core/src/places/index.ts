@@ -1,5 +1,8 @@
 export * from './coordinates';
 export * from './geo';
+export { indexPlaces, PLACE_INDEX_VERSION, type PlaceIndex } from './place-index';
+export type { FacilityOrder } from './place-order';
+export * from './place-words';
 export * from './search';
 export * from './site';
 export * from './time-zone';

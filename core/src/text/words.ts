@@ -1,6 +1,3 @@
-import type { Facility } from '../models';
-import { US_STATES } from '../places/us-states';
-
 const NOT_ASCII = /[^ -~]/;
 const ABBREVIATIONS: Record<string, string> = { saint: 'st', fort: 'ft', mount: 'mt' };
 const SPELLED_OUT: Record<string, string> = { st: 'saint', ft: 'fort', mt: 'mount' };
@@ -30,8 +27,4 @@ export function searchWords(text: string): string {
   const joined = text.match(/\S+-\S+/g)?.map((word) => word.replace(/-/g, '')) ?? [];
   const words = foldText(`${text} ${joined.join(' ')}`);
   return ` ${words.replace(/\b(saint|st|fort|ft|mount|mt)\b/g, (word) => `${word} ${ABBREVIATIONS[word] ?? SPELLED_OUT[word]}`)}`;
-}
-
-export function facilityWords({ name, city, state, type }: Pick<Facility, 'name' | 'city' | 'state' | 'type'>): string {
-  return searchWords(`${name} ${city} ${state} ${US_STATES[state]?.name ?? ''} ${type}`);
 }

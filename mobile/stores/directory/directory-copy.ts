@@ -1,77 +1,89 @@
-import { directoryEntry, type DirectoryEntry, type Facility } from '@detention/core';
+import { facilitySchema, indexPlaces, PLACE_INDEX_VERSION, type Facility, type PlaceIndex } from '@detention/core';
 import { Mutex } from 'async-mutex';
 import { getDirectoryPage } from '@/api/directory';
 import { createSettings, THIS_PHONE, writeSetting } from '@/sync/settings';
 import type { Workspace } from '../account/workspace';
 
 const PROGRESS_KEY = 'directory';
-const pageKey = (page: number): string => `directory/${page}`;
+const pageKey = (page: number | '%'): string => `directory/${page}`;
 
 interface Progress {
   serverUrl: string;
   cursor: number;
   pages: number;
+  indexVersion?: number;
 }
 
+/** Release 0.1.0 stored a page as a list. Such a copy serves until there is signal to fetch it anew. */
+type StoredPage = PlaceIndex[] | { facility: Facility }[];
+
 /**
- * The phone's copy of the shared directory, for every account on it. Each page is stored as it came, as one
- * value with its search text, so loading takes a read per thousand places and a stamp's write fits in between.
+ * The phone's copy of the shared directory, for every account on it. Each page is indexed as it comes and stored
+ * as one value, so loading takes a read per thousand places and a stamp's write fits in between.
  */
 export interface DirectoryCopy {
-  /** Read from disk on first use. */
-  entries(): Promise<DirectoryEntry[]>;
+  /** Oldest first, and read from disk on first use. */
+  indexes(): Promise<PlaceIndex[]>;
   /** Fetches what is new, and resolves with whether there was any. */
   update(onPage: (facilities: Facility[]) => Promise<void>): Promise<boolean>;
 }
 
+function indexesIn(page: StoredPage): PlaceIndex[] {
+  const listed = page.flatMap((item) => ('facility' in item ? facilitySchema.parse(item.facility) : []));
+  return listed.length > 0 ? indexPlaces(listed) : (page as PlaceIndex[]);
+}
+
 export function createDirectoryCopy({ database, client, device: { serverUrl } }: Workspace): DirectoryCopy {
   const settings = createSettings(database, THIS_PHONE);
-  const fresh: Progress = { serverUrl, cursor: 0, pages: 0 };
+  const fresh: Progress = { serverUrl, cursor: 0, pages: 0, indexVersion: PLACE_INDEX_VERSION };
   const reading = new Mutex();
   const fetching = new Mutex();
-  const loaded = new Map<string, DirectoryEntry>();
-  let loadedPages = 0;
+  const loadedPages: PlaceIndex[][] = [];
 
   async function readProgress(): Promise<Progress> {
     const progress = await settings.get<Progress>(PROGRESS_KEY);
     return progress?.serverUrl === serverUrl ? progress : fresh;
   }
 
-  const startOver = (): Promise<void> =>
+  /** A first page takes the place of all that was there. */
+  const store = (facilities: Facility[], pageNumber: number, progress: Progress): Promise<void> =>
     reading.runExclusive(async () => {
-      await settings.set(PROGRESS_KEY, fresh);
-      loaded.clear();
-      loadedPages = 0;
+      const indexes = indexPlaces(facilities);
+      await database.transaction(async (sql) => {
+        if (pageNumber === 0)
+          await sql.run('DELETE FROM settings WHERE owner = ? AND key LIKE ?', [THIS_PHONE, pageKey('%')]);
+        await writeSetting(sql, THIS_PHONE, pageKey(pageNumber), indexes);
+        await writeSetting(sql, THIS_PHONE, PROGRESS_KEY, progress);
+      });
+      if (pageNumber === 0) loadedPages.length = 0;
     });
 
   async function fetchNew(onPage: (facilities: Facility[]) => Promise<void>): Promise<boolean> {
+    const stored = await readProgress();
+    let progress = stored.indexVersion === PLACE_INDEX_VERSION ? stored : fresh;
     for (let hasNew = false; ; hasNew = true) {
-      const { cursor, pages } = await readProgress();
+      const { cursor, pages } = progress;
       const page = await getDirectoryPage(client, cursor);
       if (page.cursor === cursor) return hasNew;
       // The server was restored from a backup, or set up anew.
       if (page.cursor < cursor) {
-        await startOver();
+        progress = fresh;
         continue;
       }
       await onPage(page.facilities);
-      await database.transaction(async (sql) => {
-        await writeSetting(sql, THIS_PHONE, pageKey(pages), page.facilities.map(directoryEntry));
-        await writeSetting(sql, THIS_PHONE, PROGRESS_KEY, { serverUrl, cursor: page.cursor, pages: pages + 1 });
-      });
+      progress = { ...fresh, cursor: page.cursor, pages: pages + 1 };
+      await store(page.facilities, pages, progress);
       if (!page.more) return true;
     }
   }
 
   return {
-    entries: () =>
+    indexes: () =>
       reading.runExclusive(async () => {
-        for (const { pages } = await readProgress(); loadedPages < pages; loadedPages += 1) {
-          const page = await settings.get<DirectoryEntry[]>(pageKey(loadedPages));
-          // A later page holds the newer version of a place.
-          for (const entry of page ?? []) loaded.set(entry.facility.id, entry);
+        for (const { pages } = await readProgress(); loadedPages.length < pages;) {
+          loadedPages.push(indexesIn((await settings.get<StoredPage>(pageKey(loadedPages.length))) ?? []));
         }
-        return [...loaded.values()];
+        return loadedPages.flat();
       }),
     update: (onPage) => fetching.runExclusive(() => fetchNew(onPage)),
   };

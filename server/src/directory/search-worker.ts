@@ -1,7 +1,7 @@
 import {
   createFacilitySearch,
-  directoryEntry,
-  type DirectoryEntry,
+  indexPlaces,
+  type PlaceIndex,
   type Facility,
   type FacilityQuery,
   type FacilitySearch,
@@ -19,22 +19,24 @@ export interface SearchAnswer {
   found?: Facility[];
 }
 
-const entries = new Map<string, DirectoryEntry>();
+const shared: PlaceIndex[] = [];
 let revision = 0;
 let searchShared: FacilitySearch | undefined;
 
-const entriesOf = (json: string): DirectoryEntry[] => (JSON.parse(json) as Facility[]).map(directoryEntry);
+const indexesOf = (json: string): PlaceIndex[] => indexPlaces(JSON.parse(json));
 
 answerTasks((task: SearchTask): SearchAnswer => {
   if ('changedJson' in task) {
     // A process that took over from a dead one lacks the earlier pages.
     if (task.since !== revision) return { revision };
-    for (const entry of entriesOf(task.changedJson)) entries.set(entry.facility.id, entry);
+    shared.push(...indexesOf(task.changedJson));
     [revision, searchShared] = [task.upTo, undefined];
     return { revision };
   }
   if (revision < task.needs) return { revision };
-  searchShared ??= createFacilitySearch([...entries.values()]);
-  const searchOwn = createFacilitySearch(entriesOf(task.ownJson));
-  return { revision, found: [searchOwn, searchShared].flatMap((search) => search(task.query, task.limit)) };
+  searchShared ??= createFacilitySearch(shared);
+  const searchOwn = createFacilitySearch(indexesOf(task.ownJson));
+  const matches = [searchOwn, searchShared].map((search) => search(task.query, task.limit));
+  const exact = matches.filter(({ isNear }) => !isNear);
+  return { revision, found: (exact.length > 0 ? exact : matches).flatMap(({ facilities }) => facilities) };
 });

@@ -1,6 +1,8 @@
 import type { Facility } from '@detention/core';
 import { aFacility } from '@detention/core/testing';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { facilities } from '../../src/db/tables/records';
 import { importPlaces } from '../../src/directory/import/import-places';
 import { readPlaces } from '../../src/directory/import/read-places';
 import { preloadDirectory } from '../../src/directory/preload';
@@ -43,6 +45,17 @@ describe('the shared directory', () => {
     expect(await names('q=private', await server.signUp())).toEqual([]);
     expect(await names('since=0')).not.toContain('Private Yard');
     expect((await driver.get('/facilities?state=ZZ')).status).toBe(400);
+  });
+
+  it('hides a withdrawn starter port on a server that has it, and tells phones once', async () => {
+    const denver = starter.find(({ name }) => name === 'Port of Denver')!;
+    await server.db.update(facilities).set({ hidden: false }).where(eq(facilities.id, denver.id));
+    const since = await directoryRevision(server.db);
+    await preloadDirectory(server.context);
+    await preloadDirectory(server.context);
+    expect(await search(`since=${since}`)).toMatchObject([{ id: denver.id, hidden: true }]);
+    expect(await directoryRevision(server.db)).toBe(since + 1);
+    expect(await search('q=denver&type=port')).toEqual([]);
   });
 
   it('gives a phone only what changed since its cursor, page by page', async () => {
