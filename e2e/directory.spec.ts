@@ -56,9 +56,9 @@ test('a facility is added with pasted coordinates, and its pin moved to where th
   await app.signIn(driver);
   await openPicker(app);
   await app.field('Search facilities').fill('Zephyr Foods');
-  await app.sees('No facility matches');
+  await app.sees('No exact match');
   await app.shot('directory-empty');
-  await app.tap('Add this facility');
+  await app.tap(/^Add it/);
   await expect(app.field('Facility name')).toHaveValue('Zephyr Foods');
   await app.field('State').fill('Ontario');
   await app.field(pin).fill('41.6, 88.2');
@@ -84,4 +84,28 @@ test('a facility is added with pasted coordinates, and its pin moved to where th
   await expect(app.field(pin)).toHaveValue('41.52500, -88.08170');
   await app.tap('Save facility');
   await expect.poll(saved).toMatchObject([{ city: 'Plainfield', lat: 41.525, lng: -88.0817 }]);
+});
+
+test('a hidden broker leaves the list, and adding it again offers it back', async ({ app, driver }) => {
+  await saveStop(driver);
+  await app.signIn(driver);
+  await app.tap(/Profile/);
+  await app.tap(/^Brokers/);
+  await app.tap(/Example Freight/);
+  await app.tap('Hide this broker');
+  await app.tap('Hide it');
+  await expect(app.page.getByRole('radio', { name: 'Hidden' })).toBeVisible();
+  await expect(app.button(/Example Freight/)).toBeHidden();
+  await app.shot('brokers-hidden');
+  await app.tap('Add broker');
+  await app.field('Broker name').fill('example freight llc');
+  await app.field('Broker email').fill('loads@broker.example');
+  await app.tap('Save broker');
+  await app.sees('You hid Example Freight');
+  await app.shot('broker-duplicate');
+  await app.tap('Bring it back');
+  await expect(app.button(/Example Freight/)).toBeVisible();
+  await expect
+    .poll(async () => okBody(await driver.get('/sync')).records.broker)
+    .toMatchObject([{ name: 'Example Freight', hidden: false }]);
 });

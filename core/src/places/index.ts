@@ -1,4 +1,5 @@
 export * from './coordinates';
+export * from './duplicates';
 export * from './geo';
 export { indexPlaces, PLACE_INDEX_VERSION, type PlaceIndex } from './place-index';
 export type { FacilityOrder } from './place-order';

@@ -3,6 +3,7 @@ import {
   brokerSchema,
   invoiceContacts,
   invoiceRecipients,
+  isSameBroker,
   recipientsSchema,
   type Broker,
 } from '@detention/core';
@@ -11,6 +12,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { returnToPlan, useAppNavigation, type ScreenProps } from '@/components/routes';
+import { askAboutDuplicate } from '@/components/shared/ask-about-duplicate';
+import { HideButton } from '@/components/shared/HideButton';
+import { joinWords } from '@/components/shared/stop-words';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -37,7 +41,7 @@ export function BrokerFormScreen({ route }: ScreenProps<'BrokerForm'>): ReactEle
 
 function BrokerForm({ broker, pick }: { broker: Broker | null; pick?: boolean }): ReactElement {
   const navigation = useAppNavigation();
-  const { planning } = useAccount();
+  const { lists, planning } = useAccount();
   const form = useForm({
     resolver: zodResolver(formSchema),
     values: {
@@ -48,11 +52,17 @@ function BrokerForm({ broker, pick }: { broker: Broker | null; pick?: boolean })
     },
     resetOptions: { keepDirtyValues: true },
   });
+  const finish = (brokerId: string): void => (pick ? returnToPlan(navigation, { brokerId }) : navigation.goBack());
   const submit = useSubmit(form, async (details, changes) => {
+    const added = { ...details, ...invoiceContacts(details.email) };
+    const listed = !broker && (await lists.brokers()).find((known) => isSameBroker(known, added));
+    if (listed) {
+      const choice = await askAboutDuplicate(listed, joinWords(listed.email, listed.mcNumber));
+      if (choice === 'use') finish(listed.hidden ? await planning.saveBroker({ hidden: false }, listed) : listed.id);
+      if (choice !== 'add') return;
+    }
     const { email, ...others } = broker ? changes : details;
-    const brokerId = await planning.saveBroker({ ...others, ...(email && invoiceContacts(email)) }, broker);
-    if (pick) returnToPlan(navigation, { brokerId });
-    else navigation.goBack();
+    finish(await planning.saveBroker({ ...others, ...(email && invoiceContacts(email)) }, broker));
   });
   return (
     <Screen title={broker ? 'Edit broker' : 'Add broker'} footer={<Button label="Save broker" onPress={submit} />}>
@@ -76,6 +86,9 @@ function BrokerForm({ broker, pick }: { broker: Broker | null; pick?: boolean })
         />
         <FormText control={form.control} name="mcNumber" label="MC number (optional)" {...CODE_INPUT} />
       </Card>
+      {broker && (
+        <HideButton noun="broker" record={broker} setHidden={(hidden) => planning.saveBroker({ hidden }, broker)} />
+      )}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { returnToPlan, type ScreenProps } from '@/components/routes';
 import { joinWords } from '@/components/shared/stop-words';
 import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
@@ -11,6 +12,10 @@ import { TextField } from '@/components/ui/TextField';
 import { useAccount, useLocalQuery } from '@/stores/hooks';
 
 const FITS_WITHOUT_SEARCH = 6;
+const SHOWN_OR_HIDDEN = [
+  { value: false, label: 'In use' },
+  { value: true, label: 'Hidden' },
+];
 
 export function BrokersScreen({ route, navigation }: ScreenProps<'Brokers'>): ReactElement {
   const pick = route.params?.pick;
@@ -18,8 +23,12 @@ export function BrokersScreen({ route, navigation }: ScreenProps<'Brokers'>): Re
   const { data: brokers } = useLocalQuery(['brokers'], lists.brokers);
   const [search, setSearch] = useState('');
   const wanted = search.trim().toLowerCase();
-  const matches = brokers?.filter(({ name, email, mcNumber }) =>
-    joinWords(name, email, mcNumber).toLowerCase().includes(wanted),
+  const [wantsHidden, setWantsHidden] = useState(false);
+  const hasHidden = !pick && !!brokers?.some(({ hidden }) => hidden);
+  const showsHidden = wantsHidden && hasHidden;
+  const matches = brokers?.filter(
+    ({ name, email, mcNumber, hidden }) =>
+      hidden === showsHidden && joinWords(name, email, mcNumber).toLowerCase().includes(wanted),
   );
   return (
     <ListScreen
@@ -48,6 +57,11 @@ export function BrokersScreen({ route, navigation }: ScreenProps<'Brokers'>): Re
         )
       }
     >
+      {hasHidden && (
+        <Card>
+          <Chips label="Which brokers" options={SHOWN_OR_HIDDEN} value={showsHidden} onChange={setWantsHidden} />
+        </Card>
+      )}
       {brokers && brokers.length > FITS_WITHOUT_SEARCH && (
         <Card>
           <TextField

@@ -17,6 +17,7 @@ import { useDirectory } from './useDirectory';
 
 const PAGE_SIZE = 30;
 const FILTERS = [{ value: undefined, label: 'All' }, ...TYPE_OPTIONS];
+const HIDDEN = { value: 'hidden', label: 'Hidden' } as const;
 
 export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'>): ReactElement {
   const { pick, lat = null, lng = null } = route.params ?? {};
@@ -25,13 +26,22 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
   const [here, setHere] = useState(positionOf({ lat, lng }));
   const [query, setQuery] = useState<{ q: string; type?: FacilityType; limit: number }>({ q: '', limit: PAGE_SIZE });
   const { data: view, error, refetch } = useDirectory(here);
-  const found = view?.search(query, query.limit) ?? [];
+  const [wantsHidden, setWantsHidden] = useState(false);
+  const hidden = pick ? [] : (view?.hidden ?? []);
+  const showsHidden = wantsHidden && hidden.length > 0;
+  const matches = view?.search(query, query.limit);
+  const found = showsHidden ? hidden : (matches?.facilities ?? []);
 
   async function choose(facility: Facility): Promise<void> {
     const facilityId = facility.id;
     await directory.keep(facility);
     if (pick) returnToPlan(navigation, { facilityId });
     else navigation.navigate(facility.source === 'user' ? 'FacilityForm' : 'PlanStop', { facilityId });
+  }
+
+  function ask(change: { q?: string; type?: FacilityType }): void {
+    setQuery((before) => ({ ...before, ...change, limit: PAGE_SIZE }));
+    setWantsHidden(false);
   }
 
   const add = (name?: string): void => navigation.navigate('FacilityForm', { pick, name });
@@ -54,7 +64,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
       <EmptyState
         icon="business-outline"
         title="No facility matches"
-        message="Try fewer words, or add it yourself."
+        message="Check the spelling, or add it yourself."
         action={{ label: 'Add this facility', onPress: () => add(query.q.trim()) }}
       />
     );
@@ -87,20 +97,28 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
       <Card>
         <TextField
           label="Search facilities"
-          placeholder="Name, city or state"
+          placeholder="Name, street, city or state"
           value={query.q}
-          onChangeText={(q) => setQuery(({ type }) => ({ q, type, limit: PAGE_SIZE }))}
+          onChangeText={(q) => ask({ q })}
           inputMode="search"
           autoCorrect={false}
           maxLength={100}
         />
-        <Chips
+        <Chips<FacilityType | 'hidden' | undefined>
           label="Facility type"
-          options={FILTERS}
-          value={query.type}
-          onChange={(type) => setQuery(({ q }) => ({ q, type, limit: PAGE_SIZE }))}
+          options={hidden.length > 0 ? [...FILTERS, HIDDEN] : FILTERS}
+          value={showsHidden ? HIDDEN.value : query.type}
+          onChange={(type) => (type === HIDDEN.value ? setWantsHidden(true) : ask({ type }))}
         />
       </Card>
+      {matches?.isNear && found.length > 0 && !showsHidden && (
+        <Banner
+          tone="neutral"
+          icon="search-outline"
+          title="No exact match. These are closest."
+          action={{ label: 'Add it', onPress: () => add(query.q.trim()) }}
+        />
+      )}
       {view && !view.hasSharedList && !isReachable && (
         <Banner
           icon="cloud-offline-outline"

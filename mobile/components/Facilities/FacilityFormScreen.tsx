@@ -11,6 +11,8 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { returnToPlan, useAppNavigation, type Routes, type ScreenProps } from '@/components/routes';
+import { askAboutDuplicate } from '@/components/shared/ask-about-duplicate';
+import { HideButton } from '@/components/shared/HideButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
@@ -55,12 +57,27 @@ function FacilityForm({ facility, pin = null, pick, name = '' }: Props): ReactEl
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
+  const finish = (facilityId: string): void => (pick ? returnToPlan(navigation, { facilityId }) : navigation.goBack());
+
+  /** A pin that the driver gave is not lost where the listed one has none. */
+  async function takeListed(listed: Facility, givenPin: Position | null): Promise<void> {
+    const known = listed.hidden ? await directory.save({ hidden: false }, listed) : listed;
+    await directory.keep(known);
+    if (givenPin && !(await directory.pinOf(known.id))) await directory.setPin(known, givenPin);
+    finish(known.id);
+  }
+
   const submit = useSubmit(form, async (details, changes) => {
     const isPlaced = !facility || 'pin' in changes || 'state' in changes;
     if (isPlaced && !(await confirmPin(details.pin, details.state))) return;
-    const { id } = await directory.save(facility ? changes : details, facility);
-    if (pick) returnToPlan(navigation, { facilityId: id });
-    else navigation.goBack();
+    const listed = !facility && (await directory.findDuplicate(details));
+    if (listed) {
+      const where = [listed.address, listed.city, listed.state].filter(Boolean).join(', ');
+      const choice = await askAboutDuplicate(listed, where);
+      if (choice === 'use') await takeListed(listed, details.pin);
+      if (choice !== 'add') return;
+    }
+    finish((await directory.save(facility ? changes : details, facility)).id);
   });
   return (
     <Screen
@@ -92,6 +109,9 @@ function FacilityForm({ facility, pin = null, pick, name = '' }: Props): ReactEl
           )}
         />
       </Card>
+      {facility && (
+        <HideButton noun="facility" record={facility} setHidden={(hidden) => directory.save({ hidden }, facility)} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { positionOf, standingStamps } from '@detention/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
 import { ScoreLine } from '@/components/Scores/ScoreLine';
@@ -34,9 +34,11 @@ export function PlanStopScreen({ route: { params } }: ScreenProps<'PlanStop'>): 
 function PlanForm(source: PlanSource): ReactElement {
   const { editing, sameLoad } = source;
   const navigation = useAppNavigation();
-  const { lists } = useAccount();
+  const { directory, lists } = useAccount();
   const { form, facility, broker, placing, timeZone, submit } = usePlanForm(source);
   const { control } = form;
+  // Choosing the facility is most likely the next tap.
+  useEffect(() => directory.prepare(), [directory]);
 
   function chooseFacility(): void {
     const { arrived } = standingStamps(editing?.stamps ?? []);
@@ -44,7 +46,7 @@ function PlanForm(source: PlanSource): ReactElement {
   }
 
   async function chooseBroker(): Promise<void> {
-    const hasBrokers = (await lists.brokers()).length > 0;
+    const hasBrokers = (await lists.brokers()).some(({ hidden }) => !hidden);
     navigation.navigate(hasBrokers ? 'Brokers' : 'BrokerForm', { pick: true });
   }
 

@@ -1,14 +1,16 @@
 import {
   createFacilitySearch,
-  directoryEntry,
   facilityPin,
   facilitySchema,
   FIRST_VERSIONS,
   HOUR_MS,
+  indexPlaces,
   isGoodForPin,
+  isSameFacility,
   positionOf,
   revise,
   type Facility,
+  type FacilityIdentity,
   type FacilitySearch,
   type Pin,
   type Position,
@@ -23,6 +25,7 @@ import { correctStopPin, pinWrites } from './pins';
 const CHECK_EVERY_MS = 6 * HOUR_MS;
 const RECENT_STOPS = 20;
 const RECENT_FACILITIES = 5;
+const DUPLICATE_CANDIDATES = 50;
 
 const NO_POSITION = { code: 'no_position', message: "Can't get your location. Check that it is on and allowed." };
 const ROUGH_POSITION = {
@@ -30,7 +33,9 @@ const ROUGH_POSITION = {
   message: 'Your location is too rough for a pin. Turn on precise location, or try outside.',
 };
 
-export type FacilityDetails = Pick<Facility, 'name' | 'address' | 'city' | 'state' | 'type'> & { pin: Position | null };
+export type FacilityDetails = Pick<Facility, 'name' | 'address' | 'city' | 'state' | 'type' | 'hidden'> & {
+  pin: Position | null;
+};
 
 /** The directory as this driver sees it, in order and ready for typing. */
 export interface DirectoryView {
@@ -38,6 +43,8 @@ export interface DirectoryView {
   recentIds: string[];
   /** The driver's newest pin for each facility that has one. */
   ownPins: Map<string, Pin>;
+  /** The driver's own that they have hidden, which no search finds. */
+  hidden: Facility[];
   hasSharedList: boolean;
 }
 
@@ -46,6 +53,10 @@ export interface Directory {
   store: StoreApi<{ edition: number }>;
   /** Nearest first from `here`. Without it, recent ones first and then those near the last stamp. */
   open(here: Position | null): Promise<DirectoryView>;
+  /** Reads the shared list from disk ahead of `open`. */
+  prepare(): void;
+  /** A listed or hidden facility that is most likely this one. */
+  findDuplicate(facility: FacilityIdentity): Promise<Facility | undefined>;
   /** Fetches what is new in the shared list. Never rejects. */
   update(): Promise<void>;
   /** Keeps a picked facility among the account's records, so that its stop opens with no signal. */
@@ -103,7 +114,7 @@ export function createDirectory(foundation: Foundation): Directory {
 
   async function open(here: Position | null): Promise<DirectoryView> {
     const [shared, kept, stops, ownPins] = await Promise.all([
-      copy.entries(),
+      copy.indexes(),
       records.list('facility'),
       records.page('stop', RECENT_STOPS),
       readOwnPins(),
@@ -112,13 +123,13 @@ export function createDirectory(foundation: Foundation): Directory {
     const recentIds = here ? [] : [...usedIds].slice(0, RECENT_FACILITIES);
     const lastStamps = (await records.details(stops.map(({ id }) => id))).flatMap(({ stamps }) => stamps);
     const near = here ?? lastStamps.map(positionOf).find(Boolean);
-    const keptIds = new Set(kept.map(({ id }) => id));
-    const entries = [
-      ...kept.map((facility) => ({ ...directoryEntry(facility), pin: ownPins.get(facility.id) })),
-      ...shared.filter(({ facility }) => !keptIds.has(facility.id)),
-    ];
-    const search = createFacilitySearch(entries, { firstIds: recentIds, near });
-    return { search, recentIds, ownPins, hasSharedList: shared.length > 0 };
+    const search = createFacilitySearch([...shared, ...indexPlaces(kept)], {
+      firstIds: recentIds,
+      near,
+      pins: ownPins,
+    });
+    const hidden = kept.filter(({ hidden, source }) => hidden && source === 'user');
+    return { search, recentIds, ownPins, hidden, hasSharedList: shared.length > 0 };
   }
 
   const own: Directory['own'] = async (facilityId) => {
@@ -141,6 +152,14 @@ export function createDirectory(foundation: Foundation): Directory {
   return {
     store,
     open,
+    prepare: () => void copy.indexes().catch(device.reportError),
+    async findDuplicate(added) {
+      const { search, hidden } = await open(null);
+      const candidates = [added.name, added.address].flatMap(
+        (words) => search({ q: `${words} ${added.city}`, state: added.state }, DUPLICATE_CANDIDATES).facilities,
+      );
+      return [...candidates, ...hidden].find((known) => isSameFacility(known, added));
+    },
     update,
     save,
     keep: (facility) => keepAll(facility.source === 'preloaded' ? [facility] : []),

@@ -1,10 +1,11 @@
 import { sitePin, type Facility } from '@detention/core';
-import { aBroker, aDetail, chicago, JOLIET } from '@detention/core/testing';
+import { aBroker, aDetail, aFacility, chicago, JOLIET } from '@detention/core/testing';
 import { okBody, saveStop, startTestServer, type TestServer } from '@detention/server/testing';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { importPlaces } from '../../../server/src/directory/import/import-places';
 import { readPlaces } from '../../../server/src/directory/import/read-places';
 import { ratingOf } from '@/stores/directory/scores';
+import { createSettings, THIS_PHONE } from '@/sync/settings';
 import { GOOD_FIX } from './support/fake-device';
 import { startPhone, type Phone } from './support/phone';
 
@@ -27,7 +28,8 @@ async function signIn() {
 
 const importRows = (...rows: string[]) =>
   importPlaces(server.db, readPlaces(Buffer.from(['name,city,state,lat,lng', ...rows].join('\n'))));
-const find = async (q: string, limit = 10) => (await phone.account.directory.open(null)).search({ q }, limit);
+const find = async (q: string, limit = 10) =>
+  (await phone.account.directory.open(null)).search({ q }, limit).facilities;
 const planAt = ({ id }: Facility) => phone.account.planning.plan({ ...aDetail().stop, facilityId: id, brokerId: null });
 
 describe('the directory on the phone', () => {
@@ -69,6 +71,41 @@ describe('the directory on the phone', () => {
     await phone.sync();
     expect(phone.unsent).toEqual([]);
     expect(sitePin(await phone.detail(stopId))).toMatchObject({ lat: 41.6, lng: -88.2 });
+  });
+
+  it('searches the copy that release 0.1.0 stored with no signal, and replaces it when there is', async () => {
+    await signIn();
+    const { id, hidden, ...old } = aFacility({ name: 'Quux Foods', source: 'preloaded' });
+    const settings = createSettings(phone.account.database, THIS_PHONE);
+    await settings.set('directory', { serverUrl: server.url, cursor: 9, pages: 2 });
+    await settings.set('directory/0', []);
+    await settings.set('directory/1', [{ facility: { id, ...old }, text: ' quux foods' }]);
+    server.setFaults(() => ({ drop: 'before' }));
+    await phone.restart();
+    expect(await find('quux')).toMatchObject([{ id, hidden }]);
+    server.setFaults(null);
+    await phone.account.directory.update();
+    expect([await find('quux'), (await find('corwith')).length]).toEqual([[], 1]);
+  });
+
+  it('hides a facility from the search on every phone, and leaves its stop whole', async () => {
+    const driver = await signIn();
+    const { stop, facility } = await saveStop(driver);
+    await phone.sync();
+    await phone.account.directory.save({ hidden: true }, (await phone.detail(stop.id)).facility);
+    await phone.sync();
+    expect(await find('100 example')).not.toContainEqual(expect.objectContaining({ id: facility.id }));
+    expect(okBody(await driver.get('/sync')).records.facility).toMatchObject([{ id: facility.id, hidden: true }]);
+    expect((await phone.detail(stop.id)).facility?.name).toBe(facility.name);
+    expect(await phone.account.directory.findDuplicate(facility)).toMatchObject({ id: facility.id, hidden: true });
+  });
+
+  it('finds the shared place that a driver is about to add again', async () => {
+    await signIn();
+    const added = { name: 'WAL-MART Distribution Center, Inc.', address: '405 E Booth Rd', state: 'AR' };
+    const { findDuplicate } = phone.account.directory;
+    expect(await findDuplicate({ ...added, city: 'searcy' })).toMatchObject({ city: 'Searcy', source: 'preloaded' });
+    expect(await findDuplicate({ ...added, city: 'Conway' })).toBeUndefined();
   });
 
   it('refuses a rough fix as a pin, but takes it for "nearest first"', async () => {
