@@ -1,4 +1,4 @@
-// node scripts/draw-us-map.mjs: writes core/src/places/us-map.json, which us-map.ts there explains and reads.
+// node scripts/draw-us-map.mjs: writes core/src/places/us-map-data.ts, which us-map.ts there explains and reads.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { find } from 'geo-tz/all';
@@ -62,4 +62,8 @@ for (const { country, state, latitude, longitude } of Object.values(zipcodes.cod
   bands[band] = [Math.min(...ends), Math.max(...ends)];
 }
 
-writeFileSync(join(ROOT, 'core/src/places/us-map.json'), `${JSON.stringify({ clocks, states })}\n`);
+const source = `// Made by scripts/draw-us-map.mjs. The clocks come from timezone-boundary-builder, © OpenStreetMap contributors, ODbL.
+export const clocks: Record<number, string> = ${JSON.stringify(clocks)};
+export const states: Record<string, Record<number, number[]>> = ${JSON.stringify(states)};
+`;
+writeFileSync(join(ROOT, 'core/src/places/us-map-data.ts'), source);

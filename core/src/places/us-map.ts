@@ -1,5 +1,5 @@
 import type { Position } from './geo';
-import map from './us-map.json';
+import { clocks, states } from './us-map-data';
 import { ARIZONA, CENTRAL, EASTERN, MOUNTAIN, PACIFIC } from './us-states';
 
 /*
@@ -7,8 +7,6 @@ import { ARIZONA, CENTRAL, EASTERN, MOUNTAIN, PACIFIC } from './us-states';
  * the row below: "P11404M10303C" is Pacific up to 114.04° W, then Mountain up to 103.03° W, then Central.
  * `states` has each state's western and eastern ZIP centre in every half degree of latitude.
  */
-const clocks: Record<number, string> = map.clocks;
-const states: Record<string, Record<number, number[]>> = map.states;
 
 const CLOCKS: Record<string, string> = { E: EASTERN, C: CENTRAL, M: MOUNTAIN, A: ARIZONA, P: PACIFIC };
 const [SOUTH, NORTH] = [2_400, 5_000];
