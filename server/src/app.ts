@@ -1,5 +1,6 @@
 import { registerDeletionPage } from './account/deletion-page';
 import { registerAccountRoutes } from './account/routes';
+import { registerSignInRoutes } from './account/sign-in-routes';
 import { registerProofRoutes } from './attachments/proof';
 import { registerAttachmentRoutes } from './attachments/routes';
 import { requireSignIn } from './auth/authenticate';
@@ -27,6 +28,7 @@ const AREAS: ((app: App, context: Context, tokens: Tokens) => void | Promise<voi
   registerAuthRoutes,
   registerPasswordResetRoutes,
   registerAccountRoutes,
+  registerSignInRoutes,
   registerDeletionPage,
   registerRecordRoutes,
   registerAttachmentRoutes,

@@ -1,4 +1,5 @@
 import { abandonedUploadsJob } from './attachments/pieces';
+import { mailStandingJob } from './account/mail-standing';
 import { authCleanupJob } from './auth/cleanup';
 import { billingJobs } from './billing/jobs';
 import { advanceNoticeMail } from './claims/advance-notice-mail';
@@ -8,13 +9,14 @@ import type { MailTopic } from './db/tables/mail';
 import { createJobRunner, type JobRunner } from './jobs';
 import { mailJobs } from './mail/jobs';
 import type { Correspondent } from './mail/types';
+import { recountJob } from './scores/jobs';
 import { fileRemovalJob } from './storage/removals';
 import { roomWarningJob } from './storage/room';
 
 export function correspondentFor(context: Context, topic: MailTopic): Correspondent {
   switch (topic.kind) {
     case 'plain':
-      return { compose: async () => topic };
+      return { compose: async () => ({ ...topic, to: [topic.to] }) };
     case 'advanceNotice':
       return advanceNoticeMail(context, topic.noticeId);
     case 'claimNotice':
@@ -24,6 +26,8 @@ export function correspondentFor(context: Context, topic: MailTopic): Correspond
 
 export function backgroundJobs(context: Context): JobRunner {
   return createJobRunner(context, [
+    mailStandingJob(context),
+    recountJob(context),
     ...billingJobs(context),
     ...mailJobs(context, correspondentFor),
     abandonedUploadsJob(context),

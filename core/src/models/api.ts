@@ -14,11 +14,17 @@ export const passwordSchema = z.string().min(1, 'Enter your password.').max(200,
 export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+export const mailedCodeSchema = z
+  .string()
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(/^\d{8}$/, 'Enter the 8-digit code from the email.');
+
 export const passwordResetSchema = credentialsSchema.extend({
-  code: z
-    .string()
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .regex(/^\d{8}$/, 'Enter the 8-digit code from the email.'),
+  code: mailedCodeSchema,
+  /** Says that the account which holds this address unconfirmed is somebody else's. */
+  startFresh: z.boolean().optional(),
+  /** The account that this phone last used. Knowing its id shows that it is the caller's own. */
+  userId: idSchema.optional(),
 });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 

@@ -7,6 +7,7 @@ export * from './facility';
 export * from './fields';
 export * from './rating';
 export * from './records';
+export * from './sign-in';
 export * from './stamp';
 export * from './stop';
 export * from './stop-detail';

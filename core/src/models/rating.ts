@@ -22,8 +22,10 @@ export const scoreSchema = z.object({
   name: z.string(),
   /** The MC number of a broker, or the city and state of a facility. */
   detail: z.string().nullable(),
+  /** The mean of each driver's own mean. */
   avgStars: z.number().nullable(),
   ratingCount: z.int(),
+  raterCount: z.int(),
   claimsSent: z.int(),
   claimsPaid: z.int(),
   /** 0 to 1, or null under three claims. */

@@ -53,6 +53,12 @@ export const userSchema = profileSchema.extend({
   carrierEmail: carrierFields.carrierEmail.default(null),
   id: idSchema,
   email: emailSchema,
+  /** "unasked" on a server that sends no mail, and "lost" once the address's owner has claimed it for another account. */
+  emailStatus: z.enum(['unasked', 'unconfirmed', 'confirmed', 'lost']).default('unasked'),
+  /** Becomes `email` when its code is typed in. */
+  pendingEmail: emailSchema.nullable().default(null),
+  /** Whether the server would hear of a mail that came back. */
+  bouncesRead: z.boolean().default(false),
   // A plan or store that a newer server names must not stop this version from syncing.
   plan: z.enum(['free', 'pro']).catch('free'),
   proExpiresAt: instantSchema.nullable(),

@@ -16,7 +16,9 @@ export interface ScorePool {
 }
 
 export interface ScoreTotals {
-  starSum: number;
+  /** The sum of each driver's own mean. */
+  voiceSum: number;
+  raterCount: number;
   ratingCount: number;
   claimsSent: number;
   claimsPaid: number;
@@ -32,15 +34,22 @@ function mcDigits(mcNumber: string | null): string | null {
 /** Some drivers type the address into the name. */
 const withoutEmail = (name: string): string => name.replace(/\s*\S+@\S+\.\S+/g, '').trim() || 'Unnamed';
 
-/** `publicMailDomains` are those, like gmail.com, that unrelated companies share. */
+/** Whom an address belongs to: its company, or only itself on a mail service that unrelated companies share. */
+export function contactKey(email: string, publicMailDomains: ReadonlySet<string>): string {
+  const domain = email.slice(email.lastIndexOf('@') + 1);
+  return publicMailDomains.has(domain) ? `email:${email}` : `domain:${domain}`;
+}
+
 export function brokerPool(
   { name, email, mcNumber }: Pick<Broker, 'name' | 'email' | 'mcNumber'>,
   publicMailDomains: ReadonlySet<string>,
 ): ScorePool {
   const mc = mcDigits(mcNumber);
-  const domain = email.slice(email.lastIndexOf('@') + 1);
-  const mailKey = publicMailDomains.has(domain) ? `email:${email}` : `domain:${domain}`;
-  return { key: mc ? `mc:${mc}` : mailKey, name: withoutEmail(name), detail: mc && `MC ${mc}` };
+  return {
+    key: mc ? `mc:${mc}` : contactKey(email, publicMailDomains),
+    name: withoutEmail(name),
+    detail: mc && `MC ${mc}`,
+  };
 }
 
 export function facilityPool({ name, city, state }: Pick<Facility, 'name' | 'city' | 'state'>): ScorePool {
@@ -52,13 +61,15 @@ export function facilityPool({ name, city, state }: Pick<Facility, 'name' | 'cit
 }
 
 export function scoreFigures({
-  starSum,
+  voiceSum,
+  raterCount,
   ratingCount,
   claimsSent,
   claimsPaid,
 }: ScoreTotals): Omit<Score, 'targetType' | 'targetId' | 'name' | 'detail'> {
   return {
-    avgStars: ratingCount > 0 ? starSum / ratingCount : null,
+    avgStars: raterCount > 0 ? voiceSum / raterCount : null,
+    raterCount,
     ratingCount,
     claimsSent,
     claimsPaid,
@@ -66,8 +77,14 @@ export function scoreFigures({
   };
 }
 
-export function formatStars({ avgStars, ratingCount }: Pick<Score, 'avgStars' | 'ratingCount'>): string {
-  return avgStars === null ? 'No ratings yet' : `${avgStars.toFixed(1)} from ${formatPlural(ratingCount, 'rating')}`;
+export function formatStars({
+  avgStars,
+  ratingCount,
+  raterCount,
+}: Pick<Score, 'avgStars' | 'ratingCount' | 'raterCount'>): string {
+  if (avgStars === null) return 'No ratings yet';
+  const by = raterCount < ratingCount ? ` by ${formatPlural(raterCount, 'driver')}` : '';
+  return `${avgStars.toFixed(1)} from ${formatPlural(ratingCount, 'rating')}${by}`;
 }
 
 export function formatPayPct({ payPct, claimsSent }: Pick<Score, 'payPct' | 'claimsSent'>): string {

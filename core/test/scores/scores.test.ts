@@ -32,9 +32,9 @@ describe('score pools', () => {
 
 describe('score figures', () => {
   it('needs three claims for a pay share', () => {
-    const two = scoreFigures({ starSum: 0, ratingCount: 0, claimsSent: 2, claimsPaid: 2 });
+    const two = scoreFigures({ voiceSum: 0, raterCount: 0, ratingCount: 0, claimsSent: 2, claimsPaid: 2 });
     expect([formatStars(two), formatPayPct(two)]).toEqual(['No ratings yet', 'Not enough data']);
-    const three = scoreFigures({ starSum: 9, ratingCount: 2, claimsSent: 3, claimsPaid: 2 });
+    const three = scoreFigures({ voiceSum: 9, raterCount: 2, ratingCount: 2, claimsSent: 3, claimsPaid: 2 });
     expect([formatStars(three), formatPayPct(three)]).toEqual(['4.5 from 2 ratings', '67% of 3 claims paid']);
   });
 });

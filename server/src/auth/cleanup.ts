@@ -1,7 +1,7 @@
 import { MINUTE_MS, toInstant } from '@detention/core';
 import { lte } from 'drizzle-orm';
 import type { Context } from '../context';
-import { attempts, passwordResets } from '../db/tables/auth';
+import { attempts, emailCodes, passwordResets } from '../db/tables/auth';
 import type { Job } from '../jobs';
 
 export function authCleanupJob({ db, clock }: Context): Job {
@@ -12,6 +12,7 @@ export function authCleanupJob({ db, clock }: Context): Job {
       const now = toInstant(clock());
       await db.delete(attempts).where(lte(attempts.expiresAt, now));
       await db.delete(passwordResets).where(lte(passwordResets.expiresAt, now));
+      await db.delete(emailCodes).where(lte(emailCodes.expiresAt, now));
     },
   };
 }

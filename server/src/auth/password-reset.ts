@@ -1,69 +1,60 @@
-import { randomInt } from 'node:crypto';
-import {
-  credentialsSchema,
-  HOUR_MS,
-  MINUTE_MS,
-  passwordResetSchema,
-  sessionSchema,
-  toInstant,
-  type Problem,
-} from '@detention/core';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { credentialsSchema, passwordResetSchema, sessionSchema, type PasswordReset } from '@detention/core';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { passwordResets, sessions } from '../db/tables/auth';
-import { users } from '../db/tables/users';
+import { sessions } from '../db/tables/auth';
+import type { UserRow } from '../db/tables/users';
 import { ApiError } from '../http/errors';
 import { costlyPublicRoute } from '../http/guards';
 import { NO_CONTENT } from '../http/openapi';
 import type { App } from '../http/types';
-import { MAIL_JOB, queueMail } from '../mail/queue';
-import { lockAccount } from '../rows/write-account';
+import { MAIL_JOB } from '../mail/queue';
+import { lockAccount, type AccountWrite } from '../rows/write-account';
+import { adoptAddress, changeUser, giveUpAddress } from './address';
 import { createAttemptCounter } from './attempts';
+import { createCodes, WRONG_CODE } from './codes';
 import { findUser, signInLimits } from './credentials';
+import { createAccount } from './new-account';
 import { requireStrongPassword } from './passwords';
 import { createSessions } from './sessions';
 import type { Tokens } from './tokens';
 
-const CODE_MINUTES = 30;
-const GUESSES_PER_CODE = 5;
-const CODES_PER_HOUR = 5;
+const RESETTING = 'choose a new password.';
+const CLAIMING =
+  `${RESETTING}\n\nThis address was never confirmed, so its account may be somebody else's. On the phone that last used ` +
+  'that account, the code opens it. Anywhere else it starts a new, empty account, and the other keeps its records.';
 
-const WRONG_CODE: Problem = {
-  code: 'wrong_code',
-  field: 'code',
-  message: 'That code is wrong or has expired. Check the newest email, or ask for a new code.',
-};
-
-const codeMailText = (code: string): string =>
-  `Your code is ${code}\n\nType it into Detention Pay within ${CODE_MINUTES} minutes to choose a new password.\n\n` +
-  'If you did not ask for it, do nothing: your password stays as it is.\n';
+const isInDoubt = ({ emailStatus, wasAskedAtSignUp }: UserRow): boolean =>
+  emailStatus !== 'confirmed' && wasAskedAtSignUp;
 
 export function registerPasswordResetRoutes(app: App, context: Context, tokens: Tokens): void {
-  const { db, clock } = context;
-  const counter = createAttemptCounter(context, tokens);
+  const { db, clock, passwords } = context;
+  const codes = createCodes(context, tokens, 'reset code');
   const config = costlyPublicRoute(context);
+  const sendsMail = context.config.SMTP_URL !== undefined;
 
-  async function mailCode(ownerId: string, to: string): Promise<void> {
-    const code = String(randomInt(1e8)).padStart(8, '0');
-    const reset = {
-      codeHash: tokens.derive('reset code', code),
-      expiresAt: toInstant(clock() + CODE_MINUTES * MINUTE_MS),
-      guesses: 0,
-    };
-    await db.transaction(async (tx) => {
-      if (!(await lockAccount(tx, ownerId))) return;
-      await tx
-        .insert(passwordResets)
-        .values({ ownerId, ...reset })
-        .onConflictDoUpdate({ target: passwordResets.ownerId, set: reset });
-      await queueMail(context, tx, {
-        ownerId,
-        to,
-        subject: 'Reset your Detention Pay password',
-        text: codeMailText(code),
-      });
-    });
-    context.jobAlarms.emit(MAIL_JOB);
+  /** A code proves the address, but not that its owner made the account that never confirmed it. */
+  async function isSomebodyElses(user: UserRow, { password, startFresh, userId }: PasswordReset): Promise<boolean> {
+    if (!sendsMail || user.emailStatus === 'confirmed' || !(startFresh || isInDoubt(user))) return false;
+    if (!startFresh && userId === user.id) return false;
+    return !(await passwords.verify(user.passwordHash, password));
+  }
+
+  async function claim(write: AccountWrite, passwordHash: string): Promise<UserRow> {
+    await giveUpAddress(write);
+    return createAccount(context, write.tx, { email: write.user.email, emailStatus: 'confirmed', passwordHash });
+  }
+
+  async function reset(write: AccountWrite, passwordHash: string): Promise<UserRow> {
+    await write.tx.delete(sessions).where(eq(sessions.ownerId, write.user.id));
+    const user = await changeUser(write, { passwordHash });
+    const status = sendsMail || user.emailStatus === 'confirmed' ? 'confirmed' : 'unasked';
+    return adoptAddress({ ...write, user }, user.email, status, clock());
+  }
+
+  /** Null if the account has given up the address since it was looked up. */
+  async function lockHolder(tx: AccountWrite['tx'], { id, email }: UserRow): Promise<AccountWrite | null> {
+    const write = await lockAccount(tx, id);
+    return write?.user.email === email && write.user.emailStatus !== 'lost' ? write : null;
   }
 
   app.post(
@@ -77,9 +68,13 @@ export function registerPasswordResetRoutes(app: App, context: Context, tokens: 
       },
     },
     async ({ body: { email } }, reply) => {
-      const isAllowed = await counter.admit({ subject: `reset ${email}`, most: CODES_PER_HOUR, withinMs: HOUR_MS });
-      const user = isAllowed && (await findUser(db, email));
-      if (user) await mailCode(user.id, email);
+      await codes.admit(email);
+      const user = await findUser(db, email);
+      await db.transaction(async (tx) => {
+        const write = user && (await lockHolder(tx, user));
+        if (write) await codes.mail(write, email, sendsMail && isInDoubt(write.user) ? CLAIMING : RESETTING);
+      });
+      context.jobAlarms.emit(MAIL_JOB);
       return reply.code(204).send();
     },
   );
@@ -89,37 +84,27 @@ export function registerPasswordResetRoutes(app: App, context: Context, tokens: 
     {
       config,
       schema: {
-        summary: 'Set a new password and end all other sessions',
+        summary: 'Set a new password and end all other sessions, or claim an address that was never confirmed',
         body: passwordResetSchema,
         response: { 200: sessionSchema },
       },
     },
-    async ({ body: { email, password, code }, ip }) => {
+    async ({ body, ip }) => {
+      const { email, password, code } = body;
       requireStrongPassword(password, email);
       const user = await findUser(db, email);
       if (!user) throw new ApiError(400, WRONG_CODE);
-      const ownerId = user.id;
-      const passwordHash = await context.passwords.hash(password);
+      const passwordHash = await passwords.hash(password);
 
-      // A wrong guess returns and does not throw, so that its count is committed.
       const session = await db.transaction(async (tx) => {
-        await lockAccount(tx, ownerId);
-        const isOwn = eq(passwordResets.ownerId, ownerId);
-        const [reset] = await tx
-          .update(passwordResets)
-          .set({ guesses: sql`${passwordResets.guesses} + 1` })
-          .where(
-            and(isOwn, lt(passwordResets.guesses, GUESSES_PER_CODE), gt(passwordResets.expiresAt, toInstant(clock()))),
-          )
-          .returning();
-        if (reset?.codeHash !== tokens.derive('reset code', code)) return null;
-        await tx.delete(passwordResets).where(isOwn);
-        await tx.delete(sessions).where(eq(sessions.ownerId, ownerId));
-        await tx.update(users).set({ passwordHash }).where(eq(users.id, ownerId));
-        return createSessions(context, tokens).begin(tx, user);
+        const write = await lockHolder(tx, user);
+        if (!write || !(await codes.spend(write, code))) return null;
+        const enter = (await isSomebodyElses(write.user, body)) ? claim : reset;
+        return createSessions(context, tokens).begin(tx, await enter(write, passwordHash));
       });
       if (!session) throw new ApiError(400, WRONG_CODE);
-      await counter.forget(signInLimits(email, ip));
+      context.jobAlarms.emit(MAIL_JOB);
+      await createAttemptCounter(context, tokens).forget(signInLimits(email, ip));
       return session;
     },
   );

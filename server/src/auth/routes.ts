@@ -1,59 +1,51 @@
-import {
-  accountFateSchema,
-  credentialsSchema,
-  DEFAULT_FREE_MIN,
-  DEFAULT_RATE_CENTS,
-  idSchema,
-  sessionSchema,
-  toInstant,
-  type Problem,
-} from '@detention/core';
+import { accountFateSchema, credentialsSchema, idSchema, sessionSchema, type User } from '@detention/core';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { users } from '../db/tables/users';
-import { ApiError } from '../http/errors';
 import { costlyPublicRoute } from '../http/guards';
 import { NO_CONTENT } from '../http/openapi';
 import type { App } from '../http/types';
-import { lockAccount } from '../rows/write-account';
+import { MAIL_JOB } from '../mail/queue';
+import { lockAccount, writeAccount } from '../rows/write-account';
+import { CONFIRMING } from './address';
+import { createCodes } from './codes';
 import { checkCredentials, wrongCredentials } from './credentials';
 import { fateOf } from './fate';
+import { createAccount } from './new-account';
 import { requireStrongPassword } from './passwords';
 import { createSessions } from './sessions';
 import type { Tokens } from './tokens';
 
-const EMAIL_TAKEN: Problem = {
-  code: 'email_taken',
-  field: 'email',
-  message: 'That email already has an account. Sign in instead.',
-};
-
 const refreshTokenSchema = z.object({ refreshToken: z.string() });
 
 export function registerAuthRoutes(app: App, context: Context, tokens: Tokens): void {
-  const { db, clock, passwords } = context;
+  const { db, log, passwords } = context;
   const sessions = createSessions(context, tokens);
   const config = costlyPublicRoute(context);
   const response = { 200: sessionSchema };
+  const codes = createCodes(context, tokens, 'email code');
+
+  async function mailFirstCode({ id, email }: User): Promise<void> {
+    await codes.admit(email);
+    await writeAccount(db, id, (write) => codes.mail(write, email, CONFIRMING));
+    context.jobAlarms.emit(MAIL_JOB);
+  }
 
   app.post(
     '/auth/signup',
     { config, schema: { summary: 'Create an account', body: credentialsSchema, response } },
     async ({ body: { email, password } }) => {
       requireStrongPassword(password, email);
-      const account = {
-        email,
-        passwordHash: await passwords.hash(password),
-        replyEmail: email,
-        defaultFreeMin: DEFAULT_FREE_MIN,
-        defaultRateCents: DEFAULT_RATE_CENTS,
-        createdAt: toInstant(clock()),
-      };
-      return db.transaction(async (tx) => {
-        const [user] = await tx.insert(users).values(account).onConflictDoNothing().returning();
-        if (!user) throw new ApiError(409, EMAIL_TAKEN);
-        return sessions.begin(tx, user);
-      });
+      const passwordHash = await passwords.hash(password);
+      const emailStatus = context.config.SMTP_URL ? 'unconfirmed' : 'unasked';
+      const session = await db.transaction(async (tx) =>
+        sessions.begin(tx, await createAccount(context, tx, { email, emailStatus, passwordHash })),
+      );
+      // The account stands without its code, which the driver can ask for again.
+      if (emailStatus === 'unconfirmed')
+        await mailFirstCode(session.user).catch((error: unknown) =>
+          log.warn({ err: error }, 'no code was mailed at sign-up'),
+        );
+      return session;
     },
   );
 

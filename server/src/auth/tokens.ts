@@ -10,7 +10,7 @@ export interface Tokens {
   /** Null for a token that is forged or has expired. */
   verifyAccess(token: string): Promise<Caller | null>;
   /** Always the same for the same input, and unguessable without the secret. */
-  derive(purpose: 'next refresh token' | 'reset code' | 'attempts', input: string): string;
+  derive(purpose: 'next refresh token' | 'reset code' | 'email code' | 'attempts', input: string): string;
 }
 
 export async function createTokens(secret: string, clock: Clock): Promise<Tokens> {

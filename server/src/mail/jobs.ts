@@ -1,32 +1,42 @@
-import { SECOND_MS } from '@detention/core';
+import { HOUR_MS, SECOND_MS } from '@detention/core';
 import type { Context } from '../context';
-import type { MailTopic } from '../db/tables/mail';
+import type { MailRow } from '../db/tables/mail';
 import type { Job } from '../jobs';
-import { deliverMail, takeDueMail } from './deliver';
-import { openPost, SMTP_CONNECTIONS } from './post';
+import { bounceJobs, forgetOldHandovers } from './bounces';
+import { deliverMail } from './deliver';
+import { createDispatcher, LANES } from './lanes';
+import { forgetOldCounts } from './limits';
+import { openPost } from './post';
 import { MAIL_JOB, mailTried } from './queue';
-import type { Correspondent } from './types';
+import type { CorrespondentFinder } from './types';
 
-export function mailJobs(
-  context: Context,
-  correspondentFor: (context: Context, topic: MailTopic) => Correspondent,
-): Job[] {
+export function mailJobs(context: Context, correspondentFor: CorrespondentFinder): Job[] {
   const post = openPost(context);
+  const dispatch = createDispatcher(context);
 
-  async function drain(stopping: AbortSignal): Promise<void> {
-    while (!stopping.aborted) {
-      const mail = await takeDueMail(context);
-      if (!mail) return;
-      await deliverMail(context, post, mail, correspondentFor(context, mail.topic));
-      context.jobAlarms.emit(mailTried(mail.id));
-    }
+  async function deliver(mail: MailRow): Promise<void> {
+    await deliverMail(context, post, mail, correspondentFor(context, mail.topic));
+    context.jobAlarms.emit(mailTried(mail.id));
   }
 
-  // One message a connection, so that none waits in the pool after its last check.
-  async function run(stopping: AbortSignal): Promise<void> {
-    const lanes = await Promise.allSettled(Array.from({ length: SMTP_CONNECTIONS }, () => drain(stopping)));
-    for (const lane of lanes) if (lane.status === 'rejected') throw lane.reason;
-  }
+  // Each lane is a job, so that an alarm wakes the idle ones whatever the others are stuck on.
+  const lanes = LANES.map((ranks): Job => ({
+    name: MAIL_JOB,
+    everyMs: 5 * SECOND_MS,
+    async run(stopping) {
+      while (!stopping.aborted && (await dispatch(ranks, deliver)));
+    },
+  }));
 
-  return [{ name: MAIL_JOB, everyMs: 5 * SECOND_MS, run, close: post.close }];
+  const upkeep: Job = {
+    name: 'mail upkeep',
+    everyMs: HOUR_MS,
+    async run() {
+      await forgetOldCounts(context);
+      await forgetOldHandovers(context);
+    },
+    close: post.close,
+  };
+
+  return [...lanes, ...bounceJobs(context, correspondentFor), upkeep];
 }

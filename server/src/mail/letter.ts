@@ -5,7 +5,11 @@ const { ink, muted, rule } = PAPER_COLORS;
 const CELL = `padding:6px 16px 6px 0;border-bottom:1px solid ${rule};vertical-align:top`;
 
 /** The same letter as a text part and an HTML part, signed by the carrier. */
-export function letterMessage(to: string, letter: Letter, carrier: NonNullable<Message['onBehalfOf']>): Message {
+export function letterMessage(
+  to: string | string[],
+  letter: Letter,
+  carrier: NonNullable<Message['onBehalfOf']>,
+): Message {
   const { subject, paragraphs, facts } = letter;
   const [opening = '', ...rest] = paragraphs;
   const footer = `Sent for the carrier by Detention Pay. Replies go to ${carrier.address}.`;
@@ -23,7 +27,7 @@ export function letterMessage(to: string, letter: Letter, carrier: NonNullable<M
     element('p', { style: `font-size:12px;color:${muted}` }, footer),
   );
   return {
-    to,
+    to: [to].flat(),
     subject,
     text: [oneLine(opening), factLines, ...rest.map(oneLine), `Thank you,\n${oneLine(carrier.name)}`, footer].join(
       '\n\n',

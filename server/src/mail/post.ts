@@ -1,14 +1,14 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { oneLine, SECOND_MS } from '@detention/core';
 import { createTransport, type NodemailerError, type SendMailOptions } from 'nodemailer';
 import type { Context } from '../context';
 import type { MailRow } from '../db/tables/mail';
 import type { Config } from '../settings/config';
 import { writeDurably } from '../storage/disk';
+import { REPORT_HEADER } from './delivery-report';
+import { headerText } from './header-text';
+import { isRefusedForGood, refusalReason, smtpOptions } from './smtp';
 import type { MailFile, MailOutcome, Message } from './types';
-
-export const SMTP_CONNECTIONS = 4;
 
 export interface Post {
   /** Resolves with a failure when the message is refused for good, and rejects when another try may work. */
@@ -18,19 +18,22 @@ export interface Post {
 
 const filedMailFolder = (config: Config): string => join(config.DATA_DIR, 'mail');
 
+const senderOf = ({ MAIL_FROM, PUBLIC_URL }: Config): string =>
+  MAIL_FROM ?? `notices@${new URL(PUBLIC_URL ?? 'http://pay.localhost').hostname}`;
+
 function mailOptions({ config, clock }: Context, mail: MailRow, message: Message, file?: MailFile): SendMailOptions {
   const { to, subject, text, html, onBehalfOf, follows } = message;
-  const from = config.MAIL_FROM ?? `notices@${new URL(config.PUBLIC_URL ?? 'http://pay.localhost').hostname}`;
+  const from = senderOf(config);
   const messageId = (id: string): string => `<${id}@${from.split('@').pop()}>`;
   const references = follows?.map(messageId);
-  const carrier = onBehalfOf && { ...onBehalfOf, name: oneLine(onBehalfOf.name) };
+  const carrier = onBehalfOf && { ...onBehalfOf, name: headerText(onBehalfOf.name) || 'A carrier' };
   return {
     messageId: messageId(mail.id),
     date: new Date(clock()),
     from: { name: carrier ? `${carrier.name} via Detention Pay` : 'Detention Pay', address: from },
     replyTo: carrier,
-    to: { name: '', address: to },
-    subject: oneLine(subject),
+    to: to.map((address) => ({ name: '', address })),
+    subject: headerText(subject),
     inReplyTo: references?.at(-1),
     references,
     text,
@@ -42,27 +45,34 @@ function mailOptions({ config, clock }: Context, mail: MailRow, message: Message
 }
 
 function smtpPost(context: Context, url: string): Post {
-  const transport = createTransport({
-    url,
-    pool: true,
-    maxConnections: SMTP_CONNECTIONS,
-    // Our own retry checks the claim first; the pool's would not.
-    maxRequeues: 0,
-    connectionTimeout: 20 * SECOND_MS,
-    socketTimeout: 60 * SECOND_MS,
-  });
+  const { config, log } = context;
+  const transport = createTransport(smtpOptions(url));
+  const from = config.BOUNCE_ADDRESS ?? senderOf(config);
+
+  async function handOver(mail: MailRow, to: string[], options: SendMailOptions): Promise<MailOutcome> {
+    try {
+      const headers = { [REPORT_HEADER]: mail.token };
+      const { rejectedErrors = [] } = await transport.sendMail({ ...options, headers, envelope: { from, to } });
+      const refused = rejectedErrors.map((error) => ({ address: error.recipient ?? '', reason: refusalReason(error) }));
+      return { undelivered: false, refused };
+    } catch (thrown) {
+      const error = thrown as NodemailerError;
+      if (!(error.rejectedErrors ?? [error]).every(isRefusedForGood)) throw error;
+      return { failure: refusalReason(error) };
+    }
+  }
+
   return {
     async send(mail, message, file) {
-      try {
-        // With one recipient, a refused address rejects the whole send.
-        await transport.sendMail(mailOptions(context, mail, message, file));
-        return { undelivered: false };
-      } catch (error) {
-        const { code, responseCode = 0, response = '' } = error as NodemailerError;
-        // A refused login is the operator's to mend, and no reason to fail a driver's notice.
-        if (responseCode < 500 || (code !== 'EENVELOPE' && code !== 'EMESSAGE')) throw error;
-        return { failure: `The mail server refused it: ${oneLine(response).slice(0, 200)}` };
+      const { to, copyTo } = message;
+      const options = mailOptions(context, mail, message, file);
+      const outcome = await handOver(mail, to, options);
+      if (copyTo && !to.includes(copyTo) && !('failure' in outcome)) {
+        await transport
+          .sendMail({ ...options, envelope: { from, to: copyTo } })
+          .catch((error: unknown) => log.warn({ err: error, mail: mail.id }, "the driver's copy was not sent"));
       }
+      return outcome;
     },
     close: () => transport.close(),
   };

@@ -1,3 +1,5 @@
+import type { Context } from '../context';
+import type { MailTopic } from '../db/tables/mail';
 import type { AccountWrite } from '../rows/write-account';
 
 export interface MailFile {
@@ -6,7 +8,9 @@ export interface MailFile {
 }
 
 export interface Message {
-  to: string;
+  to: string[];
+  /** The driver's copy. It leaves only once a recipient has taken the mail, and is no part of the outcome. */
+  copyTo?: string;
   subject: string;
   text: string;
   html?: string;
@@ -14,14 +18,28 @@ export interface Message {
   onBehalfOf?: { name: string; address: string };
   /** The ids of the earlier mails in the thread, oldest first. */
   follows?: string[];
+  /** Goes only to people who already have the claim, so it is neither held nor counted. */
+  continuesThread?: boolean;
   loadAttachment?(): Promise<MailFile>;
 }
 
-export type MailOutcome = { undelivered: boolean } | { failure: string };
+export interface Rejection {
+  address: string;
+  reason: string;
+}
 
-/** Both run under the account's lock. */
+/** A failure reached nobody. Otherwise the mail was handed over for every address but the refused ones. */
+export type MailOutcome = { undelivered: boolean; refused?: Rejection[] } | { failure: string };
+
+/** All run under the account's lock. */
 export interface Correspondent {
   /** Null when the message is no longer wanted. */
   compose(write: AccountWrite): Promise<Message | { notBeforeMs: number } | null>;
+  /** The message waits for something that the driver must do. Null when it waits no longer. */
+  held?(write: AccountWrite, reason: string | null): Promise<void>;
   record?(write: AccountWrite, outcome: MailOutcome): Promise<void>;
+  /** The mail came back from one of its addresses, up to a month after it was recorded as handed over. */
+  bounced?(write: AccountWrite, rejection: Rejection): Promise<void>;
 }
+
+export type CorrespondentFinder = (context: Context, topic: MailTopic) => Correspondent;

@@ -5,7 +5,7 @@ import { toRecord } from '../rows/models';
 import { findWritable, putRow } from '../rows/ownership';
 import { mergeSent, type Sent } from '../rows/sent';
 import { writeAccount } from '../rows/write-account';
-import { recountScores } from '../scores/recount';
+import { recountBroker } from '../scores/recount';
 import { deleteTarget } from './rated-target';
 import { addDeleteRoute, addSaveRoute } from './record-routes';
 
@@ -32,7 +32,7 @@ export function registerBrokerRoutes(app: App, context: Context): void {
       const broker = stored ? mergeSent(stored, sent, RECORD_TYPES.broker.editable, context.clock()) : sent.record;
       if (broker !== stored) {
         await putRow(write, 'broker', broker);
-        if (stored) await recountScores(write.tx, write.user.id, [broker.id]);
+        if (stored) await recountBroker(write.tx, write.user.id, broker.id);
       }
       return toRecord('broker', broker);
     }),

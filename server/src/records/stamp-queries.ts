@@ -1,7 +1,7 @@
 import { stopState, type Stamp, type StopState } from '@detention/core';
 import { and, eq, exists, getTableColumns, ne, sql } from 'drizzle-orm';
 import { sessions } from '../db/tables/auth';
-import { stamps, stops, tombstones } from '../db/tables/records';
+import { ratings, stamps, stops, tombstones } from '../db/tables/records';
 import { users } from '../db/tables/users';
 import type { Db } from '../db/types';
 import { deleted, signedOut } from '../http/errors';
@@ -18,6 +18,8 @@ export interface StampedStop {
   state: StopState;
   cancelledWith: string[] | null;
   stamps: Stamp[];
+  /** A change of state then changes the scores. */
+  isRated: boolean;
 }
 
 /** Reads in one statement all that admitting a stamp needs. Refuses an ended session, a missing stop, a deleted stamp. */
@@ -32,6 +34,10 @@ export function prepareStampedStop(db: Db): (caller: Caller, stamp: Stamp) => Pr
         eq(tombstones.type, 'stamp'),
       ),
     );
+  const rating = db
+    .select({ id: ratings.id })
+    .from(ratings)
+    .where(eq(ratings.stopId, placeholder('stopId')));
   const query = db
     .select({
       seenRevision: users.revision,
@@ -39,6 +45,7 @@ export function prepareStampedStop(db: Db): (caller: Caller, stamp: Stamp) => Pr
       cancelledWith: stops.cancelledWith,
       stamp: stamps,
       isStampDeleted: exists(tombstone),
+      isRated: exists(rating).mapWith(Boolean),
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.ownerId))
@@ -50,7 +57,7 @@ export function prepareStampedStop(db: Db): (caller: Caller, stamp: Stamp) => Pr
   return async ({ userId: ownerId, sessionId }, { id, stopId }) => {
     const rows = await query.execute({ ownerId, sessionId, id, stopId });
     if (!rows[0]) throw signedOut();
-    const { seenRevision, state, cancelledWith, isStampDeleted } = rows[0];
+    const { seenRevision, state, cancelledWith, isStampDeleted, isRated } = rows[0];
     if (!state) throw await missingStop(db, ownerId, stopId);
     if (isStampDeleted) throw deleted('stamp');
     return {
@@ -58,6 +65,7 @@ export function prepareStampedStop(db: Db): (caller: Caller, stamp: Stamp) => Pr
       seenRevision,
       state,
       cancelledWith,
+      isRated,
       stamps: rows.flatMap(({ stamp }) => (stamp ? [toRecord('stamp', stamp)] : [])),
     };
   };

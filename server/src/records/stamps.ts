@@ -8,6 +8,7 @@ import type { App } from '../http/types';
 import { deleteRow, findRow, putRow, requireStop } from '../rows/ownership';
 import { hasVersions, type Sent } from '../rows/sent';
 import { writeAccount, type AccountWrite } from '../rows/write-account';
+import { recountRatingsOf } from '../scores/recount';
 import { addDeleteRoute, addSaveRoute } from './record-routes';
 import { prepareStampedStop, prepareStampInsert, type StampedStop } from './stamp-queries';
 
@@ -30,7 +31,7 @@ export function registerStampRoutes(app: App, context: Context): void {
     const stop = await readStampedStop(caller, record);
     const { stamp, changed, isNew } = admit(stop, sent);
     if (changed.length === 0) return stamp;
-    if (isNew && (await insertStamp(stop, stamp))) return stamp;
+    if (isNew && !stop.isRated && (await insertStamp(stop, stamp))) return stamp;
 
     return writeAccount(db, caller.userId, async (write) => {
       const admitted = admit(await prepareStampedStop(write.tx)(caller, record), sent);
@@ -59,5 +60,7 @@ function plainEdit(stored: Stamp, { kind, at, edits, confirmedFar }: Stamp, nowM
 async function followStamps({ tx, user, revision }: AccountWrite, stopId: string): Promise<void> {
   const stop = await requireStop(tx, user.id, stopId);
   const state = stopState(stop, await tx.select().from(stamps).where(eq(stamps.stopId, stopId)));
-  if (state !== stop.state) await tx.update(stops).set({ state, revision }).where(eq(stops.id, stopId));
+  if (state === stop.state) return;
+  await tx.update(stops).set({ state, revision }).where(eq(stops.id, stopId));
+  await recountRatingsOf(tx, user.id, stopId);
 }

@@ -54,7 +54,10 @@ export function registerStopRoutes(app: App, context: Context): void {
 
       const stop = await checkTargets(write, { ...merged, state: stopState(merged, stamped) }, nowMs);
       await putRow(write, 'stop', stop);
-      if (stored && (stored.brokerId !== stop.brokerId || stored.facilityId !== stop.facilityId)) {
+      if (
+        stored &&
+        (stored.brokerId !== stop.brokerId || stored.facilityId !== stop.facilityId || stored.state !== stop.state)
+      ) {
         await recountScores(tx, user.id, [stored.brokerId, stored.facilityId, stop.brokerId, stop.facilityId]);
       }
       return toRecord('stop', stop);

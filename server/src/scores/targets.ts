@@ -1,4 +1,12 @@
-import { brokerPool, facilityPool, searchWords, US_STATES, type ScorePool, type TargetType } from '@detention/core';
+import {
+  brokerPool,
+  contactKey,
+  facilityPool,
+  searchWords,
+  US_STATES,
+  type ScorePool,
+  type TargetType,
+} from '@detention/core';
 import { and, eq, inArray, or, type SQLWrapper } from 'drizzle-orm';
 import publicMailDomains from 'email-providers/all.json' with { type: 'json' };
 import { v5 as uuidFromName } from 'uuid';
@@ -14,19 +22,23 @@ export interface Target {
   targetType: TargetType;
   targetId: string;
   publicTargetId: string | null;
-  poolId: string;
+  homeId: string;
+  contactId: string | null;
+  isCompanyContact: boolean;
   name: string;
   detail: string | null;
 }
 
-function toTarget(
-  targetType: TargetType,
-  targetId: string,
-  { key, name, detail }: ScorePool,
-  isPublic = false,
-): Target {
-  const poolId = uuidFromName(key, POOL_NAMESPACE);
-  return { targetType, targetId, publicTargetId: isPublic ? targetId : null, poolId, name, detail };
+type Contact = Pick<Target, 'contactId' | 'isCompanyContact'>;
+
+export function contactOf(email: string): Contact {
+  const key = contactKey(email, PUBLIC_MAIL_DOMAINS);
+  return { contactId: uuidFromName(key, POOL_NAMESPACE), isCompanyContact: key.startsWith('domain:') };
+}
+
+function toTarget(targetType: TargetType, targetId: string, { key, name, detail }: ScorePool): Target {
+  const homeId = uuidFromName(key, POOL_NAMESPACE);
+  return { targetType, targetId, publicTargetId: null, homeId, name, detail, contactId: null, isCompanyContact: false };
 }
 
 /** Those of the ids that this account may see. */
@@ -48,8 +60,14 @@ export async function loadTargets(
         .where(and(or(eq(facilities.ownerId, ownerId), isPreloaded), inArray(facilities.id, ids.facility)))
     : [];
   return [
-    ...brokerRows.map((row) => toTarget('broker', row.id, brokerPool(row, PUBLIC_MAIL_DOMAINS))),
-    ...facilityRows.map((row) => toTarget('facility', row.id, facilityPool(row), row.ownerId === null)),
+    ...brokerRows.map((row) => ({
+      ...toTarget('broker', row.id, brokerPool(row, PUBLIC_MAIL_DOMAINS)),
+      ...contactOf(row.email),
+    })),
+    ...facilityRows.map((row) => ({
+      ...toTarget('facility', row.id, facilityPool(row)),
+      publicTargetId: row.ownerId === null ? row.id : null,
+    })),
   ];
 }
 

@@ -36,11 +36,12 @@ it('leaves no trace in any table or file, and nothing of another account changed
   expect((await driver.delete('/me')).status).toBe(204);
   const after = await everything();
   expect(after.join()).not.toMatch(new RegExp(`${driver.id}|${driver.email}`));
-  // Left are the proof of the deletion, under a hash, and until its hour is over the count of reset requests.
+  // Left are the proof of the deletion, under a hash, and for a day the counts of codes and of mail.
   const proof = after.filter((line) => line.startsWith('deleted_accounts '));
   expect(proof).toHaveLength(1);
-  const left = [...before, ...proof].sort();
-  expect(after.filter((line) => !line.startsWith('attempts ')).sort()).toEqual(left);
+  const isCount = (line: string) => /^(attempts|mail_counts) /.test(line);
+  const left = [...before, ...proof].filter((line) => !isCount(line)).sort();
+  expect(after.filter((line) => !isCount(line)).sort()).toEqual(left);
   server.clock.advance(DAY_MS);
   await server.runJobs();
   expect((await everything()).sort()).toEqual(left);

@@ -60,11 +60,14 @@ it('gives up a code after five wrong guesses, also made at once', async () => {
   expect((await reset(driver, code)).status).toBe(400);
 });
 
-it('mails five codes an hour, and the last stays good', async () => {
+it('mails five codes an hour, says so at the sixth, and the last stays good', async () => {
   const driver = await server.signUp();
   const codes = [];
-  for (let ask = 0; ask < 6; ask++) codes.push(await askForCode(driver));
-  expect(codes[5]).toBeUndefined();
+  for (let ask = 0; ask < 5; ask++) codes.push(await askForCode(driver));
+  expect(await server.request('POST', '/auth/forgot', { email: driver.email })).toMatchObject({
+    status: 429,
+    body: { message: expect.stringContaining('No new code was sent') },
+  });
   expect((await reset(driver, codes[4])).status).toBe(200);
 });
 

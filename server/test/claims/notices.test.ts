@@ -1,13 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@detention/core';
 import { describe, expect, it } from 'vitest';
-import { correspondentFor } from '../../src/background';
+import { backgroundJobs } from '../../src/background';
 import { mails } from '../../src/db/tables/mail';
-import { mailJobs } from '../../src/mail/jobs';
 import { pdfPages, smtpError, type Received } from '../mail/inbox';
 import { okBody, uploadFile } from '../support';
 import { day, DAY_0, openOffice } from './office';
 
 const office = openOffice();
+const anotherWorker = () => backgroundJobs(office.server.context);
 const daysOf = (mail: Received[]) => mail.map(({ date }) => (date!.getTime() - DAY_0) / DAY_MS);
 const refuseWith = (code: number, text: string) => {
   office.inbox.hooks.onRecipient = () => Promise.reject(smtpError(code, text));
@@ -198,21 +198,21 @@ describe('one email', () => {
   it('goes out when two workers run', async () => {
     const cases = await Promise.all(Array.from({ length: 10 }, () => office.aCase()));
     for (const { send } of cases) okBody(await send());
-    const [rival] = mailJobs(office.server.context, correspondentFor);
-    await Promise.all([office.server.runJobs(), rival.run(new AbortController().signal)]);
-    await rival.close?.();
+    const rival = anotherWorker();
+    await Promise.all([office.server.runJobs(), rival.runOnce()]);
+    await rival.stop();
     expect(cases.map(({ mail }) => mail().length)).toEqual(cases.map(() => 1));
   });
 
   it('is repeated with the same Message-ID when its worker dies after SMTP took it, and counts once', async () => {
     const { send, mail, claim } = await office.aCase();
     okBody(await send());
-    const [doomed] = mailJobs(office.server.context, correspondentFor);
+    const doomed = anotherWorker();
     let acknowledge = () => {};
     const taken = new Promise<void>((resolve) => {
       office.inbox.hooks.onMessage = () => new Promise<void>((done) => ((acknowledge = done), resolve()));
     });
-    const stuck = doomed.run(new AbortController().signal);
+    const stuck = doomed.runOnce();
     await taken;
     office.inbox.hooks.onMessage = () => undefined;
     await office.server.runJobs();
@@ -221,7 +221,7 @@ describe('one email', () => {
     office.server.clock.advance(5 * MINUTE_MS);
     await office.server.runJobs();
     acknowledge();
-    await stuck.finally(doomed.close);
+    await stuck.finally(doomed.stop);
     expect(mail().map(({ messageId }) => messageId)).toEqual([mail()[0].messageId, mail()[0].messageId]);
     expect((await claim()).noticesSent).toBe(1);
   });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, type Claim, type StopDetail } from '@detention/core';
 import { aDetail, chicago } from '@detention/core/testing';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { mails } from '../../src/db/tables/mail';
+import { mailCounts, mails } from '../../src/db/tables/mail';
 import { startInbox, type Inbox } from '../mail/inbox';
 import { okBody, saveStop, startTestServer, type TestServer } from '../support';
 
@@ -52,6 +52,7 @@ export function openOffice() {
     office.server.clock.set(DAY_0);
     office.inbox.hooks.onRecipient = office.inbox.hooks.onMessage = () => undefined;
     await office.server.db.delete(mails);
+    await office.server.db.delete(mailCounts);
   });
   afterAll(async () => {
     await office.server.close();

@@ -14,11 +14,12 @@ import { noticeMailId } from '../../src/claims/save-claim';
 import { claims, sentInvoices } from '../../src/db/tables/claims';
 import { openPostgres } from '../../src/db/postgres';
 import type { Db } from '../../src/db/types';
-import { SMTP_CONNECTIONS } from '../../src/mail/post';
+import { SMTP_CONNECTIONS } from '../../src/mail/smtp';
 import { mails } from '../../src/db/tables/mail';
 import { stops } from '../../src/db/tables/records';
 import { stopFolder } from '../../src/storage/keys';
 import { okBody, saveStop, signUpAt } from '../support';
+import { skipConfirmation } from '../support/confirmation';
 import { postgresRig, startInstance } from './rig';
 
 const CLAIMS_PER_ACCOUNT = 50;
@@ -115,6 +116,7 @@ async function twoInstancesWithDueNotices(count: number) {
   onTestFinished(close);
 
   const driver = await signUpAt(first!.url);
+  await skipConfirmation(db, driver);
   okBody(await driver.post('/billing/receipts', { store: 'local', plan: 'yearly' }));
   const { stop } = await saveStop(driver);
   okBody(await driver.put(`/claims/${randomUUID()}`, { stopId: stop.id, to: 'ap@broker.example' }));

@@ -12,6 +12,7 @@ export const smtpError = (responseCode: number, message: string) => Object.assig
 export async function startInbox() {
   const received: Received[] = [];
   const hooks = {
+    onSender: (address: string): unknown => address,
     /** Throw an `smtpError` to refuse the address. */
     onRecipient: (address: string): unknown => address,
     /** Awaited after the message is kept and before it is acknowledged. */
@@ -21,6 +22,9 @@ export async function startInbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onMailFrom({ address }, _session, done) {
+      (async () => hooks.onSender(address))().then(() => done(), done);
+    },
     onRcptTo({ address }, _session, done) {
       (async () => hooks.onRecipient(address))().then(() => done(), done);
     },
@@ -48,6 +52,8 @@ export async function startInbox() {
 }
 
 export type Inbox = Awaited<ReturnType<typeof startInbox>>;
+
+export const codeIn = (mail: Received[]) => /code is (\d{8})/.exec(mail.at(-1)?.text ?? '')?.[1];
 
 /** The text of each page, on one line. */
 export async function pdfPages(pdf: Buffer) {

@@ -4,15 +4,21 @@ import { aBroker, aDetail, aFacility, chicago } from '@detention/core/testing';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import starter from '../../src/directory/starter/pinned.json';
 import { scorePools } from '../../src/db/tables/scores';
+import { codeIn, startInbox, type Inbox } from '../mail/inbox';
 import { okBody, saveStop, startTestServer, type TestDriver, type TestServer } from '../support';
 
 let server: TestServer;
+let inbox: Inbox;
 let reader: TestDriver;
 beforeAll(async () => {
-  server = await startTestServer({ now: chicago('18:00') });
+  inbox = await startInbox();
+  server = await startTestServer({ now: chicago('18:00'), settings: { SMTP_URL: inbox.url } });
   reader = await aPro();
 });
-afterAll(() => server.close());
+afterAll(async () => {
+  await server.close();
+  await inbox.close();
+});
 
 async function aPro() {
   const driver = await server.signUp();
@@ -30,9 +36,9 @@ async function rate(driver: TestDriver, { stop }: StopDetail, stars: number, tar
   return id;
 }
 
-async function claim(driver: TestDriver, { stop }: StopDetail, fields: object = {}) {
+async function claim(driver: TestDriver, { stop, broker }: StopDetail, fields: object = {}) {
   const path = `/claims/${randomUUID()}`;
-  okBody(await driver.put(path, { stopId: stop.id, to: 'ap@broker.example', ...fields }));
+  okBody(await driver.put(path, { stopId: stop.id, to: broker!.email, ...fields }));
   await server.runJobs();
   return { pay: async () => okBody(await driver.put(path, { status: 'paid', paidCents: 22500 })) };
 }
@@ -59,6 +65,7 @@ describe('scores', () => {
         detail: 'MC 700100',
         avgStars: 3.5,
         ratingCount: 2,
+        raterCount: 2,
         claimsSent: 0,
         claimsPaid: 0,
         payPct: null,
@@ -137,6 +144,67 @@ describe('scores', () => {
     expect(await scores('q=elm')).toMatchObject([{ name: 'Elm 3', avgStars: 4, ratingCount: 1 }]);
     await leave(drivers[3]);
     expect(await server.db.select().from(scorePools).orderBy(scorePools.id)).toEqual(before);
+  });
+
+  it('count a rating only while its stop is departed', async () => {
+    const driver = await aPro();
+    const broker = aBroker({ name: 'Ginkgo', email: 'ap@ginkgo.example' });
+    const { stamps, ...rest } = aDetail(undefined, { brokerId: broker.id });
+    const [detail, departed] = [
+      await saveStop(driver, { ...rest, broker, stamps: stamps.slice(0, -1) }),
+      stamps.at(-1)!,
+    ];
+    await rate(driver, detail, 1);
+    expect(await scores('q=ginkgo')).toEqual([]);
+    okBody(await driver.post('/stamps', departed));
+    expect(await scores('q=ginkgo')).toMatchObject([{ avgStars: 1 }]);
+    okBody(await driver.delete(`/stamps/${departed.id}`));
+    expect(await scores('q=ginkgo')).toEqual([]);
+  });
+
+  it('count each driver as one voice, and for others only once confirmed', async () => {
+    const [known, newcomer] = [await aPro(), await server.signUpUnconfirmed()];
+    const hazel = () => aBroker({ name: 'Hazel', email: 'ap@hazel.example' });
+    await rate(known, await visit(known, hazel()), 5);
+    const broker = hazel();
+    for (const each of [broker, broker, hazel()]) await rate(newcomer, await visit(newcomer, each), 1);
+    expect(await scores('q=hazel')).toMatchObject([{ avgStars: 5, ratingCount: 1 }]);
+    const both = { avgStars: 3, ratingCount: 4, raterCount: 2 };
+    expect(await scores(`targetId=${broker.id}`, newcomer)).toMatchObject([both]);
+    await server.runJobs();
+    okBody(await newcomer.post('/me/email/confirm', { code: codeIn(inbox.mailTo(newcomer.email)) }));
+    expect(await scores('q=hazel')).toMatchObject([both]);
+    expect(await scores(`targetId=${broker.id}`, newcomer)).toMatchObject([both]);
+  });
+
+  it('count a claim only for the broker that it went to', async () => {
+    const driver = await aPro();
+    const broker = aBroker({ name: 'Ivy', email: 'ap@ivy.example' });
+    const facility = aFacility({ name: 'Ivy Dock' });
+    const claimsSent = async () => (await scores('scope=own', driver)).map((score) => score.claimsSent);
+    for (const to of [driver.email, 'ap@elsewhere.example', 'pat@ivy.example']) {
+      await claim(driver, await visit(driver, broker, facility), { to });
+    }
+    expect(await claimsSent()).toEqual([1, 1]);
+    okBody(await driver.post('/brokers', { ...broker, email: driver.email }));
+    expect(await claimsSent()).toEqual([0, 0]);
+  });
+
+  it('pool a broker with no MC number where the domain agrees, under the name that most drivers use', async () => {
+    const [blank, numbered, third, unrated] = await Promise.all([1, 2, 3, 4].map(aPro));
+    const juniper = (name: string, mcNumber: string | null) =>
+      aBroker({ name, email: `${name.length}@juniper.example`, mcNumber });
+    await rate(blank, await visit(blank, juniper('juniper - pat', null)), 1);
+    const unratedBroker = juniper('Juniper', '700300');
+    await visit(unrated, unratedBroker);
+    expect(await scores(`targetId=${unratedBroker.id}`, unrated)).toMatchObject([{ avgStars: 1 }]);
+
+    await rate(numbered, await visit(numbered, juniper('Juniper Freight', '700300')), 3);
+    await rate(third, await visit(third, juniper('Juniper Freight', null)), 5);
+    expect(await scores('q=juniper')).toMatchObject([{ name: 'Juniper Freight', detail: 'MC 700300', avgStars: 3 }]);
+    expect(await scores('scope=own&targetType=broker', blank)).toMatchObject([{ ratingCount: 3 }]);
+    okBody(await numbered.delete('/me'));
+    expect(await scores('q=juniper')).toMatchObject([{ detail: null, ratingCount: 2 }]);
   });
 
   it('show a free driver only where they have a departed stop', async () => {

@@ -17,6 +17,7 @@ import { openContext } from '../../src/context';
 import { preloadDirectory } from '../../src/directory/preload';
 import { createLog } from '../../src/log';
 import { call, signUpAt } from './client';
+import { skipConfirmation } from './confirmation';
 import { openTestDatabase } from './database';
 import { withFaults, type FaultPicker } from './faults';
 import { loadSnapshot, takeSnapshot, upgradeFrom, type Snapshot } from './snapshot';
@@ -117,7 +118,13 @@ export async function startTestServer(options: TestServerOptions = {}) {
     backUp: () => whileStopped(() => jobs.runOnce().then(() => takeSnapshot(context.db, dataDir))),
     restore: (backup: Snapshot) => whileStopped(() => loadSnapshot(context.db, dataDir, backup)),
     runJobs: jobs.runOnce,
-    signUp: (email?: string) => signUpAt(url, email),
+    /** As if the driver had typed in the code, where the server mails one. */
+    async signUp(email?: string) {
+      const driver = await signUpAt(url, email);
+      if (config.SMTP_URL) await skipConfirmation(context.db, driver);
+      return driver;
+    },
+    signUpUnconfirmed: (email?: string) => signUpAt(url, email),
     /** A request with no account. */
     request: (method: string, path: string, body?: unknown, headers?: Record<string, string>) =>
       call(url + path, method, body, headers),

@@ -15,14 +15,17 @@ export const sessions = pgTable(
   (table) => [index().on(table.ownerId)],
 );
 
-export const passwordResets = pgTable('password_resets', {
+const codeColumns = {
   ownerId: uuid()
     .primaryKey()
     .references(() => users.id, { onDelete: 'cascade' }),
   codeHash: text().notNull(),
   expiresAt: instant().notNull(),
   guesses: integer().notNull(),
-});
+};
+
+export const passwordResets = pgTable('password_resets', codeColumns);
+export const emailCodes = pgTable('email_codes', codeColumns);
 
 /** In the database so that every instance counts together. The key is a keyed hash, never an email or address. */
 export const attempts = pgTable('attempts', {

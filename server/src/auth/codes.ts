@@ -1,0 +1,90 @@
+import { randomInt } from 'node:crypto';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant, type Problem } from '@detention/core';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { emailCodes, passwordResets } from '../db/tables/auth';
+import { tooManyRequests } from '../http/errors';
+import { mailboxOf } from '../mail/mailbox';
+import { queueMail } from '../mail/queue';
+import type { AccountWrite } from '../rows/write-account';
+import { createAttemptCounter } from './attempts';
+import type { Tokens } from './tokens';
+
+const GUESSES_PER_CODE = 5;
+const CODE_LIMITS = [
+  { most: 5, withinMs: HOUR_MS, span: 'an hour' },
+  { most: 20, withinMs: DAY_MS, span: 'a day' },
+];
+
+const CODE_KINDS = {
+  'reset code': {
+    table: passwordResets,
+    lifeMs: 30 * MINUTE_MS,
+    life: '30 minutes',
+    subject: 'Reset your Detention Pay password',
+  },
+  // A driver may sign up at a dock with one bar, and read the mail at night.
+  'email code': { table: emailCodes, lifeMs: DAY_MS, life: 'a day', subject: 'Confirm your email for Detention Pay' },
+};
+
+export const WRONG_CODE: Problem = {
+  code: 'wrong_code',
+  field: 'code',
+  message: 'That code is wrong or has expired. Check the newest email, or ask for a new code.',
+};
+
+export interface MailedCodes {
+  /** Counts a code against an address or an account's id, and throws past the limit. Call it outside a transaction. */
+  admit(who: string): Promise<void>;
+  /** Replaces any earlier code. `purpose` ends the sentence "Type it into Detention Pay within … to". */
+  mail(write: AccountWrite, to: string, purpose: string): Promise<void>;
+  /** A wrong guess is counted, so commit it. */
+  spend(write: AccountWrite, code: string): Promise<boolean>;
+}
+
+/** Whatever changes the address that a code went to has to void the code. */
+export async function voidCode({ tx, user }: AccountWrite, kind: keyof typeof CODE_KINDS): Promise<void> {
+  const { table } = CODE_KINDS[kind];
+  await tx.delete(table).where(eq(table.ownerId, user.id));
+}
+
+export function createCodes(context: Context, tokens: Tokens, kind: keyof typeof CODE_KINDS): MailedCodes {
+  const { clock } = context;
+  const { table, lifeMs, life, subject } = CODE_KINDS[kind];
+  const counter = createAttemptCounter(context, tokens);
+  return {
+    async admit(who) {
+      for (const { span, ...limit } of CODE_LIMITS) {
+        if (await counter.admit({ ...limit, subject: `${kind}s ${span} for ${mailboxOf(who)}` })) continue;
+        throw tooManyRequests(
+          `No new code was sent: the limit is ${limit.most} ${span}. Use the newest one, or try later.`,
+        );
+      }
+    },
+
+    async mail({ tx, user }, to, purpose) {
+      const code = String(randomInt(1e8)).padStart(8, '0');
+      const fresh = { codeHash: tokens.derive(kind, code), expiresAt: toInstant(clock() + lifeMs), guesses: 0 };
+      await tx
+        .insert(table)
+        .values({ ownerId: user.id, ...fresh })
+        .onConflictDoUpdate({ target: table.ownerId, set: fresh });
+      const text =
+        `Your code is ${code}\n\nType it into Detention Pay within ${life} to ${purpose}\n\n` +
+        'If you did not ask for it, do nothing, and give it to nobody.\n';
+      await queueMail(context, tx, { ownerId: user.id, to, subject, text });
+    },
+
+    async spend(write, code) {
+      const isLive = and(lt(table.guesses, GUESSES_PER_CODE), gt(table.expiresAt, toInstant(clock())));
+      const [stored] = await write.tx
+        .update(table)
+        .set({ guesses: sql`${table.guesses} + 1` })
+        .where(and(eq(table.ownerId, write.user.id), isLive))
+        .returning();
+      if (stored?.codeHash !== tokens.derive(kind, code)) return false;
+      await voidCode(write, kind);
+      return true;
+    },
+  };
+}

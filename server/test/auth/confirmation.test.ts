@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@detention/core';
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { users } from '../../src/db/tables/users';
+import { openOffice } from '../claims/office';
+import { codeIn } from '../mail/inbox';
+import { okBody, saveStop, TEST_PASSWORD, type TestDriver } from '../support';
+
+const NEW_PASSWORD = 'copper violin tundra biscuit';
+
+const office = openOffice();
+const anAddress = () => `${randomUUID()}@driver.example`;
+const post = (path: string, body: object) => office.server.request('POST', path, body);
+const login = (email: string, password = TEST_PASSWORD) => post('/auth/login', { email, password });
+
+async function codeFor(email: string) {
+  await office.server.runJobs();
+  return codeIn(office.inbox.mailTo(email));
+}
+
+const confirm = async (driver: TestDriver, email = driver.email) =>
+  driver.post('/me/email/confirm', { code: await codeFor(email) });
+
+const changeEmail = (driver: TestDriver, email: string, password = TEST_PASSWORD) =>
+  driver.put('/me/email', { email, password });
+
+async function reset(email: string, fields: object = {}) {
+  okBody(await post('/auth/forgot', { email }));
+  return okBody(await post('/auth/reset', { email, code: await codeFor(email), password: NEW_PASSWORD, ...fields }));
+}
+
+/** As the upgrade leaves an account that was made before there were codes. */
+async function makeReleased({ id }: TestDriver) {
+  await office.server.db.update(users).set({ emailStatus: 'unasked', wasAskedAtSignUp: false }).where(eq(users.id, id));
+  await office.server.runJobs();
+}
+
+describe('confirming', () => {
+  it('holds mail to others until the code is typed, and blocks nothing else', async () => {
+    const driver = await office.server.signUpUnconfirmed();
+    expect(driver.session.user.emailStatus).toBe('unconfirmed');
+    await office.server.grantPro(driver);
+    const [{ stop }, to] = [await saveStop(driver), anAddress()];
+    okBody(await driver.post('/advance-notices', { id: randomUUID(), stopId: stop.id, to }));
+    okBody(await driver.put(`/claims/${randomUUID()}`, { stopId: stop.id, to }));
+    await office.runOn(0.5);
+    expect(office.inbox.mailTo(to)).toEqual([]);
+
+    expect((await driver.post('/me/email/confirm', { code: '00000000' })).body.code).toBe('wrong_code');
+    expect(okBody(await confirm(driver)).emailStatus).toBe('confirmed');
+    await office.server.runJobs();
+    expect(office.inbox.mailTo(to)).toHaveLength(2);
+    expect((await confirm(driver)).status).toBe(200);
+  });
+
+  it('replaces a code that has expired, up to a limit that a new account does not reset', async () => {
+    const driver = await office.server.signUpUnconfirmed();
+    await office.runOn(0);
+    office.server.clock.advance(DAY_MS);
+    expect((await confirm(driver)).status).toBe(400);
+    for (let ask = 0; ask < 5; ask++) okBody(await driver.post('/me/email/code'));
+    expect((await driver.post('/me/email/code')).status).toBe(429);
+    expect((await confirm(driver)).status).toBe(200);
+
+    okBody(await driver.delete('/me'));
+    await office.server.signUpUnconfirmed(driver.email);
+    await office.server.runJobs();
+    expect(office.inbox.mailTo(driver.email)).toHaveLength(6);
+  });
+
+  it("lets a released account's open claim keep its notices, and asks it for a code", async () => {
+    const { driver, send, mail } = await office.aCase();
+    okBody(await send());
+    await office.runOn(0);
+    await makeReleased(driver);
+    await office.runOn(3);
+    expect(mail()).toHaveLength(2);
+    expect(okBody(await driver.post('/me/email/code')).emailStatus).toBe('unconfirmed');
+    expect(okBody(await confirm(driver)).emailStatus).toBe('confirmed');
+  });
+});
+
+describe('an address that was never confirmed', () => {
+  it('gives its owner an empty account, and leaves the other its records and a way to mend the typo', async () => {
+    const typist = await office.server.signUpUnconfirmed();
+    const { stop } = await saveStop(typist);
+    const owner = await reset(typist.email);
+    expect(owner.user).toMatchObject({ email: typist.email, emailStatus: 'confirmed' });
+    const ownersRecords = await office.server.request('GET', '/sync?since=0', undefined, {
+      authorization: `Bearer ${owner.accessToken}`,
+    });
+    expect(ownersRecords.body.records.stop).toEqual([]);
+    expect(okBody(await login(typist.email, NEW_PASSWORD)).user.id).toBe(owner.user.id);
+
+    expect(okBody(await login(typist.email)).user).toMatchObject({ id: typist.id, emailStatus: 'lost' });
+    expect(okBody(await post('/auth/fate', { userId: typist.id })).fate).not.toBe('deleted');
+    expect((await typist.post('/me/email/code')).body.code).toBe('email_taken');
+    const email = anAddress();
+    okBody(await changeEmail(typist, email));
+    expect(okBody(await confirm(typist, email))).toMatchObject({ email, replyEmail: email, emailStatus: 'confirmed' });
+    expect(okBody(await typist.get('/sync?since=0')).records.stop).toMatchObject([{ id: stop.id }]);
+  });
+
+  it.each([
+    ['the phone that last used it', (driver: TestDriver) => ({ userId: driver.id })],
+    ['somebody who knows its password', () => ({ password: TEST_PASSWORD, startFresh: true })],
+  ])('stays with its account for %s', async (_, proofOf) => {
+    const driver = await office.server.signUpUnconfirmed();
+    expect((await reset(driver.email, proofOf(driver))).user).toMatchObject({
+      id: driver.id,
+      emailStatus: 'confirmed',
+    });
+  });
+
+  it('stays with a released account on a reset, unless it is claimed', async () => {
+    const [forgetful, squatter] = [await office.server.signUp(), await office.server.signUp()];
+    await Promise.all([forgetful, squatter].map(makeReleased));
+    expect((await reset(forgetful.email)).user.id).toBe(forgetful.id);
+    expect((await reset(squatter.email, { startFresh: true })).user.id).not.toBe(squatter.id);
+    expect((await reset(forgetful.email, { startFresh: true })).user.id).toBe(forgetful.id);
+  });
+
+  it('can be taken by changing to it', async () => {
+    const [squatter, owner] = [await office.server.signUpUnconfirmed(), await office.server.signUp()];
+    okBody(await changeEmail(owner, squatter.email));
+    expect(okBody(await confirm(owner, squatter.email)).email).toBe(squatter.email);
+    expect(okBody(await squatter.get('/me')).emailStatus).toBe('lost');
+  });
+});
+
+describe('changing the email', () => {
+  it('needs the password and the new address’s code, and tells the old address', async () => {
+    const [driver, other, email] = [await office.server.signUp(), await office.server.signUp(), anAddress()];
+    okBody(await driver.put('/me', { replyEmail: 'office@carrier.example' }));
+    expect(await changeEmail(driver, email, 'a guess')).toMatchObject({ status: 403, body: { field: 'password' } });
+    expect((await changeEmail(driver, other.email)).status).toBe(409);
+    expect(okBody(await changeEmail(driver, email))).toMatchObject({ email: driver.email, pendingEmail: email });
+    okBody(await post('/auth/forgot', { email: driver.email }));
+    const resetCode = await codeFor(driver.email);
+
+    expect(okBody(await confirm(driver, email))).toMatchObject({ email, replyEmail: 'office@carrier.example' });
+    expect([(await login(email)).status, (await login(driver.email)).status]).toEqual([200, 401]);
+    expect((await post('/auth/reset', { email, code: resetCode, password: NEW_PASSWORD })).status).toBe(400);
+    await office.server.runJobs();
+    expect(office.inbox.mailTo(driver.email).at(-1)?.text).toContain(email);
+  });
+
+  it("never confirms one address with another's code", async () => {
+    const [driver, own, strangers] = [await office.server.signUpUnconfirmed(), anAddress(), anAddress()];
+    okBody(await changeEmail(driver, own));
+    okBody(await changeEmail(driver, strangers));
+    expect((await confirm(driver, own)).status).toBe(400);
+    expect((await confirm(driver)).status).toBe(400);
+  });
+
+  it('is called off by naming the present address', async () => {
+    const [driver, email] = [await office.server.signUp(), anAddress()];
+    okBody(await changeEmail(driver, email));
+    okBody(await changeEmail(driver, driver.email));
+    expect(okBody(await confirm(driver, email))).toMatchObject({ email: driver.email, pendingEmail: null });
+  });
+});
