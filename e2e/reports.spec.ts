@@ -32,7 +32,8 @@ test('a free driver reads and exports the weekly and tax reports with no signal'
   await expect(app.testId('Billed')).toHaveText('$675.00');
   await app.setSignal(false);
   await page.reload();
-  await app.sees('Nov 16 – Jan 10, 2027');
+  await app.sees('Nov 16, 2026 – Jan 10, 2027');
+  await expect(page.getByRole('row').nth(1)).toHaveText(/^Jan 4/);
   await expect(app.testId('Paid')).toHaveText('$425.50');
   await app.shot('reports-weekly');
   await expect(page.getByRole('row', { name: 'Dec 14' })).toHaveText('Dec 14$450.00$0.00');

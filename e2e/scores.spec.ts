@@ -41,6 +41,7 @@ test('a rating given with no signal reaches the driver’s own scores', async ({
   await app.shot('rating');
   await app.open('/app/scores');
   await app.sees('Scores need a signal');
+  await app.sees('You waited 5 h here');
   await app.shot('scores-offline');
   await app.setSignal(true);
   await app.sees('5.0 from 1 rating');

@@ -1,4 +1,4 @@
-import type { Facility, FacilityType } from '../models';
+import type { Broker, Facility, FacilityType } from '../models';
 import { foldText, searchWords } from '../text/words';
 import { US_STATES } from './us-states';
 
@@ -50,4 +50,8 @@ export function placeWords({ name, address, city, state, type }: Facility): stri
 export function initialsOf(name: string): string | null {
   const words = foldText(name.replace(/\(.*/, '')).split(' ');
   return words.length < 3 ? null : words.map((word) => word[0]).join('');
+}
+
+export function brokerWords({ name, email, mcNumber }: Broker): string[] {
+  return `${searchWords(`${name} ${email} ${mcNumber ?? ''}`)} ${initialsOf(name) ?? ''}`.split(' ').filter(Boolean);
 }

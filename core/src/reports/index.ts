@@ -1,3 +1,4 @@
+export * from './own-figures';
 export * from './report-csv';
 export * from './report-html';
 export * from './reports';

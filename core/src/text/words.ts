@@ -28,3 +28,8 @@ export function searchWords(text: string): string {
   const words = foldText(`${text} ${joined.join(' ')}`);
   return ` ${words.replace(/\b(saint|st|fort|ft|mount|mt)\b/g, (word) => `${word} ${ABBREVIATIONS[word] ?? SPELLED_OUT[word]}`)}`;
 }
+
+/** For a short list of one's own, where "mart" may find Walmart. Two letters are inside too many words. */
+export function hasTypedWord(words: readonly string[], typed: string): boolean {
+  return words.some((word) => (typed.length > 2 ? word.includes(typed) : word.startsWith(typed)));
+}

@@ -50,9 +50,10 @@ export function formatDayNumber(day: DayNumber): string {
   return formatDay(day * DAY_MS, 'UTC');
 }
 
-/** "Dec 28 – Jan 3, 2027" */
+/** "Jan 4 – Jan 10, 2027", or "Dec 28, 2026 – Jan 3, 2027". */
 export function formatDayRange(first: DayNumber, last: DayNumber): string {
-  return `${formatDayNumber(first)} – ${formatDate(last * DAY_MS, 'UTC')}`;
+  const start = yearOfDay(first) === yearOfDay(last) ? formatDayNumber(first) : formatDate(first * DAY_MS, 'UTC');
+  return `${start} – ${formatDate(last * DAY_MS, 'UTC')}`;
 }
 
 /** "Jan" */

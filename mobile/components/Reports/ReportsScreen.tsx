@@ -64,7 +64,7 @@ export function ReportsScreen(): ReactElement {
 function ReportPages({ ledger }: { ledger: Ledger }): ReactElement {
   const { reports } = useAccount();
   const [{ kind, step }, show] = useState({ kind: 'weekly' as ReportKind, step: 0 });
-  const { report, title, periods, periodHeading, nameOf, labelOf, hasEarlier, hasLater } = reportPage(
+  const { report, title, periods, rows, periodHeading, nameOf, labelOf, hasEarlier, hasLater } = reportPage(
     ledger,
     kind,
     step,
@@ -95,7 +95,7 @@ function ReportPages({ ledger }: { ledger: Ledger }): ReactElement {
         <Button kind="secondary" icon="share-outline" label="Export CSV" onPress={() => reports.share(report, 'csv')} />
         <Button kind="secondary" icon="share-outline" label="Export PDF" onPress={() => reports.share(report, 'pdf')} />
       </Columns>
-      <TotalsTable heading={periodHeading} periods={periods} nameOf={nameOf} />
+      <TotalsTable heading={periodHeading} periods={rows} nameOf={nameOf} />
       <Text variant="small" color="secondary" center>
         {REPORT_BASIS}
       </Text>

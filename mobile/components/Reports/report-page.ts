@@ -18,6 +18,8 @@ export interface ReportPage {
   report: Report;
   title: string;
   periods: PeriodTotals[];
+  /** In the table's order. Weeks go newest first, and a tax year as its forms do. */
+  rows: PeriodTotals[];
   periodHeading: string;
   nameOf(period: PeriodTotals): string;
   /** Short enough for a bar. */
@@ -34,6 +36,7 @@ function weeksPage({ claims, today }: Ledger, step: number): Layout {
     report,
     title: formatDayRange(report.total.firstDay, report.total.lastDay),
     periods: report.weeks,
+    rows: [...report.weeks].reverse(),
     periodHeading: 'Week of',
     nameOf: ({ firstDay }) => formatDayNumber(firstDay),
     labelOf: ({ firstDay }) => formatDayNumber(firstDay).replace(' ', '\n'),
@@ -46,6 +49,7 @@ function yearPage({ claims, today }: Ledger, step: number): Layout {
     report,
     title: `Tax year ${report.year}`,
     periods: report.months,
+    rows: report.months,
     periodHeading: 'Month',
     nameOf: ({ firstDay }) => formatMonth(firstDay),
     labelOf: ({ firstDay }) => formatMonth(firstDay).slice(0, 1),

@@ -1,16 +1,23 @@
-import { SCORE_TITLES, type TargetType } from '@detention/core';
+import { SCORE_TITLES } from '@detention/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { usePaywall } from '@/components/Paywall/usePaywall';
 import { Button } from '@/components/ui/Button';
-import { Wrap } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { needsPro } from '@/stores/directory/scores';
+import { OwnFigure, type Target } from './OwnFigure';
 import { ScoreTags } from './ScoreTags';
 import { useScores } from './useScores';
 
+export function ScoreLine(target: Target): ReactElement {
+  return (
+    <>
+      <OwnFigure {...target} />
+      <SharedScore {...target} />
+    </>
+  );
+}
+
 /** Shows nothing while there is no answer, since planning never waits for a signal. */
-export function ScoreLine({ targetType, targetId }: { targetType: TargetType; targetId: string }): ReactElement | null {
+function SharedScore({ targetType, targetId }: Target): ReactElement | null {
   const gate = usePaywall();
   const { data: [score] = [], error, refetch } = useScores({ targetType, targetId });
   const title = SCORE_TITLES[targetType];
@@ -24,15 +31,5 @@ export function ScoreLine({ targetType, targetId }: { targetType: TargetType; ta
       />
     );
   }
-  if (!score) return null;
-  return (
-    <View testID={title}>
-      <Wrap>
-        <Text variant="smallStrong" color="secondary">
-          {title}
-        </Text>
-        <ScoreTags score={score} />
-      </Wrap>
-    </View>
-  );
+  return score ? <ScoreTags score={score} /> : null;
 }

@@ -1,46 +1,31 @@
-import { SCORE_TITLES, type Score } from '@detention/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { usePaywall } from '@/components/Paywall/usePaywall';
 import { ProfileButton } from '@/components/shared/ProfileButton';
-import { joinWords } from '@/components/shared/stop-words';
 import { Banner } from '@/components/ui/Banner';
 import { Card, ListCard } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row, Wrap } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { TextField } from '@/components/ui/TextField';
 import { messageOf, NoAnswer } from '@/stores/errors';
 import { useEntitlement } from '@/stores/hooks';
+import { OwnFigure } from './OwnFigure';
 import { ScoreTags } from './ScoreTags';
-import { useScores } from './useScores';
-
-const TYPING_PAUSE_MS = 250;
-
-type Scope = 'own' | 'all';
-
-function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
+import { useScoreRows, type Scope, type ScoreRow } from './useScoreRows';
 
 export function ScoresScreen(): ReactElement {
   const gate = usePaywall();
   const isPro = useEntitlement().can.allScores;
   const [wantedScope, setScope] = useState<Scope>('own');
-  const [typed, setTyped] = useState('');
+  const [q, setQ] = useState('');
   const scope = isPro ? wantedScope : 'own';
-  const q = useSettled(typed.trim());
-  const { data: scores, error, refetch, fetchNextPage } = useScores({ scope, q });
+  const { rows, error, refetch, loadMore } = useScoreRows(scope, q);
   const retry = { label: 'Try again', onPress: refetch };
 
   function emptyState(): ReactElement {
-    if (scores) return <NoScores scope={scope} isSearch={q !== ''} />;
+    if (rows) return <NoScores scope={scope} isSearch={q !== ''} />;
     if (!error) return <Skeleton />;
     return error instanceof NoAnswer ? (
       <EmptyState
@@ -64,13 +49,13 @@ export function ScoresScreen(): ReactElement {
   return (
     <ListScreen
       title="Scores"
-      subtitle="From drivers’ ratings and paid claims"
+      subtitle="From your stops and drivers’ ratings"
       back={false}
       actions={<ProfileButton />}
-      items={scores ?? []}
+      items={rows ?? []}
       keyOf={({ targetType, targetId }) => targetType + targetId}
-      renderItem={(score) => <ScoreCard score={score} />}
-      onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
+      renderItem={(row) => <ScoreCard row={row} />}
+      onEndReached={loadMore}
       onRefresh={refetch}
       empty={emptyState()}
     >
@@ -88,21 +73,13 @@ export function ScoresScreen(): ReactElement {
           value={scope}
           onChange={(next) => (next === 'all' ? gate('allScores', () => setScope(next)) : setScope(next))}
         />
-        <TextField
-          label="Search scores"
-          placeholder="Name, MC number or city"
-          value={typed}
-          onChangeText={setTyped}
-          inputMode="search"
-          autoCorrect={false}
-          maxLength={100}
-        />
+        <SearchField label="Search scores" placeholder="Name, MC number or city" onSearch={setQ} />
       </Card>
-      {scores && error && (
+      {rows && error && (
         <Banner
           icon="cloud-offline-outline"
-          title="These may be out of date"
-          message={messageOf(error)}
+          title={error instanceof NoAnswer ? 'Scores need a signal' : 'Scores did not load'}
+          message={scope === 'own' ? 'Your own figures are up to date.' : 'These may be out of date.'}
           action={retry}
         />
       )}
@@ -110,17 +87,12 @@ export function ScoresScreen(): ReactElement {
   );
 }
 
-function ScoreCard({ score }: { score: Score }): ReactElement {
+function ScoreCard({ row: { targetType, targetId, name, detail, score } }: { row: ScoreRow }): ReactElement {
   return (
     <ListCard>
-      <Row
-        icon={score.targetType === 'broker' ? 'people-outline' : 'business-outline'}
-        title={score.name}
-        subtitle={joinWords(SCORE_TITLES[score.targetType], score.detail)}
-      />
-      <Wrap>
-        <ScoreTags score={score} />
-      </Wrap>
+      <Row icon={targetType === 'broker' ? 'people-outline' : 'business-outline'} title={name} subtitle={detail} />
+      <OwnFigure targetType={targetType} targetId={targetId} />
+      {score && <ScoreTags score={score} />}
     </ListCard>
   );
 }
@@ -131,6 +103,6 @@ function NoScores({ scope, isSearch }: { scope: Scope; isSearch: boolean }): Rea
       scope === 'own' ? 'Look under All rated for those you have not worked with.' : 'Nobody has rated it yet.';
     return <EmptyState icon="search-outline" title="No score matches" message={message} />;
   }
-  const message = 'Finish a stop, then rate its broker and facility on Stop Summary.';
+  const message = 'Finish a stop, and your wait at its dock shows here. Rate both on Stop Summary.';
   return <EmptyState icon="star-outline" title="No scores yet" message={message} />;
 }

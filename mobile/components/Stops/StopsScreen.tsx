@@ -1,20 +1,30 @@
-import type { ReactElement } from 'react';
+import type { StopDetail } from '@detention/core';
+import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
 import { SyncBanner, WhenRestored } from '@/components/Sync/SyncBanner';
 import { useSyncStatus } from '@/components/Sync/useSyncStatus';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderButton } from '@/components/ui/Header';
 import { ListScreen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAccount, useLocalPages } from '@/stores/hooks';
 import { StopCard } from './StopCard';
+
+const FITS_WITHOUT_SEARCH = 3;
 
 export function StopsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { lists, sync } = useAccount();
   const { label } = useSyncStatus();
-  const history = useLocalPages('stops', lists.stops);
+  const [search, setSearch] = useState('');
+  const history = useLocalPages<StopDetail>(`stops ${search}`, (limit, after) => lists.stops(limit, after, search));
+  const stops = history.data?.pages.flat() ?? [];
+  // Once there, the field stays while the next answer loads.
+  const [hasSearch, setHasSearch] = useState(false);
+  if (!hasSearch && stops.length > FITS_WITHOUT_SEARCH) setHasSearch(true);
   const plan = (): void => navigation.navigate('PlanStop');
   return (
     <ListScreen
@@ -27,7 +37,7 @@ export function StopsScreen(): ReactElement {
           <ProfileButton />
         </>
       }
-      items={history.data?.pages.flat() ?? []}
+      items={stops}
       keyOf={({ stop }) => stop.id}
       renderItem={(detail) => <StopCard detail={detail} />}
       onEndReached={() => void history.fetchNextPage({ cancelRefetch: false })}
@@ -35,6 +45,8 @@ export function StopsScreen(): ReactElement {
       empty={
         history.isPending ? (
           <Skeleton />
+        ) : search ? (
+          <EmptyState icon="search-outline" title="No stop matches" message="Try the load number, or fewer words." />
         ) : (
           <WhenRestored>
             <EmptyState
@@ -47,6 +59,11 @@ export function StopsScreen(): ReactElement {
         )
       }
     >
+      {hasSearch && (
+        <Card>
+          <SearchField label="Search stops" placeholder="Load, broker or dock" onSearch={setSearch} />
+        </Card>
+      )}
       <SyncBanner />
     </ListScreen>
   );

@@ -63,6 +63,6 @@ export async function openAccount(options: WorkspaceOptions): Promise<Account> {
     directory: createDirectory(foundation),
     scores: createScores(foundation),
     reports: createReports(foundation),
-    lists: createLists(workspace.records),
+    lists: createLists(workspace),
   };
 }
