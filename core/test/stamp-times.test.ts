@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest';
+import { crossingOffer, formatStampTime, HOUR_MS, longStayWith, timeToTypeFrom } from '../src';
+import { aDetail, aStamp, chicago } from './builders';
+
+const CHICAGO = 'America/Chicago';
+const ms = (time, day?) => Date.parse(chicago(time, day));
+const { stop, stamps } = aDetail({ arrived: '08:00', dockIn: '10:41' });
+
+test('a row names its day and zone only where they could be mistaken', () => {
+  const rows = (all, nowMs, timeZone = CHICAGO) =>
+    all.map((stamp) => formatStampTime(stamp, all, CHICAGO, { nowMs, timeZone }));
+  const overClockChange = [
+    aStamp(stop.id, 'dockIn', '2026-11-01T06:40:00Z'),
+    aStamp(stop.id, 'completed', '2026-11-01T07:10:00Z'),
+  ];
+  const overnight = [stamps[0], aStamp(stop.id, 'dockIn', chicago('01:00', '2027-01-06'))];
+  expect(rows(stamps, ms('12:00'))).toEqual(['8:00 AM', '10:41 AM']);
+  expect(rows(stamps, ms('12:00'), 'America/Denver')).toEqual(['8:00 AM CST', '10:41 AM CST']);
+  expect(rows(stamps, ms('12:00', '2027-01-08'))).toEqual(['Jan 5, 8:00 AM', 'Jan 5, 10:41 AM']);
+  expect(rows(overnight, ms('02:00', '2027-01-06'))).toEqual(['Jan 5, 8:00 AM', 'Jan 6, 1:00 AM']);
+  expect(rows(overClockChange, Date.parse('2026-11-01T08:00:00Z'))).toEqual(['1:40 AM CDT', '1:10 AM CST']);
+});
+
+test('typing a forgotten Departed starts now on the same day, and at the last stamp on any other', () => {
+  const from = (nowMs) => timeToTypeFrom('departed', stamps, CHICAGO, nowMs);
+  expect([from(ms('14:00')), from(ms('14:00', '2027-01-08'))]).toEqual([chicago('14:00'), chicago('10:41')]);
+});
+
+test('a typed time is questioned where it makes the stay longer, and over 12 hours', () => {
+  expect(['20:00', '21:00'].map((time) => longStayWith('departed', chicago(time), stamps))).toEqual([
+    null,
+    13 * HOUR_MS,
+  ]);
+  const long = aDetail({ arrived: '08:00', departed: '23:00' }).stamps;
+  expect(longStayWith('dockIn', chicago('12:00'), long)).toBeNull();
+});
+
+test('a crossing is offered only to its own stop, and not once a later stamp is made', () => {
+  const offered = (made, side, time, stopId = stop.id) =>
+    crossingOffer({ stop, stamps: made }, { stopId, side, atMs: ms(time) })?.kind;
+  expect([offered([], 'inside', '07:50'), offered(stamps, 'outside', '11:00')]).toEqual(['arrived', 'departed']);
+  expect([
+    offered(stamps, 'inside', '07:50'),
+    offered(stamps, 'outside', '09:00'),
+    offered([], 'outside', '09:00'),
+    offered([], 'inside', '07:50', 'another'),
+  ]).toEqual(Array(4).fill(undefined));
+});

@@ -1,0 +1,148 @@
+import { buildInvoice, finalDetention, nextTapKind, revise, stampsInOrder } from '@detention/core';
+import { aBroker, aUser, chicago, JOLIET } from '@detention/core/testing';
+import { okBody, startTestServer } from '@detention/server/testing';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { startDriving } from './support/driving';
+import { serverCopy } from './support/server-copy';
+
+const server = await startTestServer({ preload: false });
+afterAll(() => server.close());
+
+const NEXT_DOOR = { ...JOLIET, lat: JOLIET.lat + 0.027 };
+const kindsOf = ({ stamps }) => stampsInOrder(stamps).map(({ kind }) => kind);
+const invoiceOf = (detail) =>
+  buildInvoice({ ...detail, broker: aBroker(), stop: { ...detail.stop, loadNo: '1' } }, aUser(), {
+    serverUrl: '',
+    nowMs: 0,
+  });
+
+async function atPlannedStop() {
+  const day = await startDriving(server);
+  const facility = await day.addFacility();
+  return { ...day, facility, stopId: await day.plan(facility.id) };
+}
+
+async function departedEarly() {
+  const day = await atPlannedStop();
+  for (const kind of ['arrived', 'dockIn', 'completed', 'departed']) await day.stampAt(day.stopId, kind, '08:00');
+  await day.phone.sync();
+  return day;
+}
+
+test('Log Stop shows the first of 08:00, 12:00 and 16:00, and a choice by hand until its stop ends', async () => {
+  const { phone, facility, stopId, plan, currentId } = await atPlannedStop();
+  const [, last] = [await plan(facility.id, '12:00'), await plan(facility.id, '16:00')];
+  await phone.restart();
+  expect(currentId()).toBe(stopId);
+  phone.account.stops.choose(last);
+  await phone.pass();
+  await phone.restart();
+  expect(currentId()).toBe(last);
+  await phone.account.planning.setCancelled(last, true);
+  await phone.account.planning.setCancelled(last, false);
+  expect(currentId()).toBe(stopId);
+});
+
+test('planning 13 hours after Arrived leaves the open stop on Log Stop', async () => {
+  const { facility, stopId, plan, stampAt, currentId } = await atPlannedStop();
+  await stampAt(stopId, 'arrived', '08:00');
+  await stampAt(stopId, 'dockIn', '21:00');
+  await plan(facility.id, '23:00');
+  expect(currentId()).toBe(stopId);
+});
+
+test('an early Departed is removed with no signal and tapped again, and the invoice names the first', async () => {
+  const { phone, stopId, stampAt, currentId, addPhone } = await departedEarly();
+  await expect(phone.account.corrections.remove(stopId, 'dockIn')).rejects.toThrow('later stamps first');
+  server.setFaults(() => ({ drop: 'before' }));
+  onTestFinished(() => server.setFaults(null));
+  await phone.account.corrections.remove(stopId, 'departed');
+  await phone.restart();
+  expect([currentId(), nextTapKind(await phone.detail(stopId))]).toEqual([stopId, 'departed']);
+  await stampAt(stopId, 'departed', '13:00');
+  server.setFaults(null);
+  await phone.sync();
+  const invoice = invoiceOf(await (await addPhone()).detail(stopId));
+  expect([invoice.amountCents, invoice.stamps[4].timeNotes]).toEqual([
+    22_500,
+    ['A stamp of 8:00:00 AM CST was removed'],
+  ]);
+});
+
+test("a removal outlasts another phone's stale edit and a restored server, and can be taken back", async () => {
+  const { phone, driver, stopId, stampAt, addPhone } = await departedEarly();
+  const [other, backup] = [await addPhone(), await server.backUp()];
+  const early = stampsInOrder((await phone.detail(stopId)).stamps).at(-1);
+  await phone.account.corrections.remove(stopId, 'departed');
+  await stampAt(stopId, 'departed', '13:00');
+  await phone.sync();
+  okBody(await driver.post('/stamps', revise(early, { at: chicago('08:05') }, server.clock.now())));
+  await server.restore(backup);
+  for (const each of [phone, other, phone]) await each.sync();
+  for (const each of [phone, other]) expect(finalDetention(await each.detail(stopId)).payCents).toBe(22_500);
+  // Version 0.1 knows only `setAside`.
+  expect((await serverCopy(driver)).stamp.find(({ id }) => id === early.id).setAside).toBe(true);
+
+  await other.account.corrections.choose(stopId, early.id);
+  for (const each of [other, phone]) await each.sync();
+  expect(stampsInOrder((await phone.detail(stopId)).stamps).at(-1)).toMatchObject({ id: early.id, removedAt: null });
+});
+
+test('the zone crossings give their times, and Departed passes over the missed stamps', async () => {
+  const { phone, stopId } = await atPlannedStop();
+  for (const [kind, crossed, tapped] of [
+    ['arrived', '07:57', '08:22'],
+    ['departed', '13:00', '13:25'],
+  ]) {
+    server.clock.set(chicago(tapped));
+    await phone.account.stamping.tap(stopId, kind, { crossedMs: Date.parse(chicago(crossed)), isLeaving: true });
+    await phone.pass();
+  }
+  await phone.sync();
+  const { amountCents, stamps } = invoiceOf(await phone.detail(stopId));
+  expect([amountCents, stamps]).toMatchObject([
+    22_500,
+    [
+      {
+        time: 'Jan 5, 2027, 7:57:00 AM CST',
+        timeNotes: ['Time of the zone crossing, confirmed by the driver at 8:22:00 AM CST'],
+      },
+      ...Array(3).fill({ time: null }),
+      { time: 'Jan 5, 2027, 1:00:00 PM CST' },
+    ],
+  ]);
+});
+
+test.each([
+  ['confirm', ['arrived', 'dockIn']],
+  ['cancel', []],
+])('a far-pin question survives a restart, and after %s is not asked again', async (choice, kinds) => {
+  const { phone, driver, stopId, stampAt, moveTo, answer, question } = await atPlannedStop();
+  moveTo(NEXT_DOOR);
+  await stampAt(stopId, 'arrived', '08:00');
+  await stampAt(stopId, 'dockIn', '08:01');
+  await phone.restart();
+  await phone.sync();
+  await answer(choice);
+  await phone.restart();
+  await phone.sync();
+  const { stamp: stamps } = await serverCopy(driver);
+  expect([question(), kindsOf({ stamps })]).toEqual([undefined, kinds]);
+  expect(stamps.find(({ kind }) => kind === 'arrived').confirmedFar).toBe(choice === 'confirm');
+});
+
+test('Arrived at the dock of another planned stop moves there, with its time and no trace', async () => {
+  const { phone, driver, stopId, addFacility, plan, stampAt, moveTo, answer, question, currentId } =
+    await atPlannedStop();
+  const otherId = await plan((await addFacility({ name: 'Next Door', pin: NEXT_DOOR })).id, '12:00');
+  moveTo(NEXT_DOOR);
+  await stampAt(stopId, 'arrived', '08:00');
+  expect(question().otherStop.stop.id).toBe(otherId);
+  server.clock.set(chicago('08:05'));
+  await answer('otherStop');
+  await phone.sync();
+  expect(currentId()).toBe(otherId);
+  expect((await serverCopy(driver)).stamp).toMatchObject([
+    { stopId: otherId, at: chicago('08:00'), distanceFromPinM: 0 },
+  ]);
+});
