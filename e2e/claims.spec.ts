@@ -183,7 +183,7 @@ test('an advance notice shows Queued, Failed and Sent on Log Stop', async ({ app
   await app.setTime('09:31');
   await saveStop(driver, aDetail({ arrived: '08:00' }));
   await app.signIn(driver);
-  await app.tap('Advance notice');
+  await app.tap(/^Advance notice/);
   await app.sees('Free time ends Jan 5, 2027, 10:00 AM CST');
   await app.shot('notice');
   await app.setSignal(false);

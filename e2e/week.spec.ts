@@ -30,7 +30,7 @@ test("a driver's week, free and then Pro, with the signal coming and going", asy
     await plan('48213', '2027-01-05T08:00');
     await stamp('Arrived', '05', '07:52');
     await on('05', '09:31');
-    await app.tap('Advance notice');
+    await app.tap(/^Advance notice/);
     await app.tap('Send notice');
     await app.tap('Done');
     await expect(app.button(/^Advance notice (Sent|Not delivered)/)).toBeVisible();

@@ -35,6 +35,7 @@ export const LINKING: LinkingOptions<Routes> = {
       },
       Pin: 'app/stops/:stopId/pin',
       Photo: 'app/stops/:stopId/photos/:attachmentId',
+      Paperwork: 'app/stops/:stopId/paperwork',
       AdvanceNotice: 'app/stops/:stopId/notice',
       InvoicePreview: 'app/stops/:stopId/invoice',
       SendInvoice: 'app/stops/:stopId/send',

@@ -12,6 +12,7 @@ import { FacilityFormScreen } from '@/components/Facilities/FacilityFormScreen';
 import { PinScreen } from '@/components/Facilities/PinScreen';
 import { InvoicePreviewScreen } from '@/components/Invoice/InvoicePreviewScreen';
 import { SendInvoiceScreen } from '@/components/Invoice/SendInvoiceScreen';
+import { PaperworkScreen } from '@/components/Paperwork/PaperworkScreen';
 import { PaywallScreen } from '@/components/Paywall/PaywallScreen';
 import { PhotoScreen } from '@/components/Photos/PhotoScreen';
 import { PlanStopScreen } from '@/components/PlanStop/PlanStopScreen';
@@ -60,6 +61,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Stamp" component={StampScreen} />
       <Stack.Screen name="Pin" component={PinScreen} />
       <Stack.Screen name="Photo" component={PhotoScreen} />
+      <Stack.Screen name="Paperwork" component={PaperworkScreen} />
       <Stack.Screen name="AdvanceNotice" component={AdvanceNoticeScreen} />
       <Stack.Screen name="InvoicePreview" component={InvoicePreviewScreen} />
       <Stack.Screen name="SendInvoice" component={SendInvoiceScreen} />

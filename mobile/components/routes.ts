@@ -31,6 +31,7 @@ export type Routes = {
   Stamp: { stopId: string; kind: StampKind };
   Pin: { stopId: string };
   Photo: { stopId: string; attachmentId: string };
+  Paperwork: { stopId: string };
   AdvanceNotice: { stopId: string };
   InvoicePreview: { stopId: string };
   SendInvoice: { stopId: string };

@@ -1,5 +1,6 @@
 import type { Agreement, MoreTerms } from '../models';
-import { formatMinutes, formatMoney } from '../text/format';
+import { formatMinutes, formatMoney, formatRate } from '../text/format';
+import type { Terms } from './terms';
 
 const said = (phrases: (string | false | 0 | null)[]): string[] => phrases.filter((each) => typeof each === 'string');
 
@@ -29,4 +30,9 @@ export function moreTermsPhrases(terms: MoreTerms & Partial<Agreement>): string[
     noticeLeadMin !== null && `notice ${formatMinutes(noticeLeadMin)} before free time ends`,
     submitWithinHours && `invoice within ${submitWithinHours} h`,
   ]);
+}
+
+/** "120 min free, $40.00 / h, at most $200.00" */
+export function describeTerms(terms: Terms & Partial<Agreement>): string {
+  return [`${formatMinutes(terms.freeMin)} free`, formatRate(terms.rateCents), ...moreTermsPhrases(terms)].join(', ');
 }

@@ -9,6 +9,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { ToldBrokerCard } from '@/components/Paperwork/ToldBrokerCard';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
 import { RecipientField } from '@/components/shared/RecipientField';
 import { stopSubtitle } from '@/components/shared/stop-words';
@@ -81,6 +82,7 @@ function NoticeForm({ detail, letter }: { detail: StopDetail; letter: Letter }):
         <RecipientField control={form.control} />
         {isOnItsWay && <Button kind="secondary" label="Send another notice" onPress={submit} />}
       </Card>
+      <ToldBrokerCard detail={detail} />
       <Card title="What it says">
         <Text>{letter.paragraphs[0]}</Text>
         <Text variant="small" color="secondary">

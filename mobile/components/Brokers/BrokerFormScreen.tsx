@@ -1,10 +1,14 @@
 import {
   blankAsNull,
   brokerSchema,
+  freeMinText,
   invoiceContacts,
   invoiceRecipients,
   isSameBroker,
+  moreTermsSchema,
   recipientsSchema,
+  typedFreeMinSchema,
+  typedRateSchema,
   type Broker,
 } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -15,10 +19,20 @@ import { returnToPlan, useAppNavigation, type ScreenProps } from '@/components/r
 import { askAboutDuplicate } from '@/components/shared/ask-about-duplicate';
 import { HideButton } from '@/components/shared/HideButton';
 import { joinWords } from '@/components/shared/stop-words';
+import { TermsFields } from '@/components/shared/TermsFields';
+import { MoreTerms } from '@/components/Terms/MoreTerms';
+import {
+  amountText,
+  blankOr,
+  moreTermsFields,
+  moreTermsText,
+  requireWholeTerms,
+} from '@/components/Terms/terms-fields';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import { CODE_INPUT, EMAIL_INPUT, FormText } from '@/components/ui/TextField';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useAccount, useRecord } from '@/stores/hooks';
@@ -27,6 +41,9 @@ const formSchema = brokerSchema.pick({ name: true }).extend({
   email: recipientsSchema,
   noticeEmail: blankAsNull(z.string().trim()).pipe(recipientsSchema.nullable()),
   mcNumber: blankAsNull(brokerSchema.shape.mcNumber),
+  freeMin: blankOr(typedFreeMinSchema),
+  rateCents: blankOr(typedRateSchema),
+  ...moreTermsFields.shape,
 });
 
 export function BrokerFormScreen({ route }: ScreenProps<'BrokerForm'>): ReactElement {
@@ -49,11 +66,15 @@ function BrokerForm({ broker, pick }: { broker: Broker | null; pick?: boolean })
       email: broker ? invoiceRecipients(broker) : '',
       noticeEmail: broker?.noticeEmail ?? '',
       mcNumber: broker?.mcNumber ?? '',
+      freeMin: typeof broker?.freeMin === 'number' ? freeMinText(broker.freeMin) : '',
+      rateCents: amountText(broker?.rateCents ?? null),
+      ...moreTermsText(broker ?? moreTermsSchema.parse({})),
     },
     resetOptions: { keepDirtyValues: true },
   });
   const finish = (brokerId: string): void => (pick ? returnToPlan(navigation, { brokerId }) : navigation.goBack());
   const submit = useSubmit(form, async (details, changes) => {
+    requireWholeTerms(details);
     const added = { ...details, ...invoiceContacts(details.email) };
     const listed = !broker && (await lists.brokers()).find((known) => isSameBroker(known, added));
     if (listed) {
@@ -86,6 +107,16 @@ function BrokerForm({ broker, pick }: { broker: Broker | null; pick?: boolean })
         />
         <FormText control={form.control} name="mcNumber" label="MC number (optional)" {...CODE_INPUT} />
       </Card>
+      {/* Plan Stop asks for the terms itself, and remembers them. */}
+      {!pick && (
+        <Card title="Their terms (optional)">
+          <TermsFields control={form.control} freeMin="freeMin" rate="rateCents" />
+          <MoreTerms control={form.control} />
+          <Text variant="small" color="secondary">
+            Picking this broker fills these in. Stops you already have keep their own.
+          </Text>
+        </Card>
+      )}
       {broker && (
         <HideButton noun="broker" record={broker} setHidden={(hidden) => planning.saveBroker({ hidden }, broker)} />
       )}

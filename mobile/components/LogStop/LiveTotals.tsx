@@ -1,10 +1,12 @@
 import {
+  agreementPhrase,
   detentionSoFar,
   formatElapsed,
   formatMinutes,
   formatMoney,
   formatRate,
   formatTimeNear,
+  payPhrases,
   standingStamps,
   type StopDetail,
 } from '@detention/core';
@@ -78,7 +80,7 @@ function FreeTimeBar({ detail, timeZone }: Props & { timeZone: string }): ReactE
           {words}
         </Text>
         <Text variant="small" color="secondary">
-          {formatRate(rateCents)}
+          {agreementPhrase(detail.stop) ?? [formatRate(rateCents), ...payPhrases(detail.stop)].join(', ')}
         </Text>
       </View>
     </Card>

@@ -10,6 +10,7 @@ import {
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { RemindersOffer } from '@/components/Alerts/RemindersOffer';
+import { ToInvoiceList } from '@/components/Invoice/ToInvoiceList';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
 import { facilityName, joinWords, loadLabel, STOP_TYPE_LABELS } from '@/components/shared/stop-words';
@@ -65,6 +66,7 @@ function NoStop(): ReactElement {
           Stamps Arrived at once. Add the details while you wait.
         </Text>
       </Card>
+      <ToInvoiceList />
       {(hasUnsent || (gap && gap !== 'restoring')) && <SyncLine />}
     </Screen>
   );
@@ -107,6 +109,7 @@ function CurrentStop({ detail }: { detail: StopDetail }): ReactElement {
       )}
       <StopWarnings detail={detail} />
       {isOnSite(stopState(stop, stamps)) && <OnSiteActions detail={detail} timeZone={timeZone} />}
+      <ToInvoiceList />
       <SyncLine stopId={stop.id} />
       <RemindersOffer />
       <Card>

@@ -4,8 +4,9 @@ import { Controller } from 'react-hook-form';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
 import { ScoreLine } from '@/components/Scores/ScoreLine';
 import { STOP_TYPE_LABELS } from '@/components/shared/stop-words';
-import { TermsFields } from '@/components/shared/TermsFields';
 import { WithStop } from '@/components/shared/WithStop';
+import { StopTerms } from '@/components/Terms/StopTerms';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
@@ -35,7 +36,7 @@ function PlanForm(source: PlanSource): ReactElement {
   const { editing, sameLoad } = source;
   const navigation = useAppNavigation();
   const { directory, lists } = useAccount();
-  const { form, facility, broker, placing, timeZone, submit } = usePlanForm(source);
+  const { form, facility, broker, brokerTerms, placing, timeZone, submit } = usePlanForm(source);
   const { control } = form;
   // Choosing the facility is most likely the next tap.
   useEffect(() => directory.prepare(), [directory]);
@@ -84,6 +85,14 @@ function PlanForm(source: PlanSource): ReactElement {
           placeholder="Choose or add"
           onPress={chooseBroker}
         />
+        {brokerTerms.filled && (
+          <Banner
+            tone="green"
+            icon="checkmark-circle-outline"
+            title="Their terms are filled in"
+            message={brokerTerms.filled}
+          />
+        )}
         {broker && <ScoreLine targetType="broker" targetId={broker.id} />}
       </Card>
       <AppointmentCard control={control} placing={facility || editing ? placing : undefined} timeZone={timeZone} />
@@ -92,7 +101,7 @@ function PlanForm(source: PlanSource): ReactElement {
           <FormText control={control} name="loadNo" label="Load number" {...CODE_INPUT} />
           <FormText control={control} name="rateConNo" label="Rate con number" {...CODE_INPUT} />
         </Columns>
-        <TermsFields control={control} freeMin="freeMin" rate="rateCents" />
+        <StopTerms control={control} remembering={brokerTerms.remembering} />
       </Card>
     </Screen>
   );

@@ -1,19 +1,11 @@
-import {
-  dollarsText,
-  freeMinText,
-  stopSchema,
-  typedFreeMinSchema,
-  typedRateSchema,
-  type Broker,
-  type Facility,
-  type StopDetail,
-  type User,
-} from '@detention/core';
+import { startingTerms, stopSchema, type Broker, type Facility, type StopDetail, type User } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useAppNavigation, type Routes } from '@/components/routes';
+import { requireWholeTerms, stopTermsFields, stopTermsText } from '@/components/Terms/terms-fields';
+import { useBrokerTerms, type BrokerTerms } from '@/components/Terms/useBrokerTerms';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { Refusal } from '@/stores/errors';
 import { useAccount, useLocalQuery, useRecord, useUser } from '@/stores/hooks';
@@ -30,8 +22,7 @@ const fieldsSchema = stopSchema.pick({ type: true, loadNo: true, rateConNo: true
   facilityId: z.string().nullable(),
   brokerId: z.string().nullable(),
   ...appointmentFieldsSchema.shape,
-  freeMin: typedFreeMinSchema,
-  rateCents: typedRateSchema,
+  ...stopTermsFields.shape,
 });
 type Fields = z.input<typeof fieldsSchema>;
 
@@ -47,6 +38,7 @@ export interface PlanForm {
   form: UseFormReturn<Fields, unknown, z.output<typeof fieldsSchema>>;
   facility: Facility | null | undefined;
   broker: Broker | null | undefined;
+  brokerTerms: BrokerTerms;
   placing: Placing | undefined;
   timeZone: string;
   submit(): Promise<void>;
@@ -61,8 +53,7 @@ function startingFields({ editing, sameLoad }: PlanSource, user: User): Fields {
     ...startingAppointment(editing),
     loadNo: load?.loadNo ?? '',
     rateConNo: load?.rateConNo ?? '',
-    freeMin: freeMinText(load?.freeMin ?? user.defaultFreeMin),
-    rateCents: dollarsText(load?.rateCents ?? user.defaultRateCents),
+    ...stopTermsText(load ?? startingTerms(null, user), editing?.stop),
   };
 }
 
@@ -100,7 +91,11 @@ export function usePlanForm(source: PlanSource): PlanForm {
   const placing =
     place && pickedZone ? { ...place, site: { ...place.site, timeZone: pickedZone }, isZoneUnknown: false } : place;
 
+  const broker = useRecord('broker', useWatch({ control: form.control, name: 'brokerId' }));
+  const brokerTerms = useBrokerTerms(form, { broker, pickedId: params?.brokerId, editing: editing?.stop });
+
   const submit = useSubmit(form, async (values, changes) => {
+    requireWholeTerms(values);
     const { appointmentKind, appointment, windowEnd, ...fields } = values;
     // Reads the zone afresh, so that a quick Save can't take the appointment for the last facility's time.
     const saving = await planning.place(fields.facilityId, editing, fields.timeZone);
@@ -116,18 +111,20 @@ export function usePlanForm(source: PlanSource): PlanForm {
         timeZone: fields.timeZone,
         termsConfirmed: true,
       });
+      await brokerTerms.remember(values);
       navigation.goBack();
     } else {
       await planning.plan({ ...fields, ...time });
+      await brokerTerms.remember(values);
       navigation.popTo('Tabs', { screen: 'LogStop' });
     }
   });
 
-  const broker = useRecord('broker', useWatch({ control: form.control, name: 'brokerId' }));
   return {
     form,
     facility: place?.facility,
     broker,
+    brokerTerms,
     placing,
     timeZone: placing?.site.timeZone ?? device.timeZone(),
     submit,

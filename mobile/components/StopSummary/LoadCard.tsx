@@ -1,4 +1,4 @@
-import { formatAppointment, formatMinutes, formatRate, type StopDetail } from '@detention/core';
+import { describeTerms, formatAppointment, type StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { STOP_TYPE_LABELS } from '@/components/shared/stop-words';
@@ -22,7 +22,7 @@ export function LoadCard({ detail, timeZone }: { detail: StopDetail; timeZone: s
       <Line label="Broker" value={broker?.name ?? NOT_GIVEN} />
       <Line label="Load" value={stop.loadNo || NOT_GIVEN} />
       <Line label="Rate confirmation" value={stop.rateConNo || NOT_GIVEN} />
-      <Line label="Terms" value={`${formatMinutes(stop.freeMin)} free, ${formatRate(stop.rateCents)}`} />
+      <Line label="Terms" value={describeTerms(stop)} />
       <Button
         kind="secondary"
         icon="create-outline"

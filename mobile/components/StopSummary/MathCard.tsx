@@ -5,6 +5,9 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Line } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 
+/** After the times, and after the wait and its free time. */
+const GROUP_STARTS = [2, 4];
+
 interface Props {
   terms: DetentionTerms;
   detention: Detention;
@@ -24,7 +27,7 @@ export function MathCard({ terms, detention, timeZone }: Props): ReactElement {
       </View>
       {detentionLines(terms, detention, timeZone).map((line, index) => (
         <Fragment key={line.label}>
-          {index > 0 && index % 2 === 0 && <Divider />}
+          {GROUP_STARTS.includes(index) && <Divider />}
           <Line {...line} />
         </Fragment>
       ))}

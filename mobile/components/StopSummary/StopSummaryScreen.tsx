@@ -13,7 +13,9 @@ import {
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { StopClaimCard } from '@/components/Claims/StopClaimCard';
+import { BillingDeadline } from '@/components/Invoice/BillingDeadline';
 import { EldLogCard } from '@/components/Invoice/EldLogCard';
+import { PaperworkCard } from '@/components/Paperwork/PaperworkCard';
 import { PhotosCard } from '@/components/Photos/PhotosCard';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
 import { RatingCard } from '@/components/Scores/RatingCard';
@@ -83,6 +85,7 @@ function Summary({ detail }: { detail: StopDetail }): ReactElement {
         />
       )}
       <StopClaimCard detail={detail} />
+      <BillingDeadline detail={detail} />
       <StopWarnings detail={detail} />
       {stamps.length > 0 && (
         <>
@@ -93,6 +96,7 @@ function Summary({ detail }: { detail: StopDetail }): ReactElement {
       <SyncLine stopId={stop.id} />
       <MapCard detail={detail} />
       <LoadCard detail={detail} timeZone={timeZone} />
+      <PaperworkCard detail={detail} />
       {detention && (
         <>
           <EldLogCard detail={detail} />

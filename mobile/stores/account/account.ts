@@ -11,6 +11,7 @@ import { createStamping, type Stamping } from '../stamps/stamping';
 import { createAttachments, type Attachments } from '../stops/attachments';
 import { createPlanning, type Planning } from '../stops/planning';
 import { openStops } from '../stops/stops';
+import { createToInvoice } from '../stops/to-invoice';
 import type { Foundation } from './foundation';
 import { createLists, type Lists } from './lists';
 import { openProfile } from './profile';
@@ -40,11 +41,9 @@ export type AccountView = Omit<Account, 'database' | 'outbox' | 'records' | 'cli
 
 export async function openAccount(options: WorkspaceOptions): Promise<Account> {
   const workspace = await openWorkspace(options);
-  const foundation: Foundation = {
-    ...workspace,
-    profile: await openProfile(workspace),
-    stops: await openStops(workspace),
-  };
+  const profile = await openProfile(workspace);
+  const stops = await openStops(workspace);
+  const foundation: Foundation = { ...workspace, profile, stops, toInvoice: createToInvoice(workspace, stops) };
   const pinCheck = createPinCheck(foundation);
   const crossings = createCrossings(foundation);
   void workspace.sync.syncNow();

@@ -1,4 +1,5 @@
 import type { StopsStore } from '../stops/stops';
+import type { ToInvoiceStore } from '../stops/to-invoice';
 import type { ProfileStore } from './profile';
 import type { Workspace } from './workspace';
 
@@ -6,4 +7,5 @@ import type { Workspace } from './workspace';
 export interface Foundation extends Workspace {
   profile: ProfileStore;
   stops: StopsStore;
+  toInvoice: ToInvoiceStore;
 }

@@ -4,7 +4,7 @@ import type { Foundation } from '../account/foundation';
 import { obstacleTo, TOGGLE_FEATURES, type AlertPermissions, type Grants, type Toggle } from './permissions';
 import { createReconciler, NOTHING, type Wanted } from './reconciler';
 
-function wantedNow({ device, profile, stops, serverClock }: Foundation, grants: Grants): Wanted {
+function wantedNow({ device, profile, stops, toInvoice, serverClock }: Foundation, grants: Grants): Wanted {
   if (grants.notifications !== 'granted') return NOTHING;
   const nowMs = device.clock();
   const { user } = profile.store.getState();
@@ -22,7 +22,8 @@ function wantedNow({ device, profile, stops, serverClock }: Foundation, grants: 
   const current = active.find(({ stop }) => stop.id === currentId);
   const zoneUntilMs = onUntilMs('autoDetect');
   const remindersUntilMs = onUntilMs('reminders');
-  const { upcoming, due } = planReminders(active, { nowMs, dockRemindersUntilMs: remindersUntilMs });
+  const unbilled = toInvoice.store.getState().map(({ detail }) => detail);
+  const { upcoming, due } = planReminders([...active, ...unbilled], { nowMs, dockRemindersUntilMs: remindersUntilMs });
   const latestArrival = due.filter(({ id }) => alertSubject(id)?.kind === 'onSite').at(-1);
   const toggles = { reminders: remindersUntilMs > nowMs, autoDetect: zoneUntilMs > nowMs };
   const warning = endingWarning(active, toggles, Math.max(zoneUntilMs, remindersUntilMs));
@@ -37,7 +38,7 @@ function wantedNow({ device, profile, stops, serverClock }: Foundation, grants: 
 
 /** Keeps the phone in step with the stops, the profile and the permissions. The result waits until it is. */
 export function startAlertSchedule(foundation: Foundation, permissions: AlertPermissions): () => Promise<void> {
-  const { device, profile, stops, signal, onClose } = foundation;
+  const { device, profile, stops, toInvoice, signal, onClose } = foundation;
   const reconcile = createReconciler(device);
   const mutex = new Mutex();
   let isQueued = false;
@@ -49,6 +50,8 @@ export function startAlertSchedule(foundation: Foundation, permissions: AlertPer
     mustRenew = false;
     if (signal.aborted) return reconcile(NOTHING, false);
     if (renew) await device.notifier.registerDevice();
+    // Or a start would take down the reminders to invoice before it has read their stops.
+    await toInvoice.settled();
     await reconcile(wantedNow(foundation, await permissions.refresh()), renew);
   }
 
@@ -60,7 +63,7 @@ export function startAlertSchedule(foundation: Foundation, permissions: AlertPer
   }
 
   const stopListening = [
-    ...[stops.store, profile.store, permissions.store].map((store) => store.subscribe(update)),
+    ...[stops.store, toInvoice.store, profile.store, permissions.store].map((store) => store.subscribe(update)),
     device.onForeground(() => {
       mustRenew = true;
       update();

@@ -11,14 +11,16 @@ import {
 } from '@detention/core';
 import type { Foundation } from '../account/foundation';
 
-/** A stop on the driver's default terms. */
+/** A stop on the driver's default terms, with their truck. */
 export function newStop({ device, profile }: Foundation, fields: Partial<Stop>): Stop {
-  const { defaultFreeMin, defaultRateCents } = profile.store.getState().user;
+  const { defaultFreeMin, defaultRateCents, truckNo, trailerNo } = profile.store.getState().user;
   return stopSchema.parse({
     id: device.newId(),
     type: 'delivery',
     freeMin: defaultFreeMin,
     rateCents: defaultRateCents,
+    truckNo,
+    trailerNo,
     createdAt: toInstant(device.clock()),
     phoneTimeZone: device.timeZone(),
     versions: FIRST_VERSIONS,

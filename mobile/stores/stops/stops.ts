@@ -25,6 +25,8 @@ export interface StopsStore {
   choose(stopId: string): void;
   /** Applies the time that has passed, in which a planned stop may have been missed. */
   reorder(): void;
+  /** Resolves once the stops in hand have caught up with the records. */
+  settled(): Promise<void>;
   /** Runs one action at a time on the stop as it then stands, so that a check and its write can't be parted. */
   act<Result>(stopId: string, action: (detail: StopDetail) => Promise<Result>): Promise<Result>;
 }
@@ -74,6 +76,7 @@ export async function openStops(workspace: Workspace): Promise<StopsStore> {
   return {
     store,
     reorder,
+    settled: () => loading.waitForUnlock(),
     watch(stopId) {
       watched.push(stopId);
       if (!(stopId in store.getState().details) || loading.isLocked()) reload().catch(device.reportError);

@@ -1,0 +1,46 @@
+import { DAY_MS, toInstant, toInvoice, type ToInvoice } from '@detention/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { unbilledStopIds } from '@/sync/unbilled';
+import type { Workspace } from '../account/workspace';
+import type { StopsStore } from './stops';
+
+/** Bounds that keep the list's cost apart from the size of the history. Older stops are still under Stops. */
+const LOOK_BACK_MS = 90 * DAY_MS;
+const MOST_STOPS = 50;
+
+export interface ToInvoiceStore {
+  /** The finished stops that wait for an invoice, latest deadline first. */
+  store: StoreApi<ToInvoice[]>;
+  /** Resolves once the list has caught up with the records. */
+  settled(): Promise<void>;
+}
+
+export function createToInvoice(workspace: Workspace, stops: StopsStore): ToInvoiceStore {
+  const { device, database, records, userId, signal } = workspace;
+  const store = createStore<ToInvoice[]>(() => []);
+  const reading = new Mutex();
+  let isQueued = false;
+
+  async function read(): Promise<void> {
+    // A tap waits for the stops in hand, so they go first.
+    await stops.settled();
+    isQueued = false;
+    if (signal.aborted) return;
+    const ids = await unbilledStopIds(database, userId, toInstant(device.clock() - LOOK_BACK_MS), MOST_STOPS);
+    const waiting = (await records.details(ids)).flatMap((detail) => toInvoice(detail) ?? []);
+    waiting.sort((a, b) => b.dueMs - a.dueMs);
+    store.setState((before) => replaceEqualDeep(before, waiting), true);
+  }
+
+  function refresh(): void {
+    if (isQueued) return;
+    isQueued = true;
+    reading.runExclusive(read).catch(device.reportError);
+  }
+
+  workspace.onRecordsChange(refresh);
+  refresh();
+  return { store, settled: () => reading.waitForUnlock() };
+}
