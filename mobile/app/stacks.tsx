@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AdvanceNoticeScreen } from '@/components/AdvanceNotice/AdvanceNoticeScreen';
+import { ChangeEmailScreen } from '@/components/Auth/ChangeEmailScreen';
+import { ChangePasswordScreen } from '@/components/Auth/ChangePasswordScreen';
+import { ConfirmEmailScreen } from '@/components/Auth/ConfirmEmailScreen';
 import { CredentialsScreen } from '@/components/Auth/CredentialsScreen';
 import { ResetPasswordScreen } from '@/components/Auth/ResetPasswordScreen';
 import { BrokerFormScreen } from '@/components/Brokers/BrokerFormScreen';
@@ -27,6 +30,14 @@ import { Tabs } from './Tabs';
 const Stack = createNativeStackNavigator<Routes>();
 const OWN_HEADERS = { headerShown: false };
 
+/** Reached during setup as well as after it. */
+const EMAIL_SCREENS = (
+  <>
+    <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+  </>
+);
+
 export function SignedOutStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={OWN_HEADERS}>
@@ -41,6 +52,7 @@ export function SetupStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={OWN_HEADERS}>
       <Stack.Screen name="ProfileSetup" component={ProfileFormScreen} />
+      {EMAIL_SCREENS}
     </Stack.Navigator>
   );
 }
@@ -51,6 +63,8 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="EditProfile" component={ProfileFormScreen} />
+      {EMAIL_SCREENS}
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="PlanStop" component={PlanStopScreen} />
       <Stack.Screen name="Brokers" component={BrokersScreen} />

@@ -16,11 +16,14 @@ type Picking = { pick?: boolean };
 export type Routes = {
   SignIn: undefined;
   SignUp: undefined;
-  ResetPassword: { email?: string } | undefined;
+  ResetPassword: { email?: string; startFresh?: boolean } | undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Profile: undefined;
   EditProfile: undefined;
+  ConfirmEmail: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
   Sync: undefined;
   PlanStop: { stopId?: string; sameLoadAs?: string; facilityId?: string; brokerId?: string } | undefined;
   Brokers: Picking | undefined;

@@ -1,6 +1,6 @@
-import { credentialsSchema } from '@detention/core';
+import { credentialsSchema, type Credentials } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 import type { ScreenProps } from '@/components/routes';
@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EMAIL_INPUT, FormText } from '@/components/ui/TextField';
 import { useSubmit } from '@/components/ui/useSubmit';
+import { Refusal } from '@/stores/errors';
 import { useSession } from '@/stores/hooks';
 import { AuthFrame } from './AuthFrame';
 import { PasswordField } from './PasswordField';
@@ -19,7 +20,17 @@ export function CredentialsScreen({ route, navigation }: ScreenProps<'SignIn' | 
   const session = useSession();
   const ending = useStore(session.store, (state) => state.ending);
   const form = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email: '', password: '' } });
-  const submit = useSubmit(form, isNew ? session.signUp : session.signIn, { guardsLeaving: false });
+  const submit = useSubmit(form, isNew ? signUp : session.signIn, { guardsLeaving: false });
+  const [takenEmail, setTakenEmail] = useState<string | null>(null);
+
+  async function signUp(credentials: Credentials): Promise<void> {
+    setTakenEmail(null);
+    await session.signUp(credentials).catch((error: unknown) => {
+      if (error instanceof Refusal && error.problem.code === 'email_taken') setTakenEmail(credentials.email);
+      throw error;
+    });
+  }
+
   return (
     <AuthFrame message={isNew ? 'Create your free account.' : 'Stamp the wait. Get paid for it.'}>
       {ending === 'deleted' && !isNew && (
@@ -49,6 +60,13 @@ export function CredentialsScreen({ route, navigation }: ScreenProps<'SignIn' | 
       <Button label={isNew ? 'Create account' : 'Sign in'} onPress={submit} />
       {isNew ? (
         <>
+          {takenEmail && (
+            <Button
+              kind="secondary"
+              label="It's my email, but not my account"
+              onPress={() => navigation.navigate('ResetPassword', { email: takenEmail, startFresh: true })}
+            />
+          )}
           <Button kind="quiet" label="I already have an account" onPress={() => navigation.goBack()} />
           <LegalLinks serverUrl={session.device.serverUrl} />
         </>

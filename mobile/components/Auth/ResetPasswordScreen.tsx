@@ -9,16 +9,32 @@ import { showToast } from '@/components/ui/toast';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useSession } from '@/stores/hooks';
 import { AuthFrame } from './AuthFrame';
+import { MAILED_CODE_INPUT } from './mailed-code';
 import { PasswordField } from './PasswordField';
 
+const WORDS = {
+  reset: {
+    before: 'We will email you a code to set a new password.',
+    after: 'If that address has an account, we emailed it a code.',
+  },
+  claim: {
+    before:
+      'If somebody signed up with your address and never confirmed it, a code gives you a new account of your own.',
+    after: 'Type the code that we emailed, and choose your password.',
+  },
+};
+
+/** Also how an address's owner takes it from an account that never confirmed it. */
 export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPassword'>): ReactElement {
   const session = useSession();
+  const startFresh = route.params?.startFresh;
+  const words = startFresh ? WORDS.claim : WORDS.reset;
   const [hasAsked, setAsked] = useState(false);
   const form = useForm({
     resolver: zodResolver(passwordResetSchema),
     defaultValues: { email: route.params?.email ?? '', code: '', password: '' },
   });
-  const submit = useSubmit(form, session.resetPassword, { guardsLeaving: false });
+  const submit = useSubmit(form, (reset) => session.resetPassword({ ...reset, startFresh }), { guardsLeaving: false });
 
   async function askForCode(): Promise<void> {
     if (!(await form.trigger('email'))) return;
@@ -28,17 +44,11 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPas
   }
 
   return (
-    <AuthFrame
-      message={
-        hasAsked
-          ? 'If that address has an account, we emailed it a code.'
-          : 'We will email you a code to set a new password.'
-      }
-    >
+    <AuthFrame message={hasAsked ? words.after : words.before}>
       <FormText control={form.control} name="email" label="Email" {...EMAIL_INPUT} autoComplete="email" />
       {hasAsked && (
         <>
-          <FormText control={form.control} name="code" label="Code" inputMode="numeric" autoComplete="one-time-code" />
+          <FormText control={form.control} name="code" label="Code" {...MAILED_CODE_INPUT} />
           <PasswordField control={form.control} name="password" label="New password" isNew onSubmit={submit} />
           <Button label="Set password and sign in" onPress={submit} />
         </>
@@ -48,7 +58,8 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPas
         label={hasAsked ? 'Send another code' : 'Email me a code'}
         onPress={askForCode}
       />
-      <Button kind="quiet" label="Back to sign-in" onPress={() => navigation.goBack()} />
+      {!hasAsked && <Button kind="secondary" label="I have a code" onPress={() => setAsked(true)} />}
+      <Button kind="quiet" label="Back to sign-in" onPress={() => navigation.popTo('SignIn')} />
     </AuthFrame>
   );
 }

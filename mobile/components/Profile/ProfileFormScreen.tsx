@@ -7,10 +7,11 @@ import {
   typedRateSchema,
 } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { SwitchRow } from '@/components/Alerts/SwitchRow';
+import { ConfirmEmailBanner } from '@/components/Auth/ConfirmEmailBanner';
 import type { ScreenProps } from '@/components/routes';
 import { TermsFields } from '@/components/shared/TermsFields';
 import { Button } from '@/components/ui/Button';
@@ -62,6 +63,10 @@ export function ProfileFormScreen({ route, navigation }: ScreenProps<'ProfileSet
   });
   const { control } = form;
   const leasedOn = useWatch({ control, name: 'leasedOn' });
+  // It follows the account's address, which can be put right while this form is open.
+  useEffect(() => {
+    if (!form.getFieldState('replyEmail').isDirty) form.resetField('replyEmail', { defaultValue: user.replyEmail });
+  }, [form, user.replyEmail]);
   const submit = useSubmit(form, async (_, changes) => {
     await profile.save(changes);
     if (!isSetup) navigation.goBack();
@@ -73,6 +78,7 @@ export function ProfileFormScreen({ route, navigation }: ScreenProps<'ProfileSet
       subtitle="This goes on your invoices"
       footer={<Button label={isSetup ? 'Continue' : 'Save profile'} onPress={submit} />}
     >
+      {isSetup && <ConfirmEmailBanner />}
       <Card title="You">
         <FormText control={control} name="name" label="Your name" autoComplete="name" autoCapitalize="words" />
         <FormText

@@ -1,6 +1,8 @@
 import { formatMinutes, formatRate } from '@detention/core';
 import type { ReactElement } from 'react';
 import { AlertsCard } from '@/components/Alerts/AlertsCard';
+import { ConfirmEmailBanner } from '@/components/Auth/ConfirmEmailBanner';
+import { SignInCard } from '@/components/Auth/SignInCard';
 import { PlanCard } from '@/components/Paywall/PlanCard';
 import type { ScreenProps } from '@/components/routes';
 import { joinWords } from '@/components/shared/stop-words';
@@ -17,6 +19,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
   const sync = useSyncStatus();
   return (
     <Screen title="Profile" subtitle={user.email}>
+      <ConfirmEmailBanner />
       <Card>
         <Row icon="person-outline" title={user.name} subtitle={joinWords(user.company, user.mcNumber)} />
         <Line label="Free time" value={formatMinutes(user.defaultFreeMin)} />
@@ -42,6 +45,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
           onPress={() => navigation.navigate('Sync')}
         />
       </Card>
+      <SignInCard />
       <AccountCard />
     </Screen>
   );

@@ -15,6 +15,7 @@ import { createToInvoice } from '../stops/to-invoice';
 import type { Foundation } from './foundation';
 import { createLists, type Lists } from './lists';
 import { openProfile } from './profile';
+import { createSignIn, type SignIn } from './sign-in';
 import { createUnsent, type Unsent } from './unsent';
 import { openWorkspace, type WorkspaceOptions } from './workspace';
 
@@ -34,6 +35,7 @@ export interface Account extends Foundation {
   scores: Scores;
   reports: Reports;
   lists: Lists;
+  signIn: SignIn;
 }
 
 /** What screens get. Storage and the network are reached only through the stores. */
@@ -62,6 +64,7 @@ export async function openAccount(options: WorkspaceOptions): Promise<Account> {
     directory: createDirectory(foundation),
     scores: createScores(foundation),
     reports: createReports(foundation),
+    signIn: createSignIn(foundation),
     lists: createLists(workspace),
   };
 }
