@@ -36,14 +36,15 @@ test('a pasted pin, both zone crossings, and a Departed that is removed and type
   await app.setTime('08:22');
   await app.tap(/^Log Arrived\?/);
   await app.shot('crossing-arrived');
-  await app.tap('Use 7:57 AM');
+  await app.tap('7:57 AM, when you got here');
   await expect(app.testId('stamp-arrived')).toContainText(/7:57 AM.*0 ft from the pin/);
   await driveTo('outside', '10:30');
   await app.setTime('10:40');
   await app.tap(/^Log Departed\?/);
   await expect(app.testId('stamp-dockIn')).toContainText('Not recorded');
+  await expect(app.button('Departed')).toBeInViewport({ ratio: 1 });
   await app.shot('crossing-departed');
-  await app.tap('Use 10:30 AM');
+  await app.tap('10:30 AM, when you left');
   await expect(app.testId('Detention owed')).toHaveText('$37.50');
   await app.sees('Time of the zone crossing, confirmed by the driver at 10:40:00 AM CST');
 
@@ -117,7 +118,7 @@ test('planning a pinless Texas dock asks for its zone, and takes a window and "2
   await choose('2 hours');
   await app.sees('2 h free');
   await app.tap('Save stop');
-  await app.sees('Appt 8:00 AM MST to 2:00 PM MST');
+  await app.sees('Appt 8:00 AM to 2:00 PM MST');
   await app.shot('window');
   await expect
     .poll(async () => (await onServer(driver)).stop)
@@ -131,6 +132,6 @@ test('planning a pinless Texas dock asks for its zone, and takes a window and "2
   await app.shot('zones');
   await app.tap('Central');
   await app.tap('Save stop');
-  await app.sees('Jan 5, 2027, 8:00 AM CST to 2:00 PM CST');
+  await app.sees('Jan 5, 2027, 8:00 AM to 2:00 PM CST');
   await expect(app.button('Next stop, same load')).toBeAttached();
 });

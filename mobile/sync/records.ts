@@ -24,6 +24,8 @@ export interface Records {
   /** In the order of `stopIds`, without those that don't exist. */
   details(stopIds: readonly string[]): Promise<StopDetail[]>;
   site(facilityId: string | null): Promise<Site>;
+  /** The stops at a facility that have no site of their own. */
+  unsitedStopIds(facilityId: string): Promise<string[]>;
   /** Every planned or open stop, and maybe some whose Departed the server has yet to hear of. */
   activeStopIds(): Promise<string[]>;
   /** The account as the server last gave it, without unsent changes. */
@@ -80,6 +82,14 @@ export function createRecords(database: Database, owner: string): Records {
       );
     },
     site: async (facilityId) => siteIn([...(await byParent(facilityId ? [facilityId] : [])).values()].flat()),
+    async unsitedStopIds(facilityId) {
+      const rows = await database.all<{ id: string }>(
+        `SELECT id FROM latest WHERE owner = ? AND type = 'stop' AND sort_key IS NOT NULL
+         AND json_extract(data, '$.facilityId') = ? AND json_extract(data, '$.site.facilityId') IS NOT ?`,
+        [owner, facilityId, facilityId],
+      );
+      return rows.map((row) => row.id);
+    },
     async activeStopIds() {
       const rows = await database.all<{ id: string }>('SELECT id FROM latest WHERE owner = ? AND active = 1', [owner]);
       return rows.map((row) => row.id);

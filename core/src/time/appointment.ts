@@ -1,5 +1,5 @@
 import type { Stop } from '../models';
-import { formatDateTime, formatTimeNear, type Moment } from '../text/format';
+import { formatDateTime, formatTimeNear, formatZone, type Moment } from '../text/format';
 
 export type Appointment = Pick<Stop, 'appointmentAt' | 'appointmentUntil'>;
 
@@ -8,11 +8,12 @@ export function windowEnd({ appointmentAt, appointmentUntil }: Appointment): str
   return appointmentAt && appointmentUntil && appointmentUntil > appointmentAt ? appointmentUntil : null;
 }
 
-/** "Jan 5, 2027, 8:00 AM CST to 2:00 PM CST". Given `now`, it leaves out the year, and the day if that is today. */
+/** "Jan 5, 2027, 8:00 AM to 2:00 PM CST". Given `now`, it leaves out the year, and the day if that is today. */
 export function formatAppointment(appointment: Appointment, timeZone: string, now?: Moment): string | null {
   const { appointmentAt: start } = appointment;
   if (!start) return null;
   const end = windowEnd(appointment);
-  const from = now === undefined ? formatDateTime(start, timeZone) : formatTimeNear(start, now, timeZone);
+  const style = { zone: !end || formatZone(start, timeZone) !== formatZone(end, timeZone) };
+  const from = now === undefined ? formatDateTime(start, timeZone, style) : formatTimeNear(start, now, timeZone, style);
   return end ? `${from} to ${formatTimeNear(end, start, timeZone)}` : from;
 }

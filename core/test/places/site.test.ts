@@ -28,7 +28,7 @@ test('a zone changed on one phone and a time on another both hold, in either ord
       [retimed, rezoned, retimed],
     ]) {
       const stop = writes.reduce(mergeStop, detail.stop);
-      expect(formatAppointment(stop, stop.site.timeZone)).toBe('Jan 5, 2027, 9:00 AM MST to 2:00 PM MST');
+      expect(formatAppointment(stop, stop.site.timeZone)).toBe('Jan 5, 2027, 9:00 AM to 2:00 PM MST');
     }
   }
 });

@@ -33,12 +33,13 @@ import { StampButton } from './StampButton';
 import { StampSteps } from './StampSteps';
 
 export function LogStopScreen(): ReactElement {
-  const { stops } = useAccount();
+  const { stops, crossings } = useAccount();
   const minute = useClockValue((nowMs) => Math.floor(nowMs / MINUTE_MS));
   useEffect(() => stops.reorder(), [stops, minute]);
   const detail = useStore(stops.store, ({ details, currentId }) => details[currentId ?? '']);
-  // The key scrolls back to the buttons when another stop takes the screen.
-  return detail ? <CurrentStop key={detail.stop.id} detail={detail} /> : <NoStop />;
+  const prompted = useStore(crossings.store, ({ crossing, leavingId }) => `${crossing?.atMs} ${leavingId}`);
+  // The key scrolls back to the buttons when another stop takes the screen, or a stamp is called for.
+  return detail ? <CurrentStop key={detail.stop.id + prompted} detail={detail} /> : <NoStop />;
 }
 
 function NoStop(): ReactElement {

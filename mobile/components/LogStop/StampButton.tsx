@@ -6,15 +6,30 @@ import { Touchable, type PressHandler } from '@/components/ui/Touchable';
 import { useAccount } from '@/stores/hooks';
 import { makeStyles, SIZES } from '@/styles/theme';
 
+interface Props {
+  label: string;
+  /** Where two buttons stand side by side, what tells them apart. */
+  note?: string;
+  /** For screen readers. */
+  name?: string;
+  onPress: PressHandler;
+}
+
 /** The one large button, made for a gloved thumb. */
-export function StampButton({ label, onPress }: { label: string; onPress: PressHandler }): ReactElement {
+export function StampButton({ label, note, name = label, onPress }: Props): ReactElement {
+  const styles = useStyles();
   const resting = useStore(useAccount().stamping.store, (state) => state.resting);
   return (
-    <Touchable onPress={onPress} disabled={resting} style={useStyles().button}>
-      <Icon name="location" size={24} color="onGreen" />
-      <Text variant="stat" color="onGreen" maxFontSizeMultiplier={1.6}>
+    <Touchable aria-label={name} onPress={onPress} disabled={resting} style={[styles.button, !!note && styles.noted]}>
+      {!note && <Icon name="location" size={24} color="onGreen" />}
+      <Text variant="stat" color="onGreen" center maxFontSizeMultiplier={1.6}>
         {label}
       </Text>
+      {!!note && (
+        <Text variant="small" color="onGreen" center>
+          {note}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -30,4 +45,5 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: SIZES.controlRadius,
     backgroundColor: colors.green,
   },
+  noted: { flexDirection: 'column', gap: 0 },
 }));

@@ -9,7 +9,7 @@ import {
   type StopDetail,
   type TapKind,
 } from '@detention/core';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppNavigation } from '@/components/routes';
@@ -17,7 +17,7 @@ import { StampRow, UpcomingStamp } from '@/components/Stamps/StampRow';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { Columns } from '@/components/ui/Row';
 import { useClockValue } from '@/components/ui/useClockValue';
 import { useAccount } from '@/stores/hooks';
 import { StampButton } from './StampButton';
@@ -46,23 +46,20 @@ export function StampSteps({ detail, timeZone }: { detail: StopDetail; timeZone:
         {TAP_KINDS.map((kind, index) => {
           if (index < nextIndex) return <StampRow key={kind} detail={detail} kind={kind} timeZone={timeZone} />;
           if (index > nextIndex) return <UpcomingStamp key={kind} kind={kind} />;
+          const label = STAMP_LABELS[kind];
+          if (offer?.kind !== kind || !crossedAt)
+            return <StampButton key={kind} label={label} onPress={() => tap(kind)} />;
+          const note = kind === 'arrived' ? 'when you got here' : 'when you left';
           return (
-            <Fragment key={kind}>
-              <StampButton label={STAMP_LABELS[kind]} onPress={() => tap(kind)} />
-              {offer?.kind === kind && (
-                <>
-                  <Text variant="small" color="secondary" center>
-                    {`That stamps now. You ${kind === 'arrived' ? 'reached' : 'left'} the zone earlier:`}
-                  </Text>
-                  <Button
-                    kind="secondary"
-                    icon="navigate-outline"
-                    label={`Use ${crossedAt}`}
-                    onPress={() => tap(kind, offer.atMs)}
-                  />
-                </>
-              )}
-            </Fragment>
+            <Columns key={kind}>
+              <StampButton label={label} note="now" onPress={() => tap(kind)} />
+              <StampButton
+                label={crossedAt}
+                note={note}
+                name={`${crossedAt}, ${note}`}
+                onPress={() => tap(kind, offer.atMs)}
+              />
+            </Columns>
           );
         })}
         {isLeaving && <Button kind="quiet" label="I'm still here" onPress={() => crossings.leadToDeparted(null)} />}

@@ -8,7 +8,7 @@ import { useAccount } from '@/stores/hooks';
 
 export function RemoveStampButton({ detail, stamp }: { detail: StopDetail; stamp: Stamp }): ReactElement {
   const navigation = useAppNavigation();
-  const { corrections, stops } = useAccount();
+  const { corrections, stamping, stops } = useAccount();
   const { stop, stamps, claim } = detail;
   const label = `Remove ${STAMP_LABELS[stamp.kind]}`;
 
@@ -20,6 +20,7 @@ export function RemoveStampButton({ detail, stamp }: { detail: StopDetail; stamp
     ];
     if (!(await confirm({ title: `${label}?`, message: message.filter(Boolean).join(' '), label, kind: 'danger' })))
       return;
+    stamping.keep();
     await corrections.remove(stop.id, stamp.kind);
     if (stamp.kind === 'checkin') return navigation.goBack();
     stops.choose(stop.id);

@@ -12,7 +12,7 @@ import {
 import type { Foundation } from '../account/foundation';
 
 /** How far back a zone that the driver chose for a facility is remembered. */
-const RECENT_STOPS = 100;
+const RECENT_STOPS = 50;
 
 export type PlacedStop = Pick<StopDetail, 'stop' | 'facility' | 'ownPin' | 'stamps'>;
 

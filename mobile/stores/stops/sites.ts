@@ -44,7 +44,6 @@ export function followingWrites(
 
 /** Goes before a facility moves or loses a pin, for the finished stops that still read their site from it. */
 export async function keepingWrites({ records }: Foundation, facilityId: string): Promise<Write[]> {
-  const reading = (await records.list('stop')).filter((stop) => stop.facilityId === facilityId && !ownSite(stop));
-  const details = await records.details(reading.map(({ id }) => id));
+  const details = await records.details(await records.unsitedStopIds(facilityId));
   return details.flatMap((detail) => withSiteKept(detail) ?? []).map((record) => ({ type: 'stop', record }));
 }

@@ -150,7 +150,7 @@ test("nothing done to a facility, a pin or another stop changes a finished stop'
       async (hasSite, hasPin, steps) => {
         const day = await startDriving(server);
         const { phone, driver } = day;
-        const { directory, planning, records } = phone.account;
+        const { directory, records } = phone.account;
         const { id } = await day.addFacility(hasPin ? {} : { pin: null });
         await phone.sync();
         // Without a site, as version 0.1 stored its stops.

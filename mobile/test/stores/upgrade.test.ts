@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { finalDetention, isClaimOutdated } from '@detention/core';
+import { finalDetention, isClaimOutdated, metersFromPin, sitePin } from '@detention/core';
 import { chicago } from '@detention/core/testing';
 import { aPhoto, okBody, RELEASED_SERVER, startTestServer, TEST_PASSWORD } from '@detention/server/testing';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -62,6 +62,13 @@ describe.each([
     ]);
     expect(phone.account.profile.store.getState().user).toMatchObject({ name: 'Test Driver', defaultFreeMin: 90 });
     expect([hardware.files.size, hardware.reportedErrors]).toEqual([2, []]);
+  });
+
+  test('measures each stamp from the pin that stood at its time', async () => {
+    const measured = Object.values(await stopsByLoad()).flatMap((detail) =>
+      detail.stamps.map((stamp) => [metersFromPin(stamp, sitePin(detail)), stamp.distanceFromPinM]),
+    );
+    expect(measured.map(([now]) => now)).toEqual(measured.map(([, atTheTap]) => atTheTap));
   });
 
   test('has every claim, and none is outdated', async () => {
