@@ -98,6 +98,7 @@ for (const { name, viewport, colorScheme, words } of LOOKS) {
         await app.shot(`${name}/summary-${index + 2}`);
       }
       await visit('stamp', `stops/${finished}/stamps/completed`, 'First logged');
+      await visit('pin', `stops/${finished}/pin`, 'Save pin');
       await visit('photo', `stops/${finished}/photos/${photo}`, 'Uploaded');
       await visit('invoice', `stops/${finished}/invoice`, 'Export');
       await visit('send', `stops/${finished}/send`, 'We follow up for you');
