@@ -37,6 +37,7 @@ export const PRIVACY: LegalText = {
     'What we store': [
       'Your email address, a hash of your password and your profile. The stops, stamps, facilities, brokers, photos, ELD logs, notices, claims and ratings that you add, and the mail sent for you.',
       'For Pro, the store’s purchase number, plan and dates. We give the store your account’s random id, and never see your card.',
+      'To limit spam, a day’s mail is counted under a hash of each address, also after an account is deleted. Mail that comes back undelivered can stay in our mailbox.',
       'The server uses your network address to limit abuse, and logs errors with no positions or passwords in them.',
     ],
     Location: [
