@@ -24,6 +24,8 @@ export interface SyncEngine extends Pick<Puller, 'acceptUser'> {
   store: StoreApi<SyncState>;
   /** Sends what is ready and pulls what is new. Never rejects: see `store` and the outbox for how it went. */
   syncNow(): Promise<void>;
+  /** After sign-out, resolves once the last round has written what it had in hand. */
+  stopped(): Promise<void>;
 }
 
 interface EngineOptions extends PullOptions, Pick<Pusher, 'onAnswer' | 'onStopKept'> {
@@ -61,7 +63,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
 
   // Pushes and pulls take turns, so that an older page can never land on top of a newer answer.
   async function exchange(): Promise<void> {
-    for (let more = true; more;) {
+    for (let more = true; more && !signal.aborted;) {
       await push(pusher, ['records']);
       const hasClaims = isReady('claims');
       more = await pull({ givesWay, renews: hasClaims });
@@ -95,5 +97,5 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
   ];
   signal.addEventListener('abort', () => stopListening.forEach((stop) => stop()));
 
-  return { store, syncNow, acceptUser };
+  return { store, syncNow, stopped: syncNow, acceptUser };
 }

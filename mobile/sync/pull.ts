@@ -121,7 +121,7 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
       const answered = new Set(await unechoed(options));
       let fetching: Promise<Fetched> | null = fetchPage(progress, renews);
       let more = true;
-      while (fetching && !signal.aborted) {
+      while (fetching) {
         const fetched: Fetched = await fetching;
         const { page } = fetched;
         if (page.restarted) progress = await recheck();
@@ -132,7 +132,7 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
         progress = await storePage(progress, fetched);
         await dropMissingFiles(page);
       }
-      if (signal.aborted || more) return !signal.aborted;
+      if (more) return true;
       if (progress.isRechecking) {
         await finishRecheck(options);
         await settings.set(PROGRESS_KEY, { ...progress, isRechecking: false });

@@ -83,6 +83,7 @@ export async function openSession(device: Device): Promise<SessionStore> {
   const leave = (userId: string, ending: Ending | null): Promise<void> => {
     lifetime.abort();
     return turns.runExclusive(async () => {
+      await store.getState().account?.sync.stopped();
       await settings.set(USER_KEY, null);
       await (ending === 'deleted' ? copies.erase(userId) : copies.markSignedOut(userId, ending === null));
       await Promise.all([device.vault.clear(), device.files.clearCache()]).catch(device.reportError);
@@ -128,6 +129,7 @@ export async function openSession(device: Device): Promise<SessionStore> {
         const { account, keptWork } = store.getState();
         if (!account || !keptWork) return;
         lifetime.abort();
+        await account.sync.stopped();
         await copies.giveTo(account.userId, keptWork).finally(() => open(account.userId));
       }),
     async signOut() {

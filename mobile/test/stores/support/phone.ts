@@ -67,8 +67,8 @@ export async function launchOn(hardware: Hardware, parts: Partial<Device> = {}) 
     },
     /** Two passes, since an upload can free a send that was waiting for it. */
     async sync() {
-      await phone.account.sync.syncNow();
-      await phone.account.sync.syncNow();
+      await phone.account?.sync.syncNow();
+      await phone.account?.sync.syncNow();
     },
   };
   return phone;

@@ -1,0 +1,89 @@
+import { HOUR_MS } from '@detention/core';
+import { okBody } from '@detention/server/testing';
+import { expect, test, vi } from 'vitest';
+import { addPhoto, openDepot } from './support/two-phones';
+
+const { server, setUp, goOffline, goOnline } = await openDepot();
+
+async function aPhoneWithWork() {
+  const { driver, a: phone, stopId } = await setUp();
+  await phone.account.profile.save({ name: 'Findable Name', remitTo: '7 Findable Street' });
+  await addPhoto(phone, stopId);
+  await phone.sync();
+  await phone.sync();
+  const clearCache = vi.spyOn(phone.session.device.files, 'clearCache');
+  /** What of the account can be found in the bytes of the database, or among the files. */
+  function traces() {
+    const bytes = Buffer.from(phone.hardware.sqlite.export());
+    const words = ['Findable', driver.email, driver.id, 'RC-7731', '41.525', 'Example Freight'];
+    return [...words.filter((word) => bytes.includes(word)), ...phone.hardware.files.keys()];
+  }
+  expect(traces()).toHaveLength(7);
+  return { driver, phone, stopId, traces, clearCache };
+}
+
+const reconnect = (phone) => Promise.all([...phone.hardware.connectionListeners].map((listener) => listener()));
+
+test('deleting the account leaves no byte of it, and empties the cache', async () => {
+  const { phone, traces, clearCache } = await aPhoneWithWork();
+  await phone.session.deleteAccount();
+  expect([traces(), phone.session.store.getState().ending]).toEqual([[], 'deleted']);
+  expect(clearCache).toHaveBeenCalled();
+});
+
+test('signing out clears the same way, and with no signal at the next contact', async () => {
+  const { phone, traces } = await aPhoneWithWork();
+  goOffline();
+  await phone.session.signOut();
+  expect(traces()).toHaveLength(7);
+  goOnline();
+  await reconnect(phone);
+  expect([traces(), phone.session.store.getState().ending]).toEqual([[], null]);
+});
+
+test('a phone that was signed out by the server keeps the account until it is deleted', async () => {
+  const { driver, phone, traces } = await aPhoneWithWork();
+  await server.request('POST', '/auth/logout', { refreshToken: phone.hardware.tokens.refreshToken });
+  server.clock.advance(HOUR_MS);
+  await phone.account.sync.syncNow();
+  await expect.poll(() => phone.session.store.getState().ending).toBe('ended');
+  await reconnect(phone);
+  expect(traces()).toHaveLength(7);
+  okBody(await driver.delete('/me'));
+  await reconnect(phone);
+  expect([traces(), phone.session.store.getState().ending]).toEqual([[], 'deleted']);
+});
+
+test.each([
+  ['alone', false],
+  ['with the signal', true],
+])(
+  'when the answer to Delete is lost %s, the app still ends by saying that the account is gone',
+  async (_, staysCut) => {
+    const { phone, traces } = await aPhoneWithWork();
+    let isCut = false;
+    server.setFaults(({ method }) =>
+      method === 'DELETE' ? ((isCut = staysCut), { drop: 'after' }) : isCut && { drop: 'before' },
+    );
+    const failed = await phone.session.deleteAccount().then(
+      () => false,
+      () => true,
+    );
+    expect(failed).toBe(staysCut);
+    goOnline();
+    await reconnect(phone);
+    await expect.poll(() => phone.session.store.getState().ending).toBe('deleted');
+    expect(traces()).toEqual([]);
+  },
+);
+
+test('a purchase that the server has not heard of outlasts a sign-out', async () => {
+  const { driver, phone } = await aPhoneWithWork();
+  server.setFaults(({ path }) => path === '/billing/receipts' && { drop: 'before' });
+  expect(await phone.account.billing.purchase('monthly')).toEqual({ kind: 'unreported' });
+  await phone.session.signOut();
+  await phone.restart();
+  goOnline();
+  await phone.session.signIn(driver);
+  await expect.poll(async () => okBody(await driver.get('/me')).plan, { timeout: 20_000 }).toBe('pro');
+});
