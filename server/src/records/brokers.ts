@@ -8,6 +8,7 @@ import { writeAccount } from '../rows/write-account';
 import { recountBroker } from '../scores/recount';
 import { deleteTarget } from './rated-target';
 import { addDeleteRoute, addSaveRoute } from './record-routes';
+import { requireWholeLayover } from './terms';
 
 /** Several addresses in `email` are kept as the first and `moreEmails`. */
 function withContactsApart(sent: Sent<Broker>): Sent<Broker> {
@@ -31,6 +32,7 @@ export function registerBrokerRoutes(app: App, context: Context): void {
       const stored = await findWritable(write.tx, write.user.id, 'broker', sent.record.id);
       const broker = stored ? mergeSent(stored, sent, RECORD_TYPES.broker.editable, context.clock()) : sent.record;
       if (broker !== stored) {
+        requireWholeLayover(sent, broker);
         await putRow(write, 'broker', broker);
         if (stored) await recountBroker(write.tx, write.user.id, broker.id);
       }

@@ -26,6 +26,7 @@ import { writeAccount, type AccountWrite } from '../rows/write-account';
 import { recountScores } from '../scores/recount';
 import { stopFolder } from '../storage/keys';
 import { addDeleteRoute, addSaveRoute } from './record-routes';
+import { requireWholeLayover } from './terms';
 
 const BACKWARDS_WINDOW = {
   code: 'bad_window',
@@ -51,6 +52,7 @@ export function registerStopRoutes(app: App, context: Context): void {
       // A phone may hold such a window from two phones' edits, and refusing its stop would strand the stamps.
       const setsWindow = !hasVersions(sent) && sent.record.appointmentUntil !== null;
       if (setsWindow && !windowEnd(merged)) throw new ApiError(422, BACKWARDS_WINDOW);
+      requireWholeLayover(sent, merged);
 
       const stop = await checkTargets(write, { ...merged, state: stopState(merged, stamped) }, nowMs);
       await putRow(write, 'stop', stop);
