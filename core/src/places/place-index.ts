@@ -12,16 +12,14 @@ export interface PlaceIndex {
   ids: string[];
   lats: (number | null)[];
   lngs: (number | null)[];
-  /** The rest of each place as JSON, name first. */
-  details: string[];
-  /** Sorted. */
-  words: string[];
-  /** For each word, one character per row. */
-  rows: string[];
+  /** A line for each place, with the rest of it as JSON, name first. */
+  details: string;
+  /** A line for each word, in order: the word, a tab, and one character for each row that has it. */
+  words: string;
 }
 
-/** Keeps the characters clear of those that JSON has to escape. */
-const FIRST_ROW_CODE = 93;
+/** Keeps the characters clear of the tab, the line break and what JSON has to escape. */
+export const FIRST_ROW_CODE = 93;
 /** Well below the surrogates, which do not survive storage. */
 const PLACES_PER_INDEX = 5_000;
 
@@ -55,9 +53,8 @@ function indexOf(facilities: readonly Facility[]): PlaceIndex {
     ids: facilities.map(({ id }) => id),
     lats: facilities.map(({ lat }) => lat),
     lngs: facilities.map(({ lng }) => lng),
-    details: facilities.map(detailsOf),
-    words,
-    rows: words.map((word) => rowsByWord.get(word) ?? ''),
+    details: facilities.map(detailsOf).join('\n'),
+    words: words.map((word) => `${word}\t${rowsByWord.get(word)}\n`).join(''),
   };
 }
 
@@ -77,26 +74,36 @@ function detailsOf(facility: Facility): string {
   return JSON.stringify({ name, city, ...Object.fromEntries(Object.entries(facility).filter(isKept)) });
 }
 
-export function placeAt({ ids, lats, lngs, details }: PlaceIndex, row: number): Facility {
-  return { ...USUAL, id: ids[row], lat: lats[row], lng: lngs[row], ...JSON.parse(details[row] ?? '{}') };
+const splitDetails = new WeakMap<PlaceIndex, string[]>();
+
+export function detailsAt(index: PlaceIndex, row: number): string {
+  if (!splitDetails.has(index)) splitDetails.set(index, index.details.split('\n'));
+  return splitDetails.get(index)?.[row] ?? '';
 }
 
-/** Visits each row of each word that begins with `start` and passes `accepts`. A row may come more than once. */
-export function forEachRow(
-  { words, rows }: PlaceIndex,
-  start: string,
-  visit: (row: number, word: string) => void,
-  accepts?: (word: string) => boolean,
-): void {
+export function placeAt(index: PlaceIndex, row: number): Facility {
+  const { ids, lats, lngs } = index;
+  return { ...USUAL, id: ids[row], lat: lats[row], lng: lngs[row], ...JSON.parse(detailsAt(index, row)) };
+}
+
+/** Where the line of the first word from `start` on begins. */
+function firstLineFrom(words: string, start: string): number {
   let [low, high] = [0, words.length];
   while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((words[middle] as string) < start) low = middle + 1;
-    else high = middle;
+    const line = words.lastIndexOf('\n', ((low + high) >> 1) - 1) + 1;
+    const tab = words.indexOf('\t', line);
+    if (words.slice(line, tab) < start) low = words.indexOf('\n', tab) + 1;
+    else high = line;
   }
-  for (let at = low, word = words[at]; word?.startsWith(start); word = words[++at]) {
-    if (accepts && !accepts(word)) continue;
-    const codes = rows[at] as string;
-    for (let next = 0; next < codes.length; next++) visit(codes.charCodeAt(next) - FIRST_ROW_CODE, word);
+  return low;
+}
+
+/** Visits each word that begins with `start`, with its rows as characters counted from `FIRST_ROW_CODE`. */
+export function forEachWord({ words }: PlaceIndex, start: string, visit: (word: string, rows: string) => void): void {
+  for (let line = firstLineFrom(words, start); words.startsWith(start, line);) {
+    const tab = words.indexOf('\t', line);
+    const end = words.indexOf('\n', tab);
+    visit(words.slice(line, tab), words.slice(tab + 1, end));
+    line = end + 1;
   }
 }

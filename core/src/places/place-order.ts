@@ -1,6 +1,6 @@
 import type { Facility } from '../models';
 import type { Position } from './geo';
-import { placeAt, type PlaceIndex } from './place-index';
+import { detailsAt, placeAt, type PlaceIndex } from './place-index';
 
 const RADIANS = Math.PI / 180;
 /** Past any real remoteness, which runs from -1 to 1. */
@@ -23,8 +23,8 @@ export interface PlaceList {
   offsets: number[];
   /** 0 for a place of which a later index has a newer version. */
   isCurrent: Uint8Array;
-  facilityAt(place: number): Facility;
-  comesBefore(place: number, other: number): boolean;
+  /** The first `limit` of these places, by score and then in the list's order. */
+  best(places: readonly number[], scores: ArrayLike<number>, limit: number): Facility[];
 }
 
 /** Grows with the distance, and costs less to work out. */
@@ -66,22 +66,39 @@ export function listPlaces(indexes: readonly PlaceIndex[], { firstIds = [], near
   const indexAt = (place: number): PlaceIndex => indexes[indexOf[place] as number] as PlaceIndex;
   const rowAt = (place: number): number => place - (offsets[indexOf[place] as number] as number);
   const names = new Array<string | undefined>(count);
-  const nameAt = (place: number): string =>
-    (names[place] ??= (indexAt(place).details[rowAt(place)] ?? '').toLowerCase());
+  const nameAt = (place: number): string => (names[place] ??= detailsAt(indexAt(place), rowAt(place)).toLowerCase());
   // The same object each time, so that a row which stays on screen is not drawn again.
   const facilities = new Map<number, Facility>();
 
-  return {
-    count,
-    offsets,
-    isCurrent,
-    facilityAt(place) {
-      if (!facilities.has(place)) facilities.set(place, placeAt(indexAt(place), rowAt(place)));
-      return facilities.get(place) as Facility;
-    },
-    comesBefore(place, other) {
-      const gap = (remoteness[place] as number) - (remoteness[other] as number);
-      return gap === 0 ? nameAt(place) < nameAt(other) : gap < 0;
-    },
+  function facilityAt(place: number): Facility {
+    if (!facilities.has(place)) facilities.set(place, placeAt(indexAt(place), rowAt(place)));
+    return facilities.get(place) as Facility;
+  }
+
+  const best: PlaceList['best'] = (places, scores, limit) => {
+    function beats(place: number, rival: number | undefined): boolean {
+      if (rival === undefined) return false;
+      if (scores[place] !== scores[rival]) return (scores[place] as number) > (scores[rival] as number);
+      const gap = (remoteness[place] as number) - (remoteness[rival] as number);
+      return gap === 0 ? nameAt(place) < nameAt(rival) : gap < 0;
+    }
+    const top: number[] = [];
+    let [leastScore, mostRemote] = [0, Infinity];
+    for (let next = 0; next < places.length; next++) {
+      const place = places[next] as number;
+      const score = scores[place] as number;
+      // Nearly all end here, with no call, which is what costs where there is no JIT.
+      if (score < leastScore || (score === leastScore && (remoteness[place] as number) > mostRemote)) continue;
+      let at = top.length;
+      while (beats(place, top[at - 1])) at -= 1;
+      if (at >= limit) continue;
+      top.splice(at, 0, place);
+      if (top.length > limit) top.pop();
+      const last = top[limit - 1];
+      if (last !== undefined) [leastScore, mostRemote] = [scores[last] as number, remoteness[last] as number];
+    }
+    return top.map(facilityAt);
   };
+
+  return { count, offsets, isCurrent, best };
 }

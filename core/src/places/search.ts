@@ -1,6 +1,6 @@
 import type { Facility, FacilityType } from '../models';
 import { foldText } from '../text/words';
-import { forEachRow, initialsMark, stateMark, typeMark, type PlaceIndex } from './place-index';
+import { FIRST_ROW_CODE, forEachWord, initialsMark, stateMark, typeMark, type PlaceIndex } from './place-index';
 import { listPlaces, type FacilityOrder } from './place-order';
 
 export const FACILITY_TYPE_LABELS: Record<FacilityType, string> = { dock: 'Dock', ramp: 'Ramp', port: 'Port' };
@@ -46,21 +46,25 @@ function startsWithOneSlip(word: string, typed: string): boolean {
 
 /** Where a place is in more than one index, the last one stands. */
 export function createFacilitySearch(indexes: readonly PlaceIndex[], order: FacilityOrder = {}): FacilitySearch {
-  const { count, offsets, isCurrent, facilityAt, comesBefore } = listPlaces(indexes, order);
+  const { count, offsets, isCurrent, best } = listPlaces(indexes, order);
 
   function addHits(hits: Hits, start: string, accepts?: (word: string) => boolean): Hits {
     const { places, strength } = hits;
     // "ca" is California before it is Cargill, and "4" is not 47th. A longer word may be half typed.
     const wholeWord = start.length <= 2 || /^\d+$/.test(start) ? start : null;
     indexes.forEach((index, at) => {
-      const offset = offsets[at] as number;
-      const visit = (row: number, word: string): void => {
-        const place = offset + row;
-        if (!isCurrent[place]) return;
-        if (strength[place] === 0) places.push(place);
-        if (strength[place] !== 2) strength[place] = word === wholeWord ? 2 : 1;
-      };
-      forEachRow(index, start, visit, accepts);
+      const offset = (offsets[at] as number) - FIRST_ROW_CODE;
+      forEachWord(index, start, (word, rows) => {
+        if (accepts && !accepts(word)) return;
+        const level = word === wholeWord ? 2 : 1;
+        for (let next = 0; next < rows.length; next++) {
+          const place = offset + rows.charCodeAt(next);
+          const before = strength[place] as number;
+          if (before >= level || !isCurrent[place]) continue;
+          if (before === 0) places.push(place);
+          strength[place] = level;
+        }
+      });
     });
     return hits;
   }
@@ -68,33 +72,18 @@ export function createFacilitySearch(indexes: readonly PlaceIndex[], order: Faci
   const hitsOf = (...starts: string[]): Hits =>
     starts.reduce((hits, start) => addHits(hits, start), { places: [], strength: new Uint8Array(count) } as Hits);
 
-  /** The best `limit` of the places that score above 0, without sorting them all. */
-  function best(places: readonly number[], scoreOf: (place: number) => number, limit: number): Facility[] {
-    const top: { place: number; score: number }[] = [];
-    const beats = (place: number, score: number, rival: (typeof top)[number] | undefined): boolean =>
-      !!rival && (score === rival.score ? comesBefore(place, rival.place) : score > rival.score);
-    for (const place of places) {
-      const score = scoreOf(place);
-      if (score <= 0 || (top.length >= limit && !beats(place, score, top[limit - 1]))) continue;
-      let at = top.length;
-      while (beats(place, score, top[at - 1])) at -= 1;
-      top.splice(at, 0, { place, score });
-      if (top.length > limit) top.pop();
-    }
-    return top.map(({ place }) => facilityAt(place));
-  }
+  let all: Hits | undefined;
+  const everyPlace = (): Hits => (all ??= hitsOf(typeMark('')));
 
   function withEvery(required: Hits[], limit: number): Facility[] {
-    const rarest = required.reduce((a, b) => (b.places.length < a.places.length ? b : a));
-    function scoreOf(place: number): number {
-      let score = 0;
-      for (const { strength } of required) {
-        if (strength[place] === 0) return 0;
-        score += strength[place] as number;
-      }
-      return score;
+    const [rarest = everyPlace(), ...others] = [...required].sort((a, b) => a.places.length - b.places.length);
+    const scores = rarest.strength.slice();
+    let { places } = rarest;
+    for (const { strength } of others) {
+      places = places.filter((place) => strength[place] !== 0);
+      for (const place of places) (scores[place] as number) += strength[place] as number;
     }
-    return best(rarest.places, scoreOf, limit);
+    return best(places, scores, limit);
   }
 
   /** A rare word weighs more than a common one: of "corwith depot", "corwith" is what matters. */
@@ -105,16 +94,15 @@ export function createFacilitySearch(indexes: readonly PlaceIndex[], order: Faci
     for (const { places, strength } of wanted) {
       const weight = Math.log(1 + count / places.length);
       for (const place of places) {
-        if (filters.some((filter) => filter.strength[place] === 0)) continue;
+        if (filters.length > 0 && filters.some((filter) => filter.strength[place] === 0)) continue;
         if (scores[place] === 0) found.push(place);
         const score = (scores[place] as number) + weight + (strength[place] as number) / 100;
         scores[place] = score;
         highest = Math.max(highest, score);
       }
     }
-    const scoreOf = (place: number): number =>
-      (scores[place] as number) >= highest * NEAR_SHARE ? (scores[place] as number) : 0;
-    return best(found, scoreOf, limit);
+    const close = found.filter((place) => (scores[place] as number) >= highest * NEAR_SHARE);
+    return best(close, scores, limit);
   }
 
   return ({ q = '', state, type }, limit) => {
@@ -125,8 +113,7 @@ export function createFacilitySearch(indexes: readonly PlaceIndex[], order: Faci
     // "wal mart" is also "walmart", which counts for both of its halves.
     const joined = (at: number): string[] => (at >= 0 && at < words.length - 1 ? [`${words[at]}${words[at + 1]}`] : []);
     const wanted = words.map((word, at) => hitsOf(word, initialsMark(word), ...joined(at - 1), ...joined(at)));
-    const required = [...wanted, ...filters];
-    const exact = withEvery(required.length > 0 ? required : [hitsOf(typeMark(''))], limit);
+    const exact = withEvery([...wanted, ...filters], limit);
     if (exact.length > 0) return { facilities: exact, isNear: false };
 
     words.forEach((word, at) => {

@@ -115,7 +115,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
         <Banner
           tone="neutral"
           icon="search-outline"
-          title="No exact match. These are closest."
+          title="No exact match"
           action={{ label: 'Add it', onPress: () => add(query.q.trim()) }}
         />
       )}

@@ -15,6 +15,7 @@ export function useDirectory(here: Position | null): UseQueryResult<DirectoryVie
     queryFn: () => directory.open(here),
     placeholderData: keepPreviousData,
     structuralSharing: false,
+    staleTime: Infinity,
     gcTime: 0,
   });
 }

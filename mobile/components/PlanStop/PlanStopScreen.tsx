@@ -1,6 +1,7 @@
 import { positionOf, standingStamps } from '@detention/core';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
+import { useDirectory } from '@/components/Facilities/useDirectory';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
 import { ScoreLine } from '@/components/Scores/ScoreLine';
 import { STOP_TYPE_LABELS } from '@/components/shared/stop-words';
@@ -35,11 +36,11 @@ export function PlanStopScreen({ route: { params } }: ScreenProps<'PlanStop'>): 
 function PlanForm(source: PlanSource): ReactElement {
   const { editing, sameLoad } = source;
   const navigation = useAppNavigation();
-  const { directory, lists } = useAccount();
+  const { lists } = useAccount();
   const { form, facility, broker, brokerTerms, placing, timeZone, submit } = usePlanForm(source);
   const { control } = form;
-  // Choosing the facility is most likely the next tap.
-  useEffect(() => directory.prepare(), [directory]);
+  // Choosing the facility is most likely the next tap, so its list is made ready.
+  useDirectory(null);
 
   function chooseFacility(): void {
     const { arrived } = standingStamps(editing?.stamps ?? []);

@@ -34,7 +34,8 @@ function weeksPage({ claims, today }: Ledger, step: number): Layout {
   const report = weeklyReport(claims, today + step * WEEKS_SHOWN * 7, WEEKS_SHOWN);
   return {
     report,
-    title: formatDayRange(report.total.firstDay, report.total.lastDay),
+    // Too long for one line with both years, and then it breaks after the dash.
+    title: formatDayRange(report.total.firstDay, report.total.lastDay).replace(/(\d{4} –) /, '$1\n'),
     periods: report.weeks,
     rows: [...report.weeks].reverse(),
     periodHeading: 'Week of',

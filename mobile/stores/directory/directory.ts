@@ -53,8 +53,6 @@ export interface Directory {
   store: StoreApi<{ edition: number }>;
   /** Nearest first from `here`. Without it, recent ones first and then those near the last stamp. */
   open(here: Position | null): Promise<DirectoryView>;
-  /** Reads the shared list from disk ahead of `open`. */
-  prepare(): void;
   /** A listed or hidden facility that is most likely this one. */
   findDuplicate(facility: FacilityIdentity): Promise<Facility | undefined>;
   /** Fetches what is new in the shared list. Never rejects. */
@@ -152,7 +150,6 @@ export function createDirectory(foundation: Foundation): Directory {
   return {
     store,
     open,
-    prepare: () => void copy.indexes().catch(device.reportError),
     async findDuplicate(added) {
       const { search, hidden } = await open(null);
       const candidates = [added.name, added.address].flatMap(
