@@ -94,6 +94,7 @@ test('acceptance check 9: marking a claim paid after 2 notices clears the next d
   await app.sees('$25.00 short');
   await app.shot('mark-paid');
   await app.tap('Save payment');
+  await app.tap('Close as paid');
   await seesLine(app, 'Next notice', 'None');
   await seesLine(app, 'Paid on', 'Jan 7, 2027');
   await seesLine(app, 'Short by', '$25.00');
@@ -147,7 +148,7 @@ test('a changed stop offers a corrected invoice, and a mistaken close can be und
   await app.setTime(onDay(1));
   okBody(await driver.post('/stops', { ...stop, rateCents: 10_000 }));
   await openClaim(app, driver);
-  await app.sees('The stop has changed');
+  await app.sees('Notices wait for a correction');
   await app.shot('outdated');
   await app.tap('Send corrected invoice');
   await app.tap('Send $300.00 invoice');
@@ -163,6 +164,53 @@ test('a changed stop offers a corrected invoice, and a mistaken close can be und
   await app.tap('Reopen');
   await app.tap('Yes, reopen it');
   await seesLine(app, 'Next notice', 'Jan 9, 2027');
+});
+
+test('a claim takes a part payment and an approval, shows its invoice as sent, and is withdrawn', async ({
+  app,
+  driver,
+  server,
+  inbox,
+}) => {
+  await server.grantPro(driver);
+  await sendByApi(app, driver);
+  await server.runJobs();
+  await openClaim(app, driver);
+  await app.tap('Mark paid');
+  await app.field('Amount received').fill('22500');
+  await app.field('Date received').fill('2026-01-05');
+  await app.tap('Save payment');
+  await app.sees("The date can't be before the stop.");
+  await app.field('Date received').fill('2027-01-05');
+  await app.tap('Save payment');
+  await app.sees('Did you receive $22,500.00?');
+  await app.tap('Check the amount');
+  await app.field('Amount received').fill('150.25');
+  await app.tap('Save payment');
+  await app.shot('part-payment');
+  await app.tap('Chase the rest');
+  await seesLine(app, 'Still open', '$74.75');
+
+  await app.tap(/^Approved, to be paid by/);
+  await app.shot('approval');
+  await app.tap('Save date');
+  await seesLine(app, 'Next notice', 'Feb 4, 2027');
+  await app.shot('approved');
+  await app.tap(/^Invoice · \$225\.00/);
+  await app.sees('Invoice as sent');
+  await app.shot('as-sent');
+
+  await app.open('/app/claims');
+  await expect(app.testId('Waiting')).toHaveText('$74.75');
+  await expect(app.testId('Paid this year')).toHaveText('$150.25');
+  await app.field('Search claims').fill('nobody');
+  await app.sees('No such claim');
+  await app.field('Search claims').fill('213');
+  await app.tap(/^Example Freight/);
+  await app.tap(/^Withdraw/);
+  await app.tap('Yes, withdraw it');
+  await expect.poll(() => inbox.mailTo(BROKER).at(-1)?.subject).toMatch(/^Withdrawn/);
+  await app.shot('withdrawn');
 });
 
 test('a claim says that its notices are paused once Pro has ended', async ({ app, driver, server }) => {

@@ -13,3 +13,8 @@ export function getInvoicePdf(client: Client, stopId: string): Promise<ArrayBuff
   const url = `/stops/${stopId}/invoice.pdf`;
   return client({ url, responseType: 'arraybuffer', timeout: INVOICE_TIMEOUT_MS }, pdfSchema);
 }
+
+export function getSentInvoicePdf(client: Client, claimId: string, serial: number): Promise<ArrayBuffer> {
+  const url = `/claims/${claimId}/invoice.pdf`;
+  return client({ url, params: { serial }, responseType: 'arraybuffer', timeout: INVOICE_TIMEOUT_MS }, pdfSchema);
+}

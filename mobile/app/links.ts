@@ -44,6 +44,11 @@ export const LINKING: LinkingOptions<Routes> = {
       SendInvoice: 'app/stops/:stopId/send',
       ClaimDetail: 'app/claims/:claimId',
       MarkPaid: 'app/claims/:claimId/paid',
+      ClaimDate: {
+        path: 'app/claims/:claimId/dates/:field',
+        parse: { field: (field) => (field === 'payBy' ? field : 'selfSentAt') },
+      },
+      SentInvoice: { path: 'app/claims/:claimId/invoices/:serial', parse: { serial: Number } },
       Paywall: { path: 'app/pro', parse: { amountCents: Number } },
     },
   },

@@ -8,8 +8,10 @@ import { CredentialsScreen } from '@/components/Auth/CredentialsScreen';
 import { ResetPasswordScreen } from '@/components/Auth/ResetPasswordScreen';
 import { BrokerFormScreen } from '@/components/Brokers/BrokerFormScreen';
 import { BrokersScreen } from '@/components/Brokers/BrokersScreen';
+import { ClaimDateScreen } from '@/components/Claims/ClaimDateScreen';
 import { ClaimDetailScreen } from '@/components/Claims/ClaimDetailScreen';
 import { MarkPaidScreen } from '@/components/Claims/MarkPaidScreen';
+import { SentInvoiceScreen } from '@/components/Claims/SentInvoiceScreen';
 import { FacilitiesScreen } from '@/components/Facilities/FacilitiesScreen';
 import { FacilityFormScreen } from '@/components/Facilities/FacilityFormScreen';
 import { PinScreen } from '@/components/Facilities/PinScreen';
@@ -81,6 +83,8 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="SendInvoice" component={SendInvoiceScreen} />
       <Stack.Screen name="ClaimDetail" component={ClaimDetailScreen} />
       <Stack.Screen name="MarkPaid" component={MarkPaidScreen} />
+      <Stack.Screen name="ClaimDate" component={ClaimDateScreen} />
+      <Stack.Screen name="SentInvoice" component={SentInvoiceScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
     </Stack.Navigator>
   );

@@ -39,7 +39,9 @@ export type Routes = {
   InvoicePreview: { stopId: string };
   SendInvoice: { stopId: string };
   ClaimDetail: { claimId: string };
-  MarkPaid: { claimId: string };
+  MarkPaid: { claimId: string; paymentId?: string };
+  ClaimDate: { claimId: string; field: 'payBy' | 'selfSentAt' };
+  SentInvoice: { claimId: string; serial: number };
   Paywall: { feature?: GatedFeature; amountCents?: number } | undefined;
 };
 

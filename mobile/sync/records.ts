@@ -1,5 +1,6 @@
 import {
   ownPinFor,
+  isVoid,
   workIn,
   type RecordOf,
   type RecordType,
@@ -12,12 +13,12 @@ import { placeholders, type Database } from './database';
 import { familyOf, readRows, recordsOfType, type Row, type Typed } from './rows';
 
 type Site = Pick<StopDetail, 'facility' | 'ownPin'>;
-type ListedType = 'stop' | 'claim' | 'broker' | 'facility' | 'pin';
+type ListedType = 'stop' | 'broker' | 'facility' | 'pin';
 
 /** What the driver sees: the server's records with this phone's unsent changes laid over them. */
 export interface Records {
   get<Type extends RecordType>(type: Type, id: string): Promise<RecordOf<Type> | null>;
-  /** Brokers and facilities by name; stops, claims and pins oldest first. */
+  /** Brokers and facilities by name; stops and pins oldest first. */
   list<Type extends ListedType>(type: Type): Promise<RecordOf<Type>[]>;
   /** Newest first. Pass the last record of one page to get the next. */
   page<Type extends 'stop' | 'claim'>(type: Type, limit: number, after?: RecordOf<Type>): Promise<RecordOf<Type>[]>;
@@ -124,7 +125,7 @@ function assembleDetail(stop: Stop, related: Typed[]): StopDetail {
     stamps: recordsOfType(related, 'stamp'),
     attachments: oldestFirst(recordsOfType(related, 'attachment')),
     advanceNotices: oldestFirst(recordsOfType(related, 'advanceNotice')),
-    claim: recordsOfType(related, 'claim')[0] ?? null,
+    claim: recordsOfType(related, 'claim').find((claim) => !isVoid(claim)) ?? null,
     ratings: recordsOfType(related, 'rating'),
   };
 }

@@ -1,9 +1,11 @@
 import {
   isActive,
+  isVoid,
   parentIdOf,
   RECORD_TYPES,
   referencedIds,
   userSchema,
+  withFacts,
   type RecordOf,
   type RecordType,
   type User,
@@ -27,6 +29,7 @@ export function referencesOf(typed: Typed): string[] {
 
 /** Only the types that screens list have one. */
 function sortKeyOf({ type, record }: Typed): string | null {
+  if (type === 'claim' && isVoid(withFacts(record))) return null;
   if (type === 'stop' || type === 'claim') return record.createdAt + record.id;
   if (type === 'broker' || type === 'facility') return record.name.toLowerCase();
   return type === 'pin' ? record.setAt : null;

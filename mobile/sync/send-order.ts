@@ -1,4 +1,4 @@
-import { isClaimSend, type ClaimWrite } from '@detention/core';
+import { isClaimSend, type ClaimSend, type ClaimWrite } from '@detention/core';
 import type { OutboxEntry } from './outbox';
 import { familyOf, referencesOf } from './rows';
 
@@ -17,7 +17,9 @@ function sendsInvoice({ type, request }: OutboxEntry): boolean {
 export function sendsMail(entry: OutboxEntry): boolean {
   const { type, request = {}, removes } = entry;
   if (type === 'advanceNotice') return !removes && !('restored' in request);
-  return sendsInvoice(entry) && !('selfSentAt' in request && request.selfSentAt);
+  if (!sendsInvoice(entry)) return 'status' in request && request.status === 'withdrawn';
+  const { selfSentAt, cancelled } = request as ClaimSend;
+  return !selfSentAt && !cancelled;
 }
 
 /** An invoice is made from the server's copy, so all of its evidence has to be there first. */

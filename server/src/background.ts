@@ -4,6 +4,8 @@ import { authCleanupJob } from './auth/cleanup';
 import { billingJobs } from './billing/jobs';
 import { advanceNoticeMail } from './claims/advance-notice-mail';
 import { claimNoticeMail } from './claims/claim-notice-mail';
+import { clockRecoveryJob } from './claims/clock-recovery';
+import { withdrawalMail } from './claims/withdrawal-mail';
 import type { Context } from './context';
 import type { MailTopic } from './db/tables/mail';
 import { createJobRunner, type JobRunner } from './jobs';
@@ -20,7 +22,9 @@ export function correspondentFor(context: Context, topic: MailTopic): Correspond
     case 'advanceNotice':
       return advanceNoticeMail(context, topic.noticeId);
     case 'claimNotice':
-      return claimNoticeMail(context, topic.invoiceId, topic.notice);
+      return claimNoticeMail(context, topic);
+    case 'claimWithdrawal':
+      return withdrawalMail(context, topic);
   }
 }
 
@@ -29,6 +33,7 @@ export function backgroundJobs(context: Context): JobRunner {
     mailStandingJob(context),
     recountJob(context),
     ...billingJobs(context),
+    clockRecoveryJob(context),
     ...mailJobs(context, correspondentFor),
     abandonedUploadsJob(context),
     fileRemovalJob(context),

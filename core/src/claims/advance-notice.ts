@@ -2,10 +2,12 @@ import { calculateDetention } from '../detention/detention';
 import { agreementPhrase, payPhrases } from '../detention/terms-words';
 import { carrierName } from '../invoices/invoice';
 import { labelledAuthority } from '../invoices/wording';
-import type { AdvanceNotice, Problem, Stop, StopDetail, User } from '../models';
+import type { AdvanceNotice, AdvanceNoticeWrite, Problem, Stop, StopDetail, User } from '../models';
 import { stopTimeZone } from '../places/time-zone';
 import { standingStamps, stopState } from '../stamps/standing';
+import { splitAddresses } from '../text/addresses';
 import { formatDateTime, formatMinutes, formatMoney } from '../text/format';
+import { toInstant } from '../time/units';
 import { formatAppointment } from '../time/appointment';
 
 /** An email in our fixed wording. */
@@ -20,6 +22,12 @@ type Fact = [label: string, value: string | null];
 
 export function knownFacts(facts: Fact[]): Letter['facts'] {
   return facts.flatMap(([label, value]) => (value ? [[label, value]] : []));
+}
+
+export function newAdvanceNotice({ id, stopId, to: recipients }: AdvanceNoticeWrite, nowMs: number): AdvanceNotice {
+  const [to, ...cc] = splitAddresses(recipients);
+  const unanswered = { refused: [], held: null, sentAt: null, failure: null, undelivered: false };
+  return { id, stopId, to, cc, status: 'queued', createdAt: toInstant(nowMs), ...unanswered };
 }
 
 export function latestAdvanceNotice(notices: readonly AdvanceNotice[]): AdvanceNotice | null {

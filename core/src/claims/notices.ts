@@ -1,61 +1,58 @@
-import type { Claim } from '../models';
-import { DAY_MS, HOUR_MS, toInstant } from '../time/units';
+import { WITHDRAWAL, type Claim, type ClaimFacts, type ClaimMail, type ClaimMailKey } from '../models';
+import { DAY_MS, HOUR_MS } from '../time/units';
+import { acceptedBy, balanceCents, invoicesInForce, noticesOf } from './standing';
 
 /** Days after notice 1 really left, for notices 2, 3 and 4. */
 export const FOLLOW_UP_DAYS = [3, 7, 14] as const;
 export const LAST_NOTICE = FOLLOW_UP_DAYS.length + 1;
 export const LEAST_NOTICE_GAP_MS = 48 * HOUR_MS;
 
-const NOTICE_NAMES = ['Invoice', 'Second Notice', 'Third Notice', 'Fourth Notice'];
+const NOTICE_NAMES = ['Withdrawal', 'Invoice', 'Second Notice', 'Third Notice', 'Fourth Notice'];
 
 export function noticeName(notice: number): string {
-  return NOTICE_NAMES[notice - 1] ?? 'Notice';
+  return NOTICE_NAMES[notice] ?? 'Notice';
 }
 
-export interface DueNotice {
-  notice: number;
+export interface DueMail extends ClaimMailKey, Pick<ClaimMail, 'to' | 'amountCents'> {
   dueMs: number;
 }
 
-/** The one email that the claim still owes, if any. */
-export function dueNotice(claim: Claim, nowMs: number): DueNotice | null {
-  if (claim.status !== 'open' || claim.selfSent || claim.restored || claim.delivery === 'failed') return null;
-  if (claim.sentAt === null) return { notice: 1, dueMs: nowMs };
-  const days = FOLLOW_UP_DAYS[claim.noticesSent - 1];
-  if (days === undefined) return null;
-  const lastSentMs = Date.parse(claim.history[claim.history.length - 1]?.sentAt ?? claim.sentAt);
-  const dueMs = Math.max(Date.parse(claim.sentAt) + days * DAY_MS, lastSentMs + LEAST_NOTICE_GAP_MS, nowMs);
-  return { notice: claim.noticesSent + 1, dueMs };
+/** The one notice that the claim still owes, if any. */
+export function dueNotice(claim: ClaimFacts, nowMs: number): DueMail | null {
+  const invoice = invoicesInForce(claim).at(-1);
+  if (claim.status !== 'open' || !invoice?.fingerprint) return null;
+  const notices = noticesOf(claim, invoice);
+  const [first, last] = [notices[0], notices.at(-1)];
+  if (!first || !last || first.restored || last.status === 'failed') return null;
+  const { serial } = invoice;
+  const amountCents = balanceCents(claim);
+  if (first.status === 'queued') return { serial, notice: 1, attempt: 0, to: first.to, amountCents, dueMs: nowMs };
+
+  const sent = notices.filter(({ status }) => status === 'sent');
+  const previous = sent.at(-1) ?? first;
+  const notice = last.status === 'queued' ? last.notice : previous.notice + 1;
+  const days = FOLLOW_UP_DAYS[notice - 2];
+  if (days === undefined || amountCents === 0) return null;
+  const dueMs = Math.max(
+    Date.parse(first.at) + days * DAY_MS,
+    Date.parse(previous.at) + LEAST_NOTICE_GAP_MS,
+    claim.payBy ? Date.parse(claim.payBy) : 0,
+    nowMs,
+  );
+  if (last.status === 'queued') return { serial, notice, attempt: last.attempt, to: last.to, amountCents, dueMs };
+  // A restored mail's addresses are only a phone's word.
+  const to = acceptedBy(sent.findLast(({ restored }) => !restored) ?? first);
+  return { serial, notice, attempt: 0, to, amountCents, dueMs };
 }
 
-/** The claim with its next date worked out afresh. */
-export function rescheduled(claim: Claim, nowMs: number): Claim {
-  const due = dueNotice(claim, nowMs);
-  return { ...claim, nextNoticeAt: due && due.notice > 1 ? toInstant(due.dueMs) : null };
+/** Every mail that the claim still owes. */
+export function dueMails(claim: ClaimFacts, nowMs: number): DueMail[] {
+  const withdrawals = claim.mails.filter(({ notice, status }) => notice === WITHDRAWAL && status === 'queued');
+  const notice = dueNotice(claim, nowMs);
+  return [...withdrawals.map((mail) => ({ ...mail, dueMs: nowMs })), ...(notice ? [notice] : [])];
 }
 
 /** Follow-ups wait, and lose nothing, while the driver has no Pro. */
 export function areNoticesPaused(claim: Claim, canFollowUp: boolean): boolean {
   return claim.nextNoticeAt !== null && !canFollowUp;
-}
-
-export function afterNoticeSent(claim: Claim, nowMs: number, undelivered: boolean): Claim {
-  const now = toInstant(nowMs);
-  const notice = claim.noticesSent + 1;
-  const sent: Claim = {
-    ...claim,
-    sentAt: claim.sentAt ?? now,
-    billedAt: claim.billedAt ?? now,
-    noticesSent: notice,
-    delivery: 'sent',
-    failure: null,
-    undelivered,
-    history: [...claim.history, { notice, to: claim.to, sentAt: now, amountCents: claim.amountCents }],
-  };
-  return rescheduled(sent, nowMs);
-}
-
-/** Nothing more goes out until the driver retries. */
-export function afterNoticeFailed(claim: Claim, failure: string): Claim {
-  return { ...claim, delivery: 'failed', failure, nextNoticeAt: null };
 }

@@ -1,29 +1,74 @@
-import type { AdvanceNotice, Claim } from '../models';
-import { rescheduled } from './notices';
+import type { AdvanceNotice, Claim, ClaimMail, Payment } from '../models';
+import { isSameMail } from './standing';
+import { summarized } from './summary';
 
 export const MAY_HAVE_GONE =
   'The server was restored from a backup, and this may already have gone. Check with the broker before you send it again.';
 
+type Facts = Pick<Claim, 'invoices' | 'mails' | 'payments'>;
+
+const isMailAhead = (copy: ClaimMail, stored?: ClaimMail): boolean =>
+  !stored || (stored.status === 'queued' && copy.status !== 'queued');
+
+const isPaymentAhead = (copy: Payment, stored?: Payment): boolean =>
+  !stored || (!stored.removed && (copy.removed || copy.version > stored.version));
+
+/** The entries of the copy that the stored claim lacks, or has in an earlier state. */
+function lostFacts(copy: Facts, { invoices, mails, payments }: Facts): Facts {
+  return {
+    invoices: copy.invoices.filter(({ serial }) => !invoices.some((each) => each.serial === serial)),
+    mails: copy.mails.filter((mail) =>
+      isMailAhead(
+        mail,
+        mails.find((each) => isSameMail(each, mail)),
+      ),
+    ),
+    payments: copy.payments.filter((payment) =>
+      isPaymentAhead(
+        payment,
+        payments.find(({ id }) => id === payment.id),
+      ),
+    ),
+  };
+}
+
 /** Whether a phone's copy holds something that the server's has lost. */
 export function isClaimAhead(copy: Claim, stored: Claim): boolean {
-  return copy.version > stored.version || copy.history.length > stored.history.length;
+  return copy.version > stored.version || Object.values(lostFacts(copy, stored)).some(({ length }) => length > 0);
 }
 
 export function isAdvanceNoticeAhead(copy: AdvanceNotice, stored: AdvanceNotice): boolean {
   return copy.sentAt !== null && stored.sentAt === null;
 }
 
-/** Returns `stored` itself when the copy adds nothing. */
+function restoredMail(mail: ClaimMail): ClaimMail {
+  return { ...mail, restored: true, ...(mail.status === 'queued' && { status: 'failed', failure: MAY_HAVE_GONE }) };
+}
+
+/** The facts of both. Returns `stored` itself when the copy adds nothing. */
 export function restoredClaim(stored: Claim | null, copy: Claim, nowMs: number): Claim {
   if (stored && !isClaimAhead(copy, stored)) return stored;
-  const newer = stored && stored.version > copy.version ? stored : copy;
-  if (stored?.sentAt && stored.sentAt === copy.sentAt) {
-    const { history, noticesSent } = copy.history.length > stored.history.length ? copy : stored;
-    return rescheduled({ ...newer, history, noticesSent, restored: stored.restored }, nowMs);
-  }
-  if (newer === stored) return stored;
-  const fate = copy.delivery === 'queued' ? { delivery: 'failed' as const, failure: MAY_HAVE_GONE } : {};
-  return { ...copy, ...fate, restored: !copy.selfSent, nextNoticeAt: null };
+  const kept: Facts = stored ?? { invoices: [], mails: [], payments: [] };
+  const lost = lostFacts(copy, kept);
+  const newer = stored && stored.version >= copy.version ? stored : copy;
+  // Only a self-sent invoice changes once it is made.
+  const keptInvoices = kept.invoices.map(
+    (invoice) =>
+      (invoice.selfSent && newer.invoices.find((each) => each.selfSent && each.serial === invoice.serial)) || invoice,
+  );
+  const keptMails = kept.mails.filter((mail) => !lost.mails.some((each) => isSameMail(each, mail)));
+  const keptPayments = kept.payments.filter(({ id }) => !lost.payments.some((each) => each.id === id));
+  return summarized(
+    {
+      ...newer,
+      invoices: [...keptInvoices, ...lost.invoices].sort((a, b) => a.serial - b.serial),
+      mails: [...keptMails, ...lost.mails.map(restoredMail)].sort(
+        (a, b) => a.serial - b.serial || a.notice - b.notice || a.attempt - b.attempt,
+      ),
+      payments: [...keptPayments, ...lost.payments],
+    },
+    nowMs,
+  );
 }
 
 export function restoredAdvanceNotice(copy: AdvanceNotice): AdvanceNotice {

@@ -31,7 +31,7 @@ function nothingBillableReason({ waitMin, billableMin, minuteCents }: Detention,
     : `Nothing to invoice: the wait of ${waitMin} min is within the ${freeMin} min of free time.`;
 }
 
-/** Changes whenever the stop changes in a way that the broker should see in a corrected invoice. */
+/** How release 0.1 tells that a stop has changed. Its app and its claims still go by this, so it must not change. */
 export function invoiceFingerprint({ stop, stamps, attachments }: StopDetail): string {
   const standing = standingStamps(stamps);
   return JSON.stringify([
@@ -42,11 +42,7 @@ export function invoiceFingerprint({ stop, stamps, attachments }: StopDetail): s
   ]);
 }
 
-export function isClaimOutdated(detail: StopDetail): boolean {
-  return detail.claim?.status === 'open' && detail.claim.fingerprint !== invoiceFingerprint(detail);
-}
-
 export function stopDeletionProblem(claim: Pick<Claim, 'status'> | null): Problem | null {
   if (claim?.status !== 'open') return null;
-  return { code: 'claim_open', message: 'Mark the claim paid or denied before deleting this stop.' };
+  return { code: 'claim_open', message: 'Mark the claim paid or denied, or withdraw it, before deleting this stop.' };
 }

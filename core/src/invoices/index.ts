@@ -3,6 +3,7 @@ export * from './checks';
 export * from './deadlines';
 export * from './invoice-html';
 export * from './invoice';
+export * from './printed-notice';
 export * from './site-layout';
 export * from './times-text';
 export * from './weaknesses';

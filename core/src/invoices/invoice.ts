@@ -14,11 +14,12 @@ import { positionOf, sitePin, type Position, type SitePin } from '../places/geo'
 import { stopTimeZone } from '../places/time-zone';
 import { STAMP_LABELS, standingStamps } from '../stamps/standing';
 import { describePosition, removalNotes, timeCaveats } from '../stamps/wording';
+import { joinAddresses } from '../text/addresses';
 import { formatCoordinates, formatDate, formatDateTime } from '../text/format';
 import { formatAppointment } from '../time/appointment';
-import { toInstant } from '../time/units';
 import { attachmentLabel, proofUrl } from './attachments';
-import { invoiceBlockers, invoiceFingerprint, invoiceNumber } from './checks';
+import { invoiceBlockers, invoiceNumber } from './checks';
+import { printedAdvanceNotice } from './printed-notice';
 
 export interface InvoiceStamp {
   label: string;
@@ -83,9 +84,10 @@ export interface Invoice {
 export interface InvoiceOptions {
   /** Where the proof links point. */
   serverUrl: string;
+  /** Dates the invoice. */
   nowMs: number;
-  /** Dates it today, even where the stop's claim already has this very invoice. */
-  reissue?: boolean;
+  /** The date of the invoice that this one replaces. */
+  replacesAt?: string;
 }
 
 export function carrierName({ company, name, replyEmail }: Pick<User, 'company' | 'name' | 'replyEmail'>): string {
@@ -144,29 +146,34 @@ function invoiceProofs({ attachments }: StopDetail, serverUrl: string): InvoiceP
   );
 }
 
-function firstAdvanceNotice({ advanceNotices }: StopDetail, timeZone: string): Invoice['advanceNotice'] {
-  const [first] = advanceNotices
-    .flatMap(({ sentAt, to, undelivered }) => (sentAt === null ? [] : [{ sentAt, to, undelivered }]))
-    .sort((a, b) => Number(a.undelivered) - Number(b.undelivered) || Date.parse(a.sentAt) - Date.parse(b.sentAt));
-  return first ? { sent: formatDateTime(first.sentAt, timeZone), to: first.to, undelivered: first.undelivered } : null;
+function advanceNoticeLine({ advanceNotices }: StopDetail, timeZone: string): Invoice['advanceNotice'] {
+  const notice = printedAdvanceNotice(advanceNotices);
+  return (
+    notice && {
+      sent: formatDateTime(notice.sentAt, timeZone),
+      to: joinAddresses(notice.to),
+      undelivered: notice.undelivered,
+    }
+  );
 }
 
 /** Throws unless `invoiceBlockers` is empty. */
-export function buildInvoice(detail: StopDetail, user: User, { serverUrl, nowMs, reissue }: InvoiceOptions): Invoice {
-  const { stop, facility, broker, claim } = detail;
+export function buildInvoice(
+  detail: StopDetail,
+  user: User,
+  { serverUrl, nowMs, replacesAt }: InvoiceOptions,
+): Invoice {
+  const { stop, facility, broker } = detail;
   const detention = finalDetention(detail);
   const [blocker] = invoiceBlockers(detail);
   if (blocker || !detention || !facility || !broker) throw new Error(blocker?.message);
 
   const timeZone = stopTimeZone(detail);
   const pin = sitePin(detail);
-  const isAsClaimed = !reissue && claim?.fingerprint === invoiceFingerprint(detail);
-  const issuedAt = (isAsClaimed && claim.sentAt) || toInstant(nowMs);
-  const isReplacement = claim?.billedAt && (!isAsClaimed || claim.billedAt !== claim.sentAt);
   return {
     number: invoiceNumber(stop.id),
-    date: formatDate(issuedAt, timeZone),
-    replacesDate: isReplacement && claim.billedAt ? formatDate(claim.billedAt, timeZone) : null,
+    date: formatDate(nowMs, timeZone),
+    replacesDate: replacesAt ? formatDate(replacesAt, timeZone) : null,
     isRecord: user.leasedOn || undefined,
     amountCents: detention.payCents,
     isAgreed: stop.agreedCents ? true : undefined,
@@ -190,7 +197,7 @@ export function buildInvoice(detail: StopDetail, user: User, { serverUrl, nowMs,
     stopType: stop.type === 'pickup' ? 'Pickup' : 'Delivery',
     stopDate: formatDate(detention.startMs, timeZone),
     appointment: formatAppointment(stop, timeZone),
-    advanceNotice: firstAdvanceNotice(detail, timeZone),
+    advanceNotice: advanceNoticeLine(detail, timeZone),
     toldBroker: stop.toldBrokerAt ? formatDateTime(stop.toldBrokerAt, timeZone) : undefined,
     stamps: stampKindSchema.options.map((kind) => invoiceStamp(kind, detail.stamps, pin, timeZone)),
     math: detentionLines(stop, detention, timeZone),

@@ -1,102 +1,61 @@
 import { z } from 'zod';
-import { emailSchema, idSchema, instantSchema, paidCentsSchema, versionSchema } from './fields';
+import { deliverySchema, mailOutcomeFields } from './advance-notice';
+import { claimMailSchema, paymentSchema, sentInvoiceSchema } from './claim-facts';
+import { withFacts } from './claim-upgrade';
+import { emailSchema, idSchema, instantSchema, orNull, versionSchema } from './fields';
 
-export const deliverySchema = z.enum(['queued', 'sent', 'failed']);
-export type Delivery = z.infer<typeof deliverySchema>;
-
-const mailOutcome = {
-  /** Why the mail was refused, in words for the driver. */
-  failure: z.string().nullable(),
-  /** The server has no mail account, so it filed the message and delivered it to nobody. */
-  undelivered: z.boolean(),
-};
-
-export const advanceNoticeSchema = z.object({
-  id: idSchema,
-  stopId: idSchema,
-  to: emailSchema,
-  status: deliverySchema,
-  /** When the mail really left. */
-  sentAt: instantSchema.nullable(),
-  createdAt: instantSchema,
-  ...mailOutcome,
-});
-export type AdvanceNotice = z.infer<typeof advanceNoticeSchema>;
-
-/** One id is one email. A retry after a failure is a new notice. */
-export const advanceNoticeWriteSchema = advanceNoticeSchema.pick({ id: true, stopId: true, to: true }).extend({
-  /** A phone's copy of a notice that the server lost. Nothing is mailed. */
-  restored: advanceNoticeSchema.optional(),
-});
-export type AdvanceNoticeWrite = z.infer<typeof advanceNoticeWriteSchema>;
-
-export const claimStatusSchema = z.enum(['open', 'paid', 'denied']);
+export const claimStatusSchema = z.enum(['open', 'paid', 'denied', 'withdrawn']);
 export type ClaimStatus = z.infer<typeof claimStatusSchema>;
 
-export const claimSchema = z.object({
-  id: idSchema,
-  /** The stop may have been deleted since; a closed claim outlives it for the tax report. */
-  stopId: idSchema,
+/** What `summarized` works out from the facts. It speaks of the invoice that stands. */
+const summarySchema = z.object({
   amountCents: z.int(),
   billableMin: z.int(),
-  /** When the present invoice left, or null while its notice 1 has not. */
+  /** When the invoice left, or null while its notice 1 has not. */
   sentAt: instantSchema.nullable(),
   /** When the first invoice of this claim left. Reports count it as billed on this date. */
   billedAt: instantSchema.nullable(),
+  /** The first of the recipients. */
   to: emailSchema,
   noticesSent: z.int().min(0).max(4),
   nextNoticeAt: instantSchema.nullable(),
-  status: claimStatusSchema,
+  /** The sum of the payments, or null with none. */
   paidCents: z.int().nullable(),
-  /** For a paid claim, the date the money was received. */
-  closedAt: instantSchema.nullable(),
-  createdAt: instantSchema,
   selfSent: z.boolean(),
   /** The server lost this invoice and has only a phone's word for it, so no notice follows by itself. */
   restored: z.boolean().default(false),
   /** The latest notice's fate. */
   delivery: deliverySchema,
-  ...mailOutcome,
+  ...mailOutcomeFields,
   history: z.array(z.object({ notice: z.int(), to: z.string(), sentAt: instantSchema, amountCents: z.int() })),
-  invoiceNo: z.string(),
-  /** `invoiceFingerprint` of the stop when it was invoiced. */
   fingerprint: z.string(),
+  brokerId: orNull(idSchema),
+  payee: orNull(z.string()),
   loadNo: z.string(),
   brokerName: z.string(),
   facilityName: z.string(),
+});
+
+const factsSchema = z.object({
+  id: idSchema,
+  /** The stop may have been deleted since; a closed claim outlives it for the tax report. */
+  stopId: idSchema,
+  stopType: orNull(z.enum(['pickup', 'delivery'])),
+  /** When the truck arrived. */
+  stopAt: orNull(instantSchema),
+  invoiceNo: z.string(),
+  createdAt: instantSchema,
+  status: claimStatusSchema,
+  /** For a paid claim, the date the last money was received. */
+  closedAt: instantSchema.nullable(),
+  /** The broker approved it, to be paid by this moment. */
+  payBy: orNull(instantSchema),
+  invoices: z.array(sentInvoiceSchema).default([]),
+  mails: z.array(claimMailSchema).default([]),
+  payments: z.array(paymentSchema).default([]),
   version: versionSchema,
 });
+export type ClaimFacts = z.infer<typeof factsSchema>;
+
+export const claimSchema = factsSchema.extend(summarySchema.shape).overwrite(withFacts);
 export type Claim = z.infer<typeof claimSchema>;
-
-export const claimSendSchema = z.object({
-  stopId: idSchema,
-  to: emailSchema,
-  amountCents: z.int().min(0).optional(),
-  /** Set for "I sent it myself": when the driver did. No mail is sent. */
-  selfSentAt: instantSchema.optional(),
-  /** Replaces the invoice of an open claim and restarts its notices. */
-  corrected: z.boolean().optional(),
-  version: versionSchema.optional(),
-});
-export type ClaimSend = z.infer<typeof claimSendSchema>;
-
-/** Status "open" undoes a mistaken close. */
-export const claimStatusChangeSchema = z
-  .object({
-    status: claimStatusSchema,
-    paidCents: paidCentsSchema.nullish(),
-    closedAt: instantSchema.nullish(),
-    version: versionSchema.optional(),
-  })
-  .refine((change) => change.status !== 'paid' || typeof change.paidCents === 'number', {
-    path: ['paidCents'],
-    error: 'Enter the amount you received.',
-  });
-export type ClaimStatusChange = z.infer<typeof claimStatusChangeSchema>;
-
-/** A phone's copy of a claim that the server lost, wholly or in part. Nothing is mailed. */
-export const claimRestoreSchema = z.object({ restored: claimSchema });
-export type ClaimRestore = z.infer<typeof claimRestoreSchema>;
-
-/** A write whose version is not above the claim's is a replay, and changes nothing. */
-export type ClaimWrite = ClaimSend | ClaimStatusChange;

@@ -53,6 +53,8 @@ function addressesSchema(most: number, tooMany: string): z.ZodString {
 
 export const emailSchema = addressesSchema(1, 'Enter just one address here.');
 export const recipientsSchema = addressesSchema(MAX_RECIPIENTS, `Enter at most ${MAX_RECIPIENTS} addresses.`);
+/** The API also takes the addresses as an array. */
+export const sendToSchema = z.preprocess((to) => (Array.isArray(to) ? to.join() : to), recipientsSchema);
 
 export const rateCentsSchema = z
   .int('The rate must be whole cents.')

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { advanceNoticeSchema } from './advance-notice';
 import { attachmentSchema } from './attachment';
 import { brokerSchema } from './broker';
-import { advanceNoticeSchema, claimSchema } from './claim';
+import { claimSchema } from './claim';
 import { facilitySchema, pinSchema } from './facility';
 import { ratingSchema } from './rating';
 import { stampSchema } from './stamp';
@@ -73,7 +74,7 @@ export const RECORD_TYPES = {
   }),
   attachment: recordType({ path: '/attachments', schema: attachmentSchema, ids: { stopId: 'parent' } }),
   advanceNotice: recordType({ path: '/advance-notices', schema: advanceNoticeSchema, ids: { stopId: 'parent' } }),
-  claim: recordType({ path: '/claims', schema: claimSchema, ids: { stopId: 'parent' } }),
+  claim: recordType({ path: '/claims', schema: claimSchema, ids: { stopId: 'parent', brokerId: 'noRecord' } }),
   rating: recordType({
     path: '/ratings',
     schema: ratingSchema,

@@ -1,6 +1,7 @@
+import type { AdvanceNotice } from './advance-notice';
 import type { Attachment } from './attachment';
 import type { Broker } from './broker';
-import type { AdvanceNotice, Claim } from './claim';
+import type { Claim } from './claim';
 import type { Facility, Pin } from './facility';
 import type { Rating } from './rating';
 import type { Stamp } from './stamp';

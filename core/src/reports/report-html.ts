@@ -6,7 +6,8 @@ import type { PeriodTotals, TaxReport, WeeklyReport } from './reports';
 
 export type Carrier = Pick<User, 'name' | 'company' | 'mcNumber'>;
 
-export const REPORT_BASIS = 'Billed counts on the date an invoice was first sent, and paid on the date the money came.';
+export const REPORT_BASIS =
+  'Billed counts on the date an invoice was first sent, and each payment on the date it came.';
 
 function reportPage(
   title: string,

@@ -1,11 +1,26 @@
+import { paymentsOf } from '../claims/standing';
 import type { Claim } from '../models';
 import { dayFinder, firstDayOf, mondayOf, type DayNumber } from '../time/days';
 
-/** A claim with the dates on which it counts: billed when first sent, paid when the money came. */
+export type ReportedClaim = Pick<
+  Claim,
+  | 'invoiceNo'
+  | 'loadNo'
+  | 'brokerName'
+  | 'facilityName'
+  | 'status'
+  | 'amountCents'
+  | 'billableMin'
+  | 'billedAt'
+  | 'payments'
+>;
+
+/** A claim with the dates on which it counts: billed when first sent, and each payment when it came. */
 export interface DatedClaim {
-  claim: Claim;
+  claim: ReportedClaim;
   billedOn: DayNumber | null;
-  paidOn: DayNumber | null;
+  /** Oldest first. */
+  payments: { paidOn: DayNumber; cents: number }[];
 }
 
 export interface Period {
@@ -26,7 +41,9 @@ export interface WeeklyReport {
   weeks: PeriodTotals[];
 }
 
-export interface TaxLine extends DatedClaim {
+/** A claim has one line, and one more for each further payment of the year. */
+export interface TaxLine extends Omit<DatedClaim, 'payments'> {
+  paidOn: DayNumber | null;
   /** Zero where that side of the claim fell in another year. */
   billedCents: number;
   paidCents: number;
@@ -39,22 +56,22 @@ export interface TaxReport {
   lines: TaxLine[];
 }
 
-export function dateClaims(claims: readonly Claim[], timeZone: string): DatedClaim[] {
+export function dateClaims(claims: readonly ReportedClaim[], timeZone: string): DatedClaim[] {
   const dayAt = dayFinder(timeZone);
   const dayOf = (instant: string | null): DayNumber | null => (instant === null ? null : dayAt(Date.parse(instant)));
   return claims.map((claim) => ({
     claim,
     billedOn: dayOf(claim.billedAt),
-    paidOn: claim.status === 'paid' ? dayOf(claim.closedAt) : null,
+    payments: paymentsOf(claim).map(({ receivedAt, cents }) => ({ paidOn: dayAt(Date.parse(receivedAt)), cents })),
   }));
 }
 
 /** The days of the earliest and the latest entry, stretched to include `today`. */
 export function reportablePeriod(claims: readonly DatedClaim[], today: DayNumber): Period {
   const period = { firstDay: today, lastDay: today };
-  for (const { billedOn, paidOn } of claims) {
-    period.firstDay = Math.min(period.firstDay, billedOn ?? today, paidOn ?? today);
-    period.lastDay = Math.max(period.lastDay, billedOn ?? today, paidOn ?? today);
+  for (const { billedOn, payments } of claims) {
+    period.firstDay = Math.min(period.firstDay, billedOn ?? today, payments[0]?.paidOn ?? today);
+    period.lastDay = Math.max(period.lastDay, billedOn ?? today, payments.at(-1)?.paidOn ?? today);
   }
   return period;
 }
@@ -63,12 +80,14 @@ const isIn = ({ firstDay, lastDay }: Period, day: DayNumber | null): boolean =>
   day !== null && day >= firstDay && day <= lastDay;
 
 const countedIn = (period: Period, claims: readonly DatedClaim[]): DatedClaim[] =>
-  claims.filter(({ billedOn, paidOn }) => isIn(period, billedOn) || isIn(period, paidOn));
+  claims.filter(
+    ({ billedOn, payments }) => isIn(period, billedOn) || payments.some(({ paidOn }) => isIn(period, paidOn)),
+  );
 
 function totalsOf(period: Period, claims: readonly DatedClaim[]): PeriodTotals {
   const totals = { ...period, claimsBilled: 0, billableMin: 0, billedCents: 0, paidCents: 0 };
-  for (const { claim, billedOn, paidOn } of claims) {
-    if (isIn(period, paidOn)) totals.paidCents += claim.paidCents ?? 0;
+  for (const { claim, billedOn, payments } of claims) {
+    for (const { paidOn, cents } of payments) if (isIn(period, paidOn)) totals.paidCents += cents;
     if (!isIn(period, billedOn)) continue;
     totals.claimsBilled += 1;
     totals.billableMin += claim.billableMin;
@@ -88,6 +107,20 @@ export function weeklyReport(claims: readonly DatedClaim[], endDay: DayNumber, w
   };
 }
 
+function taxLines(period: Period, { claim, billedOn, payments }: DatedClaim): TaxLine[] {
+  const billedCents = isIn(period, billedOn) ? claim.amountCents : 0;
+  const counted = payments.filter(({ paidOn }) => isIn(period, paidOn));
+  if (counted.length === 0)
+    return [{ claim, billedOn, paidOn: payments[0]?.paidOn ?? null, billedCents, paidCents: 0 }];
+  return counted.map(({ paidOn, cents }, index) => ({
+    claim,
+    billedOn,
+    paidOn,
+    billedCents: index === 0 ? billedCents : 0,
+    paidCents: cents,
+  }));
+}
+
 export function taxReport(claims: readonly DatedClaim[], year: number): TaxReport {
   const months = (from: number, to: number): Period => ({
     firstDay: firstDayOf(year, from),
@@ -95,19 +128,13 @@ export function taxReport(claims: readonly DatedClaim[], year: number): TaxRepor
   });
   const period = months(0, 12);
   const counted = countedIn(period, claims);
-  const sortDay = ({ billedOn, paidOn }: DatedClaim): number => billedOn ?? paidOn ?? 0;
+  const sortDay = ({ billedOn, payments }: DatedClaim): number => billedOn ?? payments[0]?.paidOn ?? 0;
   return {
     year,
     total: totalsOf(period, counted),
     months: Array.from({ length: 12 }, (_, month) => totalsOf(months(month, month + 1), counted)),
     lines: counted
       .sort((a, b) => sortDay(a) - sortDay(b) || (a.claim.invoiceNo < b.claim.invoiceNo ? -1 : 1))
-      .map(({ claim, billedOn, paidOn }) => ({
-        claim,
-        billedOn,
-        paidOn,
-        billedCents: isIn(period, billedOn) ? claim.amountCents : 0,
-        paidCents: isIn(period, paidOn) ? (claim.paidCents ?? 0) : 0,
-      })),
+      .flatMap((claim) => taxLines(period, claim)),
   };
 }

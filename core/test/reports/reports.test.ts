@@ -30,8 +30,7 @@ const aClaim = (fields: Partial<Claim>) =>
     billableMin: 180,
     status: 'open',
     billedAt: chicago('14:00'),
-    paidCents: null,
-    closedAt: null,
+    payments: [],
     ...fields,
   }) as Claim;
 
@@ -41,10 +40,16 @@ const claims = fc.array(
   fc
     .record({
       billedAt: fc.option(moment.map(toInstant)),
-      closedAt: moment.map(toInstant),
       status: fc.constantFrom('open', 'paid', 'denied'),
       amountCents: fc.integer({ min: 1, max: 1e8 }),
-      paidCents: fc.integer({ min: 1, max: 1e8 }),
+      payments: fc.array(
+        fc.record({
+          cents: fc.integer({ min: 1, max: 1e8 }),
+          receivedAt: moment.map(toInstant),
+          removed: fc.boolean(),
+        }),
+        { maxLength: 3 },
+      ),
       brokerName: fc.string(),
     })
     .map(aClaim),
@@ -81,8 +86,7 @@ describe('reports', () => {
     const late = aClaim({
       billedAt: chicago('23:30', '2026-12-31'),
       status: 'paid',
-      paidCents: 20000,
-      closedAt: chicago('09:00', '2027-02-03'),
+      payments: [{ cents: 20000, receivedAt: chicago('09:00', '2027-02-03') }],
     });
     const dated = dateClaims([late], CHICAGO);
     expect(taxReport(dated, 2026).total).toMatchObject({ billedCents: 22500, paidCents: 0 });
@@ -111,7 +115,7 @@ describe('reports', () => {
       fc.property(claims, zone, (all, timeZone) => {
         const expected = [
           sum(all.map((claim) => (claim.billedAt ? claim.amountCents : 0))),
-          sum(all.map((claim) => (claim.status === 'paid' ? claim.paidCents! : 0))),
+          sum(all.flatMap(({ payments }) => payments.map(({ cents, removed }) => (removed ? 0 : cents)))),
         ];
         const dated = dateClaims(all, timeZone);
         const years = [2024, 2025, 2026, 2027, 2028].map((year) => taxReport(dated, year));

@@ -1,14 +1,16 @@
 import {
   advanceNoticeLetter,
-  advanceNoticeWriteSchema,
   floorTo,
+  invoiceRecipients,
   MINUTE_MS,
+  recipientsSchema,
   type Letter,
   type StopDetail,
 } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 import { ToldBrokerCard } from '@/components/Paperwork/ToldBrokerCard';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
 import { RecipientField } from '@/components/shared/RecipientField';
@@ -23,10 +25,11 @@ import { Text } from '@/components/ui/Text';
 import { useClockValue } from '@/components/ui/useClockValue';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useAccount, useUser } from '@/stores/hooks';
+import { SentNotices } from './SentNotices';
 import { useNoticeStatus } from './useNoticeStatus';
 
 const TITLE = 'Advance notice';
-const formSchema = advanceNoticeWriteSchema.pick({ to: true });
+const formSchema = z.object({ to: recipientsSchema });
 
 export function AdvanceNoticeScreen({ route }: ScreenProps<'AdvanceNotice'>): ReactElement {
   return (
@@ -56,9 +59,11 @@ function NoticeForm({ detail, letter }: { detail: StopDetail; letter: Letter }):
   const navigation = useAppNavigation();
   const { claims } = useAccount();
   const status = useNoticeStatus(detail);
+  const { broker } = detail;
+  const usual = broker ? (broker.noticeEmail ?? invoiceRecipients(broker)) : '';
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { to: status?.to ?? detail.broker?.email ?? '' },
+    defaultValues: { to: (status?.tone === 'red' && usual) || (status?.to ?? usual) },
   });
   const submit = useSubmit(form, async ({ to }) => {
     await claims.sendAdvanceNotice(detail.stop.id, to);
@@ -83,6 +88,7 @@ function NoticeForm({ detail, letter }: { detail: StopDetail; letter: Letter }):
         {isOnItsWay && <Button kind="secondary" label="Send another notice" onPress={submit} />}
       </Card>
       <ToldBrokerCard detail={detail} />
+      <SentNotices detail={detail} />
       <Card title="What it says">
         <Text>{letter.paragraphs[0]}</Text>
         <Text variant="small" color="secondary">

@@ -1,6 +1,14 @@
-import { formatTime, latestAdvanceNotice, stopTimeZone, type StopDetail } from '@detention/core';
-import { UNDELIVERED } from '@/components/Claims/mail-words';
-import { useUnsent } from '@/stores/hooks';
+import {
+  advanceNoticeRecipients,
+  formatTime,
+  joinAddresses,
+  latestAdvanceNotice,
+  printedAdvanceNotice,
+  stopTimeZone,
+  type StopDetail,
+} from '@detention/core';
+import { describeRefusals, UNDELIVERED } from '@/components/Claims/mail-words';
+import { useUnsent, useUser } from '@/stores/hooks';
 import type { Tone } from '@/styles/theme';
 
 export interface NoticeStatus {
@@ -13,13 +21,18 @@ export interface NoticeStatus {
 /** How the stop's latest advance notice fared. Null when there is none. */
 export function useNoticeStatus(detail: StopDetail): NoticeStatus | null {
   const unsent = useUnsent(detail.stop.id);
+  const { bouncesRead } = useUser();
   const notice = latestAdvanceNotice(detail.advanceNotices);
   if (!notice) return null;
-  const { to, sentAt } = notice;
+  const to = joinAddresses(advanceNoticeRecipients(notice));
   const failure = unsent.find(({ record }) => record.id === notice.id)?.failure?.message ?? notice.failure;
   if (failure) return { to, label: 'Failed', tone: 'red', message: failure };
-  if (!sentAt) return { to, label: 'Queued', tone: 'amber', message: 'The broker has not been told yet.' };
+  const printed = printedAdvanceNotice(detail.advanceNotices);
+  if (!notice.sentAt || !printed)
+    return { to, label: 'Queued', tone: 'amber', message: notice.held ?? 'The broker has not been told yet.' };
   if (notice.undelivered) return { to, label: 'Not delivered', tone: 'amber', message: UNDELIVERED.message };
-  const label = `Sent ${formatTime(sentAt, stopTimeZone(detail), { zone: false })}`;
-  return { to, label, tone: 'green', message: `To ${to}. The time goes on your invoice.` };
+  const label = `Sent ${formatTime(printed.sentAt, stopTimeZone(detail), { zone: false })}`;
+  const sent = `${bouncesRead ? 'To' : 'Handed to the mail server for'} ${joinAddresses(printed.to)}. The time goes on your invoice.`;
+  if (notice.refused.length === 0) return { to, label, tone: 'green', message: sent };
+  return { to, label, tone: 'amber', message: `${sent}\n${describeRefusals(notice.refused)}` };
 }

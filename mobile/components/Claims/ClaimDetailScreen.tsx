@@ -1,10 +1,8 @@
 import {
   formatDate,
-  formatDateTime,
   formatMinutes,
   formatMoney,
   LAST_NOTICE,
-  noticeName,
   shortfallCents,
   type Claim,
   type Moment,
@@ -12,20 +10,24 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useOpenSend } from '@/components/Invoice/useSending';
-import { useAppNavigation, type ScreenProps } from '@/components/routes';
+import type { ScreenProps } from '@/components/routes';
 import { NextStopOffer } from '@/components/shared/NextStopOffer';
 import { joinWords } from '@/components/shared/stop-words';
 import { Card, Divider } from '@/components/ui/Card';
-import { Line, Row, Wrap } from '@/components/ui/Row';
+import { Line, Wrap } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useAccount, useStopDetail } from '@/stores/hooks';
 import { ClaimActions } from './ClaimActions';
 import { ClaimAlerts } from './ClaimAlerts';
+import { ClaimLinks } from './ClaimLinks';
+import { PaymentsCard } from './PaymentsCard';
+import { SentCard } from './SentCard';
 import { useClaimStanding, type ClaimStanding } from './useClaimStanding';
 import { WithClaim } from './WithClaim';
+
+const CLOSED_LABELS = { open: '', paid: 'Paid on', denied: 'Denied on', withdrawn: 'Withdrawn on' };
 
 export function ClaimDetailScreen({ route }: ScreenProps<'ClaimDetail'>): ReactElement {
   return (
@@ -37,8 +39,8 @@ export function ClaimDetailScreen({ route }: ScreenProps<'ClaimDetail'>): ReactE
 
 function ClaimDetail({ claim }: { claim: Claim }): ReactElement {
   const { stops, sync } = useAccount();
-  const standing = useClaimStanding(claim);
   const detail = useStopDetail(claim.stopId);
+  const standing = useClaimStanding(claim, detail);
   const hasNextStop = useStore(stops.store, ({ activeIds }) => activeIds.length > 0);
   return (
     <Screen
@@ -49,8 +51,9 @@ function ClaimDetail({ claim }: { claim: Claim }): ReactElement {
     >
       <Totals claim={claim} standing={standing} />
       <ClaimAlerts claim={claim} standing={standing} detail={detail} />
-      <History claim={claim} />
-      <Links claim={claim} hasStop={detail !== null} />
+      <PaymentsCard claim={claim} />
+      <SentCard claim={claim} />
+      <ClaimLinks claim={claim} hasStop={detail !== null} />
       {detail && claim.status === 'open' && !hasNextStop && <NextStopOffer detail={detail} />}
     </Screen>
   );
@@ -59,19 +62,20 @@ function ClaimDetail({ claim }: { claim: Claim }): ReactElement {
 function Totals({ claim, standing }: { claim: Claim; standing: ClaimStanding }): ReactElement {
   const { device } = useAccount();
   const date = (moment: Moment): string => formatDate(moment, device.timeZone());
-  const { paidCents, closedAt } = claim;
-  const { isPaused, nextNoticeMs } = standing;
-  const shortfall = shortfallCents(claim);
+  const { status, paidCents, closedAt, payBy, billableMin } = claim;
+  const { isPaused, hold, nextNoticeMs } = standing;
+  const shortfall = status === 'withdrawn' ? 0 : shortfallCents(claim);
+  const noDate = claim.nextNoticeAt && hold ? 'Waiting for you' : isPaused ? 'Paused' : 'None';
   return (
     <Card style={styles.totals}>
       <View>
         <Wrap>
           <Tag {...standing.tag} />
           <Text variant="small" color="secondary">
-            {formatMinutes(claim.billableMin)} billed
+            {billableMin > 0 && `${formatMinutes(billableMin)} billed`}
           </Text>
         </Wrap>
-        <Text variant="amount" color="green" testID="Claim amount">
+        <Text variant="amount" color={status === 'withdrawn' ? 'secondary' : 'green'} testID="Claim amount">
           {formatMoney(claim.amountCents)}
         </Text>
       </View>
@@ -80,74 +84,15 @@ function Totals({ claim, standing }: { claim: Claim; standing: ClaimStanding }):
       ) : (
         <>
           <Line label="Notices sent" value={`${claim.noticesSent} of ${LAST_NOTICE}`} />
-          <Line label="Next notice" value={nextNoticeMs ? date(nextNoticeMs) : isPaused ? 'Paused' : 'None'} />
+          <Line label="Next notice" value={nextNoticeMs ? date(nextNoticeMs) : noDate} />
         </>
       )}
-      {closedAt && <Divider />}
-      {closedAt && <Line label={claim.status === 'paid' ? 'Paid on' : 'Denied on'} value={date(closedAt)} />}
+      {payBy && status === 'open' && <Line label="To be paid by" value={date(payBy)} />}
+      {(closedAt || paidCents !== null) && <Divider />}
+      {closedAt && <Line label={CLOSED_LABELS[status]} value={date(closedAt)} />}
       {paidCents !== null && <Line label="Received" value={formatMoney(paidCents)} />}
-      {shortfall > 0 && <Line label="Short by" value={formatMoney(shortfall)} color="amber" />}
-    </Card>
-  );
-}
-
-function History({ claim }: { claim: Claim }): ReactElement | null {
-  const { device } = useAccount();
-  const { history, billedAt, sentAt, selfSent } = claim;
-  // Self-sent invoices are not in the history, which holds only what we mailed.
-  const ownSends = [billedAt !== history[0]?.sentAt && billedAt, selfSent && sentAt !== billedAt && sentAt];
-  const sends = [
-    ...ownSends.flatMap((at) => (at ? [{ at, title: 'You sent the invoice', to: null }] : [])),
-    ...history.map(({ notice, amountCents, sentAt: at, to }) => ({
-      at,
-      title: joinWords(noticeName(notice), formatMoney(amountCents)),
-      to,
-    })),
-  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
-  if (sends.length === 0) return null;
-  return (
-    <Card title="What was sent">
-      {sends.map(({ at, title, to }, index) => (
-        <Row
-          key={index}
-          icon={to ? 'mail-outline' : 'person-outline'}
-          title={title}
-          subtitle={[formatDateTime(at, device.timeZone()), to].filter(Boolean).join('\n')}
-        />
-      ))}
-    </Card>
-  );
-}
-
-function Links({ claim, hasStop }: { claim: Claim; hasStop: boolean }): ReactElement {
-  const navigation = useAppNavigation();
-  const openSend = useOpenSend(claim.stopId);
-  const open = (screen: 'InvoicePreview' | 'StopSummary'): void =>
-    navigation.navigate(screen, { stopId: claim.stopId }, { pop: true });
-  if (!hasStop) {
-    const subtitle = `The stop was deleted. Invoice ${claim.invoiceNo} still counts in Reports.`;
-    return (
-      <Card>
-        <Row icon="trash-outline" tone="neutral" title={claim.facilityName} subtitle={subtitle} />
-      </Card>
-    );
-  }
-  return (
-    <Card>
-      <Row
-        icon="document-text-outline"
-        title="Invoice"
-        subtitle={claim.invoiceNo}
-        onPress={() => open('InvoicePreview')}
-      />
-      <Row icon="location-outline" title="Stop" subtitle={claim.facilityName} onPress={() => open('StopSummary')} />
-      {claim.status === 'open' && claim.delivery === 'sent' && (
-        <Row
-          icon="paper-plane-outline"
-          title={claim.selfSent ? 'Email it for me' : 'Send to another address'}
-          subtitle={claim.selfSent ? 'With three follow-up notices' : 'The notices start again there'}
-          onPress={() => openSend(claim.amountCents)}
-        />
+      {shortfall > 0 && (
+        <Line label={status === 'open' ? 'Still open' : 'Short by'} value={formatMoney(shortfall)} color="amber" />
       )}
     </Card>
   );

@@ -1,74 +1,97 @@
-import { formatDate, formatMoney, shortfallCents, type Claim } from '@detention/core';
-import type { ReactElement } from 'react';
+import { formatMoney, type ClaimStatus } from '@detention/core';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
-import { joinWords } from '@/components/shared/stop-words';
 import { SyncBanner, WhenRestored } from '@/components/Sync/SyncBanner';
-import { ListCard } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row, Wrap } from '@/components/ui/Row';
+import { Columns } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Tag } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
-import { useAccount, useLocalPages } from '@/stores/hooks';
-import { useClaimStanding } from './useClaimStanding';
+import { StatTile } from '@/components/ui/StatTile';
+import { TextField } from '@/components/ui/TextField';
+import type { ListedClaim } from '@/stores/claims/claim-list';
+import { useAccount, useLocalPages, useLocalQuery } from '@/stores/hooks';
+import { ClaimCard } from './ClaimCard';
+
+const FILTERS: Record<'All' | 'Open' | 'Paid' | 'Unpaid', ClaimStatus[]> = {
+  All: [],
+  Open: ['open'],
+  Paid: ['paid'],
+  Unpaid: ['denied', 'withdrawn'],
+};
+type Filter = keyof typeof FILTERS;
+const FILTER_CHIPS = (Object.keys(FILTERS) as Filter[]).map((value) => ({ value, label: value }));
 
 export function ClaimsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { lists, sync } = useAccount();
-  const claims = useLocalPages('claims', lists.claims);
+  const { claims, sync } = useAccount();
+  const [filter, setFilter] = useState<Filter>('All');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const pages = useLocalPages<ListedClaim>(`claims ${filter} ${query}`, (limit, after) =>
+    claims.list.page({ statuses: FILTERS[filter], query }, limit, after),
+  );
+  const items = pages.data?.pages.flat() ?? [];
+  const isNarrowed = filter !== 'All' || typed !== '' || query !== '';
+
+  function emptyState(): ReactElement {
+    if (pages.isPending) return <Skeleton />;
+    if (isNarrowed)
+      return <EmptyState icon="search-outline" title="No such claim" message="Try another word, or choose All." />;
+    return (
+      <WhenRestored>
+        {' '}
+        <EmptyState
+          icon="receipt-outline"
+          title="No claims yet"
+          message="Send a finished stop's invoice, and track its payment here."
+          action={{ label: 'Go to your stops', onPress: () => navigation.navigate('Tabs', { screen: 'Stops' }) }}
+        />
+      </WhenRestored>
+    );
+  }
+
   return (
     <ListScreen
       title="Claims"
       subtitle="What you billed, and who has paid"
       back={false}
       actions={<ProfileButton />}
-      items={claims.data?.pages.flat() ?? []}
-      keyOf={({ id }) => id}
-      renderItem={(claim) => <ClaimCard claim={claim} />}
-      onEndReached={() => void claims.fetchNextPage({ cancelRefetch: false })}
+      items={items}
+      keyOf={({ claim }) => claim.id}
+      renderItem={(item) => <ClaimCard {...item} />}
+      onEndReached={() => void pages.fetchNextPage({ cancelRefetch: false })}
       onRefresh={sync.syncNow}
-      empty={
-        claims.isPending ? (
-          <Skeleton />
-        ) : (
-          <WhenRestored>
-            <EmptyState
-              icon="receipt-outline"
-              title="No claims yet"
-              message="Send a finished stop's invoice, and track its payment here."
-              action={{ label: 'Go to your stops', onPress: () => navigation.navigate('Tabs', { screen: 'Stops' }) }}
-            />
-          </WhenRestored>
-        )
-      }
+      empty={emptyState()}
     >
+      <Tiles />
       <SyncBanner />
+      {(items.length > 0 || isNarrowed || pages.isPending) && (
+        <Card>
+          <TextField
+            label="Search claims"
+            placeholder="Broker, facility, load or invoice"
+            value={typed}
+            onChangeText={setTyped}
+            autoCorrect={false}
+          />
+          <Chips label="Which claims" options={FILTER_CHIPS} value={filter} onChange={setFilter} />
+        </Card>
+      )}
     </ListScreen>
   );
 }
 
-function ClaimCard({ claim }: { claim: Claim }): ReactElement {
-  const navigation = useAppNavigation();
-  const { device } = useAccount();
-  const { tag, progress } = useClaimStanding(claim);
-  const shortfall = shortfallCents(claim);
-  const date = formatDate(claim.billedAt ?? claim.createdAt, device.timeZone());
+function Tiles(): ReactElement {
+  const { claims } = useAccount();
+  const { data: totals } = useLocalQuery(['claim totals'], claims.list.totals);
+  const money = (cents: number | undefined): string => (cents === undefined ? '…' : formatMoney(cents));
   return (
-    <ListCard onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id })}>
-      <Row title={claim.brokerName} subtitle={joinWords(`Load ${claim.loadNo}`, date)}>
-        <Text variant="figure" color={claim.status === 'denied' ? 'secondary' : 'green'}>
-          {formatMoney(claim.amountCents)}
-        </Text>
-      </Row>
-      <Wrap>
-        <Tag {...tag} />
-        {shortfall > 0 && <Tag tone="amber" label={`${formatMoney(shortfall)} short`} />}
-        <Text variant="small" color="secondary">
-          {progress}
-        </Text>
-      </Wrap>
-    </ListCard>
+    <Columns>
+      <StatTile icon="hourglass-outline" label="Waiting" value={money(totals?.waitingCents)} />
+      <StatTile icon="cash-outline" label="Paid this year" color="green" value={money(totals?.paidThisYearCents)} />
+    </Columns>
   );
 }

@@ -3,22 +3,37 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { useClaimStanding } from './useClaimStanding';
+import { Tag } from '@/components/ui/Tag';
+import { useUser } from '@/stores/hooks';
+import { OPEN_TAG, useClaimStanding } from './useClaimStanding';
 
-export function StopClaimCard({ detail }: { detail: StopDetail }): ReactElement | null {
-  return detail.claim && <ClaimLink claim={detail.claim} isOutdated={isClaimOutdated(detail)} />;
+interface Props {
+  claim: Claim;
+  detail: StopDetail;
 }
 
-function ClaimLink({ claim, isOutdated }: { claim: Claim; isOutdated: boolean }): ReactElement {
+export function StopClaimCard({ detail }: { detail: StopDetail }): ReactElement | null {
+  return detail.claim && <ClaimLink claim={detail.claim} detail={detail} />;
+}
+
+/** For a stop in a list. */
+export function StopClaimTag({ claim, detail }: Props): ReactElement {
+  const { tag } = useClaimStanding(claim, detail);
+  return <Tag {...(tag === OPEN_TAG ? { label: 'Invoiced' } : tag)} />;
+}
+
+function ClaimLink({ claim, detail }: Props): ReactElement {
   const navigation = useAppNavigation();
-  const { tag, progress } = useClaimStanding(claim);
+  const { tag, progress, hold } = useClaimStanding(claim, detail);
+  const isOutdated = isClaimOutdated(detail, useUser());
+  const waits = hold && claim.nextNoticeAt ? ' Notices wait.' : '';
   return (
     <Card>
       <Row
         icon="receipt-outline"
         tone={isOutdated ? 'amber' : tag.tone}
         title={`${formatMoney(claim.amountCents)} claim: ${tag.label}`}
-        subtitle={isOutdated ? 'The stop has changed since you invoiced it.' : progress}
+        subtitle={isOutdated && claim.sentAt ? `The broker has an earlier invoice than this.${waits}` : progress}
         onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id }, { pop: true })}
       />
     </Card>

@@ -1,8 +1,19 @@
-import { areNoticesPaused, formatDay, formatPlural, isClaimSend, type Claim, type ClaimWrite } from '@detention/core';
+import {
+  areNoticesPaused,
+  balanceCents,
+  claimHold,
+  formatDay,
+  formatPlural,
+  type Claim,
+  type Hold,
+  type StopDetail,
+} from '@detention/core';
 import { joinWords } from '@/components/shared/stop-words';
 import type { TagProps } from '@/components/ui/Tag';
-import { useAccount, useEntitlement, useUnsent } from '@/stores/hooks';
+import { queuesEmail } from '@/stores/claims/claim-queue';
+import { useAccount, useEntitlement, useUnsent, useUser } from '@/stores/hooks';
 
+/** How a claim stands, in the same words on every screen. */
 export interface ClaimStanding {
   tag: TagProps;
   /** "1 notice sent · Next on Jan 8" */
@@ -14,47 +25,62 @@ export interface ClaimStanding {
   /** The server has yet to hear of this phone's last change. */
   isUnsent: boolean;
   isPaused: boolean;
+  hold: Hold | null;
   /** Never in the past: a notice that is overdue goes today. */
   nextNoticeMs: number | null;
 }
 
 const EVIDENCE = ['stop', 'stamp', 'attachment'];
 
-const isEmail = (write: ClaimWrite): boolean => isClaimSend(write) && write.selfSentAt === undefined;
+export const OPEN_TAG: TagProps = { label: 'Open', tone: 'neutral' };
 
-function tagOf({ status, delivery, undelivered }: Claim, isRefused: boolean, isPaused: boolean): TagProps {
-  if (isRefused || (status === 'open' && delivery === 'failed')) return { label: 'Failed', tone: 'red' };
+function tagOf(
+  claim: Claim,
+  { refusal, hold, isPaused }: Pick<ClaimStanding, 'refusal' | 'hold' | 'isPaused'>,
+  nowMs: number,
+): TagProps {
+  const { status, delivery, undelivered, payBy, paidCents } = claim;
+  if (refusal) return { label: 'Failed', tone: 'red' };
   if (status === 'paid') return { label: 'Paid', icon: 'checkmark' };
   if (status === 'denied') return { label: 'Denied', tone: 'red' };
+  if (status === 'withdrawn') return { label: 'Withdrawn', tone: 'neutral' };
+  if (hold) return { label: 'Needs correcting', tone: 'amber' };
+  if (balanceCents(claim) === 0) return { label: 'Paid, still open' };
+  if (delivery === 'failed') return { label: 'Failed', tone: 'red' };
   if (delivery === 'queued') return { label: 'Queued', tone: 'amber' };
+  if (payBy) return Date.parse(payBy) > nowMs ? { label: 'Approved' } : { label: 'Approved, overdue', tone: 'amber' };
   if (isPaused) return { label: 'Paused', tone: 'amber' };
-  return undelivered ? { label: 'Open, not delivered', tone: 'amber' } : { label: 'Open', tone: 'neutral' };
+  if (paidCents) return { label: 'Part paid', tone: 'neutral' };
+  return undelivered ? { label: 'Open, not delivered', tone: 'amber' } : OPEN_TAG;
 }
 
-function progressOf({ selfSent, noticesSent }: Claim, nextNoticeMs: number | null, timeZone: string): string {
+function progressOf({ selfSent, noticesSent, billedAt }: Claim, nextNoticeMs: number | null, timeZone: string): string {
   if (selfSent) return 'You sent it yourself';
-  if (noticesSent === 0) return 'Not sent';
+  if (noticesSent === 0) return billedAt ? 'Not emailed' : 'Not sent';
   const next = nextNoticeMs !== null && `Next on ${formatDay(nextNoticeMs, timeZone)}`;
   return joinWords(`${formatPlural(noticesSent, 'notice')} sent`, next);
 }
 
-export function useClaimStanding(claim: Claim): ClaimStanding {
+export function useClaimStanding(claim: Claim, detail: StopDetail | null | undefined): ClaimStanding {
   const { device, serverClock } = useAccount();
+  const user = useUser();
+  const nowMs = serverClock.now();
   const isPaused = areNoticesPaused(claim, useEntitlement().can.followUpNotices);
+  const hold = detail ? claimHold(detail, user) : null;
   const nextNoticeMs =
-    claim.nextNoticeAt && !isPaused ? Math.max(Date.parse(claim.nextNoticeAt), serverClock.now()) : null;
+    claim.nextNoticeAt && !isPaused && !hold ? Math.max(Date.parse(claim.nextNoticeAt), nowMs) : null;
   const unsent = useUnsent(claim.stopId);
   const own = unsent.filter(({ type }) => type === 'claim');
   const refused = own.find(({ failure }) => failure);
+  const refusal = refused?.failure ? { message: refused.failure.message, wasEmail: queuesEmail(refused) } : null;
   return {
-    tag: tagOf(claim, !!refused, isPaused),
+    tag: tagOf(claim, { refusal, hold, isPaused }, nowMs),
     progress: progressOf(claim, nextNoticeMs, device.timeZone()),
-    refusal: refused?.failure
-      ? { message: refused.failure.message, wasEmail: isEmail(refused.request as ClaimWrite) }
-      : null,
+    refusal,
     isHeldUp: own.length > 0 && !refused && unsent.some(({ type, failure }) => failure && EVIDENCE.includes(type)),
     isUnsent: own.length > 0,
     isPaused,
+    hold,
     nextNoticeMs,
   };
 }

@@ -31,6 +31,7 @@ function SendForm({ detail }: { detail: StopDetail }): ReactElement {
     >
       <Card>
         <RecipientField control={state.control} />
+        {state.usual && <Button kind="quiet" label={`Use ${state.usual}`} onPress={handlers.fillUsual} />}
         <Row
           icon="repeat-outline"
           title={isCorrection ? 'It replaces your earlier invoice' : 'We follow up for you'}

@@ -1,4 +1,4 @@
-import { isClaimOutdated, type Invoice, type StopDetail } from '@detention/core';
+import { hasInvoiceChanged, type Invoice, type StopDetail } from '@detention/core';
 import { useState } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import type { IconName } from '@/components/ui/Icon';
@@ -29,11 +29,13 @@ export function useInvoicePreview(detail: StopDetail): InvoicePreview {
   const openSend = useOpenSend(detail.stop.id);
   const askIfSelfSent = useAskIfSelfSent(detail);
   const [map, setMap] = useState<string | null>(null);
-  const invoice = invoices.build(detail, useUser());
+  const user = useUser();
+  const invoice = invoices.build(detail, user);
   const { claim } = detail;
-  const isOutdated = isClaimOutdated(detail);
+  const isWithdrawn = claim?.status === 'withdrawn';
+  const isOutdated = claim?.status !== 'paid' && !isWithdrawn && hasInvoiceChanged(detail, user);
   const neverLeft = claim?.status === 'open' && claim.delivery === 'failed' && claim.sentAt === null;
-  const isUnbilled = !claim || neverLeft || isOutdated;
+  const isUnbilled = !claim || neverLeft || isWithdrawn || isOutdated;
   const maySend = isUnbilled || (claim.selfSent && claim.status === 'open');
   const sendAction = {
     label: isOutdated ? 'Send corrected invoice' : `Send to ${invoice.isRecord ? 'my carrier' : 'broker'}`,

@@ -1,19 +1,27 @@
 import {
-  claimSendSchema,
+  claimRecipients,
   finalDetention,
   formatMoney,
-  isClaimOutdated,
+  hasInvoiceChanged,
+  invoiceHolders,
+  joinAddresses,
   noticeName,
+  offeredRecipients,
+  recipientsSchema,
+  splitAddresses,
+  usualRecipients,
   type StopDetail,
 } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { z } from 'zod';
 import { usePaywall } from '@/components/Paywall/usePaywall';
 import { useAppNavigation } from '@/components/routes';
+import { ask } from '@/components/ui/Dialog';
 import { useSubmit } from '@/components/ui/useSubmit';
-import { useAccount, useIsReachable } from '@/stores/hooks';
+import { useAccount, useIsReachable, useUser } from '@/stores/hooks';
 
-const formSchema = claimSendSchema.pick({ to: true });
+const formSchema = z.object({ to: recipientsSchema });
 
 export interface SendInvoice {
   state: {
@@ -24,36 +32,75 @@ export interface SendInvoice {
     sendsInvoice: boolean;
     failure: string | null;
     isReachable: boolean;
+    /** The broker's saved addresses, where the field began with others. */
+    usual: string | null;
   };
-  handlers: { send(): unknown };
+  handlers: { send(): unknown; fillUsual(): void };
 }
 
 export function useSendInvoice(detail: StopDetail): SendInvoice {
   const navigation = useAppNavigation();
   const gate = usePaywall();
   const { claims } = useAccount();
+  const user = useUser();
   const isReachable = useIsReachable();
-  const { stop, broker, claim } = detail;
+  const { stop, claim } = detail;
   const amountCents = finalDetention(detail)?.payCents ?? 0;
-  const isCorrection = isClaimOutdated(detail);
-  const failure = claim?.delivery === 'failed' ? claim.failure : null;
-  const notice = claim && failure && !isCorrection ? claim.noticesSent + 1 : 1;
-  // An address that worked stands, unless the stop now has another broker.
-  const lastTo = claim && !claim.selfSent && claim.brokerName === broker?.name ? claim.to : null;
+  const hasChanged = hasInvoiceChanged(detail, user);
+  const offered = offeredRecipients(detail, user);
+  const usual = usualRecipients({ detail, user });
 
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { to: lastTo ?? broker?.email ?? '' } });
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { to: offered } });
+  const typed = recipientsSchema.safeParse(useWatch({ control: form.control, name: 'to' })).data;
+  const isRetry =
+    claim?.status === 'open' &&
+    claim.delivery === 'failed' &&
+    !hasChanged &&
+    !claim.undelivered &&
+    typed === joinAddresses(claimRecipients(claim));
+  const notice = isRetry ? claim.noticesSent + 1 : 1;
+
+  /** Null if the driver backs out. */
+  async function mustTellEarlierBroker(to: string): Promise<boolean | null> {
+    if (!claim?.brokerId || claim.brokerId === stop.brokerId) return false;
+    const holders = invoiceHolders(claim).filter((address) => !splitAddresses(to).includes(address));
+    if (holders.length === 0) return false;
+    return ask({
+      title: `Tell ${claim.brokerName} too?`,
+      message: `${joinAddresses(holders)} has your earlier invoice. We can say that it is withdrawn.`,
+      choices: [
+        { value: true, label: 'Send, and tell them' },
+        { value: false, label: 'Only send', kind: 'secondary' },
+      ],
+    });
+  }
+
   const submit = useSubmit(form, async ({ to }) => {
-    navigation.popTo('ClaimDetail', { claimId: await claims.send(stop.id, to) });
+    const withdrawEarlier = await mustTellEarlierBroker(to);
+    if (withdrawEarlier === null) return;
+    const claimId = await claims.send(stop.id, to, withdrawEarlier ? { withdrawEarlier } : {});
+    navigation.popTo('ClaimDetail', { claimId });
   });
   return {
     state: {
       control: form.control,
-      buttonLabel: notice > 1 ? `Send ${noticeName(notice)}` : `Send ${formatMoney(amountCents)} invoice`,
-      isCorrection,
+      buttonLabel:
+        notice > 1
+          ? `Send ${noticeName(notice)}`
+          : `Send ${formatMoney(amountCents)} ${user.leasedOn ? 'record' : 'invoice'}`,
+      isCorrection:
+        hasChanged &&
+        !!claim?.sentAt &&
+        claim.status !== 'withdrawn' &&
+        (claim.brokerId ?? stop.brokerId) === stop.brokerId,
       sendsInvoice: notice === 1,
-      failure,
+      failure: claim?.failure ?? null,
       isReachable,
+      usual: usual && usual !== offered ? usual : null,
     },
-    handlers: { send: () => gate('sendInvoice', submit, { amountCents }) },
+    handlers: {
+      send: () => gate('sendInvoice', submit, { amountCents }),
+      fillUsual: () => form.setValue('to', usual, { shouldValidate: true }),
+    },
   };
 }

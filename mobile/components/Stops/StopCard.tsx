@@ -9,19 +9,14 @@ import {
   type StopDetail,
 } from '@detention/core';
 import type { ReactElement } from 'react';
+import { StopClaimTag } from '@/components/Claims/StopClaimCard';
 import { useAppNavigation } from '@/components/routes';
 import { facilityName, joinWords, loadLabel, STATE_TAGS } from '@/components/shared/stop-words';
 import { useSyncStatus } from '@/components/Sync/useSyncStatus';
 import { ListCard } from '@/components/ui/Card';
 import { Row, Wrap } from '@/components/ui/Row';
-import { Tag, type TagProps } from '@/components/ui/Tag';
+import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-
-const CLAIM_TAGS: Record<'open' | 'paid' | 'denied', TagProps> = {
-  open: { label: 'Invoiced' },
-  paid: { label: 'Paid' },
-  denied: { label: 'Denied', tone: 'red' },
-};
 
 export function StopCard({ detail }: { detail: StopDetail }): ReactElement {
   const navigation = useAppNavigation();
@@ -40,13 +35,11 @@ export function StopCard({ detail }: { detail: StopDetail }): ReactElement {
         )}
       </Row>
       <Wrap>
-        <Tag
-          {...(claim
-            ? CLAIM_TAGS[claim.status]
-            : payCents
-              ? { label: 'To invoice', tone: 'amber' }
-              : STATE_TAGS[state])}
-        />
+        {claim ? (
+          <StopClaimTag claim={claim} detail={detail} />
+        ) : (
+          <Tag {...(payCents ? { label: 'To invoice', tone: 'amber' } : STATE_TAGS[state])} />
+        )}
         {!sync.isSynced && <Tag label={sync.label} tone={sync.tone} icon={sync.icon} />}
         {hasRivalStamps(stamps) && <Tag label="Two phones" tone="amber" />}
         <Text variant="small" color="secondary" numberOfLines={1}>

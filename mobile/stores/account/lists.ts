@@ -6,7 +6,6 @@ import {
   placeWords,
   stopState,
   type Broker,
-  type Claim,
   type Score,
   type StopDetail,
   type TargetType,
@@ -29,7 +28,6 @@ export interface Lists {
   brokers(): Promise<Broker[]>;
   /** With `search`, those whose load, broker or dock has each of its words. */
   stops(limit: number, after?: StopDetail, search?: string): Promise<StopDetail[]>;
-  claims(limit: number, after?: Claim): Promise<Claim[]>;
   /** Those at which the driver has finished a stop, most recent first, but for the hidden. */
   ownTargets(): Promise<OwnTarget[]>;
   ownFigure(targetType: TargetType, targetId: string): Promise<string | null>;
@@ -67,7 +65,6 @@ export function createLists({ database, records, userId }: Workspace): Lists {
   return {
     brokers: () => records.list('broker'),
     stops: async (limit, after, search = '') => records.details(await findStopIds(typedWords(search), limit, after)),
-    claims: (limit, after) => records.page('claim', limit, after),
     async ownTargets() {
       const unsentIds = (await records.details(await records.activeStopIds()))
         .filter(({ stop, stamps }) => stopState(stop, stamps) === 'departed')

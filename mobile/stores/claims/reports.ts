@@ -12,6 +12,7 @@ import {
   type WeeklyReport,
 } from '@detention/core';
 import type { Foundation } from '../account/foundation';
+import { readClaimIndex } from './claim-index';
 
 export type Report = WeeklyReport | TaxReport;
 
@@ -26,11 +27,15 @@ export interface Reports {
   share(report: Report, format: 'csv' | 'pdf'): Promise<void>;
 }
 
-export function createReports({ device, records, profile }: Foundation): Reports {
+export function createReports(foundation: Foundation): Reports {
+  const { device, profile } = foundation;
   return {
     async readLedger() {
       const timeZone = device.timeZone();
-      return { claims: dateClaims(await records.list('claim'), timeZone), today: dayFinder(timeZone)(device.clock()) };
+      return {
+        claims: dateClaims(await readClaimIndex(foundation), timeZone),
+        today: dayFinder(timeZone)(device.clock()),
+      };
     },
     share(report, format) {
       const isTax = 'year' in report;

@@ -73,10 +73,15 @@ describe.each([
 
   test('has every claim, and none is outdated', async () => {
     const stops = await stopsByLoad();
-    expect(stops['PART-PAID'].claim).toMatchObject({ status: 'paid', paidCents: 15_025 });
+    expect(stops['PART-PAID'].claim).toMatchObject({
+      status: 'paid',
+      paidCents: 15_025,
+      payments: [{ cents: 15_025 }],
+    });
+    expect((await phone.account.claims.list.totals()).paidThisYearCents).toBe(15_025);
     for (const loadNo of ['OPEN', 'SELF-SENT', 'QUEUED']) {
       expect(stops[loadNo].claim, loadNo).toMatchObject({ status: 'open', amountCents: 22_500 });
-      expect(isClaimOutdated(stops[loadNo]), loadNo).toBe(false);
+      expect(isClaimOutdated(stops[loadNo], phone.account.profile.store.getState().user), loadNo).toBe(false);
     }
   });
 });

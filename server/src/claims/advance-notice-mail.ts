@@ -1,36 +1,58 @@
-import { advanceNoticeLetter, carrierName, toInstant } from '@detention/core';
+import {
+  advanceNoticeLetter,
+  advanceNoticeRecipients,
+  carrierName,
+  toInstant,
+  withRefusal,
+  type AdvanceNotice,
+} from '@detention/core';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { advanceNotices } from '../db/tables/claims';
 import { letterMessage } from '../mail/letter';
 import type { Correspondent } from '../mail/types';
+import { findRow } from '../rows/ownership';
 import { loadStopDetail } from '../rows/stop-detail';
 import { toUser } from '../rows/user';
+import type { AccountWrite } from '../rows/write-account';
 
 export function advanceNoticeMail(context: Context, noticeId: string): Correspondent {
-  const thisNotice = eq(advanceNotices.id, noticeId);
+  async function change({ tx, revision }: AccountWrite, changes: Partial<AdvanceNotice>): Promise<void> {
+    await tx
+      .update(advanceNotices)
+      .set({ ...changes, revision })
+      .where(eq(advanceNotices.id, noticeId));
+  }
+  const fail = (write: AccountWrite, failure: string): Promise<void> =>
+    change(write, { status: 'failed', failure, sentAt: null, held: null });
+
   return {
-    async compose({ tx, user, revision }) {
-      const [notice] = await tx.select().from(advanceNotices).where(thisNotice);
+    async compose(write) {
+      const { tx, user } = write;
+      const notice = await findRow(tx, 'advanceNotice', noticeId);
       if (!notice) return null;
       const detail = await loadStopDetail(context, tx, user.id, notice.stopId);
       const nowMs = context.clock();
       const letter = advanceNoticeLetter(detail, toUser(user, nowMs), nowMs);
       if ('subject' in letter) {
-        return letterMessage(notice.to, letter, { name: carrierName(user), address: user.replyEmail });
+        const carrier = { name: carrierName(user), address: user.replyEmail };
+        return { ...letterMessage(advanceNoticeRecipients(notice), letter, carrier), copyTo: user.email };
       }
-      await tx.update(advanceNotices).set({ status: 'failed', failure: letter.message, revision }).where(thisNotice);
+      await fail(write, letter.message);
       return null;
     },
-    async record({ tx, revision }, outcome) {
-      const fate =
-        'failure' in outcome
-          ? { status: 'failed' as const }
-          : { status: 'sent' as const, sentAt: toInstant(context.clock()) };
-      await tx
-        .update(advanceNotices)
-        .set({ ...fate, ...outcome, revision })
-        .where(thisNotice);
+    held: (write, held) => change(write, { held }),
+    record: (write, outcome) =>
+      'failure' in outcome
+        ? fail(write, outcome.failure)
+        : change(write, { ...outcome, status: 'sent', sentAt: toInstant(context.clock()), held: null }),
+    async bounced(write, bounce) {
+      const notice = await findRow(write.tx, 'advanceNotice', noticeId);
+      const to = notice ? advanceNoticeRecipients(notice) : [];
+      const refused = notice && withRefusal({ to, refused: notice.refused }, bounce);
+      if (!refused) return;
+      await change(write, { refused });
+      if (refused.length === to.length) await fail(write, bounce.reason);
     },
   };
 }

@@ -7,7 +7,7 @@ import {
 } from '@detention/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { claims, sentInvoices } from '../db/tables/claims';
+import { claims } from '../db/tables/claims';
 import { mails } from '../db/tables/mail';
 import { idTaken } from '../http/errors';
 import { toRecord } from '../rows/models';
@@ -26,14 +26,7 @@ export async function restoreClaim({ clock }: Context, write: AccountWrite, copy
   if (row && row.id !== copy.id) throw idTaken();
   const stored = row ? toRecord('claim', row) : null;
   const claim = restoredClaim(stored, copy, clock());
-  if (claim === stored) return null;
-  if (claim.sentAt !== null && claim.sentAt === stored?.sentAt) {
-    await saveClaim(write, claim, row, clock());
-    return null;
-  }
-  await tx.delete(sentInvoices).where(and(eq(sentInvoices.stopId, claim.stopId), eq(sentInvoices.ownerId, user.id)));
-  // Anyone could make such a copy up, so it counts in no score.
-  await saveClaim(write, { ...claim, brokerId: null, facilityId: null }, row, clock());
+  if (claim !== stored) await saveClaim(write, claim, row, clock());
   return null;
 }
 

@@ -1,13 +1,4 @@
-import {
-  advanceNoticeSchema,
-  advanceNoticeWriteSchema,
-  claimRestoreSchema,
-  claimSchema,
-  claimSendSchema,
-  claimStatusChangeSchema,
-  idSchema,
-  isClaimSend,
-} from '@detention/core';
+import { advanceNoticeSchema, advanceNoticeWriteSchema, claimSchema, idSchema, isClaimSend } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -18,24 +9,24 @@ import { hurryMail } from '../mail/queue';
 import { toRecord } from '../rows/models';
 import { writeAccount } from '../rows/write-account';
 import { restoreAdvanceNotice, restoreClaim } from './restore';
+import { registerSentInvoiceRoute } from './sent-invoice-route';
 import { queueAdvanceNotice, removeAdvanceNotice } from './write-advance-notice';
-import { changeClaimStatus, sendClaim } from './write-claim';
+import { changeClaim, sendClaim } from './write-claim';
+import { claimWriteSchema } from './write-schema';
 
-// A whole claim sent back with status "paid" is a close, and must not pass for a send.
-const claimWriteSchema = z.union([
-  claimRestoreSchema,
-  claimSendSchema.extend({ status: z.literal('open').optional() }),
-  claimStatusChangeSchema,
-]);
+/** Room for a restored claim with every invoice that it can hold. */
+const MOST_CLAIM_BYTES = 1024 * 1024;
 
 export function registerClaimRoutes(app: App, context: Context): void {
   const { db } = context;
+  registerSentInvoiceRoute(app, context);
 
   app.put(
     '/claims/:id',
     {
+      bodyLimit: MOST_CLAIM_BYTES,
       schema: {
-        summary: "Send a stop's invoice, or close or reopen its claim",
+        summary: "Send a stop's invoice, record a payment, or close or reopen its claim",
         params: z.object({ id: idSchema }),
         body: claimWriteSchema,
         response: { 200: claimSchema },
@@ -44,7 +35,7 @@ export function registerClaimRoutes(app: App, context: Context): void {
     async ({ user, params: { id }, body }) => {
       const mailId = await writeAccount(db, user.id, (write) => {
         if ('restored' in body) return restoreClaim(context, write, { ...body.restored, id });
-        return isClaimSend(body) ? sendClaim(context, write, id, body) : changeClaimStatus(context, write, id, body);
+        return isClaimSend(body) ? sendClaim(context, write, id, body) : changeClaim(context, write, id, body);
       });
       if (mailId) await hurryMail(context, mailId);
       const [claim] = await db.select().from(claims).where(eq(claims.id, id));

@@ -1,17 +1,22 @@
-import { dueNotice, toInstant, type Claim } from '@detention/core';
+import { DAY_MS, dueMails, reachedAddresses, toInstant, WITHDRAWAL, type Claim, type DueMail } from '@detention/core';
 import { and, eq } from 'drizzle-orm';
 import { v5 as derivedUuid } from 'uuid';
-import { claims, sentInvoices, type ClaimRow } from '../db/tables/claims';
-import { mails } from '../db/tables/mail';
+import { claims, sentInvoices, type ClaimRow, type SentInvoiceRow } from '../db/tables/claims';
+import { mails, type MailRow } from '../db/tables/mail';
 import { users } from '../db/tables/users';
+import type { Db } from '../db/types';
 import { idTaken } from '../http/errors';
 import type { AccountWrite } from '../rows/write-account';
 import { recountScores } from '../scores/recount';
 
-type Targets = Pick<ClaimRow, 'brokerId' | 'facilityId'>;
+/** A mail that is due later wakes this often to look again, so one found further ahead shows a clock that jumped. */
+export const LONGEST_SLEEP_MS = 14 * DAY_MS;
 
-/** The same for every attempt, so that a notice is queued once and a repeat carries the same Message-ID. */
-export const noticeMailId = (invoiceId: string, notice: number): string => derivedUuid(String(notice), invoiceId);
+export const wakeMs = (dueMs: number, nowMs: number): number => Math.min(dueMs, nowMs + LONGEST_SLEEP_MS);
+
+/** The same for every try, so that a notice is queued once and a repeat carries the same Message-ID. */
+export const noticeMailId = (invoiceId: string, notice: number, attempt = 0): string =>
+  derivedUuid(attempt > 0 ? `${notice}.${attempt}` : String(notice), invoiceId);
 
 export async function findClaim({ tx, user }: AccountWrite, id: string): Promise<ClaimRow | undefined> {
   const [row] = await tx
@@ -21,33 +26,70 @@ export async function findClaim({ tx, user }: AccountWrite, id: string): Promise
   return row;
 }
 
-/** Mail that a closed or corrected claim no longer wants is left to be dropped by its check before leaving. */
-async function queueDueNotice({ tx, user }: AccountWrite, claim: Claim, nowMs: number): Promise<string | null> {
-  const due = dueNotice(claim, nowMs);
-  if (!due) return null;
-  const [invoice] = await tx
-    .select({ id: sentInvoices.id })
+/** Undefined for an invoice that this server never mailed, and once its stop is deleted. */
+export async function findSentInvoice(
+  db: Db,
+  ownerId: string,
+  stopId: string,
+  serial: number,
+): Promise<SentInvoiceRow | undefined> {
+  const [sent] = await db
+    .select()
     .from(sentInvoices)
-    .where(eq(sentInvoices.stopId, claim.stopId));
-  if (!invoice) return null;
-  const id = noticeMailId(invoice.id, due.notice);
-  const topic = { kind: 'claimNotice', invoiceId: invoice.id, notice: due.notice } as const;
-  await tx
-    .insert(mails)
-    .values({ id, ownerId: user.id, stopId: claim.stopId, topic, dueAt: toInstant(due.dueMs) })
-    .onConflictDoNothing();
-  return due.dueMs <= nowMs ? id : null;
+    .where(and(eq(sentInvoices.ownerId, ownerId), eq(sentInvoices.stopId, stopId), eq(sentInvoices.serial, serial)));
+  return sent;
+}
+
+async function queueEntry(
+  { tx, user }: AccountWrite,
+  { id: claimId, stopId }: Claim,
+  { serial, notice, attempt }: DueMail,
+): Promise<Pick<MailRow, 'id' | 'stopId' | 'topic'> | null> {
+  if (notice === WITHDRAWAL) {
+    // With no stop, so that it still leaves if the driver deletes that next.
+    const id = derivedUuid(`${claimId}.${serial}.${attempt}`, user.id);
+    return { id, stopId: null, topic: { kind: 'claimWithdrawal', claimId, serial, attempt } };
+  }
+  const sent = await findSentInvoice(tx, user.id, stopId, serial);
+  if (!sent) return null;
+  return {
+    id: noticeMailId(sent.id, notice, attempt),
+    stopId,
+    topic: { kind: 'claimNotice', invoiceId: sent.id, notice, attempt },
+  };
+}
+
+/** Mail that the claim no longer wants is left to be dropped by its check before leaving. */
+async function queueDueMails(write: AccountWrite, claim: Claim, nowMs: number): Promise<string | null> {
+  let dueNowId: string | null = null;
+  for (const due of dueMails(claim, nowMs)) {
+    const entry = await queueEntry(write, claim, due);
+    if (!entry) continue;
+    const dueAt = toInstant(wakeMs(due.dueMs, nowMs));
+    await write.tx
+      .insert(mails)
+      .values({ ...entry, ownerId: write.user.id, dueAt })
+      // One that has been tried is in a worker's hands, or waits out an error.
+      .onConflictDoUpdate({ target: mails.id, set: { dueAt }, setWhere: eq(mails.attempts, 0) });
+    if (due.dueMs <= nowMs) dueNowId = entry.id;
+  }
+  return dueNowId;
 }
 
 /** Stores a claim and all that follows from it. Returns the id of a mail that is due now, if there is one. */
 export async function saveClaim(
   write: AccountWrite,
-  claim: Claim & Partial<Targets>,
+  claim: Claim & Partial<Pick<ClaimRow, 'facilityId'>>,
   stored: ClaimRow | undefined,
   nowMs: number,
 ): Promise<string | null> {
   const { tx, user, revision } = write;
-  const row = { ...claim, ownerId: user.id, revision };
+  const lastMailAt =
+    claim.mails
+      .map(({ at }) => at)
+      .sort()
+      .at(-1) ?? null;
+  const row = { ...claim, reached: reachedAddresses(claim), lastMailAt, ownerId: user.id, revision };
   const [saved] = await tx
     .insert(claims)
     .values(row)
@@ -57,9 +99,9 @@ export async function saveClaim(
   if (claim.sentAt !== null && user.firstInvoiceSentAt === null) {
     await tx.update(users).set({ firstInvoiceSentAt: claim.sentAt }).where(eq(users.id, user.id));
   }
-  const mailId = await queueDueNotice(write, claim, nowMs);
-  const scored = ['sentAt', 'status', 'brokerId', 'facilityId'] as const;
-  if (scored.some((field) => saved[field] !== stored?.[field])) {
+  const mailId = await queueDueMails(write, claim, nowMs);
+  const scored = ['sentAt', 'reached', 'status', 'brokerId', 'facilityId'] as const;
+  if (scored.some((field) => String(saved[field]) !== String(stored?.[field]))) {
     const targetIds = [saved, stored ?? saved].flatMap(({ brokerId, facilityId }) => [brokerId, facilityId]);
     await recountScores(tx, user.id, targetIds);
   }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { advanceNoticeLetter, toInstant, type AdvanceNoticeWrite } from '@detention/core';
+import { advanceNoticeLetter, newAdvanceNotice, toInstant, type AdvanceNoticeWrite } from '@detention/core';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { advanceNotices } from '../db/tables/claims';
@@ -29,7 +29,7 @@ export async function queueAdvanceNotice(
   const now = toInstant(nowMs);
   const inserted = await tx
     .insert(advanceNotices)
-    .values({ id, ownerId: user.id, revision, stopId, to, status: 'queued', createdAt: now })
+    .values({ ownerId: user.id, revision, ...newAdvanceNotice({ id, stopId, to }, nowMs) })
     .onConflictDoNothing()
     .returning({ id: advanceNotices.id });
   if (inserted.length === 0) throw idTaken();

@@ -1,4 +1,5 @@
-import { buildInvoice, idSchema, invoiceBlockers, invoiceFileName } from '@detention/core';
+import { idSchema, invoiceBlockers, invoiceFileName, presentInvoice } from '@detention/core';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { createCapacity } from '../http/capacity';
@@ -7,6 +8,14 @@ import type { App } from '../http/types';
 import { loadStopDetail } from '../rows/stop-detail';
 import { toUser } from '../rows/user';
 import { renderInvoice } from './render';
+
+export function sendPdf(reply: FastifyReply, fileName: string, pdf: Buffer): FastifyReply {
+  return reply
+    .type('application/pdf')
+    .header('content-disposition', `attachment; filename="${fileName}"`)
+    .header('cache-control', 'private, no-store')
+    .send(pdf);
+}
 
 export function registerInvoiceRoutes(app: App, context: Context): void {
   // All accounts share one renderer, and brokers' emails wait on it too.
@@ -20,13 +29,9 @@ export function registerInvoiceRoutes(app: App, context: Context): void {
       const [blocker] = invoiceBlockers(detail);
       if (blocker) throw new ApiError(422, blocker);
       const nowMs = context.clock();
-      const invoice = buildInvoice(detail, toUser(user, nowMs), { serverUrl: context.publicUrl, nowMs });
+      const invoice = presentInvoice(detail, toUser(user, nowMs), context.publicUrl, nowMs);
       const pdf = await rendering(user.id, () => renderInvoice(context, id, invoice));
-      return reply
-        .type('application/pdf')
-        .header('content-disposition', `attachment; filename="${invoiceFileName(invoice)}"`)
-        .header('cache-control', 'private, no-store')
-        .send(pdf);
+      return sendPdf(reply, invoiceFileName(invoice), pdf);
     },
   );
 }

@@ -1,4 +1,12 @@
-import { proofUrl, RECORD_TYPES, type Attachment, type RecordOf, type RecordType } from '@detention/core';
+import {
+  proofUrl,
+  RECORD_TYPES,
+  withFacts,
+  type Attachment,
+  type Claim,
+  type RecordOf,
+  type RecordType,
+} from '@detention/core';
 import { pickModel } from '../db/pick-model';
 import { advanceNotices, claims } from '../db/tables/claims';
 import { attachments, brokers, facilities, pins, ratings, stamps, stops } from '../db/tables/records';
@@ -23,7 +31,8 @@ export type RowOf<Type extends RecordType> = (typeof RECORD_TABLES)[Type]['$infe
 
 /** The record in a row, without the server's own columns. */
 export function toRecord<Type extends RecordType>(type: Type, row: RecordOf<Type>): RecordOf<Type> {
-  return pickModel(RECORD_TYPES[type].schema, row as never) as RecordOf<Type>;
+  const record = pickModel(RECORD_TYPES[type].schema, row as never);
+  return (type === 'claim' ? withFacts(record as Claim) : record) as RecordOf<Type>;
 }
 
 export function toAttachment(row: RowOf<'attachment'>, publicUrl: string): Attachment {

@@ -1,4 +1,4 @@
-import { and, count, eq, sql, sum } from 'drizzle-orm';
+import { and, count, eq, sum } from 'drizzle-orm';
 import { claims } from '../db/tables/claims';
 import { brokers, ratings, stops } from '../db/tables/records';
 import type { scoreShares } from '../db/tables/scores';
@@ -8,8 +8,6 @@ import { mailboxOf } from '../mail/mailbox';
 import { contactOf, type Target } from './targets';
 
 export type Share = Omit<typeof scoreShares.$inferSelect, 'poolId' | 'seniority'>;
-
-const reachedAddresses = sql<string[]>`jsonb_path_query_array(${claims.history}, '$[*].to')`;
 
 async function countStars(
   tx: Db,
@@ -35,11 +33,11 @@ async function countClaims(
   { targetType, targetId }: Target,
 ): Promise<Pick<Share, 'claimsSent' | 'claimsPaid'>> {
   const groups = await tx
-    .select({ reached: reachedAddresses, email: brokers.email, status: claims.status, size: count() })
+    .select({ reached: claims.reached, email: brokers.email, status: claims.status, size: count() })
     .from(claims)
     .innerJoin(brokers, eq(brokers.id, claims.brokerId))
     .where(and(eq(claims.ownerId, user.id), eq(claims[`${targetType}Id`], targetId)))
-    .groupBy(reachedAddresses, brokers.email, claims.status);
+    .groupBy(claims.reached, brokers.email, claims.status);
   const own = [user.email, user.replyEmail].map(mailboxOf);
   const totals = { claimsSent: 0, claimsPaid: 0 };
   for (const { reached, email, status, size } of groups) {

@@ -3,11 +3,16 @@ import { DAY_MS, type Claim, type StopDetail } from '@detention/core';
 import { aDetail, chicago } from '@detention/core/testing';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { mailCounts, mails } from '../../src/db/tables/mail';
-import { startInbox, type Inbox } from '../mail/inbox';
+import { pdfPages, startInbox, type Inbox, type Received } from '../mail/inbox';
 import { okBody, saveStop, startTestServer, type TestServer } from '../support';
 
 export const DAY_0 = Date.parse(chicago('14:00'));
 export const day = (days: number) => DAY_0 + days * DAY_MS;
+export const daysOf = (mail: Received[]) => mail.map(({ date }) => (date!.getTime() - DAY_0) / DAY_MS);
+export const firstPage = async ({ attachments }: Received) => (await pdfPages(attachments[0].content))[0];
+export const amountsIn = ({ subject, text, html }: Received) => [
+  ...new Set(`${subject}${text}${html}`.match(/\$[\d,]+\.\d\d/g)),
+];
 
 /** One server and one SMTP inbox for a test file. Each test starts on day 0 with no mail waiting. */
 export function openOffice() {
@@ -40,6 +45,14 @@ export function openOffice() {
         claim: async (): Promise<Claim> => (await sync()).records.claim[0],
         mail: () => office.inbox.mailTo(to),
       };
+    },
+
+    /** The same, with its invoice mailed on day 0. */
+    async aSentCase(options: { detail?: StopDetail } = {}) {
+      const sent = await office.aCase(options);
+      okBody(await sent.send());
+      await office.runOn(0);
+      return sent;
     },
   };
 

@@ -16,7 +16,7 @@ import { openPostgres } from '../../src/db/postgres';
 import type { Db } from '../../src/db/types';
 import { SMTP_CONNECTIONS } from '../../src/mail/smtp';
 import { mails } from '../../src/db/tables/mail';
-import { stops } from '../../src/db/tables/records';
+import { stamps, stops } from '../../src/db/tables/records';
 import { stopFolder } from '../../src/storage/keys';
 import { okBody, saveStop, signUpAt } from '../support';
 import { skipConfirmation } from '../support/confirmation';
@@ -68,7 +68,7 @@ async function copyClaim(db: Db, dataDir: string, pdf: Buffer, count: number) {
     db.select().from(claims),
   ]);
   const [sentAt, dueAt] = [toInstant(Date.now() - 3 * DAY_MS), toInstant(Date.now())];
-  const history = claim!.history.map((entry) => ({ ...entry, sentAt }));
+  const stamped = await db.select().from(stamps);
   const due: (typeof mails.$inferInsert)[] = [];
   while (due.length < count) {
     const ownerId = randomUUID();
@@ -81,14 +81,20 @@ async function copyClaim(db: Db, dataDir: string, pdf: Buffer, count: number) {
     await db
       .insert(stops)
       .values(copies.map(({ stopId }) => ({ ...stop!, id: stopId, ownerId, facilityId: null, brokerId: null })));
+    await db
+      .insert(stamps)
+      .values(
+        copies.flatMap(({ stopId }) => stamped.map((stamp) => ({ ...stamp, id: randomUUID(), ownerId, stopId }))),
+      );
     await db.insert(sentInvoices).values(copies.map((copy) => ({ ...invoice!, ...copy })));
     await db.insert(claims).values(
       copies.map((copy) => ({
         ...claim!,
         ...copy,
-        to: `${copy.id}@broker.example`,
+        brokerId: null,
+        invoices: claim!.invoices.map((sent) => ({ ...sent, brokerId: null })),
+        mails: claim!.mails.map((mail) => ({ ...mail, to: [`${copy.id}@broker.example`], at: sentAt })),
         sentAt,
-        history,
         nextNoticeAt: dueAt,
       })),
     );

@@ -57,3 +57,20 @@ test('its open claim gets the next notice, with the invoice as it was sent', asy
   expect(mail.map(({ subject }) => subject)).toEqual([expect.stringMatching(/Second Notice.*OPEN.*\$225\.00/)]);
   expect((await pdfPages(mail[0].attachments[0].content))[0]).toMatch(/Example Factoring/);
 });
+
+test('its claims gain their record, and notices wait once the payee is another', async () => {
+  const open = claimOf('OPEN');
+  expect(open).toMatchObject({
+    stopType: 'delivery',
+    invoices: [{ serial: 1 }],
+    mails: [{ notice: 1, status: 'sent' }],
+  });
+  expect(claimOf('PART-PAID').payments).toMatchObject([{ cents: 15_025, receivedAt: claimOf('PART-PAID').closedAt }]);
+  const put = (path: string, body: object) =>
+    server.request('PUT', path, body, { authorization: `Bearer ${accessToken}` });
+  server.clock.set(chicago('11:00', '2027-01-08'));
+  okBody(await put('/me', { remitTo: 'Another Factor' }));
+  server.clock.set(chicago('13:00', '2027-01-20'));
+  await server.runJobs();
+  expect(inbox.mailTo('ap@broker.example')).toHaveLength(1);
+});

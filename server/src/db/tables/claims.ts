@@ -1,4 +1,4 @@
-import type { Claim, ClaimStatus, Delivery, Invoice } from '@detention/core';
+import type { AdvanceNotice, Claim, ClaimStatus, Delivery, Invoice } from '@detention/core';
 import { bigint, boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { stopColumn } from './records';
@@ -12,7 +12,10 @@ export const advanceNotices = pgTable(
     ...syncedColumns,
     ...stopColumn,
     to: text().notNull(),
+    cc: jsonb().$type<string[]>().notNull().default([]),
+    refused: jsonb().$type<AdvanceNotice['refused']>().notNull().default([]),
     status: text().$type<Delivery>().notNull(),
+    held: text(),
     sentAt: instant(),
     createdAt: instant().notNull(),
     ...mailOutcomeColumns,
@@ -26,6 +29,8 @@ export const claims = pgTable(
     ...syncedColumns,
     /** No foreign key: a closed claim outlives its stop. */
     stopId: uuid().notNull(),
+    stopType: text().$type<NonNullable<Claim['stopType']>>(),
+    stopAt: instant(),
     /** As invoiced, for the scores. These too outlive what they name. */
     brokerId: uuid(),
     facilityId: uuid(),
@@ -37,7 +42,7 @@ export const claims = pgTable(
     noticesSent: integer().notNull(),
     nextNoticeAt: instant(),
     status: text().$type<ClaimStatus>().notNull(),
-    paidCents: integer(),
+    paidCents: bigint({ mode: 'number' }),
     closedAt: instant(),
     createdAt: instant().notNull(),
     selfSent: boolean().notNull(),
@@ -45,6 +50,16 @@ export const claims = pgTable(
     delivery: text().$type<Delivery>().notNull(),
     ...mailOutcomeColumns,
     history: jsonb().$type<Claim['history']>().notNull(),
+    /** Empty, like the next two, in a row that release 0.1 wrote last: `withFacts` fills them on reading. */
+    invoices: jsonb().$type<Claim['invoices']>().notNull().default([]),
+    mails: jsonb().$type<Claim['mails']>().notNull().default([]),
+    payments: jsonb().$type<Claim['payments']>().notNull().default([]),
+    payBy: instant(),
+    payee: text(),
+    /** `reachedAddresses`, for the scores. */
+    reached: text().array().notNull().default([]),
+    /** In the future only after the clock was set back. */
+    lastMailAt: instant(),
     invoiceNo: text().notNull(),
     fingerprint: text().notNull(),
     loadNo: text().notNull(),
@@ -57,20 +72,23 @@ export const claims = pgTable(
     unique().on(table.stopId, table.ownerId),
     index().on(table.ownerId, table.brokerId),
     index().on(table.ownerId, table.facilityId),
+    index().on(table.lastMailAt),
   ],
 );
 export type ClaimRow = typeof claims.$inferSelect;
 
-/** The invoice that a claim's notices attach. A corrected invoice replaces the row, under a new id. */
+/** Each invoice that this server set out to mail, in the words of that day. Its notices attach it. */
 export const sentInvoices = pgTable(
   'sent_invoices',
   {
     id: uuid().primaryKey().defaultRandom(),
     ...ownerColumn,
     ...stopColumn,
+    /** Of its entry in the claim's `invoices`. */
+    serial: bigint({ mode: 'number' }).notNull().default(1),
     invoice: jsonb().$type<Invoice>().notNull(),
   },
-  (table) => [index().on(table.ownerId), unique().on(table.stopId)],
+  (table) => [index().on(table.ownerId), unique().on(table.stopId, table.serial)],
 );
 export type SentInvoiceRow = typeof sentInvoices.$inferSelect;
 

@@ -8,7 +8,8 @@ import { ownerColumn } from './users';
 export type MailTopic =
   | { kind: 'plain'; to: string; subject: string; text: string }
   | { kind: 'advanceNotice'; noticeId: string }
-  | { kind: 'claimNotice'; invoiceId: string; notice: number };
+  | { kind: 'claimNotice'; invoiceId: string; notice: number; attempt?: number }
+  | { kind: 'claimWithdrawal'; claimId: string; serial: number; attempt: number };
 
 /** Codes leave first, then advance notices, then the mail of claims. */
 export const MAIL_RANK = sql<number>`(case topic ->> 'kind' when 'plain' then 0 when 'advanceNotice' then 1 else 2 end)`;

@@ -1,0 +1,43 @@
+import { finalDetention } from '../detention/detention';
+import { invoiceBlockers, invoiceFingerprint } from '../invoices/checks';
+import { carrierName } from '../invoices/invoice';
+import type { Claim, StopDetail, User } from '../models';
+import { stopState } from '../stamps/standing';
+import { foldText } from '../text/words';
+import { printsTheSame, readSource } from './source';
+import { standingInvoice } from './standing';
+
+/** Who gets the money, as the invoice names them. A leased-on driver's record names nobody. */
+export function payeeOf(user: User): string {
+  return user.leasedOn ? '' : `${carrierName(user)}\n${user.remitTo ?? ''}`;
+}
+
+export type Hold = 'amount' | 'payee' | 'broker';
+
+function untrueDemand(claim: Claim, detail: StopDetail, user: User): Hold | null {
+  const { stop, stamps } = detail;
+  const isCancelled = stopState(stop, stamps) === 'cancelled';
+  if (claim.brokerId !== null && claim.brokerId !== stop.brokerId) return 'broker';
+  if (isCancelled || finalDetention(detail)?.payCents !== claim.amountCents) return 'amount';
+  return claim.payee !== null && foldText(claim.payee) !== foldText(payeeOf(user)) ? 'payee' : null;
+}
+
+/** What has changed such that mail about the standing invoice would ask for the wrong thing. It waits meanwhile. */
+export function claimHold(detail: StopDetail, user: User): Hold | null {
+  return detail.claim?.status === 'open' ? untrueDemand(detail.claim, detail, user) : null;
+}
+
+/** Whether the invoice would now print anything other than the standing one did. */
+export function hasInvoiceChanged(detail: StopDetail, user: User): boolean {
+  const { claim, broker, facility } = detail;
+  if (!claim) return false;
+  if (invoiceBlockers(detail).length > 0 || untrueDemand(claim, detail, user)) return true;
+  const source = readSource(claim, standingInvoice(claim));
+  if (source) return !printsTheSame(source, { detail, user });
+  const isRenamed = claim.brokerName !== broker?.name || claim.facilityName !== facility?.name;
+  return isRenamed || claim.fingerprint !== invoiceFingerprint(detail);
+}
+
+export function isClaimOutdated(detail: StopDetail, user: User): boolean {
+  return detail.claim?.status === 'open' && hasInvoiceChanged(detail, user);
+}

@@ -1,0 +1,108 @@
+import {
+  dollarsText,
+  formatMoney,
+  paidCentsSchema,
+  parseDollars,
+  receivedCents,
+  typedDollarsSchema,
+  type Claim,
+  type ClaimChange,
+  type Payment,
+  type WallTime,
+} from '@detention/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { z } from 'zod';
+import { useAppNavigation } from '@/components/routes';
+import { joinWords } from '@/components/shared/stop-words';
+import { ask, confirm } from '@/components/ui/Dialog';
+import { useSubmit } from '@/components/ui/useSubmit';
+import { useAccount, useStopDetail } from '@/stores/hooks';
+import { dayOf, daySchema } from './DayField';
+
+export interface PaymentForm {
+  state: {
+    control: Control<{ cents: string; receivedAt: WallTime | null }, unknown, { cents: number; receivedAt: string }>;
+    amountHint: string;
+  };
+  handlers: Record<'save' | 'remove', () => Promise<void>>;
+}
+
+/** Adds a payment, or mends `mended`. */
+export function usePaymentForm(claim: Claim, mended: Payment | undefined): PaymentForm {
+  const navigation = useAppNavigation();
+  const { claims, device, serverClock } = useAccount();
+  const canChase = useStopDetail(claim.stopId) !== null && claim.status !== 'withdrawn';
+  // One id for the form's life, so that saving twice makes one payment.
+  const [id] = useState(() => mended?.id ?? device.newId());
+  const timeZone = device.timeZone();
+  const nowMs = serverClock.now();
+  const othersCents = receivedCents({ payments: claim.payments.filter((payment) => payment.id !== id) });
+  const owedCents = Math.max(0, claim.amountCents - othersCents);
+  const form = useForm({
+    resolver: zodResolver(
+      z.object({
+        cents: typedDollarsSchema(paidCentsSchema),
+        receivedAt: daySchema({ timeZone, stopAt: claim.stopAt, nowMs }),
+      }),
+    ),
+    defaultValues: {
+      cents: mended || owedCents > 0 ? dollarsText(mended?.cents ?? owedCents) : '',
+      receivedAt: dayOf(mended?.receivedAt ?? nowMs, timeZone),
+    },
+  });
+  const shortCents = owedCents - (parseDollars(useWatch({ control: form.control, name: 'cents' })) ?? owedCents);
+
+  /** What the payment does to the claim's status. Null if the driver backs out. */
+  async function decide(cents: number): Promise<Pick<ClaimChange, 'status'> | null> {
+    if (cents === mended?.cents) return {};
+    if (cents > owedCents) {
+      const message = `Only ${formatMoney(owedCents)} is open on this claim.`;
+      const isSure = await confirm({
+        title: `Did you receive ${formatMoney(cents)}?`,
+        message,
+        label: 'Yes, save it',
+        dismiss: 'Check the amount',
+      });
+      if (!isSure) return null;
+    }
+    if (cents >= owedCents || !canChase) return { status: 'paid' };
+    const rest = formatMoney(owedCents - cents);
+    const status = await ask({
+      title: `${rest} is still open`,
+      message: claim.selfSent ? undefined : `Notices that are left would ask for the ${rest}.`,
+      choices: [
+        { value: 'open', label: 'Chase the rest' },
+        { value: 'paid', label: 'Close as paid', kind: 'secondary' },
+      ],
+    });
+    // Saying "open" of an open claim could undo a close on the other phone.
+    return status && (status === 'open' && claim.status === 'open' ? {} : { status });
+  }
+
+  const save = useSubmit(form, async (payment) => {
+    const decision = await decide(payment.cents);
+    if (!decision) return;
+    await claims.change(claim.id, { payment: { id, ...payment }, ...decision });
+    navigation.goBack();
+  });
+
+  async function remove(): Promise<void> {
+    const wasSettled = claim.status === 'paid' && owedCents > 0;
+    const reopens = wasSettled && canChase;
+    const message = `It comes off your reports.${reopens ? ' The claim opens again, and notices that are left go out.' : ''}`;
+    if (!(await confirm({ title: 'Remove this payment?', message, label: 'Remove payment', kind: 'danger' }))) return;
+    const status = reopens ? 'open' : wasSettled && othersCents === 0 ? 'denied' : undefined;
+    await claims.change(claim.id, { removePayment: id, status });
+    form.reset();
+    navigation.goBack();
+  }
+
+  const amountHint = joinWords(
+    `Billed ${formatMoney(claim.amountCents)}`,
+    othersCents > 0 && `${formatMoney(othersCents)} received`,
+    shortCents > 0 && `${formatMoney(shortCents)} short`,
+  );
+  return { state: { control: form.control, amountHint }, handlers: { save, remove } };
+}
