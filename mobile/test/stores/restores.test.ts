@@ -86,7 +86,7 @@ describe('a server that was restored from a backup', () => {
     const claimId = await a.account.claims.send(stopId, TO);
     await a.sync();
     expect(await collectMail(server)).toEqual([TO, TO]);
-    await a.account.claims.setStatus(claimId, { status: 'paid', paidCents: 20_000 });
+    await a.account.claims.change(claimId, { status: 'paid', paidCents: 20_000 });
     await a.sync();
     await server.restore(backup);
     await a.sync();

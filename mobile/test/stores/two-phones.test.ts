@@ -49,7 +49,7 @@ describe('a deletion', () => {
     const { driver, a, stopId } = await setUp();
     goOffline();
     const claimId = await a.account.claims.markSelfSent(stopId);
-    await a.account.claims.setStatus(claimId, { status: 'paid', paidCents: 22_500 });
+    await a.account.claims.change(claimId, { status: 'paid', paidCents: 22_500 });
     await a.account.planning.remove(stopId);
     goOnline();
     await a.sync();
