@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, toInstant } from '@detention/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@detention/core';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { uploadDays } from '../db/tables/uploads';
@@ -30,7 +30,8 @@ export async function requireAllowance(
   const bytes = day.bytes + Math.max(sizeBytes, LEAST_COUNTED_BYTES);
   if (bytes <= config.UPLOAD_MB_PER_DAY * MEGABYTE) return { ...day, bytes };
   const message = `An account can upload ${config.UPLOAD_MB_PER_DAY} MB a day. The rest is safe on your phone, and goes within a day.`;
-  throw new ApiError(429, { code: 'upload_limit', message }, Date.parse(day.endsAt) - clock());
+  // No longer than an hour, in case the operator raises the limit.
+  throw new ApiError(429, { code: 'upload_limit', message }, Math.min(HOUR_MS, Date.parse(day.endsAt) - clock()));
 }
 
 export async function spendAllowance(context: Context, { tx, user }: AccountWrite, sizeBytes: number): Promise<void> {

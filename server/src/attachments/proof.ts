@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { attachments } from '../db/tables/records';
 import { createCapacity } from '../http/capacity';
 import { reportFailure } from '../http/error-handler';
+import { paced } from '../http/paced';
 import { sendPage } from '../http/page';
 import type { App } from '../http/types';
 import type { RowOf } from '../rows/models';
@@ -73,7 +74,7 @@ export function registerProofRoutes(app: App, context: Context): void {
         'content-security-policy': "script-src 'none'; frame-ancestors 'self'",
         'cross-origin-resource-policy': 'cross-origin',
       })
-      .send(stored.stream);
+      .send(paced(stored.stream));
     await finished(reply.raw).catch(() => undefined);
     stored.stream.destroy();
   }
