@@ -1,20 +1,8 @@
-import {
-  attachmentSchema,
-  attachmentUploadSchema,
-  RECORD_TYPES,
-  syncPageSchema,
-  type Attachment,
-  type RecordOf,
-  type RecordType,
-  type SyncQuery,
-} from '@detention/core';
+import { RECORD_TYPES, syncPageSchema, type RecordOf, type RecordType, type SyncQuery } from '@detention/core';
 import { z } from 'zod';
 import type { Client } from './client';
 
 export const NO_CONTENT = z.undefined();
-
-/** Long enough for 10 MB on one bar of signal. */
-const UPLOAD_TIMEOUT_MS = 300_000;
 
 /** Null when the server took the write but answers with a record that only a newer app can read. */
 export function putRecord(
@@ -32,13 +20,6 @@ export function putRecord(
 export async function deleteRecord(client: Client, type: RecordType, id: string, request: object = {}): Promise<void> {
   const params = 'seen' in request ? { seen: String(request.seen) } : undefined;
   await client({ method: 'DELETE', url: `${RECORD_TYPES[type].path}/${id}`, params }, NO_CONTENT);
-}
-
-export function uploadAttachment(client: Client, attachment: Attachment, file: Blob): Promise<Attachment> {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(attachmentUploadSchema.parse(attachment))) form.append(name, value);
-  form.append('file', file);
-  return client({ method: 'POST', url: '/attachments', data: form, timeout: UPLOAD_TIMEOUT_MS }, attachmentSchema);
 }
 
 const listSchema = z.custom<{ id: string }[]>(Array.isArray);

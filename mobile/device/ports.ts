@@ -62,8 +62,10 @@ export interface FileStore {
   keep(file: StoredFile, picked: PickedFile): Promise<void>;
   /** Something that an image view can show, or null when the file is not on this phone. */
   uri(file: StoredFile): Promise<string | null>;
-  /** What `FormData.append` takes on this platform, or null when the file is not on this phone. */
-  uploadPart(file: StoredFile): Promise<Blob | null>;
+  /** Null when the file is not on this phone. */
+  bytes(file: StoredFile): Promise<Uint8Array | null>;
+  /** Of every file here, whichever account it belongs to. */
+  ids(): Promise<string[]>;
   /** A photo downsized for a printed page, from this phone or else from `remoteUrl`. Null if neither has it. */
   printableDataUri(file: StoredFile, remoteUrl: string): Promise<string | null>;
   remove(file: StoredFile): Promise<void>;

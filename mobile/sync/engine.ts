@@ -1,9 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isUnexpected, Refusal } from '@/api/errors';
+import { createUpload } from '@/api/uploads';
 import type { Device } from '@/device/ports';
+import { sweepFiles } from './file-sweep';
 import { PROGRESS_KEY, type Progress } from './progress';
 import { createPuller, type Puller, type PullOptions } from './pull';
-import { push, type Pusher } from './push';
+import { push, type Pusher, type Uploading } from './push';
 import { repeatWithBackoff, type Rounds } from './rounds';
 import { nextToSend, type Lane } from './send-order';
 
@@ -20,7 +22,7 @@ export interface SyncState {
   needsUpdate: boolean;
 }
 
-export interface SyncEngine extends Pick<Puller, 'acceptUser'> {
+export interface SyncEngine extends Pick<Puller, 'acceptUser'>, Pick<Pusher, 'uploading'> {
   store: StoreApi<SyncState>;
   /** Sends what is ready and pulls what is new. Never rejects: see `store` and the outbox for how it went. */
   syncNow(): Promise<void>;
@@ -41,7 +43,9 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
     rechecking: !!isRestored && !!progress?.isRechecking && progress.cursor > 0,
     needsUpdate: false,
   }));
-  const pusher: Pusher = { ...options, files: device.files };
+  const uploading = createStore<Uploading>(() => null);
+  const upload = createUpload(options.client, device.clock);
+  const pusher: Pusher = { ...options, files: device.files, upload, uploading };
   const { pull, acceptUser } = createPuller(options, device.clock, () => store.setState({ rechecking: true }));
   const isReady = (...lanes: Lane[]): boolean => nextToSend(outbox.store.getState().entries, lanes) !== undefined;
   const givesWay = (): boolean => isReady('records');
@@ -73,6 +77,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
     }
     if (store.getState().restoring && !signal.aborted) await settings.set(RESTORED_KEY, true);
     store.setState({ reachable: true, restoring: false, rechecking: false, needsUpdate: false });
+    if (!signal.aborted) await sweepFiles(options).catch(device.reportError);
   }
 
   const records = politely(exchange, (error) =>
@@ -97,5 +102,5 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
   ];
   signal.addEventListener('abort', () => stopListening.forEach((stop) => stop()));
 
-  return { store, syncNow, stopped: syncNow, acceptUser };
+  return { store, syncNow, stopped: syncNow, acceptUser, uploading };
 }

@@ -37,7 +37,7 @@ export interface Outbox {
   discard(matches: Match): Promise<void>;
   /** Null makes failed entries ready to send again. */
   setFailure(matches: Match, failure: Problem | null): Promise<void>;
-  setDelay(entry: OutboxEntry, delay: Problem): void;
+  setDelay(entry: OutboxEntry, delay: Problem | undefined): void;
   markTried(entry: OutboxEntry): Promise<void>;
   /** Swaps an entry for the server's answer, which is null for a removal. */
   confirm(entry: OutboxEntry, answer: Typed | null): Promise<void>;
@@ -146,7 +146,7 @@ export async function openOutbox({ database, owner, onChange }: OutboxOptions): 
       patch(targets, (entry) => ({ ...entry, failure, wasTried: false }));
     },
     setDelay(entry, delay) {
-      if (entry.delay?.message !== delay.message) patch([entry], (each) => ({ ...each, delay }));
+      if (entry.delay?.message !== delay?.message) patch([entry], (each) => ({ ...each, delay }));
     },
     async markTried(entry) {
       if (entry.wasTried) return;

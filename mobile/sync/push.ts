@@ -1,7 +1,10 @@
+import type { Attachment } from '@detention/core';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Client } from '@/api/client';
 import { isFinalRefusal, NoAnswer, Refusal } from '@/api/errors';
 import { putProfile } from '@/api/me';
-import { deleteRecord, putRecord, uploadAttachment } from '@/api/records';
+import { deleteRecord, putRecord } from '@/api/records';
+import type { Upload } from '@/api/uploads';
 import type { FileStore } from '@/device/ports';
 import type { Outbox, OutboxEntry } from './outbox';
 import type { Typed } from './rows';
@@ -18,25 +21,37 @@ export const FILE_MISSING = {
 /** The refusals of a deletion that mean the stop is in use, so it is simply shown again. */
 const STAYS = ['unseen_work', 'claim_open'];
 
+/** The file that is on its way, and the share of it that the server holds. */
+export type Uploading = { id: string; share: number } | null;
+
 export interface Pusher {
   client: Client;
   outbox: Outbox;
   files: FileStore;
+  upload: Upload;
+  uploading: StoreApi<Uploading>;
   onAnswer(entry: OutboxEntry, answer: Typed | null): void;
   onStopKept(stopId: string, why: Refusal): void;
 }
 
-async function send({ client, files, outbox }: Pusher, entry: OutboxEntry): Promise<Typed | null> {
+async function sendFile({ files, upload, uploading }: Pusher, attachment: Attachment): Promise<Attachment> {
+  const bytes = await files.bytes(attachment);
+  if (!bytes) throw new Refusal(FILE_MISSING);
+  try {
+    return await upload(attachment, bytes, (share) => uploading.setState({ id: attachment.id, share }, true));
+  } finally {
+    uploading.setState(null, true);
+  }
+}
+
+async function send(pusher: Pusher, entry: OutboxEntry): Promise<Typed | null> {
+  const { client, outbox } = pusher;
   if (entry.type === 'user') return { type: 'user', record: await putProfile(client, entry.record) };
   if (entry.removes) {
     await deleteRecord(client, entry.type, entry.record.id, entry.request);
     return null;
   }
-  if (entry.type === 'attachment') {
-    const file = await files.uploadPart(entry.record);
-    if (!file) throw new Refusal(FILE_MISSING);
-    return { type: 'attachment', record: await uploadAttachment(client, entry.record, file) };
-  }
+  if (entry.type === 'attachment') return { type: 'attachment', record: await sendFile(pusher, entry.record) };
   if (sendsMail(entry)) await outbox.markTried(entry);
   const answer = await putRecord(client, entry.type, entry.record.id, entry.request ?? entry.record);
   return { type: entry.type, record: answer ?? entry.record } as Typed;
@@ -75,7 +90,7 @@ export async function push(pusher: Pusher, lanes: readonly Lane[]): Promise<void
       .then(
         () => void taken.delete(entry.seq),
         (error: unknown) => {
-          if (error instanceof Refusal) outbox.setDelay(entry, error.problem);
+          outbox.setDelay(entry, error instanceof Refusal ? error.problem : undefined);
           // One request may go unanswered for its own reasons, as a large photo does. Two mean no signal.
           const isItsOwn = error instanceof Refusal ? !error.isForAll : error instanceof NoAnswer && ++unanswered < 2;
           if (!isItsOwn) endings.push(error);

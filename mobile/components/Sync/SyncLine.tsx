@@ -8,11 +8,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useIsReachable, useSyncGap } from '@/stores/hooks';
 import { SyncBanner } from './SyncBanner';
 import { useSyncStatus } from './useSyncStatus';
+import { useUploadNote } from './useUploadNote';
 
 export function SyncLine({ stopId }: { stopId?: string }): ReactElement {
   const navigation = useAppNavigation();
   const { label, icon, firstFailure, isSynced } = useSyncStatus(stopId);
   const isReachable = useIsReachable();
+  const uploadNote = useUploadNote(stopId);
   const gap = useSyncGap();
   const open = (): void => navigation.navigate('Sync');
   if (firstFailure)
@@ -22,7 +24,7 @@ export function SyncLine({ stopId }: { stopId?: string }): ReactElement {
     <Touchable onPress={open} style={styles.line}>
       <Icon name={icon} size={16} color="secondary" />
       <Text variant="small" color="secondary" style={styles.words}>
-        {isSynced || isReachable ? label : `${label}. Sends when there is signal.`}
+        {uploadNote ?? (isSynced || isReachable ? label : `${label}. Sends when there is signal.`)}
       </Text>
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import { attachmentLabel, formatPlural, STAMP_LABELS } from '@detention/core';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { stopSubtitle } from '@/components/shared/stop-words';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
@@ -9,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { stopIdOf, type UnsentChange } from '@/stores/account/unsent';
 import { useAccount, useLocalQuery, useStopDetail } from '@/stores/hooks';
 import { syncStatusOf } from './useSyncStatus';
+import { formatShare } from './useUploadNote';
 
 const NOUNS = {
   user: 'Profile',
@@ -26,7 +28,9 @@ function nameOf({ type, record }: UnsentChange): string {
 }
 
 export function UnsentCard({ change }: { change: UnsentChange }): ReactElement {
-  const { unsent } = useAccount();
+  const { unsent, sync } = useAccount();
+  const share = useStore(sync.uploading, (moving) => (moving?.id === change.record.id ? moving.share : null));
+  const note = share === null ? change.delay?.message : `Uploading: ${formatShare(share)}`;
   const stopId = stopIdOf(change);
   const detail = useStopDetail(stopId);
   const { icon, tone } = syncStatusOf([change]);
@@ -55,6 +59,7 @@ export function UnsentCard({ change }: { change: UnsentChange }): ReactElement {
   return (
     <ListCard>
       <Row icon={icon} tone={tone} title={title} subtitle={detail && stopSubtitle(detail)} />
+      {!change.failure && !!note && <Text color="secondary">{note}</Text>}
       {change.failure && (
         <>
           <Text color="red">{change.failure.message}</Text>

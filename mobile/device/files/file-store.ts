@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { toPrintableDataUri } from '../photos/jpeg';
 import type { FileStore, StoredFile } from '../ports';
-import { DOWNLOAD_LIMIT_MS, fileNameOf } from './naming';
+import { DOWNLOAD_LIMIT_MS, fileNameOf, idInFileName } from './naming';
 
 // Worked out on each use, since iOS moves the app's folder at every update.
 const folder = (): Directory => new Directory(Paths.document, 'attachments');
@@ -24,11 +24,13 @@ export const files: FileStore = {
     await new File(picked.uri).copy(placeOf(file), { overwrite: true });
   },
   uri: async (file) => localUri(file),
-  async uploadPart(file) {
-    const uri = localUri(file);
-    // React Native's FormData streams the file from this description, and Android needs the full type.
-    return uri === null ? null : ({ uri, name: fileNameOf(file), type: file.mime } as unknown as Blob);
-  },
+  bytes: async (file) => (placeOf(file).exists ? placeOf(file).bytes() : null),
+  ids: async () =>
+    folder().exists
+      ? folder()
+          .list()
+          .map(({ name }) => idInFileName(name))
+      : [],
   async printableDataUri(file, remoteUrl) {
     try {
       return await toPrintableDataUri(localUri(file) ?? (await download(file, remoteUrl)));

@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import { toPrintableDataUri } from '../photos/jpeg';
 import type { FileStore, StoredFile } from '../ports';
 import { DOWNLOAD_LIMIT_MS, fileNameOf } from './naming';
@@ -27,7 +27,11 @@ export const files: FileStore = {
     URL.revokeObjectURL(picked.uri);
   },
   uri,
-  uploadPart: read,
+  async bytes(file) {
+    const stored = await read(file);
+    return stored && new Uint8Array(await stored.arrayBuffer());
+  },
+  ids: () => keys<string>(store),
   async printableDataUri(file, remoteUrl) {
     try {
       return await toPrintableDataUri((await uri(file)) ?? (await download(remoteUrl)));

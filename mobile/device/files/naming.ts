@@ -13,3 +13,5 @@ const EXTENSIONS: Record<StoredFile['mime'], string> = {
 export function fileNameOf({ id, mime }: StoredFile): string {
   return `${id}.${EXTENSIONS[mime]}`;
 }
+
+export const idInFileName = (name: string): string => name.replace(/\.\w+$/, '');

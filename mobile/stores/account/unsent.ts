@@ -2,6 +2,7 @@ import { FIRST_VERSIONS, standingStamps, type Attachment, type Rating, type Stam
 import { Refusal } from '@/api/errors';
 import { isSameRecord, type OutboxEntry, type Write } from '@/sync/outbox';
 import { familyOf } from '@/sync/rows';
+import { laneOf } from '@/sync/send-order';
 import type { Foundation } from './foundation';
 
 const NOT_DELETED = { code: 'not_deleted', message: 'This stop has not been deleted.' };
@@ -10,6 +11,10 @@ export type UnsentChange = OutboxEntry;
 
 export function stopIdOf(change: UnsentChange): string | null {
   return change.type === 'stop' || 'stopId' in change.record ? familyOf(change) : null;
+}
+
+export function isWaitingUpload(change: UnsentChange): change is UnsentChange & { record: Attachment } {
+  return laneOf(change) === 'uploads' && !change.failure;
 }
 
 export interface Unsent {

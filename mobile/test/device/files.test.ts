@@ -69,7 +69,9 @@ describe('a kept file', () => {
     Paths.document = 'file:///update/Documents';
 
     const uri = 'file:///update/Documents/attachments/photo-1.jpg';
-    expect(await device.files.uploadPart(PHOTO)).toEqual({ uri, name: 'photo-1.jpg', type: 'image/jpeg' });
+    expect(await device.files.uri(PHOTO)).toBe(uri);
+    expect(String(await device.files.bytes(PHOTO))).toBe('jpeg 100x100');
+    expect(await device.files.ids()).toEqual([PHOTO.id]);
     await device.files.remove(PHOTO);
     await device.files.remove(PHOTO);
     expect(await device.files.uri(PHOTO)).toBeNull();

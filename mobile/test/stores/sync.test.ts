@@ -36,7 +36,7 @@ async function addPhotos(phone, stopId, ...blobs) {
 describe('the outbox', () => {
   test('sends stamps while an upload is stuck', async () => {
     const { driver, phone, stopId } = await setUp();
-    server.setFaults(({ path }) => path === '/attachments' && { refuse: 503 });
+    server.setFaults(({ path }) => path === '/uploads' && { refuse: 503 });
     await addPhotos(phone, stopId, PHOTO);
     await phone.stamp(stopId, 'arrived');
     await phone.sync();

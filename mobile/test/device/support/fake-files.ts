@@ -10,6 +10,7 @@ class Directory {
   constructor(...parts: Part[]) {
     this.uri = join(parts);
   }
+  exists = true;
   create() {}
   list() {
     return [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
@@ -33,6 +34,9 @@ class File {
   }
   create() {
     disk.set(this.uri, '');
+  }
+  async bytes() {
+    return Buffer.from(disk.get(this.uri)!);
   }
   write(text: string) {
     disk.set(this.uri, text);

@@ -95,7 +95,9 @@ export function createFakeDevice(hardware: Hardware, isAlive: () => boolean): De
     files: {
       keep: whileAlive(({ id }, { uri }) => void hardware.files.set(id, picked.get(uri) ?? hardware.files.get(uri)!)),
       uri: async ({ id }) => (hardware.files.has(id) ? id : null),
-      uploadPart: async ({ id }) => hardware.files.get(id) ?? null,
+      bytes: async ({ id }) =>
+        hardware.files.has(id) ? new Uint8Array(await hardware.files.get(id)!.arrayBuffer()) : null,
+      ids: async () => [...hardware.files.keys()],
       printableDataUri: async () => null,
       remove: whileAlive(({ id }) => void hardware.files.delete(id)),
       clearCache: async () => picked.clear(),

@@ -1,0 +1,31 @@
+import { randomBytes } from 'node:crypto';
+import { aDetail } from '@detention/core/testing';
+import { saveStop } from '@detention/server/testing';
+import sharp from 'sharp';
+import { expect, test } from './support';
+
+test('a slow photo shows its progress, and says why when the server puts it off', async ({ app, server, driver }) => {
+  await saveStop(driver, aDetail({ arrived: '08:00' }));
+  await app.setTime('09:00');
+  await app.signIn(driver);
+  const grainy = sharp(randomBytes(900 * 900 * 3), { raw: { width: 900, height: 900, channels: 3 } });
+  let [pieces, letThrough] = [0, (_?: unknown) => {}];
+  const stalled = new Promise((resolve) => (letThrough = resolve));
+  server.setFaults(({ method }) => method === 'PUT' && ++pieces === 3 && { delay: stalled });
+  await app.tap('BOL photo');
+  await app.chooseFiles('Choose from gallery', [
+    { name: 'bol.jpg', mimeType: 'image/jpeg', buffer: await grainy.jpeg().toBuffer() },
+  ]);
+  await expect.poll(() => pieces).toBe(3);
+  await app.sees(/^Uploading BOL photo: [1-9]\d%$/);
+  await app.text(/^Uploading/).scrollIntoViewIfNeeded();
+  await app.shot('upload-moving');
+
+  server.context.storage.freeBytes = async () => 0;
+  letThrough();
+  await app.sees('The server has no room for files just now');
+  await app.shot('upload-put-off');
+  await app.text('The server has no room').click();
+  await app.sees('1 change saved on this phone');
+  await app.shot('upload-put-off-sync');
+});
