@@ -100,9 +100,12 @@ for (const { name, viewport, colorScheme, words } of LOOKS) {
       await visit('stamp', `stops/${finished}/stamps/completed`, 'First logged');
       await visit('pin', `stops/${finished}/pin`, 'Save pin');
       await visit('photo', `stops/${finished}/photos/${photo}`, 'Uploaded');
+      await visit('paperwork', `stops/${finished}/paperwork`, 'Save paperwork');
       await visit('invoice', `stops/${finished}/invoice`, 'Export');
       await visit('send', `stops/${finished}/send`, 'We follow up for you');
       await visit('plan', `plan?stopId=${open}`, 'Local time at the facility (CST)');
+      await app.tap(/^More terms/);
+      await check(app, `${name}/more-terms`);
       await visit('facilities', 'facilities', 'Recent');
       await visit('facility-form', 'facility', 'Pin at the gate');
       await visit('brokers', 'brokers', /@/);

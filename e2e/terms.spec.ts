@@ -65,7 +65,7 @@ test("a broker's terms are typed once, filled in from then on, and billed", asyn
   await app.shot('readable');
 
   await app.open('/app/log');
-  await app.sees('Send by Jan 6, 5:10 PM CST');
+  await expect(app.text('Send by Jan 6, 5:10 PM CST')).toBeInViewport();
   await app.shot('to-invoice');
   await app.tap(/^\$200\.00 to invoice/);
   await app.tap('Not billing this one');
@@ -74,8 +74,9 @@ test("a broker's terms are typed once, filled in from then on, and billed", asyn
 
   await beginPlan('2027-01-06T08:00');
   await app.text('Their terms are filled in').scrollIntoViewIfNeeded();
+  await app.sees('$40.00 / h, at most $200.00, a flat $250.00 layover from 480 min');
   await app.shot('filled-in');
   await app.tap('Save stop');
-  await app.sees('$40.00 / h, at most $200.00, a flat $250.00 layover from 480 min');
+  await app.sees('$40.00 / h + terms');
   await app.shot('log-with-terms');
 });

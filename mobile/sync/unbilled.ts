@@ -1,9 +1,14 @@
 import type { Database } from './database';
 
-/** Narrows by the minute math alone, which no term can make pay more than nothing. The rules then decide. */
+const MOST_LOOKED_AT = 300;
+
+/** Only narrows: a stop within its free time is owed nothing, unless by agreement. The rules decide on the rest. */
 const CONFIRMED = `
-  SELECT id FROM records stop
-  WHERE owner = ?1 AND type = 'stop' AND sort_key > ?2 AND json_valid(data)
+  SELECT id FROM (
+    SELECT id, data, sort_key FROM records WHERE owner = ?1 AND type = 'stop' AND sort_key > ?2
+    ORDER BY sort_key DESC LIMIT ${MOST_LOOKED_AT}
+  ) stop
+  WHERE json_valid(data)
     AND NOT EXISTS (SELECT 1 FROM records WHERE parent_id = stop.id AND +type = 'claim')
     AND json_extract(data, '$.notBilling') IS NOT 1
     AND (json_extract(data, '$.agreedCents') IS NOT NULL OR json_extract(data, '$.freeMin') < (
@@ -16,7 +21,7 @@ const UNSENT = `
   SELECT parent_id AS id FROM outbox WHERE +owner = ?1 AND type IN ('stop', 'stamp', 'claim')
   GROUP BY parent_id ORDER BY max(seq) DESC LIMIT ?3`;
 
-/** The stops that may be owed money and have no claim: the newest of those planned since then, and of those with unsent changes. */
+/** The newest stops that may wait for an invoice, of those planned since then and of those with unsent changes. */
 export async function unbilledStopIds(
   database: Database,
   owner: string,

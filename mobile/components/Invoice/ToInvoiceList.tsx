@@ -7,14 +7,12 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useDeadline, useToInvoice } from './useToInvoice';
 
-const SHOWN_AT_FIRST = 3;
-
 /** "$175.00 to invoice", with its deadline, for each stop that waits. Nothing when none does. */
-export function ToInvoiceList(): ReactElement | null {
+export function ToInvoiceList({ shownAtFirst = 3 }: { shownAtFirst?: number }): ReactElement | null {
   const waiting = useToInvoice();
   const [showsAll, setShowsAll] = useState(false);
   if (waiting.length === 0) return null;
-  const shown = showsAll ? waiting : waiting.slice(0, SHOWN_AT_FIRST);
+  const shown = showsAll ? waiting : waiting.slice(0, shownAtFirst);
   return (
     <Card>
       {shown.map((item) => (

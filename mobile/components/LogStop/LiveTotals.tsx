@@ -1,5 +1,4 @@
 import {
-  agreementPhrase,
   detentionSoFar,
   formatElapsed,
   formatMinutes,
@@ -55,7 +54,9 @@ function OwedTile({ detail }: Props): ReactElement {
 
 function FreeTimeBar({ detail, timeZone }: Props & { timeZone: string }): ReactElement {
   const styles = useStyles();
-  const { freeMin, rateCents } = detail.stop;
+  const { freeMin, rateCents, agreedCents } = detail.stop;
+  // The terms in full would push the next stamp out of view.
+  const rate = `${formatRate(rateCents)}${payPhrases(detail.stop).length > 0 ? ' + terms' : ''}`;
   const waitMin = useClockValue((nowMs) => detentionSoFar(detail, nowMs)?.waitMin ?? 0);
   const detention = detentionSoFar(detail, 0);
   const usedMin = Math.min(waitMin, freeMin);
@@ -80,7 +81,7 @@ function FreeTimeBar({ detail, timeZone }: Props & { timeZone: string }): ReactE
           {words}
         </Text>
         <Text variant="small" color="secondary">
-          {agreementPhrase(detail.stop) ?? [formatRate(rateCents), ...payPhrases(detail.stop)].join(', ')}
+          {agreedCents ? `${formatMoney(agreedCents)} agreed` : rate}
         </Text>
       </View>
     </Card>

@@ -11,6 +11,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { RemindersOffer } from '@/components/Alerts/RemindersOffer';
 import { ToInvoiceList } from '@/components/Invoice/ToInvoiceList';
+import { useToInvoice } from '@/components/Invoice/useToInvoice';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
 import { facilityName, joinWords, loadLabel, STOP_TYPE_LABELS } from '@/components/shared/stop-words';
@@ -18,6 +19,7 @@ import { StopWarnings } from '@/components/Stamps/StopWarnings';
 import { UndoButton } from '@/components/Stamps/UndoButton';
 import { SyncLine } from '@/components/Sync/SyncLine';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
@@ -47,6 +49,8 @@ function NoStop(): ReactElement {
   const { stamping, sync } = useAccount();
   const gap = useSyncGap();
   const hasUnsent = useUnsent().length > 0;
+  const hasToInvoice = useToInvoice().length > 0;
+  const plan = { label: 'Plan a stop', onPress: () => navigation.navigate('PlanStop') };
   return (
     <Screen
       title="Log Stop"
@@ -55,19 +59,27 @@ function NoStop(): ReactElement {
       actions={<ProfileButton />}
       onRefresh={sync.syncNow}
     >
-      <EmptyState
-        icon="calendar-outline"
-        title="No stop planned"
-        message="Plan your next pickup or delivery, and it will be ready here."
-        action={{ label: 'Plan a stop', onPress: () => navigation.navigate('PlanStop') }}
-      />
+      {hasToInvoice ? (
+        <>
+          <ToInvoiceList shownAtFirst={1} />
+          <Card title="No stop planned">
+            <Button {...plan} />
+          </Card>
+        </>
+      ) : (
+        <EmptyState
+          icon="calendar-outline"
+          title="No stop planned"
+          message="Plan your next pickup or delivery, and it will be ready here."
+          action={plan}
+        />
+      )}
       <Card title="Already at the dock?">
         <StampButton label="I'm here now" onPress={stamping.arriveNow} />
         <Text variant="small" color="secondary" center>
           Stamps Arrived at once. Add the details while you wait.
         </Text>
       </Card>
-      <ToInvoiceList />
       {(hasUnsent || (gap && gap !== 'restoring')) && <SyncLine />}
     </Screen>
   );
