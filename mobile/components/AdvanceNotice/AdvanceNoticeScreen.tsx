@@ -12,6 +12,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { ToldBrokerCard } from '@/components/Paperwork/ToldBrokerCard';
+import { ConfirmEmailBanner } from '@/components/Auth/ConfirmEmailBanner';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
 import { RecipientField } from '@/components/shared/RecipientField';
 import { stopSubtitle } from '@/components/shared/stop-words';
@@ -87,6 +88,7 @@ function NoticeForm({ detail, letter }: { detail: StopDetail; letter: Letter }):
         <RecipientField control={form.control} />
         {isOnItsWay && <Button kind="secondary" label="Send another notice" onPress={submit} />}
       </Card>
+      <ConfirmEmailBanner />
       <ToldBrokerCard detail={detail} />
       <SentNotices detail={detail} />
       <Card title="What it says">

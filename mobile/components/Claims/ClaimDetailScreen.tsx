@@ -10,6 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { ConfirmEmailBanner } from '@/components/Auth/ConfirmEmailBanner';
 import type { ScreenProps } from '@/components/routes';
 import { NextStopOffer } from '@/components/shared/NextStopOffer';
 import { joinWords } from '@/components/shared/stop-words';
@@ -50,6 +51,7 @@ function ClaimDetail({ claim }: { claim: Claim }): ReactElement {
       footer={<ClaimActions claim={claim} refusal={standing.refusal} hasStop={detail !== null} />}
     >
       <Totals claim={claim} standing={standing} />
+      {claim.delivery === 'queued' && <ConfirmEmailBanner />}
       <ClaimAlerts claim={claim} standing={standing} detail={detail} />
       <PaymentsCard claim={claim} />
       <SentCard claim={claim} />

@@ -1,5 +1,7 @@
 import { formatMoney, type ClaimStatus } from '@detention/core';
 import { useDeferredValue, useState, type ReactElement } from 'react';
+import { ToInvoiceList } from '@/components/Invoice/ToInvoiceList';
+import { useToInvoice } from '@/components/Invoice/useToInvoice';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
 import { SyncBanner, WhenRestored } from '@/components/Sync/SyncBanner';
@@ -68,6 +70,7 @@ export function ClaimsScreen(): ReactElement {
     >
       <Tiles />
       <SyncBanner />
+      <ToInvoiceList />
       {(items.length > 0 || isNarrowed || pages.isPending) && (
         <Card>
           <TextField
@@ -87,9 +90,16 @@ export function ClaimsScreen(): ReactElement {
 function Tiles(): ReactElement {
   const { claims } = useAccount();
   const { data: totals } = useLocalQuery(['claim totals'], claims.list.totals);
+  const toInvoiceCents = useToInvoice().reduce((sum, { amountCents }) => sum + amountCents, 0);
   const money = (cents: number | undefined): string => (cents === undefined ? '…' : formatMoney(cents));
   return (
     <Columns>
+      <StatTile
+        icon="receipt-outline"
+        label="To invoice"
+        color={toInvoiceCents > 0 ? 'amber' : undefined}
+        value={money(toInvoiceCents)}
+      />
       <StatTile icon="hourglass-outline" label="Waiting" value={money(totals?.waitingCents)} />
       <StatTile icon="cash-outline" label="Paid this year" color="green" value={money(totals?.paidThisYearCents)} />
     </Columns>

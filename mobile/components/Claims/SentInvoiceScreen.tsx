@@ -1,17 +1,16 @@
-import { formatMoney, invoiceHtml, type Claim } from '@detention/core';
-import { useQuery } from '@tanstack/react-query';
+import { formatMoney, type Claim } from '@detention/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { InvoiceView } from '@/components/Invoice/InvoiceView';
 import type { ScreenProps } from '@/components/routes';
 import { joinWords } from '@/components/shared/stop-words';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Columns } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { HtmlView } from '@/device/views';
+import { Text } from '@/components/ui/Text';
 import type { AsSent } from '@/stores/claims/invoices';
 import { useAccount } from '@/stores/hooks';
-import { makeStyles, SIZES } from '@/styles/theme';
 import { WithClaim } from './WithClaim';
 
 const TITLE = 'Invoice as sent';
@@ -35,14 +34,8 @@ export function SentInvoiceScreen({ route: { params } }: ScreenProps<'SentInvoic
 }
 
 function Sent({ sent }: { sent: AsSent }): ReactElement {
-  const styles = useStyles();
   const { invoices } = useAccount().claims;
   const { invoice, attachments } = sent;
-  const { data: photos } = useQuery({
-    queryKey: ['invoice photos', ...attachments.map(({ id }) => id)],
-    queryFn: () => invoices.photos(attachments),
-    gcTime: 0,
-  });
   return (
     <Screen
       title={TITLE}
@@ -64,20 +57,10 @@ function Sent({ sent }: { sent: AsSent }): ReactElement {
         </Columns>
       }
     >
-      <View style={styles.sheet}>
-        <HtmlView title={TITLE} html={invoiceHtml(invoice, { photos })} />
-      </View>
+      <Card>
+        <Text color="secondary">The invoice of {invoice.date}, whatever has changed since.</Text>
+      </Card>
+      <InvoiceView invoice={invoice} attachments={attachments} />
     </Screen>
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  sheet: {
-    aspectRatio: 8.5 / 11,
-    overflow: 'hidden',
-    borderRadius: SIZES.listRadius,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.paper,
-  },
-}));

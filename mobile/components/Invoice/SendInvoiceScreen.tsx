@@ -1,5 +1,6 @@
 import type { StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
+import { ConfirmEmailBanner } from '@/components/Auth/ConfirmEmailBanner';
 import type { ScreenProps } from '@/components/routes';
 import { RecipientField } from '@/components/shared/RecipientField';
 import { stopSubtitle } from '@/components/shared/stop-words';
@@ -22,15 +23,15 @@ export function SendInvoiceScreen({ route }: ScreenProps<'SendInvoice'>): ReactE
 
 function SendForm({ detail }: { detail: StopDetail }): ReactElement {
   const { state, handlers } = useSendInvoice(detail);
-  const { isCorrection, failure, isReachable } = state;
+  const { isCorrection, isRecord, failure, isReachable } = state;
   return (
     <Screen
-      title="Send to broker"
+      title={isRecord ? 'Send to my carrier' : 'Send to broker'}
       subtitle={stopSubtitle(detail)}
       footer={<Button icon="paper-plane-outline" label={state.buttonLabel} onPress={handlers.send} />}
     >
       <Card>
-        <RecipientField control={state.control} />
+        <RecipientField control={state.control} label={isRecord ? 'Carrier email' : undefined} />
         {state.usual && <Button kind="quiet" label={`Use ${state.usual}`} onPress={handlers.fillUsual} />}
         <Row
           icon="repeat-outline"
@@ -38,6 +39,7 @@ function SendForm({ detail }: { detail: StopDetail }): ReactElement {
           subtitle={`${isCorrection ? 'Notices start again, on' : 'On'} days 3, 7 and 14, until you mark it paid or denied.`}
         />
       </Card>
+      <ConfirmEmailBanner />
       {failure && <Banner tone="red" title="The last try failed" message={failure} />}
       {!isReachable && (
         <Banner

@@ -28,6 +28,7 @@ export interface SendInvoice {
     control: Control<{ to: string }>;
     buttonLabel: string;
     isCorrection: boolean;
+    isRecord: boolean;
     /** False when a follow-up that was refused goes again. */
     sendsInvoice: boolean;
     failure: string | null;
@@ -93,6 +94,7 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
         !!claim?.sentAt &&
         claim.status !== 'withdrawn' &&
         (claim.brokerId ?? stop.brokerId) === stop.brokerId,
+      isRecord: user.leasedOn,
       sendsInvoice: notice === 1,
       failure: claim?.failure ?? null,
       isReachable,

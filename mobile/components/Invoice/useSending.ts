@@ -2,7 +2,7 @@ import type { StopDetail } from '@detention/core';
 import { usePaywall } from '@/components/Paywall/usePaywall';
 import { useAppNavigation } from '@/components/routes';
 import { confirm } from '@/components/ui/Dialog';
-import { useAccount, useEntitlement } from '@/stores/hooks';
+import { useAccount, useEntitlement, useUser } from '@/stores/hooks';
 
 /** Opens "Send to broker", by way of the Paywall for a free driver. */
 export function useOpenSend(stopId: string): (amountCents?: number) => unknown {
@@ -16,6 +16,7 @@ export function useAskIfSelfSent({ stop, broker, claim }: StopDetail): () => Pro
   const navigation = useAppNavigation();
   const { claims } = useAccount();
   const { isPro, can } = useEntitlement();
+  const recipient = useUser().leasedOn ? 'your carrier' : (broker?.name ?? 'the broker');
   return async () => {
     const message = [
       'Yes tracks it under Claims and counts it in Reports. We email nothing.',
@@ -23,7 +24,7 @@ export function useAskIfSelfSent({ stop, broker, claim }: StopDetail): () => Pro
       !isPro && can.autoDetect && 'Your first invoice ends the free trial of auto-detect and dock reminders.',
     ];
     const isSent = await confirm({
-      title: `Did you send it to ${broker?.name ?? 'the broker'}?`,
+      title: `Did you send it to ${recipient}?`,
       message: message.filter(Boolean).join('\n\n'),
       label: 'Yes, I sent it',
       dismiss: 'Not yet',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, type Claim, type StopDetail } from '@detention/core';
 import { aDetail, chicago } from '@detention/core/testing';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { claims } from '../../src/db/tables/claims';
 import { mailCounts, mails } from '../../src/db/tables/mail';
 import { pdfPages, startInbox, type Inbox, type Received } from '../mail/inbox';
 import { okBody, saveStop, startTestServer, type TestServer } from '../support';
@@ -64,6 +65,8 @@ export function openOffice() {
   beforeEach(async () => {
     office.server.clock.set(DAY_0);
     office.inbox.hooks.onRecipient = office.inbox.hooks.onMessage = () => undefined;
+    // Or the server would take the return to day 0 for a clock jump, and queue their notices again.
+    await office.server.db.update(claims).set({ lastMailAt: null });
     await office.server.db.delete(mails);
     await office.server.db.delete(mailCounts);
   });
