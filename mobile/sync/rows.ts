@@ -5,7 +5,6 @@ import {
   RECORD_TYPES,
   referencedIds,
   userSchema,
-  withFacts,
   type RecordOf,
   type RecordType,
   type User,
@@ -29,7 +28,7 @@ export function referencesOf(typed: Typed): string[] {
 
 /** Only the types that screens list have one. */
 function sortKeyOf({ type, record }: Typed): string | null {
-  if (type === 'claim' && isVoid(withFacts(record))) return null;
+  if (type === 'claim' && isVoid(record)) return null;
   if (type === 'stop' || type === 'claim') return record.createdAt + record.id;
   if (type === 'broker' || type === 'facility') return record.name.toLowerCase();
   return type === 'pin' ? record.setAt : null;

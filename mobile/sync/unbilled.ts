@@ -9,7 +9,7 @@ const CONFIRMED = `
     ORDER BY sort_key DESC LIMIT ${MOST_LOOKED_AT}
   ) stop
   WHERE json_valid(data)
-    AND NOT EXISTS (SELECT 1 FROM records WHERE parent_id = stop.id AND +type = 'claim')
+    AND NOT EXISTS (SELECT 1 FROM records WHERE parent_id = stop.id AND +type = 'claim' AND +sort_key IS NOT NULL)
     AND json_extract(data, '$.notBilling') IS NOT 1
     AND (json_extract(data, '$.agreedCents') IS NOT NULL OR json_extract(data, '$.freeMin') < (
       SELECT 1440 * (julianday(max(at)) - julianday(max(min(at), coalesce(json_extract(stop.data, '$.appointmentAt'), ''))))

@@ -3,7 +3,7 @@ import { nextVersion } from '../sync/versions';
 import { formatMoney } from '../text/format';
 import { toInstant } from '../time/units';
 import { atLatestNow } from './dates';
-import { balanceCents, paymentsOf, receivedCents } from './standing';
+import { balanceCents, receivedCents } from './standing';
 
 function withPayment(claim: Claim, payment: Payment): Claim {
   const payments = claim.payments.map((each) => (each.id === payment.id ? payment : each));
@@ -65,6 +65,6 @@ export function withTotal(
 
 /** The total that marked the claim paid in full. Reopening says that it was a mistake; any other payment stays. */
 export function mistakenTotal(claim: Claim): Payment | null {
-  const last = paymentsOf(claim).findLast(({ fromTotal }) => fromTotal);
-  return last && claim.status === 'paid' && balanceCents(claim) === 0 ? last : null;
+  const last = claim.payments.findLast(({ removed }) => !removed);
+  return last?.fromTotal && claim.status === 'paid' && balanceCents(claim) === 0 ? last : null;
 }

@@ -101,7 +101,7 @@ export function receivedCents(claim: Pick<ClaimFacts, 'payments'>): number {
 
 /** All that is left of a mistaken "I sent it myself". The app shows its stop as having no claim. */
 export function isVoid(claim: ClaimFacts): boolean {
-  return claim.invoices.every(({ undone }) => undone) && paymentsOf(claim).length === 0;
+  return claim.status === 'withdrawn' && claim.invoices.every(({ undone }) => undone) && paymentsOf(claim).length === 0;
 }
 
 /** What the standing invoice asks for, less the payments. */

@@ -29,6 +29,11 @@ export interface PaymentForm {
   handlers: Record<'save' | 'remove', () => Promise<void>>;
 }
 
+const AFTER_REMOVAL = {
+  open: ' The claim opens again, and notices that are left go out.',
+  denied: ' Its stop was deleted, so the claim closes as denied.',
+};
+
 /** Adds a payment, or mends `mended`. */
 export function usePaymentForm(claim: Claim, mended: Payment | undefined): PaymentForm {
   const navigation = useAppNavigation();
@@ -67,6 +72,7 @@ export function usePaymentForm(claim: Claim, mended: Payment | undefined): Payme
       });
       if (!isSure) return null;
     }
+    if (mended && claim.status === 'withdrawn') return {};
     if (cents >= owedCents || !canChase) return { status: 'paid' };
     const rest = formatMoney(owedCents - cents);
     const status = await ask({
@@ -90,10 +96,9 @@ export function usePaymentForm(claim: Claim, mended: Payment | undefined): Payme
 
   async function remove(): Promise<void> {
     const wasSettled = claim.status === 'paid' && owedCents > 0;
-    const reopens = wasSettled && canChase;
-    const message = `It comes off your reports.${reopens ? ' The claim opens again, and notices that are left go out.' : ''}`;
+    const status = wasSettled && canChase ? 'open' : wasSettled && othersCents === 0 ? 'denied' : undefined;
+    const message = `It comes off your reports.${status ? AFTER_REMOVAL[status] : ''}`;
     if (!(await confirm({ title: 'Remove this payment?', message, label: 'Remove payment', kind: 'danger' }))) return;
-    const status = reopens ? 'open' : wasSettled && othersCents === 0 ? 'denied' : undefined;
     await claims.change(claim.id, { removePayment: id, status });
     form.reset();
     navigation.goBack();

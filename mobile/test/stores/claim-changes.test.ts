@@ -109,6 +109,8 @@ it('leaves no claim after "I sent it myself" is undone, on either phone', async 
   await claims.change(id, { selfSentAt: null });
   expect([await settle(), (await other.detail(stopId)).claim]).toEqual([null, null]);
   expect((await other.account.reports.readLedger()).claims).toEqual([]);
+  await other.account.toInvoice.settled();
+  expect(other.account.toInvoice.store.getState()).toMatchObject([{ amountCents: 22_500 }]);
   await other.account.claims.markSelfSent(stopId);
   expect(await settle()).toMatchObject({ status: 'open', selfSent: true });
 });

@@ -35,6 +35,14 @@ describe('a part payment', () => {
     ]);
   });
 
+  it('outlives a second reopening, after the rest was paid', async () => {
+    const { send, mark } = await office.aCase();
+    okBody(await send({ selfSentAt: toInstant(DAY_0) }));
+    okBody(await mark({ status: 'paid', paidCents: 15_025 }));
+    okBody(await mark({ status: 'paid', payment: aPayment(7_475) }));
+    expect(okBody(await mark({ status: 'open' })).paidCents).toBe(22_500);
+  });
+
   it('is mended or removed by its id, and neither a late write nor a lower total undoes that', async () => {
     const { mark } = await office.aSentCase();
     const [payment, doomed] = [aPayment(1_000), aPayment(500)];
