@@ -126,3 +126,24 @@ test.describe('on a deployed server', () => {
     await app.shot('paywall-unavailable');
   });
 });
+
+test('a purchase that the server has not heard of is unsent work, on Sync and at sign-out', async ({
+  app,
+  driver,
+  server,
+}) => {
+  await app.signIn(driver);
+  await openPaywall(app);
+  server.setFaults(({ path }) => path === '/billing/receipts' && { drop: 'before' });
+  await app.tap('Subscribe');
+  await app.sees('Your purchase is saved');
+  await app.open('/app/profile');
+  await app.tap(/^Sync.*Saved on this phone/);
+  await app.sees('Your purchase is saved');
+  await expect(app.text('Everything is synced')).toBeHidden();
+  await app.shot('sync-purchase');
+  await app.tap('Back');
+  await app.tap('Sign out');
+  await app.sees('Pro purchase not sent yet');
+  await app.shot('sign-out-purchase');
+});

@@ -56,6 +56,11 @@ export function useUnsent(stopId?: string): UnsentChange[] {
   );
 }
 
+/** True while a purchase is paid for and the server has not heard of it. */
+export function useHasUnsentPurchase(): boolean {
+  return useStore(useAccount().billing.store, ({ unreported }) => unreported.length > 0);
+}
+
 /** False when the last try did not reach the server. */
 export function useIsReachable(): boolean {
   return useStore(useAccount().sync.store, (state) => state.reachable !== false);

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { useStore } from 'zustand';
 import { useAppNavigation } from '@/components/routes';
 import { LegalLinks } from '@/components/shared/LegalLinks';
 import { Button } from '@/components/ui/Button';
@@ -8,18 +7,18 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Columns, Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { useAccount, useEntitlement, useUser } from '@/stores/hooks';
+import { useAccount, useEntitlement, useHasUnsentPurchase, useUser } from '@/stores/hooks';
 import { BillingProblem } from './BillingProblem';
 import { OutcomeBanner } from './OutcomeBanner';
 import { planStatus } from './plan-status';
 import { isFromUnnamedStore, storePageOf } from './store-pages';
 
 export function PlanCard(): ReactElement {
-  const { device, billing } = useAccount();
+  const { device } = useAccount();
   const navigation = useAppNavigation();
   const user = useUser();
   const { isPro, can } = useEntitlement();
-  const hasUnreported = useStore(billing.store, ({ unreported }) => unreported.length > 0);
+  const hasUnreported = useHasUnsentPurchase();
   const { title, detail } = planStatus(user, isPro, device.timeZone());
   const { subscription } = user;
   const page = storePageOf(subscription);

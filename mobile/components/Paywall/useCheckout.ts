@@ -1,9 +1,8 @@
 import type { BillingPlan } from '@detention/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { toObstacle, type BillingOutcome, type Offer } from '@/stores/billing/billing';
-import { useAccount } from '@/stores/hooks';
+import { useAccount, useHasUnsentPurchase } from '@/stores/hooks';
 
 interface Checkout {
   /** Undefined while loading. */
@@ -17,7 +16,7 @@ interface Checkout {
 
 export function useCheckout(): Checkout {
   const { billing } = useAccount();
-  const hasUnreported = useStore(billing.store, ({ unreported }) => unreported.length > 0);
+  const hasUnreported = useHasUnsentPurchase();
   const { data: offer, error, refetch } = useQuery({ queryKey: ['offer'], queryFn: billing.loadOffer, gcTime: 0 });
   const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
   const [isBusy, setIsBusy] = useState(false);

@@ -1,22 +1,25 @@
 import { formatPlural } from '@detention/core';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/Dialog';
-import { useAccount, useIsReachable, useSession, useUnsent } from '@/stores/hooks';
+import { useHasUnsentPurchase, useIsReachable, useSession, useSyncGap, useUnsent } from '@/stores/hooks';
 
 export function AccountCard(): ReactElement {
   const session = useSession();
   const unsentCount = useUnsent().length;
-  const hasPurchase = useStore(useAccount().billing.store, ({ unreported }) => unreported.length > 0);
+  const hasPurchase = useHasUnsentPurchase();
   const isReachable = useIsReachable();
+  const gap = useSyncGap();
 
   async function signOut(): Promise<void> {
     const unsent = [unsentCount > 0 && formatPlural(unsentCount, 'change'), hasPurchase && 'Pro purchase'].filter(
       Boolean,
     );
-    const synced = isReachable ? 'Everything is synced.' : 'Your stops are cleared from this phone once it has signal.';
+    const synced =
+      isReachable && !gap
+        ? 'Everything is synced.'
+        : 'Your stops stay on this phone until the server is known to have them.';
     const isSure = await confirm(
       unsent.length > 0
         ? {

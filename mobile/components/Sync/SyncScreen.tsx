@@ -1,17 +1,19 @@
 import { formatPlural } from '@detention/core';
 import type { ReactElement } from 'react';
+import { OutcomeBanner } from '@/components/Paywall/OutcomeBanner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
-import { useAccount, useIsReachable, useSyncGap, useUnsent } from '@/stores/hooks';
+import { useAccount, useHasUnsentPurchase, useIsReachable, useSyncGap, useUnsent } from '@/stores/hooks';
 import { SyncBanner, WhenRestored } from './SyncBanner';
 import { UnsentCard } from './UnsentCard';
 
 export function SyncScreen(): ReactElement {
   const { sync } = useAccount();
   const changes = useUnsent();
+  const hasPurchase = useHasUnsentPurchase();
   const isReachable = useIsReachable();
   const gap = useSyncGap();
   return (
@@ -25,7 +27,7 @@ export function SyncScreen(): ReactElement {
       footer={<Button label="Sync now" icon="sync-outline" onPress={sync.syncNow} />}
       empty={
         <WhenRestored>
-          {!gap && (
+          {!gap && !hasPurchase && (
             <EmptyState
               icon="cloud-done-outline"
               title="Everything is synced"
@@ -36,6 +38,7 @@ export function SyncScreen(): ReactElement {
       }
     >
       <SyncBanner />
+      {hasPurchase && <OutcomeBanner outcome={{ kind: 'unreported' }} />}
       {!isReachable && !gap && (
         <Card>
           <Row

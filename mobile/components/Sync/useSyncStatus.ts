@@ -1,6 +1,6 @@
 import type { TagProps } from '@/components/ui/Tag';
 import type { UnsentChange } from '@/stores/account/unsent';
-import { useSyncGap, useUnsent, type SyncGap } from '@/stores/hooks';
+import { useHasUnsentPurchase, useSyncGap, useUnsent, type SyncGap } from '@/stores/hooks';
 
 export interface SyncStatus extends Required<TagProps> {
   firstFailure: string | null;
@@ -34,9 +34,9 @@ export const GAP_WORDS: Record<SyncGap, Required<TagProps> & { message: string }
   },
 };
 
-export function syncStatusOf(changes: readonly UnsentChange[]): SyncStatus {
+export function syncStatusOf(changes: readonly UnsentChange[], hasPurchase = false): SyncStatus {
   const firstFailure = changes.find(({ failure }) => failure)?.failure?.message ?? null;
-  const state = { firstFailure, isSynced: changes.length === 0 };
+  const state = { firstFailure, isSynced: changes.length === 0 && !hasPurchase };
   if (firstFailure) return { ...state, label: 'Failed to sync', tone: 'red', icon: 'alert-circle-outline' };
   if (state.isSynced) return { ...state, label: 'Synced', tone: 'green', icon: 'cloud-done-outline' };
   return { ...state, label: 'Saved on this phone', tone: 'neutral', icon: 'phone-portrait-outline' };
@@ -44,7 +44,8 @@ export function syncStatusOf(changes: readonly UnsentChange[]): SyncStatus {
 
 /** Where one stop's changes stand, or the whole account's. */
 export function useSyncStatus(stopId?: string): SyncStatus {
-  const status = syncStatusOf(useUnsent(stopId));
+  const hasPurchase = useHasUnsentPurchase();
+  const status = syncStatusOf(useUnsent(stopId), hasPurchase && !stopId);
   const gap = useSyncGap();
   // A stop that is here has been restored. A refusal that came before a recheck may be over after it.
   const hasGap = gap === 'rechecking' || (gap && !stopId && !status.firstFailure);
