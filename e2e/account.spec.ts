@@ -38,15 +38,32 @@ test('signing out warns of unsent work, which is sent after the next sign-in', a
   await expect.poll(async () => (await driver.get('/sync')).body.records.stamp).toHaveLength(1);
 });
 
-test('the account can be deleted in the app, with a warning about the subscription', async ({ app, driver }) => {
+/** The bytes of each file in the page's private file system, where the database and its journal are. */
+async function storedBytes(): Promise<string> {
+  async function read(entry): Promise<string> {
+    if (entry.kind === 'file') return new TextDecoder('latin1').decode(await (await entry.getFile()).arrayBuffer());
+    return (await Promise.all((await Array.fromAsync(entry.values())).map(read))).join('');
+  }
+  return (await read(await navigator.storage.getDirectory())) + JSON.stringify(localStorage);
+}
+
+test('deleting the account warns of the subscription, and leaves no byte in the files', async ({ app, driver }) => {
   await saveStop(driver);
   await app.signIn(driver);
+  const words = [driver.email, driver.id, 'Test Driver', 'Example Freight', 'Joliet Cold Storage', 'RC-7731'];
+  const traces = async () => {
+    const bytes = await app.page.evaluate(storedBytes);
+    return words.filter((word) => bytes.includes(word));
+  };
+  await expect.poll(traces).toEqual(words);
   await app.tap('Profile');
   await app.tap('Delete account');
   await app.sees('goes on until you cancel it');
   await app.tap('Delete everything');
-  await expect(app.button('Sign in')).toBeVisible();
+  await app.sees('Your account is deleted');
+  await app.shot('account-deleted');
   expect((await driver.get('/me')).status).toBe(401);
+  expect(await traces()).toEqual([]);
 });
 
 test('the account can be deleted on the web page', async ({ app, page, driver }) => {

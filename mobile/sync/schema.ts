@@ -52,5 +52,8 @@ export const MIGRATIONS = [
   CREATE INDEX tombstones_in_doubt ON tombstones (owner, doubt) WHERE doubt IS NOT NULL;
 
   DELETE FROM settings WHERE key = 'syncCursor';
+
+  -- Format 1 left signed-out and deleted accounts readable in its free pages.
+  INSERT INTO settings SELECT '', 'mustOverwrite', 'true' FROM settings LIMIT 1;
   `,
 ];

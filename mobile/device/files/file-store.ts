@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { reportError } from '../crash-reports';
 import { toPrintableDataUri } from '../photos/jpeg';
 import type { FileStore, StoredFile } from '../ports';
 import { DOWNLOAD_LIMIT_MS, fileNameOf, idInFileName } from './naming';
@@ -43,6 +44,13 @@ export const files: FileStore = {
     if (place.exists) place.delete();
   },
   async clearCache() {
-    for (const entry of new Directory(Paths.cache).list()) entry.delete();
+    for (const entry of new Directory(Paths.cache).list()) {
+      // The system and other libraries keep files here too. One that won't go must not spare the rest.
+      try {
+        entry.delete();
+      } catch (error) {
+        reportError(error);
+      }
+    }
   },
 };

@@ -35,7 +35,7 @@ export interface KeptCopies {
   erasable(signedInId: string | null): Promise<{ owner: string; fate: AccountFate }[]>;
   /** Leaves no byte of it in the database's files, the app's folder or its cache. */
   erase(owner: string): Promise<void>;
-  /** Finishes an erasure that the end of the process cut short. */
+  /** Finishes an erasure that a full disk or the end of the process cut short. */
   overwriteIfDue(): Promise<void>;
   workFor(user: Pick<User, 'id' | 'email'>): Promise<KeptWork | null>;
   /** Neither account may be open. */
@@ -76,7 +76,8 @@ export function createKeptCopies(device: Device, database: Database, client: Cli
         await removeAccountCopy(sql, owner);
         await writeSetting(sql, THIS_PHONE, OVERWRITE_KEY, true);
       });
-      await overwriteIfDue();
+      // It needs room on the disk, and stays due if there is none.
+      await overwriteIfDue().catch(device.reportError);
     },
     async workFor({ id, email }) {
       for (const owner of await accountsOnPhone(database)) {

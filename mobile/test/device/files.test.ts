@@ -84,6 +84,20 @@ describe('a kept file', () => {
   });
 });
 
+it('empties the cache of shared documents and fetched photos, past a file that will not go', async () => {
+  disk.set(`${Paths.cache}/system-file`, '');
+  await device.documents.outputCsv('share', 'report.csv', 'Findable Name');
+  await device.files.printableDataUri(PHOTO, '/proof/x');
+  expect(disk.size).toBe(3);
+  const logged = jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  jest.spyOn(File.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('No permission');
+  });
+  await device.files.clearCache();
+  expect([...disk.keys()]).toEqual([`${Paths.cache}/system-file`]);
+  expect(logged).toHaveBeenCalledTimes(1);
+});
+
 describe('a document', () => {
   const invoice = { fileName: 'DP-1234.pdf', html: async () => 'the invoice', fromServer: jest.fn() };
 

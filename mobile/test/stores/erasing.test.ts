@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import { HOUR_MS } from '@detention/core';
 import { okBody } from '@detention/server/testing';
 import { expect, test, vi } from 'vitest';
+import { createHardware } from './support/fake-device';
+import { launchOn } from './support/phone';
 import { addPhoto, openDepot } from './support/two-phones';
 
 const { server, setUp, goOffline, goOnline } = await openDepot();
@@ -29,6 +32,28 @@ test('deleting the account leaves no byte of it, and empties the cache', async (
   await phone.session.deleteAccount();
   expect([traces(), phone.session.store.getState().ending]).toEqual([[], 'deleted']);
   expect(clearCache).toHaveBeenCalled();
+});
+
+test('a deletion whose overwriting fails still ends, and is finished later', async () => {
+  const { phone, traces, clearCache } = await aPhoneWithWork();
+  clearCache.mockRejectedValueOnce(new Error('The disk is full'));
+  await phone.session.deleteAccount();
+  expect(phone.session.store.getState().ending).toBe('deleted');
+  expect(phone.hardware.reportedErrors.splice(0)).toHaveLength(1);
+  await reconnect(phone);
+  expect(traces()).toEqual([]);
+});
+
+test('an account that the first release deleted is overwritten after the update', async () => {
+  const hardware = createHardware(server.url, server.clock.now);
+  hardware.sqlite.exec(await readFile(new URL('../fixtures/phone-1.sql', import.meta.url), 'utf8'));
+  hardware.sqlite.exec("DELETE FROM records; DELETE FROM outbox; DELETE FROM settings WHERE key != 'deviceId'");
+  const hasTrace = () => Buffer.from(hardware.sqlite.export()).includes('Example Freight');
+  expect(hasTrace()).toBe(true);
+  const phone = await launchOn(hardware);
+  await reconnect(phone);
+  phone.kill();
+  expect(hasTrace()).toBe(false);
 });
 
 test('signing out clears the same way, and with no signal at the next contact', async () => {
