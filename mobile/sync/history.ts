@@ -22,7 +22,10 @@ const PAST_EVERY_KEY = '~';
 const field = (name: keyof Stop | `${TargetType}Id`): string => `json_extract(data, '$.${name}')`;
 
 // "48213" finds "48-213".
-const NUMBERS = `replace(replace(lower(${field('loadNo')} || '|' || ${field('rateConNo')}), '-', ''), ' ', '')`;
+const NUMBERS = [...'-./ '].reduce(
+  (text, sign) => `replace(${text}, '${sign}', '')`,
+  `lower(${field('loadNo')} || '|' || ${field('rateConNo')})`,
+);
 const isAmongIds = (name: `${TargetType}Id`): string => `${field(name)} IN (SELECT value FROM json_each(?))`;
 const FITS_CLUE = ` AND (instr(${NUMBERS}, ?) OR ${isAmongIds('brokerId')} OR ${isAmongIds('facilityId')})`;
 

@@ -1,8 +1,8 @@
 import type { Facility, FacilityType } from '../models';
-import { initialsOf, placeWords } from './place-words';
+import { placeInitials, placeWords } from './place-words';
 
 /** Goes up when `indexPlaces` gives other words, so that phones index their copy anew. */
-export const PLACE_INDEX_VERSION = 1;
+export const PLACE_INDEX_VERSION = 2;
 
 /**
  * A few thousand places, with the rows in which each word occurs. It is plain JSON of few and flat
@@ -31,8 +31,7 @@ export const initialsMark = (initials: string): string => `=${initials}.`;
 /** A hidden place keeps its row, to cover an older version of itself, and has no words. */
 function wordsOf(facility: Facility): Set<string> {
   if (facility.hidden) return new Set();
-  const initials = initialsOf(facility.name);
-  const marks = [stateMark(facility.state), typeMark(facility.type), ...(initials ? [initialsMark(initials)] : [])];
+  const marks = [stateMark(facility.state), typeMark(facility.type), ...placeInitials(facility).map(initialsMark)];
   return new Set([...placeWords(facility), ...marks]);
 }
 

@@ -1,11 +1,10 @@
 import type { Facility, FacilityType } from '../models';
-import { foldText } from '../text/words';
+import { typedWords } from '../text/words';
 import { FIRST_ROW_CODE, forEachWord, initialsMark, stateMark, typeMark, type PlaceIndex } from './place-index';
 import { listPlaces, type FacilityOrder } from './place-order';
 
 export const FACILITY_TYPE_LABELS: Record<FacilityType, string> = { dock: 'Dock', ramp: 'Ramp', port: 'Port' };
 
-const MAX_TYPED_WORDS = 12;
 const SHORTEST_MISTYPED = 4;
 /** A near match is shown when it has this share of the best one's weight. */
 const NEAR_SHARE = 0.5;
@@ -105,8 +104,14 @@ export function createFacilitySearch(indexes: readonly PlaceIndex[], order: Faci
     return best(close, scores, limit);
   }
 
+  /** "global4" and "ns47th" are two words each, unless a place has them as one. */
+  function parted(word: string): string[] {
+    const parts = /^([a-z]+)(\d.*)$/.exec(word)?.slice(1);
+    return parts && hitsOf(word).places.length === 0 ? parts : [word];
+  }
+
   return ({ q = '', state, type }, limit) => {
-    const words = foldText(q).split(' ').filter(Boolean).slice(0, MAX_TYPED_WORDS);
+    const words = typedWords(q).flatMap(parted);
     const filters = [...(state ? [stateMark(state)] : []), ...(type ? [typeMark(type)] : [])].map((mark) =>
       hitsOf(mark),
     );

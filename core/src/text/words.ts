@@ -1,3 +1,4 @@
+const MAX_TYPED_WORDS = 12;
 const NOT_ASCII = /[^ -~]/;
 const ABBREVIATIONS: Record<string, string> = { saint: 'st', fort: 'ft', mount: 'mt' };
 const SPELLED_OUT: Record<string, string> = { st: 'saint', ft: 'fort', mt: 'mount' };
@@ -18,6 +19,10 @@ export function nameKey(text: string): string {
   return words.replace(/\b(saint|fort|mount)\b/g, (word) => ABBREVIATIONS[word] ?? word).replace(/ /g, '') || text;
 }
 
+export function typedWords(query: string): string[] {
+  return foldText(query).split(' ').filter(Boolean).slice(0, MAX_TYPED_WORDS);
+}
+
 export function queryWords(query: string): string[] {
   return foldText(query.replace(/-/g, '')).split(' ').filter(Boolean);
 }
@@ -32,4 +37,8 @@ export function searchWords(text: string): string {
 /** For a short list of one's own, where "mart" may find Walmart. Two letters are inside too many words. */
 export function hasTypedWord(words: readonly string[], typed: string): boolean {
   return words.some((word) => (typed.length > 2 ? word.includes(typed) : word.startsWith(typed)));
+}
+
+export function hasTypedWords(words: readonly string[], query: string): boolean {
+  return typedWords(query).every((typed) => hasTypedWord(words, typed));
 }

@@ -1,3 +1,4 @@
+import { brokerWords, hasTypedWords } from '@detention/core';
 import { useState, type ReactElement } from 'react';
 import { returnToPlan, type ScreenProps } from '@/components/routes';
 import { joinWords } from '@/components/shared/stop-words';
@@ -22,13 +23,11 @@ export function BrokersScreen({ route, navigation }: ScreenProps<'Brokers'>): Re
   const { lists } = useAccount();
   const { data: brokers } = useLocalQuery(['brokers'], lists.brokers);
   const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase();
   const [wantsHidden, setWantsHidden] = useState(false);
   const hasHidden = !pick && !!brokers?.some(({ hidden }) => hidden);
   const showsHidden = wantsHidden && hasHidden;
   const matches = brokers?.filter(
-    ({ name, email, mcNumber, hidden }) =>
-      hidden === showsHidden && joinWords(name, email, mcNumber).toLowerCase().includes(wanted),
+    (broker) => broker.hidden === showsHidden && hasTypedWords(brokerWords(broker), search),
   );
   return (
     <ListScreen
@@ -49,7 +48,7 @@ export function BrokersScreen({ route, navigation }: ScreenProps<'Brokers'>): Re
         brokers ? (
           <EmptyState
             icon="people-outline"
-            title={wanted ? 'No broker matches' : 'No brokers yet'}
+            title={search ? 'No broker matches' : 'No brokers yet'}
             message="Add the broker from your rate confirmation."
           />
         ) : (

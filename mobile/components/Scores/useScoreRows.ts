@@ -1,6 +1,5 @@
-import { hasTypedWord, type Score } from '@detention/core';
+import { hasTypedWords, type Score } from '@detention/core';
 import { useEffect } from 'react';
-import { typedWords } from '@/stores/account/lists';
 import { useAccount, useLocalQuery } from '@/stores/hooks';
 import { useScores } from './useScores';
 
@@ -39,9 +38,8 @@ export function useScoreRows(scope: Scope, q: string): ScoreRows {
 
   if (!isOwn) return { rows: scores?.map((score) => ({ ...score, score })), error, refetch, loadMore };
   const scoresById = new Map(scores?.map((score) => [score.targetId, score]));
-  const typed = typedWords(q);
   const rows = targets
-    ?.filter(({ words }) => typed.every((word) => hasTypedWord(words, word)))
+    ?.filter(({ words }) => hasTypedWords(words, q))
     .map((target) => ({ ...target, score: scoresById.get(target.targetId) }));
   return { rows, error, refetch, loadMore };
 }

@@ -1,10 +1,10 @@
 import {
   brokerWords,
-  foldText,
   hasTypedWord,
   ownFigure,
   placeWords,
   stopState,
+  typedWords,
   type Broker,
   type Score,
   type StopDetail,
@@ -15,7 +15,6 @@ import type { Workspace } from './workspace';
 
 /** A dock changes with its staff, so its old stops say little. */
 const STOPS_PER_FIGURE = 20;
-const MAX_TYPED_WORDS = 8;
 
 /** A broker or facility of the driver's, with the words that find it. */
 export interface OwnTarget extends Pick<Score, 'targetType' | 'targetId' | 'name' | 'detail'> {
@@ -32,9 +31,6 @@ export interface Lists {
   ownTargets(): Promise<OwnTarget[]>;
   ownFigure(targetType: TargetType, targetId: string): Promise<string | null>;
 }
-
-export const typedWords = (search: string): string[] =>
-  foldText(search).split(' ').filter(Boolean).slice(0, MAX_TYPED_WORDS);
 
 export function createLists({ database, records, userId }: Workspace): Lists {
   const history = createHistory(database, userId);

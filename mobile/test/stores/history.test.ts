@@ -20,7 +20,7 @@ beforeAll(async () => {
     ['100%', slowpay, ramp, '09:00'],
   ] as const;
   for (const [hour, [loadNo, broker, facility, departed]] of stops.entries()) {
-    const fields = { loadNo, rateConNo: `RC${hour}`, createdAt: chicago(`0${hour}:00`) };
+    const fields = { loadNo, rateConNo: `RC.${hour}`, createdAt: chicago(`0${hour}:00`) };
     const detail = aDetail({ arrived: '08:00', departed }, { ...fields, brokerId: broker.id, facilityId: facility.id });
     const { stop } = await saveStop(driver, { ...detail, broker, facility });
     const sent = { stopId: stop.id, to: broker.email, selfSentAt: chicago('14:00') };
@@ -41,6 +41,8 @@ describe('with no signal', () => {
     ['#48-213', ['48-213']],
     ['213', ['48-213']],
     ['rc1', ['77001']],
+    ['RC.1', ['77001']],
+    ['mc700300', ['100%', '48-213']],
     ['SLOWPAY', ['100%', '48-213']],
     ['700300', ['100%', '48-213']],
     ['wal mart dc', ['77001', '48-213']],

@@ -18,6 +18,15 @@ it.each([
   ['corwith yard', 'BNSF Corwith Intermodal Facility, Chicago'],
   ['corwtih depot', 'BNSF Corwith Intermodal Facility, Chicago'],
   ['LBCT', 'Long Beach Container Terminal (Pier E), Long Beach'],
+  ['global four', 'Union Pacific Global IV, Joliet'],
+  ['global4', 'Union Pacific Global IV, Joliet'],
+  ['UP G4', 'Union Pacific Global IV, Joliet'],
+  ['ns47th', 'Norfolk Southern 47th Street Yard, Chicago'],
+  ['bnsf lpc', 'BNSF Logistics Park Chicago, Elwood'],
+  ['UP DIT', 'Union Pacific Dallas Intermodal Terminal'],
+  ['trapac la', 'TraPac Los Angeles'],
+  ['port of philly', 'Port of Philadelphia'],
+  ['walmart distribution ctr searcy', 'Walmart Distribution Center, Searcy'],
   ['port of jacksonville', 'Port of Jacksonville, Jacksonville'],
 ])('finds "%s" among the starter places', (q, place) => {
   expect(firstFor(q)).toContain(place);
