@@ -2,6 +2,7 @@ import { buildInvoice, finalDetention, nextTapKind, revise, stampsInOrder } from
 import { aBroker, aUser, chicago, JOLIET } from '@detention/core/testing';
 import { okBody, startTestServer } from '@detention/server/testing';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { cancelLabel } from '@/components/Stamps/pin-question';
 import { startDriving } from './support/driving';
 import { serverCopy } from './support/server-copy';
 
@@ -123,6 +124,7 @@ test.each([
   await stampAt(stopId, 'dockIn', '08:01');
   await phone.restart();
   await phone.sync();
+  expect(cancelLabel(question(), (await phone.detail(stopId)).stamps)).toBe('Cancel Arrived and Dock In');
   await answer(choice);
   await phone.restart();
   await phone.sync();
