@@ -1,7 +1,6 @@
 import { RECORD_TYPES, type Pin, type Site, type Stamp, type Stop, type StopDetail } from '../models';
 import { standingStamps } from '../stamps/standing';
 import { mergeWrite, revise } from '../sync/versions';
-import type { Appointment } from '../time/appointment';
 import { DAY_MS, toInstant } from '../time/units';
 import { instantsAtWallTime, utcOffsetMs, wallTimeAsUtc, wallTimeAt } from '../time/wall-time';
 import { facilityPin, ownSite, positionOf, sitePin, type Position } from './geo';
@@ -11,6 +10,10 @@ import { isNearState } from './us-map';
 /** A facility as it stands today, with the driver's newest pin for it. */
 export type FacilityPlace = Pick<StopDetail, 'facility' | 'ownPin'>;
 type SitedStop = Pick<StopDetail, 'stop' | 'facility' | 'ownPin' | 'stamps'>;
+
+/** Copied from paper, so each is a time on the dock's clock, whatever zone that turns out to be. */
+export const DOCK_TIMES = ['appointmentAt', 'appointmentUntil', 'bolInAt', 'bolOutAt'] as const;
+type DockTime = (typeof DOCK_TIMES)[number];
 
 /** The driver's newest pin, or for a finished stop the one that stood at its time. */
 export function ownPinFor(stamps: readonly Stamp[], pins: readonly Pin[]): Pin | null {
@@ -51,14 +54,15 @@ export function siteAt(detail: SitedStop, place: FacilityPlace): Site {
 }
 
 /**
- * The one way to change a stop's facility, pin or zone. An appointment is a time on the dock's clock, so its instant
- * moves with the zone. Its version does not: the driver has not changed it, and another phone may have.
+ * The one way to change a stop's facility, pin or zone. The instants of its `DOCK_TIMES` move with the zone.
+ * Their versions do not: the driver has not changed them, and another phone may have.
  */
 export function withSite(detail: SitedStop, site: Site, nowMs: number): Stop {
   const { stop } = detail;
+  const from = stopTimeZone(detail);
   return {
     ...revise(stop, { facilityId: site.facilityId, site }, nowMs),
-    ...onSameClock(stop, stopTimeZone(detail), site.timeZone),
+    ...dockTimes((field) => onSameClock(stop[field], from, site.timeZone)),
   };
 }
 
@@ -72,33 +76,31 @@ export function withSiteKept(detail: SitedStop): Stop | null {
   return revise(stop, { site: presentSite(detail) }, 0);
 }
 
-/** Merges field by field, but keeps the site with its facility and the appointment on the dock's clock. */
+/** Merges field by field, but keeps the site with its facility and the dock's times on the dock's clock. */
 export function mergeStop(stored: Stop, write: Stop): Stop {
   const merged = mergeWrite(stored, write, RECORD_TYPES.stop.editable);
   if (merged === stored) return stored;
   const site = [merged, stored, write].map(ownSite).find((each) => each?.facilityId === merged.facilityId) ?? null;
-  const moved = (field: keyof Appointment): string | null => {
+  const times = dockTimes((field) => {
     const lead = (write.versions[field] ?? 0) - (stored.versions[field] ?? 0);
-    // Both have the same appointment, and only the write says which zone it is in.
+    // Both have the same time, and only the write says which zone it is in.
     const source = lead > 0 || (lead === 0 && site && !ownSite(stored)) ? write : stored;
     const typedIn = ownSite(source)?.timeZone;
-    return typedIn && site ? onSameClock(source, typedIn, site.timeZone)[field] : source[field];
-  };
-  return { ...merged, site, appointmentAt: moved('appointmentAt'), appointmentUntil: moved('appointmentUntil') };
+    return typedIn && site ? onSameClock(source[field], typedIn, site.timeZone) : source[field];
+  });
+  return { ...merged, site, ...times };
 }
 
-function onSameClock({ appointmentAt, appointmentUntil }: Appointment, from: string, to: string): Appointment {
-  function move(instant: string): string {
-    const epochMs = Date.parse(instant);
-    if (utcOffsetMs(epochMs, from) === utcOffsetMs(epochMs, to)) return instant;
-    const wall = wallTimeAt(epochMs, from);
-    const [first] = instantsAtWallTime(wall, to);
-    if (first !== undefined) return toInstant(first);
-    // The dock's clock skips this hour, so it is the next one.
-    return toInstant(wallTimeAsUtc(wall) - utcOffsetMs(epochMs - DAY_MS, to));
-  }
-  return {
-    appointmentAt: appointmentAt && move(appointmentAt),
-    appointmentUntil: appointmentUntil && move(appointmentUntil),
-  };
+function dockTimes(timeOf: (field: DockTime) => string | null): Pick<Stop, DockTime> {
+  return Object.fromEntries(DOCK_TIMES.map((field) => [field, timeOf(field)])) as Pick<Stop, DockTime>;
+}
+
+function onSameClock(instant: string | null, from: string, to: string): string | null {
+  if (!instant || from === to) return instant;
+  const epochMs = Date.parse(instant);
+  if (utcOffsetMs(epochMs, from) === utcOffsetMs(epochMs, to)) return instant;
+  const wall = wallTimeAt(epochMs, from);
+  const [first] = instantsAtWallTime(wall, to);
+  // Where the dock's clock skips this hour, it is the next one.
+  return toInstant(first ?? wallTimeAsUtc(wall) - utcOffsetMs(epochMs - DAY_MS, to));
 }

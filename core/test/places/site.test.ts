@@ -33,6 +33,17 @@ test('a zone changed on one phone and a time on another both hold, in either ord
   }
 });
 
+test("the BOL's times stay as the dock wrote them, also when another phone changes the zone", () => {
+  const detail = sited(aDetail());
+  const written = revise(detail.stop, { bolInAt: chicago('08:00'), bolOutAt: chicago('13:00') }, 10);
+  for (const stop of [
+    inZone({ ...detail, stop: written }, 'America/Denver', 20),
+    mergeStop(inZone(detail, 'America/Denver', 20), written),
+  ]) {
+    expect([stop.bolInAt, stop.bolOutAt]).toEqual([chicago('09:00'), chicago('14:00')]);
+  }
+});
+
 test('an appointment in the hour that the new zone skips moves to the next', () => {
   const phoenix = {
     ...aDetail({}, { appointmentAt: '2027-03-14T09:30:00.000Z' }),

@@ -1,5 +1,6 @@
 import {
   brokerSchema,
+  DOCK_TIMES,
   FIRST_VERSIONS,
   presentSite,
   revise,
@@ -45,7 +46,7 @@ export function createPlanning(foundation: Foundation, pinCheck: PinCheck): Plan
     const { facilityId = detail.stop.facilityId } = changes;
     const isMoved = facilityId !== detail.stop.facilityId;
     // A typed time means something only together with its zone.
-    const needsSite = isMoved || timeZone || changes.appointmentAt;
+    const needsSite = isMoved || timeZone || DOCK_TIMES.some((field) => changes[field]);
     const { site } = await placeStop(foundation, detail, facilityId, timeZone);
     const stop = revise(needsSite ? withSite(detail, site, device.clock()) : detail.stop, changes, device.clock());
 
