@@ -15,13 +15,17 @@ type SitedStop = Pick<StopDetail, 'stop' | 'facility' | 'ownPin' | 'stamps'>;
 export const DOCK_TIMES = ['appointmentAt', 'appointmentUntil', 'bolInAt', 'bolOutAt'] as const;
 type DockTime = (typeof DOCK_TIMES)[number];
 
+/** Whether this Arrived put the pin where it is. */
+export function isPinSetBy({ lat, lng, setAt }: Pin, arrived: Stamp | undefined): boolean {
+  if (arrived?.distanceFromPinM !== 0) return false;
+  return lat === arrived.lat && lng === arrived.lng && setAt >= (arrived.originalAt ?? arrived.at);
+}
+
 /** The driver's newest pin, or for a finished stop the one that stood at its time. */
 export function ownPinFor(stamps: readonly Stamp[], pins: readonly Pin[]): Pin | null {
   const { arrived, departed } = standingStamps(stamps);
   // A facility that is chosen after Departed gets its pin from Arrived only then.
-  const isFromArrival = ({ lat, lng }: Pin): boolean =>
-    arrived?.distanceFromPinM === 0 && lat === arrived.lat && lng === arrived.lng;
-  const stood = pins.filter((pin) => !departed || pin.setAt <= departed.at || isFromArrival(pin));
+  const stood = pins.filter((pin) => !departed || pin.setAt <= departed.at || isPinSetBy(pin, arrived));
   return stood.sort((a, b) => (a.setAt + a.id < b.setAt + b.id ? 1 : -1))[0] ?? null;
 }
 

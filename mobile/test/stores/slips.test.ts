@@ -70,6 +70,26 @@ test('an early Departed is removed with no signal and tapped again, and the invo
   ]);
 });
 
+test('removing an Arrived that was tapped at a truck stop takes back the pin that it set, and no older one', async () => {
+  const { phone, driver, addFacility, plan, stampAt, moveTo, question } = await startDriving(server);
+  const { corrections, directory } = phone.account;
+  const { id } = await addFacility({ pin: null });
+  const [first, second] = [await plan(id), await plan(id, '15:00')];
+  moveTo(NEXT_DOOR);
+  await stampAt(first, 'arrived', '07:30');
+  await phone.sync();
+  await corrections.remove(first, 'arrived');
+  expect(await directory.pinOf(id)).toBeNull();
+
+  moveTo(JOLIET);
+  await stampAt(first, 'arrived', '08:00');
+  expect(question()).toBeUndefined();
+  await stampAt(second, 'arrived', '15:00');
+  await corrections.remove(second, 'arrived');
+  await phone.sync();
+  expect((await serverCopy(driver)).pin).toMatchObject([JOLIET]);
+});
+
 test("a removal outlasts another phone's stale edit and a restored server, and can be taken back", async () => {
   const { phone, driver, stopId, stampAt, addPhone } = await departedEarly();
   const [other, backup] = [await addPhone(), await server.backUp()];
