@@ -25,7 +25,7 @@ body { margin: 0; font: ${PAPER.fontSize}pt/${PAPER.lineHeight} Roboto, -apple-s
   -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100% }
 table { width: 100%; border-collapse: collapse; table-layout: fixed }
 td, th { padding: 0; vertical-align: top }
-tr { break-inside: avoid }
+tr, .whole { break-inside: avoid }
 .ruled > * > tr > * { padding: ${PAPER.cellY}pt ${PAPER.cellX}pt; border-bottom: 0.5pt solid ${PAPER_COLORS.rule} }
 .new-page { break-before: page }
 svg, img { display: block; max-width: 100% }
@@ -133,6 +133,11 @@ export function ruledTable(columns: TableColumn[], rows: Content[][], totalRow?:
     hasHeader && element('thead', {}, row('th', titles, true)),
     element('tbody', {}, ...rows.map((cells) => row('td', cells, false)), totalRow && row('td', totalRow, true)),
   );
+}
+
+/** Moves to the next page whole, so that no title is left behind. */
+export function keptTogether(...content: Content[]): Markup {
+  return element('div', { class: 'whole', 'data-pdfmake': JSON.stringify({ unbreakable: true }) }, content);
 }
 
 export function newPage(...content: Content[]): Markup {

@@ -1,6 +1,7 @@
 import { element, type Content } from '../documents/markup';
 import {
   inlineText,
+  keptTogether,
   newPage,
   PAPER,
   paperDocument,
@@ -150,10 +151,11 @@ export function invoiceHtml(invoice: Invoice, { photos = {}, map }: InvoiceImage
       stampTable(invoice),
       sideBySide([48.2, stopMap(invoice, wording, map)], [3.8, null], [48, charges(invoice, wording)]),
       paragraph(wording.closing, { above: 10 }),
-      proofs.length > 0 && [
-        sectionTitle('Proof'),
-        linksFit ? proofLinks(proofs) : paragraph(`The next page links to ${formatPlural(proofs.length, 'file')}.`),
-      ],
+      proofs.length > 0 &&
+        keptTogether(
+          sectionTitle('Proof'),
+          linksFit ? proofLinks(proofs) : paragraph(`The next page links to ${formatPlural(proofs.length, 'file')}.`),
+        ),
       !linksFit && laterPage('Proof', proofLinks(proofs)),
       proofs.map(({ attachmentId, label, url }) => {
         const photo = photos[attachmentId];

@@ -28,6 +28,14 @@ it('is one page with the math, the map and the ELD log', async () => {
   }
 });
 
+it('never parts the proof from its title, however full the first page', async () => {
+  for (const lines of [10, 12, 14, 16, 18]) {
+    const { stop } = await saveStop(driver, aDetail(undefined, { invoiceNote: 'PO 4471\n'.repeat(lines) }));
+    for (const kind of ['eld', 'eld', 'eld']) okBody(await uploadFile(driver, { stopId: stop.id, kind }));
+    expect((await pdfPages((await invoiceOf(stop.id)).bytes)).at(-1)).toMatch(/PROOF ELD log 1 .*ELD log 3/);
+  }
+});
+
 it("answers 422 with what is missing, and 404 for another's stop", async () => {
   const { stop } = await saveStop(driver, aDetail(undefined, { loadNo: '' }));
   expect(await invoiceOf(stop.id)).toMatchObject({ status: 422, body: { code: 'load_no_required', field: 'loadNo' } });
