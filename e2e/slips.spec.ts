@@ -106,6 +106,8 @@ test('planning a pinless Texas dock asks for its zone, and takes a window and "2
   const choose = (name: string) => app.page.getByRole('radio', { name, exact: true }).click();
   await choose('A window');
   await app.field('Window starts').fill('2027-01-05T08:00');
+  await app.tap('Save stop');
+  await app.sees('The window must end after it starts.');
   await app.field('Window ends').fill('2027-01-05T14:00');
   await app.field('Free minutes').fill('2');
   await app.field('Hourly rate ($)').fill('$50/hr.');

@@ -6,6 +6,7 @@ import type { StopDetail } from '../models';
 import { stopTimeZone } from '../places/time-zone';
 import { standingStamps } from '../stamps/standing';
 import { formatMinutes, formatMoney, formatRate, formatTime, formatTimeNear, type Moment } from '../text/format';
+import { windowEnd } from '../time/appointment';
 import type { Alert, ReminderKind } from './ids';
 
 /** `detention` is how it will stand at `atMs`, or null before Arrived. */
@@ -23,8 +24,9 @@ export function reminderText(
     body: facility ? `${facility.name}. ${rest}` : rest,
   });
   const appointment = time(stop.appointmentAt ?? atMs);
-  const soon = `Appointment at ${appointment}`;
-  const reached = `Time for your ${appointment} appointment`;
+  const closes = windowEnd(stop);
+  const soon = closes ? `Your window opens at ${appointment}` : `Appointment at ${appointment}`;
+  const reached = closes ? `Your window is open until ${time(closes)}` : `Time for your ${appointment} appointment`;
   const { arrived } = standingStamps(stamps);
   if (!arrived || !detention) {
     return kind === 'appointmentSoon'

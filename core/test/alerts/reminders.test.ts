@@ -27,6 +27,14 @@ describe('the reminders of one stop', () => {
     ]);
   });
 
+  it('call a window a window, so that its start does not read as late', () => {
+    const { upcoming } = plan([aDetail({}, { appointmentUntil: chicago('14:00') })], at('06:00'));
+    expect(upcoming.map(({ title }) => title)).toEqual([
+      'Your window opens at 8:00 AM CST',
+      'Your window is open until 2:00 PM CST',
+    ]);
+  });
+
   it('are none for a planned stop with no appointment', () => {
     expect(plan([aDetail({}, { appointmentAt: null })], at('06:00'))).toEqual({ upcoming: [], due: [] });
   });

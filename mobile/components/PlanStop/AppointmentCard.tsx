@@ -5,6 +5,7 @@ import { Chips } from '@/components/ui/Chips';
 import { Text } from '@/components/ui/Text';
 import { ZonedTimeField } from '@/components/ui/ZonedTimeField';
 import type { Placing } from '@/stores/stops/placing';
+import { shownWindowEnd } from './appointment-fields';
 import type { PlanForm } from './usePlanForm';
 import { ZoneField } from './ZoneField';
 
@@ -48,8 +49,7 @@ export function AppointmentCard({ control, placing, timeZone }: Props): ReactEle
         <ZonedTimeField
           label="Window ends"
           hint="Arriving inside the window is on time, and starts the clock."
-          // Starting on the same day leaves only the time to pick.
-          value={end.field.value.wall ? end.field.value : start.field.value}
+          value={shownWindowEnd(start.field.value, end.field.value)}
           onChange={end.field.onChange}
           timeZone={timeZone}
           error={end.fieldState.error?.message}

@@ -43,6 +43,11 @@ interface AppointmentError {
   error: string;
 }
 
+/** An untouched end shows the start, which leaves only its time to pick. */
+export function shownWindowEnd(start: TypedTime, end: TypedTime): TypedTime {
+  return end.wall ? end : start;
+}
+
 /** The typed times as instants on the dock's clock. */
 export function readAppointment(
   fields: AppointmentFields,
@@ -51,7 +56,8 @@ export function readAppointment(
   if (fields.appointmentKind === 'none') return { appointmentAt: null, appointmentUntil: null };
   const start = readTypedTime(fields.appointment, site.timeZone);
   if ('error' in start) return { field: 'appointment', ...start };
-  const end = fields.appointmentKind === 'window' ? readTypedTime(fields.windowEnd, site.timeZone) : { at: null };
+  const typedEnd = shownWindowEnd(fields.appointment, fields.windowEnd);
+  const end = fields.appointmentKind === 'window' ? readTypedTime(typedEnd, site.timeZone) : { at: null };
   if ('error' in end) return { field: 'windowEnd', ...end };
   if (end.at && end.at <= start.at) return { field: 'windowEnd', error: 'The window must end after it starts.' };
   if (isZoneUnknown) return { field: 'timeZone', error: "Choose the dock's time zone." };
