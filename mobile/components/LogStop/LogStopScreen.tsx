@@ -93,14 +93,15 @@ function CurrentStop({ detail }: { detail: StopDetail }): ReactElement {
   const appointment = useClockValue(
     (nowMs) => stop.appointmentAt && `Appt ${formatAppointment(stop, timeZone, nowMs)}`,
   );
+  const isAtDock = isOnSite(stopState(stop, stamps));
   const openSummary = (): void => navigation.navigate('StopSummary', { stopId: stop.id });
   return (
     <Screen
       title={facilityName(detail)}
       eyebrow={
-        stop.termsConfirmed
-          ? joinWords(STOP_TYPE_LABELS[stop.type], loadLabel(detail), appointment ?? 'No appointment')
-          : 'The clock is running'
+        isAtDock && !stop.termsConfirmed
+          ? 'The clock is running'
+          : joinWords(STOP_TYPE_LABELS[stop.type], loadLabel(detail), appointment ?? 'No appointment')
       }
       back={false}
       actions={
@@ -121,8 +122,8 @@ function CurrentStop({ detail }: { detail: StopDetail }): ReactElement {
         />
       )}
       <StopWarnings detail={detail} />
-      {isOnSite(stopState(stop, stamps)) && <OnSiteActions detail={detail} timeZone={timeZone} />}
-      <ToInvoiceList />
+      {isAtDock && <OnSiteActions detail={detail} timeZone={timeZone} />}
+      <ToInvoiceList shownAtFirst={1} />
       <SyncLine stopId={stop.id} />
       <RemindersOffer />
       <Card>

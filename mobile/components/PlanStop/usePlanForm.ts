@@ -58,7 +58,7 @@ function startingFields({ editing, sameLoad }: PlanSource, user: User): Fields {
 }
 
 export function usePlanForm(source: PlanSource): PlanForm {
-  const { editing, params } = source;
+  const { editing, sameLoad, params } = source;
   const navigation = useAppNavigation();
   const { planning, device } = useAccount();
   const defaultValues = startingFields(source, useUser());
@@ -114,7 +114,8 @@ export function usePlanForm(source: PlanSource): PlanForm {
       await brokerTerms.remember(values);
       navigation.goBack();
     } else {
-      await planning.plan({ ...fields, ...time });
+      const rig = sameLoad && { truckNo: sameLoad.stop.truckNo, trailerNo: sameLoad.stop.trailerNo };
+      await planning.plan({ ...fields, ...time, ...rig });
       await brokerTerms.remember(values);
       navigation.popTo('Tabs', { screen: 'LogStop' });
     }
