@@ -2,7 +2,8 @@ import { chicago } from '@detention/core/testing';
 import { startTestServer } from '@detention/server/testing';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { schedules, simulate } from './support/simulation';
+import { schedules } from './support/schedules';
+import { simulate } from './support/simulation';
 
 const SCHEDULES = Number(process.env.SCHEDULES ?? 30);
 
@@ -10,18 +11,16 @@ const server = await startTestServer({ now: chicago('07:00'), preload: false });
 afterAll(() => server.close());
 
 test(
-  `over ${SCHEDULES} schedules no stamp is lost, doubled or re-timed, and all ends equal`,
-  { timeout: SCHEDULES * 10_000 },
+  `over ${SCHEDULES} schedules no stamp or photo is lost, doubled or re-timed, nothing is mailed twice, and all ends equal`,
+  { timeout: SCHEDULES * 20_000 },
   async () => {
-    const totals = { stamps: 0, setAside: 0 };
+    const totals = { stamps: 0, setAside: 0, photos: 0, mails: 0, restores: 0 };
     const property = fc.asyncProperty(schedules, async (schedule) => {
-      const { stamps, setAside } = await simulate(server, schedule);
-      totals.stamps += stamps;
-      totals.setAside += setAside;
+      for (const [name, count] of Object.entries(await simulate(server, schedule))) totals[name] += count;
     });
     await fc.assert(property, { numRuns: SCHEDULES, endOnFailure: true });
-    console.info(`${totals.stamps} stamps, ${totals.setAside} of them set aside for the other phone's`);
-    expect(totals.setAside).toBeGreaterThan(0);
+    console.info(totals);
+    expect(Math.min(...Object.values(totals))).toBeGreaterThan(0);
   },
 );
 

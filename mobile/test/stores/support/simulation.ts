@@ -1,79 +1,42 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { floorTo, MINUTE_MS, nextTapKind, standingStamps, toInstant, type Stamp } from '@detention/core';
-import { aPhoto, type Fault, type TestServer } from '@detention/server/testing';
-import fc from 'fast-check';
+import { HOUR_MS, MINUTE_MS, toInstant } from '@detention/core';
+import { aDetail } from '@detention/core/testing';
+import { EMPTY_SERVER, okBody, saveStop, type TestServer } from '@detention/server/testing';
 import { expect } from 'vitest';
+import { stopIdOf } from '@/stores/account/unsent';
 import { Refusal } from '@/stores/errors';
 import { DOUBLE_TAP_MS } from '@/stores/stamps/stamping';
-import { GOOD_FIX, type Hardware } from './fake-device';
+import type { Hardware } from './fake-device';
 import { startPhone, type Phone } from './phone';
+import type { Schedule } from './schedules';
 import { byId, serverCopy } from './server-copy';
+import { createLedger, drive, tapTime } from './simulated-steps';
+import { collectMail } from './two-phones';
 
-const weighted = <Value>(weights: [Value, number][]) =>
-  fc.oneof(...weights.map(([value, weight]) => ({ arbitrary: fc.constant(value), weight })));
-
-const ACTIONS = {
-  tap: 12,
-  arriveNow: 1,
-  checkIn: 1,
-  undo: 1,
-  edit: 3,
-  choose: 2,
-  editStop: 2,
-  photo: 1,
-  endWaits: 8,
-  sync: 6,
-  toggleSignal: 2,
-  expireTokens: 1,
-  restart: 2,
-};
-
-export const schedules = fc.noBias(
-  fc.record({
-    steps: fc.array(
-      fc.record({
-        phone: fc.constantFrom(0, 1),
-        action: weighted(Object.entries(ACTIONS) as [keyof typeof ACTIONS, number][]),
-        pick: fc.nat(1000),
-        /** Kills the app just before this many more SQL statements have run. */
-        diesAfter: fc.oneof({ arbitrary: fc.constant(null), weight: 7 }, { arbitrary: fc.nat(12), weight: 1 }),
-      }),
-      { minLength: 25, maxLength: 45, size: 'max' },
-    ),
-    faults: fc.array(
-      weighted<Fault | null>([
-        [null, 12],
-        [{ delay: 8 }, 2],
-        [{ drop: 'before' }, 2],
-        [{ drop: 'after' }, 3],
-        [{ refuse: 503 }, 1],
-        [{ refuse: 429 }, 1],
-      ]),
-      { minLength: 50, maxLength: 50 },
-    ),
-  }),
-);
-
-type Schedule = typeof schedules extends fc.Arbitrary<infer Value> ? Value : never;
-
-const PHOTO = new Blob([await aPhoto()], { type: 'image/jpeg' });
+/** The server may refuse these for what the other phone did meanwhile. The driver is shown that, and here gives it up. */
+const MAY_CLASH = ['claim', 'advanceNotice'];
 
 /**
  * Plays one schedule on two phones of a new account, heals the network, and checks the outcome.
  * `sabotage` damages a phone's outbox at each restart, to show that the checks can fail.
  */
-export async function simulate(
-  server: TestServer,
-  { steps, faults }: Schedule,
-  sabotage?: (hardware: Hardware) => void,
-) {
-  const driver = await server.signUp();
+export async function simulate(server: TestServer, { steps, faults }: Schedule, sabotage?: (hardware: Hardware) => void) {
+  await server.restore(EMPTY_SERVER);
+  let driver = await server.signUp();
+  const credentials = { email: driver.email, password: driver.password };
+  await server.grantPro(driver);
+  // One stop that can be invoiced at once, and two to stamp.
+  const finished = aDetail({ arrived: '08:00', departed: '13:00' }, { appointmentAt: null });
+  finished.stamps.forEach((stamp, index) => (stamp.at = toInstant(server.clock.now() - (5 - 4 * index) * HOUR_MS)));
+  const { facilityId, brokerId } = (await saveStop(driver, finished)).stop;
   const phones = [await startPhone(server, driver), await startPhone(server, driver)];
   const withoutSignal = new Set<Phone>();
-  /** Taps that the driver saw land. Every tap has a second of its own, so `at` names it. */
-  const shown = new Map<string, Stamp>();
-  const undone = new Set<string>();
-  const tappedTimes = new Set<string>();
+  const ledger = createLedger();
+  for (const { id, at } of finished.stamps) ledger.tapped.add(at) && ledger.shown.set(id, at);
+  const mailed: string[] = [];
+  let backup = { snapshot: await server.backUp(), driver };
+  let restores = 0;
+  let keptStops = 0;
 
   async function restart(phone: Phone) {
     phone.kill();
@@ -82,117 +45,119 @@ export async function simulate(
     await phone.restart();
   }
 
-  async function act(phone: Phone, action: keyof typeof ACTIONS, pick: number) {
-    const { stamping, corrections, planning, attachments, stops, sync } = phone.account;
-    const { details, activeIds } = stops.store.getState();
-    const detail = details[activeIds[pick % activeIds.length]];
-    const stamp = detail?.stamps[pick % detail.stamps.length];
-    const tap = async (press: () => Promise<Stamp | null>) => {
-      tappedTimes.add(toInstant(server.clock.now()));
-      const made = await press();
-      if (made) shown.set(made.id, made);
-    };
-    phone.hardware.locate = () => (pick % 5 === 0 ? sleep(3, GOOD_FIX) : Promise.resolve(GOOD_FIX));
+  /** A phone that a restore has signed out signs in again, and uploads its work if the account is a new one. */
+  async function getBackIn(phone: Phone) {
+    if (!phone.account) {
+      expect(restores, 'signed out').toBeGreaterThan(0);
+      await phone.session.signIn(credentials);
+    }
+    while (phone.session.store.getState().keptWork) await phone.session.uploadKeptWork();
+  }
 
-    if (action === 'endWaits') return phone.pass();
-    if (action === 'sync') return pick % 2 ? sync.syncNow() : void sync.syncNow();
-    if (action === 'restart') return phone.kill();
-    if (action === 'expireTokens') return server.clock.advance(20 * MINUTE_MS);
-    if (action === 'toggleSignal') return withoutSignal.delete(phone) || withoutSignal.add(phone);
-    if (action === 'undo') {
-      const { undoable } = stamping.store.getState();
-      if (!undoable) return;
-      // Until the undo has finished, either outcome is right.
-      shown.delete(undoable.id);
-      await stamping.undo();
-      return undone.add(undoable.id);
+  async function changeServer(action: 'backUp' | 'restore' | 'empty') {
+    const snapshot = await server.backUp();
+    mailed.push(...(await collectMail(server)));
+    if (action === 'backUp') return void (backup = { snapshot, driver });
+    restores += 1;
+    await server.restore(action === 'restore' ? backup.snapshot : EMPTY_SERVER);
+    driver = action === 'restore' ? backup.driver : await server.signUp(driver.email);
+    await server.grantPro(driver);
+  }
+
+  /** A restore may have ended the session that the account was made with. */
+  async function signedIn() {
+    Object.assign(driver.session, okBody(await server.request('POST', '/auth/login', credentials)));
+    return driver;
+  }
+
+  async function mend(phone: Phone) {
+    for (let failed; (failed = phone.unsent.find(({ failure }) => failure && failure.code !== 'file_missing')); await phone.sync()) {
+      const stopId = stopIdOf(failed);
+      if (failed.failure.code === 'deleted' && (await phone.account.unsent.filesLostWith(stopId))) {
+        keptStops += 1;
+        await phone.account.unsent.keepAsNewStop(stopId);
+        continue;
+      }
+      if (!MAY_CLASH.includes(failed.type)) expect(failed.failure).toMatchObject({ code: 'stamp_order' });
+      await phone.account.unsent.discard(failed);
     }
-    if (action === 'arriveNow' || !detail) return tap(stamping.arriveNow);
-    const stopId = detail.stop.id;
-    if (action === 'tap') return tap(() => stamping.tap(stopId, nextTapKind(detail)!));
-    if (action === 'checkIn') return tap(() => stamping.tap(stopId, 'checkin'));
-    if (action === 'editStop')
-      return planning.update(stopId, pick % 2 ? { loadNo: `L${pick}` } : { freeMin: pick % 600 });
-    if (action === 'photo') {
-      phone.hardware.picks = [PHOTO];
-      return attachments.add(stopId, 'bol', 'camera');
-    }
-    if (!stamp) return;
-    if (action === 'choose') return corrections.choose(stopId, stamp.id);
-    if (!standingStamps(detail.stamps)[stamp.kind]) return;
-    return corrections.setTime(
-      stopId,
-      stamp.kind,
-      toInstant(floorTo(Date.parse(stamp.at), MINUTE_MS) + ((pick % 9) - 4) * MINUTE_MS),
-    );
   }
 
   try {
-    for (const loadNo of ['1', '2']) {
-      const terms = { facilityId: null, brokerId: null, appointmentAt: null, freeMin: 120, rateCents: 7500 };
-      await phones[0].account.planning.plan({ ...terms, type: 'delivery', loadNo, rateConNo: '' });
-    }
+    for (const loadNo of ['1', '2']) await phones[0].account.planning.plan({ facilityId, brokerId, loadNo, freeMin: 0 });
     for (const phone of phones) await phone.sync();
 
     let requests = 0;
-    server.setFaults(({ headers }) => {
-      const isCutOff = [...withoutSignal].some(({ hardware }) =>
-        headers.authorization?.endsWith(hardware.tokens!.accessToken),
-      );
-      return isCutOff ? { drop: 'before' } : faults[requests++ % faults.length];
+    server.setFaults(({ headers, path }) => {
+      if (/^\/auth\/(?!refresh)/.test(path)) return null;
+      const isCutOff = [...withoutSignal].some(({ hardware }) => headers.authorization?.endsWith(hardware.tokens?.accessToken));
+      return isCutOff ? { drop: 'before' } : headers['app-version'] && faults[requests++ % faults.length];
     });
     for (const { phone: index, action, pick, diesAfter } of steps) {
       const phone = phones[index];
       server.clock.advance((61 + (pick % 120)) * 1000);
-      if (!phone.isAlive()) await restart(phone);
-      expect(phone.account, 'signed out').not.toBeNull();
-      let statementsLeft = diesAfter;
-      if (statementsLeft !== null) phone.hardware.beforeSql = () => void (statementsLeft-- === 0 && phone.kill());
-      const acting = act(phone, action, pick).catch((error) => expect(error).toBeInstanceOf(Refusal));
-      await Promise.race([acting, phone.killed]);
-      await phone.pass(DOUBLE_TAP_MS);
+      if (action === 'expireTokens') server.clock.advance(20 * MINUTE_MS);
+      else if (action === 'toggleSignal') withoutSignal.delete(phone) || withoutSignal.add(phone);
+      else if (action === 'backUp' || action === 'restore' || action === 'empty') await changeServer(action);
+      else {
+        if (!phone.isAlive()) await restart(phone);
+        await Promise.race([getBackIn(phone), phone.killed]);
+        if (!phone.isAlive() || !phone.account) continue;
+        let statementsLeft = diesAfter;
+        if (statementsLeft !== null) phone.hardware.beforeSql = () => void (statementsLeft-- === 0 && phone.kill());
+        const acting = drive(phone, action, pick, ledger).catch((error) => expect(error).toBeInstanceOf(Refusal));
+        await Promise.race([acting, phone.killed]);
+        await phone.pass(DOUBLE_TAP_MS);
+      }
     }
 
     server.setFaults(null);
     await sleep(10);
-    for (const phone of phones) await restart(phone);
-    for (let round = 0; round < 2; round++) {
-      for (const phone of phones) {
-        await phone.sync();
-        // An edit or a choice can clash with the other phone's. The driver is shown that, and here gives it up.
-        for (let failed; (failed = phone.unsent.find(({ failure }) => failure)); await phone.sync()) {
-          expect(failed.failure.code).toBe('stamp_order');
-          await phone.account.unsent.discard(failed);
-        }
-      }
+    for (const phone of phones) {
+      await restart(phone);
+      await phone.sync();
+      // The end of a session takes a few turns to write.
+      await sleep(5);
+      await getBackIn(phone);
+    }
+    let lastHeld;
+    for (let round = 0, isStill = false; !isStill; round++) {
+      expect(round, 'the phones never settled').toBeLessThan(8);
+      for (const phone of phones) await phone.sync().then(() => mend(phone));
+      mailed.push(...(await collectMail(server)));
+      const held = await serverCopy(await signedIn());
+      isStill = JSON.stringify(held) === JSON.stringify(lastHeld);
+      lastHeld = held;
     }
 
-    const held = await serverCopy(driver);
-    const firstTimes = held.stamp.map(({ originalAt, at }) => originalAt ?? at);
-    const stored = new Map(held.stamp.map(({ id }, index) => [id, firstTimes[index]]));
-    for (const { id, at } of shown.values()) {
-      expect(stored.has(id), 'a stamp was lost').toBe(true);
-      expect(stored.get(id), 'a stamp was re-timed').toBe(at);
+    const held = lastHeld;
+    const tapTimes = held.stamp.map(tapTime);
+    const storedById = new Map(held.stamp.map((stamp) => [stamp.id, tapTime(stamp)]));
+    for (const [id, at] of ledger.shown) {
+      expect(storedById.get(id) ?? at, 'a stamp was re-timed').toBe(at);
+      expect(tapTimes.includes(at) || ledger.deleted.has(at), 'a stamp was lost').toBe(true);
     }
-    expect(
-      firstTimes.filter((at) => !tappedTimes.has(at)),
-      'a stamp was re-timed',
-    ).toEqual([]);
-    expect(new Set(firstTimes).size, 'a stamp was doubled').toBe(firstTimes.length);
-    expect(
-      [...undone].filter((id) => stored.has(id)),
-      'an undone stamp was sent',
-    ).toEqual([]);
+    expect(tapTimes.filter((at) => !ledger.tapped.has(at)), 'a stamp was re-timed').toEqual([]);
+    // Each phone that keeps a deleted stop makes a copy of its own.
+    const taps = held.stamp.map((stamp) => tapTime(stamp) + (keptStops > 0 ? stamp.stopId : ''));
+    expect(new Set(taps).size, 'a stamp was doubled').toBe(taps.length);
+    expect([...ledger.undone].filter((id) => storedById.has(id)), 'an undone stamp was sent').toEqual([]);
+    for (const at of [...ledger.photos].filter((each) => !ledger.deleted.has(each))) {
+      const photo = held.attachment.find(({ createdAt }) => createdAt === at);
+      expect(photo && (await server.request('GET', `/proof/${photo.linkToken}`)).status, 'a photo was lost').toBe(200);
+    }
+    expect(mailed.filter((to, index) => mailed.indexOf(to) !== index), 'a mail went twice').toEqual([]);
     for (const phone of phones) {
-      const stops = await phone.account.records.list('stop');
-      const details = await phone.account.records.details(stops.map(({ id }) => id));
+      const details = await phone.account.lists.stops(1_000);
       expect(phone.unsent).toEqual([]);
       expect(phone.hardware.reportedErrors).toEqual([]);
-      expect(byId(stops)).toEqual(byId(held.stop));
+      expect(byId(details.map(({ stop }) => stop))).toEqual(byId(held.stop));
       expect(byId(details.flatMap(({ stamps }) => stamps))).toEqual(byId(held.stamp));
       expect(byId(details.flatMap(({ attachments }) => attachments))).toEqual(byId(held.attachment));
+      expect(byId(await phone.account.records.list('claim'))).toEqual(byId(held.claim));
     }
-    return { stamps: held.stamp.length, setAside: held.stamp.filter(({ setAside }) => setAside).length };
+    const setAside = held.stamp.filter((stamp) => stamp.setAside).length;
+    return { stamps: held.stamp.length, setAside, photos: held.attachment.length, mails: mailed.length, restores };
   } finally {
     server.setFaults(null);
     for (const phone of phones) {
