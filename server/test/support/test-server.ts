@@ -80,6 +80,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const running = new Set<unknown>();
   app.addHook('onRequest', async (request) => void running.add(request));
   app.addHook('onSend', async (request) => void running.delete(request));
+  // A request that was cut off may never be answered, but its handler can still be at work.
+  app.addHook('onRequestAbort', async (request) => void sleep(250).then(() => running.delete(request)));
   await app.ready();
 
   let faults: FaultPicker | null = null;
