@@ -1,7 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { and, lte, sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { authSecretPath } from '../auth/secret';
 import { openDatabase } from '../db/open';
+import { mails } from '../db/tables/mail';
 import type { Db } from '../db/types';
 import { OperatorError } from '../operator-error';
 import type { Config } from '../settings/config';
@@ -54,6 +55,14 @@ async function load(tx: Db, storage: Storage, path: string, { migratedTo, sequen
   await applyMigrations(tx, migrations.slice(applied));
 }
 
+/** What fell due after the backup may have left or been settled since. A day lets the drivers' phones say so. */
+async function putOffMissedMail(tx: Db): Promise<void> {
+  await tx
+    .update(mails)
+    .set({ dueAt: sql`now() + interval '1 day'` })
+    .where(and(lte(mails.dueAt, sql`now()`), sql`${mails.topic} ->> 'kind' != 'plain'`));
+}
+
 /** Only into an empty database, which stays empty if it fails: a restore never destroys anything. */
 export async function restoreBackup(config: Config, log: Logger, path: string): Promise<Manifest> {
   const manifest = await checkArchive(path);
@@ -66,6 +75,7 @@ export async function restoreBackup(config: Config, log: Logger, path: string): 
         throw new OperatorError(`This database is already in use, and a restore replaces nothing. Set ${remedy}.`);
       }
       await load(tx, storage, path, manifest);
+      await putOffMissedMail(tx);
       if (config.AUTH_SECRET !== manifest.authSecret) {
         await writeDurably(authSecretPath(config), Buffer.from(manifest.authSecret));
       }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -62,7 +63,10 @@ describe("an archive of the first release's tables", { timeout: 240_000 }, () =>
   const first = embeddedAt('first');
   let archive: string;
   beforeAll(async () => {
-    const { tables, files } = RELEASED_SERVER;
+    const [mail] = RELEASED_SERVER.tables.mails!;
+    const mails = ['2020-01-01', '2999-01-01'].map((due_at) => ({ ...mail, id: randomUUID(), due_at }));
+    const { files } = RELEASED_SERVER;
+    const tables = { ...RELEASED_SERVER.tables, mails };
     archive = await archiveOf('released.tar.gz', {
       [MANIFEST]: RELEASED_MANIFEST,
       ...Object.fromEntries(Object.entries(tables).map(([table, rows]) => [`tables/${table}/0.json`, rows])),
@@ -80,10 +84,18 @@ describe("an archive of the first release's tables", { timeout: 240_000 }, () =>
       const rowCounts = Object.fromEntries(Object.entries(tables).map(([table, rows]) => [table, rows.length]));
       return { files, rowCounts, stamps: tables.stamps, foreignKeys: await count(db, FOREIGN_KEYS) };
     };
-    expect(await inDatabase(first, (db) => describeAll(db, first.DATA_DIR))).toEqual(
-      await describeAll(upgraded.db, upgraded.dataDir),
-    );
+    const upgradedCopy = await describeAll(upgraded.db, upgraded.dataDir);
+    expect(await inDatabase(first, (db) => describeAll(db, first.DATA_DIR))).toEqual({
+      ...upgradedCopy,
+      rowCounts: { ...upgradedCopy.rowCounts, mails: 2 },
+    });
     expect(readFileSync(join(first.DATA_DIR, 'auth-secret'), 'utf8')).toBe(SECRET);
+  });
+
+  it('gives phones a day to say that a notice which fell due since has left', async () => {
+    const hoursAhead = 'select round(extract(epoch from due_at - now()) / 3600)::int as hours from mails order by 1';
+    const { rows } = await inDatabase(first, (db) => db.execute<{ hours: number }>(sql.raw(hoursAhead)));
+    expect(rows.map(({ hours }) => Math.min(hours, 1_000))).toEqual([24, 1_000]);
   });
 
   it('is saved again while in use, with every row, file and sequence', async () => {
