@@ -9,6 +9,7 @@ import {
   areNoticesPaused,
   DAY_MS,
   dueNotice,
+  finalDetention,
   HOUR_MS,
   isClaimOutdated,
   isClaimSend,
@@ -144,6 +145,12 @@ describe('the invoice that was sent', () => {
     const older = { ...sent, invoices: [{ ...invoice, source, fingerprint: 'unused' }], fingerprint: 'unused' };
     expect(isClaimOutdated({ ...detail, claim: older }, user)).toBe(false);
     expect(isClaimOutdated({ ...detail, stamps: detail.stamps.slice(0, 3), claim: sent }, user)).toBe(true);
+  });
+
+  it('is outdated by a changed appointment, also one that leaves the pay as it was', () => {
+    const earlier = { ...detail, stop: { ...detail.stop, appointmentAt: chicago('07:30') }, claim: sent };
+    expect(finalDetention(earlier)!.payCents).toBe(sent.amountCents);
+    expect(isClaimOutdated(earlier, user)).toBe(true);
   });
 
   it('fails only once every recipient has bounced', () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sitePin, stopTimeZone } from '@detention/core';
 import { aDetail, aStop, chicago, JOLIET } from '@detention/core/testing';
 import { afterAll, expect, test } from 'vitest';
@@ -32,6 +33,15 @@ test("an import that moves a shared pin leaves finished stops as they were, and 
   ]);
   const { stop } = okBody(await driver.get('/sync')).records;
   expect(stop.find(({ id }) => id === finished.stop.id).site.pin).toMatchObject(JOLIET);
+});
+
+test("another driver's pin at a shared dock is never this driver's", async () => {
+  await importDock(JOLIET.lat);
+  const [facility] = okBody(await driver.get('/facilities?q=shared')).facilities;
+  const pin = { id: randomUUID(), facilityId: facility.id, lat: 41.7, lng: -88.2, setAt: chicago('06:00') };
+  okBody(await (await server.signUp()).post('/pins', pin));
+  const { stop } = await saveStop(driver, { ...aDetail({}, { facilityId: facility.id }), facility });
+  expect((await loadStopDetail({ publicUrl: '' }, server.db, driver.id, stop.id)).ownPin).toBeNull();
 });
 
 test('a stop from a plain client at Williston is on Central time', async () => {

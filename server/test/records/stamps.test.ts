@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { editedStamp, FIRST_VERSIONS, MINUTE_MS, revise, stampSchema, toInstant } from '@detention/core';
 import { aDetail, aStamp, chicago } from '@detention/core/testing';
+import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
+import { sessions } from '../../src/db/tables/auth';
+import { prepareStampedStop, prepareStampInsert } from '../../src/records/stamp-queries';
 import { loadStopDetail } from '../../src/rows/stop-detail';
 import { saveStop, type TestDriver } from '../support';
 import { sharedServer } from '../support/shared-server';
@@ -102,6 +105,16 @@ it('lets one stamp stand when phones stamp at once, and the driver choose anothe
   const chosen = stamps.find(({ setAside }) => setAside)!;
   await driver.post('/stamps', revise(chosen, { setAside: false }, server.clock.now()));
   expect((await stored(stopId)).stamps.filter(({ setAside }) => !setAside)).toMatchObject([{ id: chosen.id }]);
+});
+
+it('stores nothing without a lock once the account has changed since the stop was read', async () => {
+  const stopId = await plannedStopId();
+  const [ours, theirs] = ['08:00', '08:01'].map((time) => aStamp(stopId, 'arrived', chicago(time)));
+  const [session] = await server.db.select().from(sessions).where(eq(sessions.ownerId, driver.id));
+  const stale = await prepareStampedStop(server.db)({ userId: driver.id, sessionId: session!.id }, ours!);
+  await driver.post('/stamps', theirs);
+  expect(await prepareStampInsert(server.db)(stale, ours!)).toBe(false);
+  expect((await stored(stopId)).stamps).toMatchObject([{ id: theirs!.id }]);
 });
 
 it('steps the state back when a stamp is deleted, and refuses its replay', async () => {
