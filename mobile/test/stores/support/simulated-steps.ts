@@ -59,7 +59,7 @@ export async function drive(phone: Phone, action: Action, pick: number, ledger: 
   if (action === 'cancel') return planning.setCancelled(stopId, true);
   if (action === 'invoice') return claims.send(stopId, to);
   if (action === 'advanceNotice') return claims.sendAdvanceNotice(stopId, to);
-  if (action === 'markPaid') return detail.claim && claims.setStatus(detail.claim.id, { status: 'paid', paidCents: 100 });
+  if (action === 'markPaid') return detail.claim && claims.change(detail.claim.id, { status: 'paid', paidCents: 100 });
   if (action === 'photo') return addPhoto(phone, stopId).then(() => ledger.photos.add(now));
   if (action === 'deleteStop') {
     // Noted first, since the app may die before it returns.
