@@ -23,8 +23,8 @@ export const passwordResetSchema = credentialsSchema.extend({
   code: mailedCodeSchema,
   /** Says that the account which holds this address unconfirmed is somebody else's. */
   startFresh: z.boolean().optional(),
-  /** The account that this phone last used. Knowing its id shows that it is the caller's own. */
-  userId: idSchema.optional(),
+  /** Shows that it is the caller's own: its MC number, or a recent load number. */
+  ownNumber: textSchema(60).optional(),
 });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 

@@ -1,12 +1,14 @@
-import { emailSchema, passwordResetSchema } from '@detention/core';
+import { emailSchema, passwordResetSchema, type PasswordReset } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ScreenProps } from '@/components/routes';
 import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/Dialog';
 import { EMAIL_INPUT, FormText } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toast';
 import { useSubmit } from '@/components/ui/useSubmit';
+import { Refusal } from '@/stores/errors';
 import { useSession } from '@/stores/hooks';
 import { AuthFrame } from './AuthFrame';
 import { MAILED_CODE_INPUT } from './mailed-code';
@@ -30,11 +32,30 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPas
   const startFresh = route.params?.startFresh;
   const words = startFresh ? WORDS.claim : WORDS.reset;
   const [hasAsked, setAsked] = useState(false);
+  const [isInDoubt, setInDoubt] = useState(false);
   const form = useForm({
     resolver: zodResolver(passwordResetSchema),
-    defaultValues: { email: route.params?.email ?? '', code: '', password: '' },
+    defaultValues: { email: route.params?.email ?? '', code: '', password: '', ownNumber: '' },
   });
-  const submit = useSubmit(form, (reset) => session.resetPassword({ ...reset, startFresh }), { guardsLeaving: false });
+  const submit = useSubmit(form, setPassword, { guardsLeaving: false });
+  const submitAsNew = useSubmit(form, startNewAccount, { guardsLeaving: false });
+
+  async function setPassword(reset: PasswordReset): Promise<void> {
+    await session.resetPassword({ ...reset, startFresh }).catch((error: unknown) => {
+      if (error instanceof Refusal && error.problem.code === 'account_in_doubt') setInDoubt(true);
+      throw error;
+    });
+  }
+
+  async function startNewAccount(reset: PasswordReset): Promise<void> {
+    const isSure = await confirm({
+      title: 'Start a new, empty account?',
+      message: 'The stops and claims of the old one then open only with its old password.',
+      label: 'Start empty',
+      kind: 'danger',
+    });
+    if (isSure) await session.resetPassword({ ...reset, startFresh: true });
+  }
 
   async function askForCode(): Promise<void> {
     if (!(await form.trigger('email'))) return;
@@ -50,7 +71,11 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPas
         <>
           <FormText control={form.control} name="code" label="Code" {...MAILED_CODE_INPUT} />
           <PasswordField control={form.control} name="password" label="New password" isNew onSubmit={submit} />
+          {isInDoubt && (
+            <FormText control={form.control} name="ownNumber" label="MC or load number" onSubmitEditing={submit} />
+          )}
           <Button label="Set password and sign in" onPress={submit} />
+          {isInDoubt && <Button kind="secondary" label="It's not my account" onPress={submitAsNew} />}
         </>
       )}
       <Button

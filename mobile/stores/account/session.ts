@@ -1,9 +1,8 @@
-import { weakPasswordProblem, type Credentials, type PasswordReset, type Session } from '@detention/core';
+import type { Credentials, PasswordReset, Session } from '@detention/core';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import * as auth from '@/api/auth';
 import { createPublicClient } from '@/api/client';
-import { Refusal } from '@/api/errors';
 import { deleteAccount } from '@/api/me';
 import type { Device } from '@/device/ports';
 import { storeAnswer } from '@/sync/confirmed';
@@ -11,6 +10,7 @@ import { openDatabase } from '@/sync/database';
 import { createSettings, THIS_PHONE, writeSetting } from '@/sync/settings';
 import { openAccount, type Account } from './account';
 import { createKeptCopies, type KeptWork } from './kept-copies';
+import { requireStrongPassword } from './password-strength';
 import { openPhoneIdentity } from './this-phone';
 
 const USER_KEY = 'signedInUser';
@@ -38,12 +38,6 @@ export interface SessionStore {
   deleteAccount(): Promise<void>;
   /** Stops all work without signing out, as the end of the process would. */
   close(): void;
-}
-
-async function requireStrongPassword({ email, password }: Credentials): Promise<void> {
-  const { default: zxcvbn } = await import('zxcvbn');
-  const problem = weakPasswordProblem(password, email, zxcvbn);
-  if (problem) throw new Refusal(problem);
 }
 
 /** Opens the last account from the phone alone: no network and no keychain is needed to get to Log Stop. */

@@ -58,7 +58,7 @@ export function registerSignInRoutes(app: App, context: Context, tokens: Tokens)
     const email = addressToConfirm(user);
     // A repeat, after an answer that was lost.
     if (email === null) return user;
-    if (!(await codes.spend(write, code))) return null;
+    if (!(await codes.matches(write, code))) return null;
     if (user.emailStatus === 'confirmed') {
       const text = `Your Detention Pay account now signs in with ${email}.\n\nIf you did not do this, tell whoever runs ${context.publicUrl} at once.\n`;
       await queueMail(context, tx, {

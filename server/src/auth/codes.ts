@@ -38,8 +38,8 @@ export interface MailedCodes {
   admit(who: string): Promise<void>;
   /** Replaces any earlier code. `purpose` ends the sentence "Type it into Detention Pay within … to". */
   mail(write: AccountWrite, to: string, purpose: string): Promise<void>;
-  /** A wrong guess is counted, so commit it. */
-  spend(write: AccountWrite, code: string): Promise<boolean>;
+  /** Counts a guess, so commit it. The code lasts until the address is adopted or given up. */
+  matches(write: AccountWrite, code: string): Promise<boolean>;
 }
 
 /** Whatever changes the address that a code went to has to void the code. */
@@ -75,16 +75,14 @@ export function createCodes(context: Context, tokens: Tokens, kind: keyof typeof
       await queueMail(context, tx, { ownerId: user.id, to, subject, text });
     },
 
-    async spend(write, code) {
+    async matches(write, code) {
       const isLive = and(lt(table.guesses, GUESSES_PER_CODE), gt(table.expiresAt, toInstant(clock())));
       const [stored] = await write.tx
         .update(table)
         .set({ guesses: sql`${table.guesses} + 1` })
         .where(and(eq(table.ownerId, write.user.id), isLive))
         .returning();
-      if (stored?.codeHash !== tokens.derive(kind, code)) return false;
-      await voidCode(write, kind);
-      return true;
+      return stored?.codeHash === tokens.derive(kind, code);
     },
   };
 }

@@ -14,17 +14,17 @@ import { createAttemptCounter } from './attempts';
 import { createCodes, WRONG_CODE } from './codes';
 import { findUser, signInLimits } from './credentials';
 import { createAccount } from './new-account';
+import { isOwnNumber } from './own-numbers';
 import { requireStrongPassword } from './passwords';
 import { createSessions } from './sessions';
 import type { Tokens } from './tokens';
 
-const RESETTING = 'choose a new password.';
-const CLAIMING =
-  `${RESETTING}\n\nThis address was never confirmed, so its account may be somebody else's. On the phone that last used ` +
-  'that account, the code opens it. Anywhere else it starts a new, empty account, and the other keeps its records.';
-
-const isInDoubt = ({ emailStatus, wasAskedAtSignUp }: UserRow): boolean =>
-  emailStatus !== 'confirmed' && wasAskedAtSignUp;
+function inDoubt({ ownNumber }: PasswordReset): ApiError {
+  const message = ownNumber
+    ? "That is not this account's MC number or one of its recent loads."
+    : 'This email was never confirmed. To show that the account is yours, type its MC number or a recent load number.';
+  return new ApiError(409, { code: 'account_in_doubt', field: 'ownNumber', message });
+}
 
 export function registerPasswordResetRoutes(app: App, context: Context, tokens: Tokens): void {
   const { db, clock, passwords } = context;
@@ -33,10 +33,11 @@ export function registerPasswordResetRoutes(app: App, context: Context, tokens: 
   const sendsMail = context.config.SMTP_URL !== undefined;
 
   /** A code proves the address, but not that its owner made the account that never confirmed it. */
-  async function isSomebodyElses(user: UserRow, { password, startFresh, userId }: PasswordReset): Promise<boolean> {
-    if (!sendsMail || user.emailStatus === 'confirmed' || !(startFresh || isInDoubt(user))) return false;
-    if (!startFresh && userId === user.id) return false;
-    return !(await passwords.verify(user.passwordHash, password));
+  async function isTheirs(write: AccountWrite, { password, startFresh, ownNumber }: PasswordReset): Promise<boolean> {
+    const { emailStatus, wasAskedAtSignUp, passwordHash } = write.user;
+    if (!sendsMail || emailStatus === 'confirmed') return true;
+    if (!startFresh && (!wasAskedAtSignUp || (await isOwnNumber(write, ownNumber ?? '')))) return true;
+    return passwords.verify(passwordHash, password);
   }
 
   async function claim(write: AccountWrite, passwordHash: string): Promise<UserRow> {
@@ -72,7 +73,7 @@ export function registerPasswordResetRoutes(app: App, context: Context, tokens: 
       const user = await findUser(db, email);
       await db.transaction(async (tx) => {
         const write = user && (await lockHolder(tx, user));
-        if (write) await codes.mail(write, email, sendsMail && isInDoubt(write.user) ? CLAIMING : RESETTING);
+        if (write) await codes.mail(write, email, 'choose a new password.');
       });
       context.jobAlarms.emit(MAIL_JOB);
       return reply.code(204).send();
@@ -96,13 +97,15 @@ export function registerPasswordResetRoutes(app: App, context: Context, tokens: 
       if (!user) throw new ApiError(400, WRONG_CODE);
       const passwordHash = await passwords.hash(password);
 
+      // A refusal is thrown only after the commit, which counts the guess.
       const session = await db.transaction(async (tx) => {
         const write = await lockHolder(tx, user);
-        if (!write || !(await codes.spend(write, code))) return null;
-        const enter = (await isSomebodyElses(write.user, body)) ? claim : reset;
-        return createSessions(context, tokens).begin(tx, await enter(write, passwordHash));
+        if (!write || !(await codes.matches(write, code))) return new ApiError(400, WRONG_CODE);
+        const isOwn = await isTheirs(write, body);
+        if (!isOwn && !body.startFresh) return inDoubt(body);
+        return createSessions(context, tokens).begin(tx, await (isOwn ? reset : claim)(write, passwordHash));
       });
-      if (!session) throw new ApiError(400, WRONG_CODE);
+      if (session instanceof ApiError) throw session;
       context.jobAlarms.emit(MAIL_JOB);
       await createAttemptCounter(context, tokens).forget(signInLimits(email, ip));
       return session;

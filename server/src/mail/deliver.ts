@@ -39,8 +39,10 @@ function composeIfWanted(context: Context, mail: MailRow, writer: Correspondent)
       await (composed ? putOff(tx, mail, composed.notBeforeMs, 0) : tx.delete(mails).where(eq(mails.id, mail.id)));
       return null;
     }
-    const isNewToThem = composed.onBehalfOf && !(composed.continuesThread ?? composed.follows?.length);
-    return !isNewToThem || (await mayLeave(context, write, mail, composed, writer)) ? composed : null;
+    const isNewToThem = composed.onBehalfOf && !composed.continuesThread;
+    if (isNewToThem && !(await mayLeave(context, write, mail, composed, writer))) return null;
+    // An address that is not confirmed may be a stranger's.
+    return write.user.emailStatus === 'confirmed' ? composed : { ...composed, copyTo: undefined };
   });
 }
 

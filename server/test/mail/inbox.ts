@@ -53,7 +53,9 @@ export async function startInbox() {
 
 export type Inbox = Awaited<ReturnType<typeof startInbox>>;
 
-export const codeIn = (mail: Received[]) => /code is (\d{8})/.exec(mail.at(-1)?.text ?? '')?.[1];
+/** The newest code among these mails. */
+export const codeIn = (mail: Received[]) =>
+  mail.map(({ text = '' }) => /code is (\d{8})/.exec(text)?.[1]).findLast(Boolean);
 
 /** The text of each page, on one line. */
 export async function pdfPages(pdf: Buffer) {
