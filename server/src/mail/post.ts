@@ -39,6 +39,8 @@ function mailOptions({ config, clock }: Context, mail: MailRow, message: Message
     text,
     html,
     attachments: file && [file],
+    // Or a bounce would leave the invoice in the operator's mailbox.
+    dsn: { return: 'headers' },
     disableFileAccess: true,
     disableUrlAccess: true,
   };
