@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@detention/core';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, between, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { uploadDays } from '../db/tables/uploads';
 import type { Db } from '../db/types';
@@ -23,10 +23,12 @@ export async function requireAllowance(
   ownerId: string,
   sizeBytes: number,
 ): Promise<typeof uploadDays.$inferSelect> {
+  // Bounded ahead too, so that a clock that once jumped blocks nobody.
+  const isRunning = between(uploadDays.endsAt, toInstant(clock() + 1), toInstant(clock() + DAY_MS + HOUR_MS));
   const [day = { ownerId, bytes: 0, endsAt: toInstant(clock() + DAY_MS) }] = await db
     .select()
     .from(uploadDays)
-    .where(and(eq(uploadDays.ownerId, ownerId), gt(uploadDays.endsAt, toInstant(clock()))));
+    .where(and(eq(uploadDays.ownerId, ownerId), isRunning));
   const bytes = day.bytes + Math.max(sizeBytes, LEAST_COUNTED_BYTES);
   if (bytes <= config.UPLOAD_MB_PER_DAY * MEGABYTE) return { ...day, bytes };
   const message = `An account can upload ${config.UPLOAD_MB_PER_DAY} MB a day. The rest is safe on your phone, and goes within a day.`;

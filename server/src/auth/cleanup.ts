@@ -1,5 +1,5 @@
-import { MINUTE_MS, toInstant } from '@detention/core';
-import { lte } from 'drizzle-orm';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@detention/core';
+import { notBetween } from 'drizzle-orm';
 import type { Context } from '../context';
 import { attempts, emailCodes, passwordResets } from '../db/tables/auth';
 import type { Job } from '../jobs';
@@ -9,10 +9,11 @@ export function authCleanupJob({ db, clock }: Context): Job {
     name: 'auth cleanup',
     everyMs: 10 * MINUTE_MS,
     async run() {
-      const now = toInstant(clock());
-      await db.delete(attempts).where(lte(attempts.expiresAt, now));
-      await db.delete(passwordResets).where(lte(passwordResets.expiresAt, now));
-      await db.delete(emailCodes).where(lte(emailCodes.expiresAt, now));
+      // None lasts over a day, so one that ends later dates from a clock that had jumped.
+      const [now, latest] = [toInstant(clock()), toInstant(clock() + DAY_MS + HOUR_MS)];
+      for (const table of [attempts, passwordResets, emailCodes]) {
+        await db.delete(table).where(notBetween(table.expiresAt, now, latest));
+      }
     },
   };
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { DAY_MS, HOUR_MS, toInstant } from '@detention/core';
-import { and, between, eq, ne, not, type SQL } from 'drizzle-orm';
+import { and, between, eq, ne, not, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { mailCounts, type MailRow } from '../db/tables/mail';
 import type { AccountWrite } from '../rows/write-account';
@@ -14,9 +14,12 @@ export const MAIL_LIMITS = {
 
 const WAY_OUT = 'Try again later, or use your own email.';
 
+export const senderLimitReason = (kind: keyof typeof MAIL_LIMITS): string =>
+  `You can send ${MAIL_LIMITS[kind].from} ${MAIL_LIMITS[kind].noun} in 24 hours. ${WAY_OUT}`;
+
 /** Bounded ahead too, so that a clock that once jumped blocks nobody. */
-const isRecent = (nowMs: number): SQL =>
-  between(mailCounts.at, toInstant(nowMs - DAY_MS + 1), toInstant(nowMs + HOUR_MS));
+export const isInLastDay = (at: Column, nowMs: number): SQL =>
+  between(at, toInstant(nowMs - DAY_MS + 1), toInstant(nowMs + HOUR_MS));
 
 /**
  * Counts a mail that is about to leave, once however often it is tried, or says why it may not. Counts are
@@ -28,13 +31,14 @@ export async function admitMail(
   recipients: string[],
   nowMs: number,
 ): Promise<string | null> {
-  const { from, to, noun } = MAIL_LIMITS[mail.topic.kind === 'advanceNotice' ? 'advanceNotice' : 'invoice'];
+  const kind = mail.topic.kind === 'advanceNotice' ? 'advanceNotice' : 'invoice';
+  const { from, to, noun } = MAIL_LIMITS[kind];
   const keyOf = (side: string, address: string): string =>
     createHash('sha256')
       .update(`${noun} ${side} ${mailboxOf(address)}`)
       .digest('base64url');
   const limits = [
-    { key: keyOf('from', user.email), most: from, refusal: `You can send ${from} ${noun} in 24 hours. ${WAY_OUT}` },
+    { key: keyOf('from', user.email), most: from, refusal: senderLimitReason(kind) },
     ...recipients.map((address) => ({
       key: keyOf('to', address),
       most: to,
@@ -42,7 +46,7 @@ export async function admitMail(
     })),
   ];
   for (const { key, most, refusal } of limits) {
-    const others = and(eq(mailCounts.key, key), ne(mailCounts.token, mail.token), isRecent(nowMs));
+    const others = and(eq(mailCounts.key, key), ne(mailCounts.token, mail.token), isInLastDay(mailCounts.at, nowMs));
     if ((await tx.$count(mailCounts, others)) >= most) return refusal;
   }
   const counts = limits.map(({ key }) => ({ key, token: mail.token, at: toInstant(nowMs) }));
@@ -51,5 +55,5 @@ export async function admitMail(
 }
 
 export async function forgetOldCounts({ db, clock }: Context): Promise<void> {
-  await db.delete(mailCounts).where(not(isRecent(clock())));
+  await db.delete(mailCounts).where(not(isInLastDay(mailCounts.at, clock())));
 }

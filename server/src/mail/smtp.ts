@@ -1,8 +1,9 @@
 import { oneLine, SECOND_MS } from '@detention/core';
 import type { NodemailerError } from 'nodemailer';
 import { isLoopbackHost } from '../settings/server';
+import { LANES } from './lanes';
 
-export const SMTP_CONNECTIONS = 6;
+export const SMTP_CONNECTIONS = LANES.length;
 
 const LOGIN_REPLIES = [530, 534, 535, 538];
 /** Postfix keeps its complaints about the sender until RCPT TO. */

@@ -5,7 +5,7 @@ import { MINUTE_MS, toInstant } from '@detention/core';
 import { aDetail, chicago } from '@detention/core/testing';
 import { simpleParser } from 'mailparser';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { DAILY_LIMITS } from '../../src/claims/daily-limit';
+import { MAIL_LIMITS } from '../../src/mail/limits';
 import { pdfPages, smtpError } from '../mail/inbox';
 import { okBody, saveStop, startTestServer } from '../support';
 import { day, DAY_0, openOffice } from './office';
@@ -105,7 +105,7 @@ describe('sending an invoice', () => {
   it('stops at the daily limit, counting corrected invoices', async () => {
     const { send, editStop } = await office.aCase();
     const correct = (rateCents: number) => editStop({ rateCents }).then(() => send({ corrected: true }));
-    for (let count = 1; count <= DAILY_LIMITS.invoice.most; count++) okBody(await correct(count * 100));
+    for (let count = 1; count <= MAIL_LIMITS.invoice.from; count++) okBody(await correct(count * 100));
     expect(await correct(9_999)).toMatchObject({ status: 403, body: { code: 'daily_limit' } });
   });
 });
@@ -165,7 +165,7 @@ describe('an advance notice', () => {
 
   it('stops at the daily limit, which deleting the stop does not reset', async () => {
     const { driver, stopId, to, notify } = await onSite();
-    for (let count = 0; count < DAILY_LIMITS.advanceNotice.most; count++) okBody(await notify());
+    for (let count = 0; count < MAIL_LIMITS.advanceNotice.from; count++) okBody(await notify());
     okBody(await driver.delete(`/stops/${stopId}`));
     const { stop } = await saveStop(driver, aDetail({ arrived: '09:00' }));
     const again = () => driver.post('/advance-notices', { id: randomUUID(), stopId: stop.id, to });

@@ -52,6 +52,20 @@ describe('limits', () => {
     expect((await sendNotices([to], 'remade@gmail.com')).notices).toMatchObject([{ status: 'sent' }]);
   });
 
+  it('forget what was counted while the clock ran a year ahead', async () => {
+    const nowMs = office.server.clock.now();
+    office.server.clock.advance(365 * DAY_MS);
+    const { driver, notices } = await sendNotices(Array.from({ length: 10 }, anAddress));
+    const askForCode = async () =>
+      (await office.server.request('POST', '/auth/forgot', { email: driver.email })).status;
+    for (let ask = 0; ask < 5; ask++) await askForCode();
+    office.server.clock.set(nowMs);
+    const to = anAddress();
+    await notify(driver, notices[0].stopId, to);
+    await office.server.runJobs();
+    expect([office.inbox.mailTo(to).length, await askForCode()]).toEqual([1, 204]);
+  });
+
   it('count one recipient across accounts', async () => {
     const to = anAddress();
     for (let account = 0; account < 3; account++) {

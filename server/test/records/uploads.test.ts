@@ -118,6 +118,14 @@ describe('"later"', () => {
     expect((await uploadFile(driver, { stopId }, photo)).status).toBe(200);
   });
 
+  it('is not the answer for what was uploaded while the clock ran a year ahead', async () => {
+    const [photo, nowMs] = [await photoOf(4e6), server.clock.now()];
+    server.clock.advance(365 * 24 * HOUR_MS);
+    for (const _ of [1, 2]) okBody(await uploadFile(driver, { stopId }, photo));
+    server.clock.set(nowMs);
+    expect((await uploadFile(driver, { stopId }, photo)).status).toBe(200);
+  });
+
   it('is the answer while space is low, and stamps still go in', async () => {
     const upload = await begunUpload();
     const low = vi.spyOn(server.context.storage, 'freeBytes').mockResolvedValue(499 * 2 ** 20);
