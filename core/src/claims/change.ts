@@ -1,10 +1,10 @@
-import { WITHDRAWAL, type Claim, type ClaimChange, type ClaimStatus, type Problem } from '../models';
+import type { Claim, ClaimChange, ClaimStatus, Problem } from '../models';
 import { nextVersion } from '../sync/versions';
 import { DAY_MS, toInstant } from '../time/units';
 import { atLatestNow, beforeStopProblem } from './dates';
 import { CANCELLED_BY_CLOSE, isNotice, withQueueCancelled, withWithdrawal } from './mails';
 import { mistakenTotal, withPaymentWrites, withTotal } from './payments';
-import { invoicesInForce, isVoid, latestInvoice, paymentsOf } from './standing';
+import { isTakenBack, isVoid, latestInvoice, paymentsOf } from './standing';
 import { summarized } from './summary';
 
 export type ChangeOutcome = { claim: Claim } | { problem: Problem };
@@ -52,9 +52,16 @@ function withSelfSentAt(claim: Claim, at: string | null, nowMs: number): Claim |
   if (!latest.selfSent) return at === null ? claim : NOT_SELF_SENT;
   const changed = at === null ? { ...latest, undone: true } : { ...latest, issuedAt: atLatestNow(at, nowMs) };
   const invoices = claim.invoices.map((invoice) => (invoice === latest ? changed : invoice));
-  if (invoices.some(({ undone }) => !undone)) return { ...claim, invoices };
-  if (paymentsOf(claim).length > 0) return HAS_PAYMENTS;
-  return { ...claim, invoices, status: 'withdrawn', closedAt: claim.closedAt ?? toInstant(nowMs) };
+  const isLast = invoices.every(({ undone }) => undone);
+  if (isLast && paymentsOf(claim).length > 0) return HAS_PAYMENTS;
+  const status = isLast ? 'withdrawn' : at === null && claim.status === 'open' && latest.reopened;
+  if (!status) return { ...claim, invoices };
+  return { ...closing({ ...claim, invoices }, status, nowMs), status, closedAt: claim.closedAt ?? toInstant(nowMs) };
+}
+
+function closing(claim: Claim, status: ClaimStatus, nowMs: number): Claim {
+  const closed = withQueueCancelled(claim, CANCELLED_BY_CLOSE, isNotice);
+  return status === 'withdrawn' ? withWithdrawal(closed, nowMs) : closed;
 }
 
 /** The claim as it leaves its present status for `status`. */
@@ -68,16 +75,11 @@ function leaving(claim: Claim, status: ClaimStatus, nowMs: number): Claim | Prob
         (mail) => !isNotice(mail) && mail.serial === serial,
       )
     : claim;
-  if (status !== 'open') {
-    const closed = withQueueCancelled(resumed, CANCELLED_BY_CLOSE, isNotice);
-    return status === 'withdrawn' ? withWithdrawal(closed, nowMs) : closed;
-  }
+  const isUnpaid = status === 'open' || status === 'denied';
+  const left = isUnpaid ? withPaymentWrites(resumed, { removePayment: mistakenTotal(claim)?.id }, nowMs) : resumed;
+  if (status !== 'open') return closing(left, status, nowMs);
   if (isVoid(claim)) return NEVER_SENT;
-  const wasTold = resumed.mails.some(
-    (mail) => mail.notice === WITHDRAWAL && mail.status === 'sent' && mail.serial >= serial,
-  );
-  if (wasTold && invoicesInForce(resumed).length === 0) return ALREADY_WITHDRAWN;
-  return withPaymentWrites(resumed, { removePayment: mistakenTotal(claim)?.id }, nowMs);
+  return isTakenBack(left) ? ALREADY_WITHDRAWN : left;
 }
 
 function withStatus(

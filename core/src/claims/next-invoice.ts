@@ -59,6 +59,7 @@ export function nextInvoice(source: InvoiceSource, { serial, to, selfSentAt }: S
     selfSent: selfSentAt !== undefined,
     isRecord: user.leasedOn,
     undone: false,
+    reopened: claim?.status === 'denied' || claim?.status === 'withdrawn' ? claim.status : null,
     amountCents: payCents,
     billableMin,
     brokerId: stop.brokerId,

@@ -63,7 +63,7 @@ export function withTotal(
   });
 }
 
-/** The total that marked the claim paid in full. Reopening says that it was a mistake; any other payment stays. */
+/** The total that marked the claim paid in full. Reopening or denying says that it was a mistake; any other payment stays. */
 export function mistakenTotal(claim: Claim): Payment | null {
   const last = claim.payments.findLast(({ removed }) => !removed);
   return last?.fromTotal && claim.status === 'paid' && balanceCents(claim) === 0 ? last : null;

@@ -26,6 +26,7 @@ import {
   firstMailOf,
   isUnderWayOrSent,
   isVoid,
+  neverLeft,
   receivedCents,
   standingInvoice,
 } from './standing';
@@ -70,10 +71,9 @@ function isReaddressed(claim: Claim, send: ClaimSend): boolean {
 function effectOn(claim: Claim, send: ClaimSend, hasChanged: boolean, filesMail = false): SendEffect {
   const isCorrecting = send.corrected || failedResend(claim) !== null;
   if (isCorrecting && hasChanged) return 'invoice';
-  const neverLeft = claim.delivery === 'failed' && claim.sentAt === null;
-  if (send.selfSentAt !== undefined) return neverLeft || claim.undelivered ? 'invoice' : 'none';
+  if (send.selfSentAt !== undefined) return neverLeft(claim) || claim.undelivered ? 'invoice' : 'none';
   if (isCorrecting && isReaddressed(claim, send)) return 'invoice';
-  if (claim.selfSent || claim.restored || neverLeft) return 'invoice';
+  if (claim.selfSent || claim.restored || neverLeft(claim)) return 'invoice';
   if (claim.undelivered && (!filesMail || send.version !== undefined)) return 'invoice';
   return claim.delivery === 'failed' ? 'retry' : 'none';
 }
@@ -127,7 +127,7 @@ function invoiced(id: string, send: ClaimSend, { detail, user, nowMs }: SendSett
     invoices: [...(earlier?.invoices ?? []), invoice],
     mails: earlier?.mails ?? [],
     payments: earlier?.payments ?? [],
-    version,
+    version: Math.max(version, earlier?.version ?? 0),
   };
   const amountCents = Math.max(0, invoice.amountCents - receivedCents(facts));
   const queued = invoice.selfSent
@@ -148,16 +148,22 @@ function retried(claim: Claim, send: ClaimSend, nowMs: number): Claim {
   return summarized({ ...withMail(claim, mail), version: send.version ?? nextVersion(claim.version, nowMs) }, nowMs);
 }
 
+/** A correction that waited for a signal gives way to a later invoice or close, but not to the likes of an approval. */
+function isOvertaken(claim: Claim, { version, corrected }: ClaimSend, hasChanged: boolean): boolean {
+  if (version === undefined || version > claim.version) return false;
+  return !corrected || !hasChanged || claim.status !== 'open' || claim.invoices.some(({ serial }) => serial >= version);
+}
+
 /** The one rule for sending a stop's invoice, on the phone and on the server. The plan is checked apart. */
 export function applyClaimSend(id: string, send: ClaimSend, setting: SendSetting): SendOutcome {
   const { detail, user, nowMs, filesMail } = setting;
   const { claim } = detail;
   if (!claim) return invoiced(id, send, setting);
   if (claim.id !== id) return { problem: { code: 'claim_exists', message: 'This stop already has a claim.' } };
-  if (send.cancelled || (send.version !== undefined && send.version <= claim.version)) return { claim, effect: 'none' };
+  const hasChanged = hasInvoiceChanged(detail, user);
+  if (send.cancelled || isOvertaken(claim, send, hasChanged)) return { claim, effect: 'none' };
 
   if (isVoid(claim)) return invoiced(id, send, setting);
-  const hasChanged = hasInvoiceChanged(detail, user);
   const mayReopen = claim.status === 'denied' || claim.status === 'withdrawn';
   if (mayReopen && send.corrected && (hasChanged || send.status === 'open')) return invoiced(id, send, setting);
   const effect = effectOn(claim, send, hasChanged, filesMail);

@@ -45,7 +45,12 @@ export function writeSource({ detail, user }: InvoiceSource): string {
   return JSON.stringify({ detail: { ...detail, claim: null, ratings: [] }, user: { ...user, subscription: null } });
 }
 
-/** Null for an invoice of release 0.1, and for a restored copy that can't be read. */
+/** A deleted stop's stamps, positions and files must not live on in its claim. */
+export function withoutSources({ invoices }: Pick<ClaimFacts, 'invoices'>): SentInvoice[] {
+  return invoices.map((invoice) => ({ ...invoice, source: null }));
+}
+
+/** Null for an invoice of release 0.1 or of a deleted stop, and for a restored copy that can't be read. */
 export function readSource({ invoices }: ClaimFacts, { edition }: SentInvoice): InvoiceSource | null {
   try {
     const source = sourceSchema.parse(JSON.parse(invoices.find(({ serial }) => serial === edition)?.source ?? ''));

@@ -5,6 +5,7 @@ import {
   type ClaimMail,
   type ClaimMailKey,
   type Payment,
+  type RefusedAddress,
   type SentInvoice,
 } from '../models';
 
@@ -66,11 +67,25 @@ export function standingInvoice(claim: ClaimFacts): SentInvoice {
   return invoicesInForce(claim).at(-1) ?? latestInvoice(claim);
 }
 
+/** The broker was told not to pay, so only a new invoice can open the claim again. */
+export function isTakenBack(claim: ClaimFacts): boolean {
+  const { serial } = latestInvoice(claim);
+  return claim.mails.some((mail) => mail.notice === WITHDRAWAL && mail.status === 'sent' && mail.serial >= serial);
+}
+
 /** The mail of a later invoice that failed, and so left the standing one in place. */
 export function failedResend(claim: ClaimFacts): ClaimMail | null {
   const latest = latestInvoice(claim);
   const first = firstMailOf(claim, latest);
   return latest !== standingInvoice(claim) && first?.status === 'failed' ? first : null;
+}
+
+/** Its invoice was refused or cancelled, and no earlier one stands. */
+export const neverLeft = ({ delivery, sentAt }: Claim): boolean => delivery === 'failed' && sentAt === null;
+
+/** Those who were refused the standing invoice, or one of its notices, while others took it. */
+export function missedRecipients(claim: ClaimFacts): RefusedAddress[] {
+  return noticesOf(claim, standingInvoice(claim)).flatMap((mail) => (mail.status === 'sent' ? mail.refused : []));
 }
 
 /** Where the standing invoice's latest mail went, or is to go. */
@@ -79,6 +94,11 @@ export function claimRecipients(claim: ClaimFacts): string[] {
   const last = noticesOf(claim, invoice).at(-1);
   if (!last) return invoice.to;
   return last.status === 'sent' ? acceptedBy(last) : last.to;
+}
+
+/** Whether the last that any of them heard of this claim was that it is withdrawn. */
+export function lastHeardWithdrawal({ mails }: ClaimFacts, to: readonly string[]): boolean {
+  return to.some((address) => mails.findLast((mail) => reachedBy(mail).includes(address))?.notice === WITHDRAWAL);
 }
 
 /** The addresses that our own mail about this claim is known to have reached, for the broker that it now bills. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema, idSchema, instantSchema, MAX_PAID_CENTS, MAX_RECIPIENTS, versionSchema } from './fields';
+import { emailSchema, idSchema, instantSchema, MAX_PAID_CENTS, MAX_RECIPIENTS, orNull, versionSchema } from './fields';
 
 /* What happened to a claim. Entries are never taken out, so two copies of a claim can always be merged. */
 
@@ -24,6 +24,8 @@ export const sentInvoiceSchema = z.object({
   isRecord: z.boolean(),
   /** "I sent it myself" was a mistake. */
   undone: z.boolean(),
+  /** The status that this sending ended, and that undoing it brings back. */
+  reopened: orNull(z.enum(['denied', 'withdrawn'])),
   amountCents: z.int(),
   billableMin: z.int(),
   /** This and `payee` are null where an earlier release did not keep them. */

@@ -24,7 +24,7 @@ function invoiceOf(claim: Summary, serial: number, issuedAt: string, known: Part
   return {
     ...{ serial, edition: serial, issuedAt, to: [claim.to], replaces: [], selfSent: false, undone: false },
     ...{ amountCents, billableMin, brokerId, brokerName, facilityName, loadNo },
-    ...{ isRecord: false, payee: null, fingerprint: '', source: null },
+    ...{ isRecord: false, reopened: null, payee: null, fingerprint: '', source: null },
     ...known,
   };
 }

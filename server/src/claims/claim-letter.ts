@@ -17,18 +17,18 @@ import {
 
 /** `amountCents` is what is still open, and the only amount that a mail names. */
 export interface Occasion extends Pick<DueMail, 'notice' | 'to' | 'amountCents'>, Pick<SentInvoice, 'replaces'> {
+  wasWithdrawn: boolean;
   timeZone: string;
 }
 
 /** The page says it where it holds for everyone. Otherwise the mail says for whom it holds. */
-function replacements({ replacesDate, isRecord }: Invoice, { replaces, timeZone }: Occasion): string {
+function replacements({ replacesDate, isRecord }: Invoice, { replaces, wasWithdrawn, timeZone }: Occasion): string {
   const earlier = isRecord ? 'my record' : 'our invoice';
   if (replacesDate) return ` It replaces ${earlier} of ${replacesDate}.`;
-  return replaces
-    .map(
-      ({ to, issuedAt }) => ` For ${joinAddresses(to)}, it replaces ${earlier} of ${formatDate(issuedAt, timeZone)}.`,
-    )
-    .join('');
+  const sentences = replaces.map(
+    ({ to, issuedAt }) => ` For ${joinAddresses(to)}, it replaces ${earlier} of ${formatDate(issuedAt, timeZone)}.`,
+  );
+  return sentences.join('') + (wasWithdrawn ? ' Please disregard the earlier withdrawal: this one stands.' : '');
 }
 
 /** A leased-on driver writes to their own carrier, and asks it for no payment. */
@@ -51,22 +51,23 @@ function wording(invoice: Invoice, occasion: Occasion): string[] {
   const { notice, amountCents } = occasion;
   const amount = formatMoney(amountCents);
   const isPartPaid = amountCents < invoice.amountCents;
+  const beforePayments = isPartPaid ? ' It shows the total before payments.' : '';
   if (notice === 1) {
     const basis = isAgreed ? 'as agreed' : `for ${formatMinutes(billableMin)} beyond free time`;
-    const demand = isPartPaid ? `. After what has been paid, ${amount} is open.` : `: ${amount} ${basis}.`;
+    const demand = isPartPaid ? `.${beforePayments} After them, ${amount} is open.` : `: ${amount} ${basis}.`;
     return [
       `Attached is our detention invoice for load ${loadNo}${demand}${replacements(invoice, occasion)}`,
       'The invoice shows the recorded times and how the amount is worked out. Please reply with a revised rate confirmation that includes it, or ask for anything else that you need.',
     ];
   }
   const ours = `our detention invoice of ${date} for load ${loadNo}`;
-  const demand = isPartPaid ? `thank you for your payment. Of ${ours}, ${amount} is` : `${ours}, ${amount}, is`;
+  const demand = isPartPaid ? `after what has been paid, ${amount} of ${ours} is` : `${ours}, ${amount}, is`;
   const request =
     notice === LAST_NOTICE
       ? 'This is our last notice. Please reply with a payment date, or with the reason if the claim is denied.'
       : 'Please reply with a payment date, or tell us what is missing.';
   return [
-    `${noticeName(notice)}: ${demand} still open. A copy is attached.`,
+    `${noticeName(notice)}: ${demand} still open. A copy is attached.${beforePayments}`,
     `${request} If you have already paid, please disregard this message.`,
   ];
 }

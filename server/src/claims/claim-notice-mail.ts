@@ -3,6 +3,7 @@ import {
   canUse,
   claimHold,
   HOUR_MS,
+  lastHeardWithdrawal,
   standingInvoice,
   stopTimeZone,
   type Claim,
@@ -53,6 +54,7 @@ export function claimNoticeMail(context: Context, topic: Extract<MailTopic, { ki
       const letter = claimLetter(sent.invoice, {
         ...due,
         replaces: standingInvoice(claim).replaces,
+        wasWithdrawn: lastHeardWithdrawal(claim, due.to),
         timeZone: stopTimeZone(detail),
       });
       return {

@@ -10,6 +10,7 @@ import {
   UNSEEN_WORK,
   workIn,
   windowEnd,
+  withoutSources,
   type Stop,
   type Work,
 } from '@detention/core';
@@ -71,13 +72,17 @@ export function registerStopRoutes(app: App, context: Context): void {
     const work = await workOnStop(write, id);
     if (seen && !work.every((record) => isSeen(record, seen))) throw new ApiError(409, UNSEEN_WORK);
     const [claim] = await tx
-      .select({ status: claims.status })
+      .select({ id: claims.id, status: claims.status, invoices: claims.invoices })
       .from(claims)
       .where(and(eq(claims.stopId, id), eq(claims.ownerId, user.id)));
     const problem = stopDeletionProblem(claim ?? null);
     if (problem) throw new ApiError(409, problem);
     const rated = await tx.select({ targetId: ratings.targetId }).from(ratings).where(eq(ratings.stopId, id));
     const stop = await deleteRow(write, 'stop', id, seen ?? workIn(work));
+    if (claim) {
+      const kept = { invoices: withoutSources(claim), revision: write.revision };
+      await tx.update(claims).set(kept).where(eq(claims.id, claim.id));
+    }
     if (!stop) return;
     await recountScores(tx, user.id, [stop.brokerId, stop.facilityId, ...rated.map(({ targetId }) => targetId)]);
     return stopFolder(user.id, id);

@@ -109,6 +109,7 @@ describe('a stop that is no longer billable', () => {
       'Detention',
     ]);
     expect(mail()[2].inReplyTo).toBe(mail()[1].messageId);
+    expect(mail().map(({ text }) => text!.includes('this one stands'))).toEqual([false, false, false, true]);
   });
 
   it('takes back an invoice that was already leaving when it was withdrawn', async () => {
@@ -211,6 +212,32 @@ describe('"I sent it myself"', () => {
       nextNoticeAt: toInstant(day(3)),
     });
   });
+
+  it.each([
+    ['denied', toInstant(DAY_0), 1],
+    ['withdrawn', null, 2],
+  ])('leaves a claim %s again when undone', async (status, billedAt, mails) => {
+    const { send, mark, mail } = await office.aSentCase();
+    okBody(await mark({ status }));
+    await office.runOn(1);
+    okBody(await send({ selfSentAt: toInstant(day(1)), corrected: true, status: 'open' }));
+    expect(okBody(await mark({ selfSentAt: null }))).toMatchObject({ status, billedAt });
+    await office.runOn(14);
+    expect(mail()).toHaveLength(mails);
+  });
+});
+
+it("keeps a deleted stop's totals in its claim, and none of its stamps", async () => {
+  const { driver, detail, stopId, mark, claim } = await office.aSentCase();
+  const stampId = detail.stamps[0].id;
+  const paid = okBody(await mark({ status: 'paid', paidCents: 15_025 }));
+  expect(JSON.stringify(paid)).toContain(stampId);
+  const { cursor } = okBody(await driver.get('/sync?since=0'));
+  okBody(await driver.delete(`/stops/${stopId}`));
+  expect(JSON.stringify(await claim())).not.toContain(stampId);
+  expect(okBody(await driver.get(`/sync?since=${cursor}`)).records.claim).toEqual([
+    { ...paid, invoices: [{ ...paid.invoices[0], source: null }] },
+  ]);
 });
 
 it("recovers the schedule when the server's clock jumps a year and back", async () => {

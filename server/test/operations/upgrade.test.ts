@@ -1,4 +1,4 @@
-import { recordListsSchema } from '@detention/core';
+import { recordListsSchema, summarized } from '@detention/core';
 import { chicago } from '@detention/core/testing';
 import { afterAll, expect, test } from 'vitest';
 import { pdfPages, startInbox } from '../mail/inbox';
@@ -39,10 +39,21 @@ test('the database of the first release opens with every record', () => {
   expect(user).toMatchObject({ company: 'Example Hauling LLC', plan: 'pro' });
 });
 
-test('its claims keep their totals', () => {
+test('its claims keep their history and totals', () => {
   expect(claimOf('OPEN')).toMatchObject({ status: 'open', amountCents: 22_500, noticesSent: 1 });
   expect(claimOf('PART-PAID')).toMatchObject({ status: 'paid', amountCents: 22_500, paidCents: 15_025 });
   expect(claimOf('SELF-SENT')).toMatchObject({ status: 'open', amountCents: 22_500, selfSent: true });
+  for (const row of RELEASED_SERVER.tables.claims) {
+    const instant = (column: string) => row[column] && new Date(row[column]).toISOString();
+    const released = {
+      ...{ history: row.history, to: row.to, noticesSent: row.notices_sent, paidCents: row.paid_cents },
+      ...{ sentAt: instant('sent_at'), billedAt: instant('billed_at'), closedAt: instant('closed_at') },
+      ...{ nextNoticeAt: instant('next_notice_at'), amountCents: row.amount_cents },
+    };
+    const claim = claimOf(row.load_no);
+    // The second is what the next write makes of it.
+    expect([claim, summarized(claim, server.clock.now())], row.load_no).toMatchObject([released, released]);
+  }
 });
 
 test('its proof links still open', async () => {
