@@ -1,4 +1,4 @@
-import type { Claim } from '@detention/core';
+import { isTakenBack, type Claim } from '@detention/core';
 import type { ReactElement } from 'react';
 import { useOpenSend } from '@/components/Invoice/useSending';
 import { useAppNavigation } from '@/components/routes';
@@ -31,12 +31,11 @@ export function ClaimActions({ claim, refusal, hasStop }: Props): ReactElement {
     );
   }
   const preview = (): void => navigation.navigate('InvoicePreview', { stopId }, { pop: true });
+  const mayReopen = (status === 'paid' || status === 'denied') && hasStop && !isTakenBack(claim);
   return (
     <Columns>
       {status === 'open' && <Button kind="secondary" label="Mark denied" onPress={deny} style={TALL} />}
-      {(status === 'paid' || status === 'denied') && hasStop && (
-        <Button kind="secondary" label="Reopen" onPress={reopen} />
-      )}
+      {mayReopen && <Button kind="secondary" label="Reopen" onPress={reopen} />}
       {status === 'withdrawn' && hasStop && <Button kind="secondary" label="Invoice again" onPress={preview} />}
       <Button
         kind={status === 'open' ? 'primary' : 'secondary'}

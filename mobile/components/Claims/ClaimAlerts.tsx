@@ -2,6 +2,7 @@ import {
   failedResend,
   joinAddresses,
   LAST_NOTICE,
+  missedRecipients,
   noticeName,
   noticesOf,
   standingInvoice,
@@ -74,7 +75,7 @@ function MailAlerts({ claim, standing }: Omit<Props, 'detail'>): ReactElement {
     onPress: () => openSend(claim.amountCents),
   });
   const notices = noticesOf(claim, standingInvoice(claim));
-  const refused = notices.flatMap((mail) => (mail.status === 'sent' ? mail.refused : []));
+  const refused = missedRecipients(claim);
   const resend = failedResend(claim);
   const nextName = noticeName(claim.sentAt ? (notices.at(-1)?.notice ?? noticesSent) : 1);
   const waiting = isReachable ? 'The broker does not have it yet.' : 'It goes to the broker when you have signal.';
@@ -94,7 +95,7 @@ function MailAlerts({ claim, standing }: Omit<Props, 'detail'>): ReactElement {
           action={send('Retry')}
         />
       )}
-      {delivery === 'sent' && !resend && refused.length > 0 && (
+      {delivery === 'sent' && !resend && !standing.hold && refused.length > 0 && (
         <Banner title="Not everyone got it" message={describeRefusals(refused)} action={send('Resend')} />
       )}
       {delivery === 'sent' && claim.undelivered && <Banner {...UNDELIVERED} action={send('Send again')} />}

@@ -1,4 +1,4 @@
-import { formatDate, latestInvoice, type Claim } from '@detention/core';
+import { formatDate, isTakenBack, latestInvoice, type Claim } from '@detention/core';
 import type { ReactElement } from 'react';
 import { useOpenSend } from '@/components/Invoice/useSending';
 import { useAppNavigation } from '@/components/routes';
@@ -62,7 +62,7 @@ export function ClaimLinks({ claim, hasStop }: { claim: Claim; hasStop: boolean 
         onPress={() => open('InvoicePreview')}
       />
       <Row icon="location-outline" title="Stop" subtitle={claim.facilityName} onPress={() => open('StopSummary')} />
-      {(status === 'open' || status === 'denied') && (
+      {(status === 'paid' ? isTakenBack(claim) : status !== 'withdrawn') && (
         <Row
           icon="arrow-undo-outline"
           tone="neutral"

@@ -3,6 +3,7 @@ import {
   formatMoney,
   hasInvoiceChanged,
   invoiceBlockers,
+  neverLeft,
   type Claim,
   type Hold,
   type StopDetail,
@@ -34,7 +35,9 @@ export function CorrectionOffer({ claim, detail, hold }: Props): ReactElement | 
   const openSend = useOpenSend(claim.stopId);
   const { withdraw } = useClaimDecisions(claim);
   const [blocker] = invoiceBlockers(detail);
-  const isCorrectable = claim.status === 'open' || (claim.status === 'denied' && !blocker);
+  // Retry sends the invoice as it now stands, and nobody has an earlier one to correct.
+  const isRetried = neverLeft(claim) && !hold;
+  const isCorrectable = claim.status === 'open' ? !isRetried : claim.status === 'denied' && !blocker;
   if (!isCorrectable || !hasInvoiceChanged(detail, user)) return null;
 
   const payCents = finalDetention(detail)?.payCents ?? 0;

@@ -50,8 +50,8 @@ export function SentCard({ claim }: { claim: Claim }): ReactElement | null {
           {invoice.selfSent && (
             <Row
               icon="person-outline"
-              title={joinWords('You sent the invoice', formatMoney(invoice.amountCents))}
-              subtitle={formatDate(invoice.issuedAt, timeZone)}
+              title="You sent the invoice"
+              subtitle={joinWords(formatMoney(invoice.amountCents), formatDate(invoice.issuedAt, timeZone))}
               onPress={opener(invoice)}
             />
           )}

@@ -1,20 +1,38 @@
-import { balanceCents, formatMoney, invoiceHolders, joinAddresses, mistakenTotal, type Claim } from '@detention/core';
+import {
+  balanceCents,
+  formatMoney,
+  invoiceHolders,
+  joinAddresses,
+  mistakenTotal,
+  paymentsOf,
+  type Claim,
+  type ClaimChange,
+} from '@detention/core';
 import { useAppNavigation } from '@/components/routes';
-import { confirm } from '@/components/ui/Dialog';
+import { ask, confirm, type Question } from '@/components/ui/Dialog';
 import { useAccount } from '@/stores/hooks';
 
 export type ClaimDecisions = Record<'markPaid' | 'deny' | 'reopen' | 'withdraw', () => Promise<void>>;
 
-function reopeningMessage(claim: Claim): string {
-  const mistaken = mistakenTotal(claim);
-  const isCovered = !mistaken && balanceCents(claim) === 0;
-  return [
-    mistaken && `The payment of ${formatMoney(mistaken.cents)} comes off your reports.`,
-    !mistaken && claim.paidCents && 'Its payments stay. Tap one to mend or remove it.',
-    !claim.selfSent && !isCovered && 'Any notices that are left will go out, and one that is overdue goes at once.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+/** A claim that is paid in full has nothing to chase, unless its last payment was a mistake. */
+function reopeningQuestion(claim: Claim): Question<Pick<ClaimChange, 'removePayment'>> {
+  const title = 'Reopen this claim?';
+  const notices = !claim.selfSent && 'Any notices that are left will go out, and one that is overdue goes at once.';
+  const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
+  const last = balanceCents(claim) === 0 ? (mistakenTotal(claim) ?? paymentsOf(claim).at(-1)) : undefined;
+  if (!last) {
+    const message = sentences(claim.paidCents !== null && 'Its payments stay.', notices);
+    return { title, message, choices: [{ value: {}, label: 'Yes, reopen it' }] };
+  }
+  const keep = { value: {}, label: 'Keep the payment', kind: 'secondary' } as const;
+  return {
+    title,
+    message: sentences(`If the ${formatMoney(last.cents)} never came, it comes off your reports.`, notices),
+    choices: [
+      { value: { removePayment: last.id }, label: 'Remove the payment' },
+      ...(mistakenTotal(claim) ? [] : [keep]),
+    ],
+  };
 }
 
 function withdrawalMessage(claim: Claim): string {
@@ -41,8 +59,8 @@ export function useClaimDecisions(claim: Claim): ClaimDecisions {
         await claims.change(claim.id, { status: 'denied' });
     },
     async reopen() {
-      if (await confirm({ title: 'Reopen this claim?', message: reopeningMessage(claim), label: 'Yes, reopen it' }))
-        await claims.change(claim.id, { status: 'open' });
+      const answer = await ask(reopeningQuestion(claim));
+      if (answer) await claims.change(claim.id, { ...answer, status: 'open' });
     },
     async withdraw() {
       const message = withdrawalMessage(claim);

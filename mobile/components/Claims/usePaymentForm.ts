@@ -1,6 +1,7 @@
 import {
   dollarsText,
   formatMoney,
+  isTakenBack,
   paidCentsSchema,
   parseDollars,
   receivedCents,
@@ -32,13 +33,14 @@ export interface PaymentForm {
 const AFTER_REMOVAL = {
   open: ' The claim opens again, and notices that are left go out.',
   denied: ' Its stop was deleted, so the claim closes as denied.',
+  withdrawn: ' The claim is withdrawn again.',
 };
 
 /** Adds a payment, or mends `mended`. */
 export function usePaymentForm(claim: Claim, mended: Payment | undefined): PaymentForm {
   const navigation = useAppNavigation();
   const { claims, device, serverClock } = useAccount();
-  const canChase = useStopDetail(claim.stopId) !== null && claim.status !== 'withdrawn';
+  const canChase = useStopDetail(claim.stopId) !== null && claim.status !== 'withdrawn' && !isTakenBack(claim);
   // One id for the form's life, so that saving twice makes one payment.
   const [id] = useState(() => mended?.id ?? device.newId());
   const timeZone = device.timeZone();
@@ -94,9 +96,15 @@ export function usePaymentForm(claim: Claim, mended: Payment | undefined): Payme
     navigation.goBack();
   });
 
+  function statusAfterRemoval(): keyof typeof AFTER_REMOVAL | undefined {
+    if (claim.status !== 'paid' || owedCents === 0) return undefined;
+    if (canChase) return 'open';
+    if (othersCents > 0) return undefined;
+    return isTakenBack(claim) ? 'withdrawn' : 'denied';
+  }
+
   async function remove(): Promise<void> {
-    const wasSettled = claim.status === 'paid' && owedCents > 0;
-    const status = wasSettled && canChase ? 'open' : wasSettled && othersCents === 0 ? 'denied' : undefined;
+    const status = statusAfterRemoval();
     const message = `It comes off your reports.${status ? AFTER_REMOVAL[status] : ''}`;
     if (!(await confirm({ title: 'Remove this payment?', message, label: 'Remove payment', kind: 'danger' }))) return;
     await claims.change(claim.id, { removePayment: id, status });

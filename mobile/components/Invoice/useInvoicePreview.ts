@@ -1,4 +1,4 @@
-import { hasInvoiceChanged, type Invoice, type StopDetail } from '@detention/core';
+import { hasInvoiceChanged, neverLeft, type Invoice, type StopDetail } from '@detention/core';
 import { useState } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import type { IconName } from '@/components/ui/Icon';
@@ -33,9 +33,9 @@ export function useInvoicePreview(detail: StopDetail): InvoicePreview {
   const invoice = invoices.build(detail, user);
   const { claim } = detail;
   const isWithdrawn = claim?.status === 'withdrawn';
-  const isOutdated = claim?.status !== 'paid' && !isWithdrawn && hasInvoiceChanged(detail, user);
-  const neverLeft = claim?.status === 'open' && claim.delivery === 'failed' && claim.sentAt === null;
-  const isUnbilled = !claim || neverLeft || isWithdrawn || isOutdated;
+  const hasFailed = claim?.status === 'open' && neverLeft(claim);
+  const isOutdated = claim?.status !== 'paid' && !isWithdrawn && !hasFailed && hasInvoiceChanged(detail, user);
+  const isUnbilled = !claim || hasFailed || isWithdrawn || isOutdated;
   const maySend = isUnbilled || (claim.selfSent && claim.status === 'open');
   const sendAction = {
     label: isOutdated ? 'Send corrected invoice' : `Send to ${invoice.isRecord ? 'my carrier' : 'broker'}`,

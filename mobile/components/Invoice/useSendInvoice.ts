@@ -5,6 +5,7 @@ import {
   hasInvoiceChanged,
   invoiceHolders,
   joinAddresses,
+  missedRecipients,
   noticeName,
   offeredRecipients,
   recipientsSchema,
@@ -15,6 +16,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
+import { describeRefusals } from '@/components/Claims/mail-words';
 import { usePaywall } from '@/components/Paywall/usePaywall';
 import { useAppNavigation } from '@/components/routes';
 import { ask } from '@/components/ui/Dialog';
@@ -48,7 +50,11 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
   const { stop, claim } = detail;
   const amountCents = finalDetention(detail)?.payCents ?? 0;
   const hasChanged = hasInvoiceChanged(detail, user);
-  const offered = offeredRecipients(detail, user);
+  const known = offeredRecipients(detail, user);
+  // With nothing else new to send, the addresses that were refused come back to be mended.
+  const isRepeat = claim && !hasChanged && !claim.failure && known === joinAddresses(claimRecipients(claim));
+  const missed = isRepeat ? missedRecipients(claim) : [];
+  const offered = joinAddresses([known, ...missed.map(({ address }) => address)]);
   const usual = usualRecipients({ detail, user });
 
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { to: offered } });
@@ -96,7 +102,7 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
         (claim.brokerId ?? stop.brokerId) === stop.brokerId,
       isRecord: user.leasedOn,
       sendsInvoice: notice === 1,
-      failure: claim?.failure ?? null,
+      failure: claim?.failure ?? (describeRefusals(missed) || null),
       isReachable,
       usual: usual && usual !== offered ? usual : null,
     },
