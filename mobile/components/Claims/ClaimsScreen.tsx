@@ -17,26 +17,24 @@ import type { ListedClaim } from '@/stores/claims/claim-list';
 import { useAccount, useLocalPages, useLocalQuery } from '@/stores/hooks';
 import { ClaimCard } from './ClaimCard';
 
-const FILTERS: Record<'All' | 'Open' | 'Paid' | 'Unpaid', ClaimStatus[]> = {
-  All: [],
-  Open: ['open'],
-  Paid: ['paid'],
-  Unpaid: ['denied', 'withdrawn'],
-};
-type Filter = keyof typeof FILTERS;
-const FILTER_CHIPS = (Object.keys(FILTERS) as Filter[]).map((value) => ({ value, label: value }));
+const FILTERS: { value: ClaimStatus | null; label: string }[] = [
+  { value: null, label: 'All' },
+  { value: 'open', label: 'Open' },
+  { value: 'paid', label: 'Paid' },
+  { value: 'denied', label: 'Denied' },
+];
 
 export function ClaimsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { claims, sync } = useAccount();
-  const [filter, setFilter] = useState<Filter>('All');
+  const [status, setStatus] = useState<ClaimStatus | null>(null);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
-  const pages = useLocalPages<ListedClaim>(`claims ${filter} ${query}`, (limit, after) =>
-    claims.list.page({ statuses: FILTERS[filter], query }, limit, after),
+  const pages = useLocalPages<ListedClaim>(`claims ${status} ${query}`, (limit, after) =>
+    claims.list.page({ status, query }, limit, after),
   );
   const items = pages.data?.pages.flat() ?? [];
-  const isNarrowed = filter !== 'All' || typed !== '' || query !== '';
+  const isNarrowed = status !== null || typed !== '' || query !== '';
 
   function emptyState(): ReactElement {
     if (pages.isPending) return <Skeleton />;
@@ -44,7 +42,6 @@ export function ClaimsScreen(): ReactElement {
       return <EmptyState icon="search-outline" title="No such claim" message="Try another word, or choose All." />;
     return (
       <WhenRestored>
-        {' '}
         <EmptyState
           icon="receipt-outline"
           title="No claims yet"
@@ -70,7 +67,6 @@ export function ClaimsScreen(): ReactElement {
     >
       <Tiles />
       <SyncBanner />
-      <ToInvoiceList />
       {(items.length > 0 || isNarrowed || pages.isPending) && (
         <Card>
           <TextField
@@ -80,9 +76,10 @@ export function ClaimsScreen(): ReactElement {
             onChangeText={setTyped}
             autoCorrect={false}
           />
-          <Chips label="Which claims" options={FILTER_CHIPS} value={filter} onChange={setFilter} />
+          <Chips label="Which claims" options={FILTERS} value={status} onChange={setStatus} />
         </Card>
       )}
+      {!isNarrowed && <ToInvoiceList />}
     </ListScreen>
   );
 }

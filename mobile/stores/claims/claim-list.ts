@@ -10,11 +10,12 @@ import {
   type StopDetail,
 } from '@detention/core';
 import type { Foundation } from '../account/foundation';
-import { readClaimIndex, type IndexedClaim } from './claim-index';
+import type { IndexedClaim } from './claim-index';
+import { createLiveIndex, sortKeyOf } from './live-index';
 
 export interface ClaimFilter {
-  /** Empty for all. */
-  statuses: readonly ClaimStatus[];
+  /** Null for all. */
+  status: ClaimStatus | null;
   query: string;
 }
 
@@ -37,11 +38,9 @@ export interface ClaimList {
 }
 
 export function createClaimList(foundation: Foundation): ClaimList {
-  const { device, records, onRecordsChange } = foundation;
-  let index: Promise<IndexedClaim[]> | null = null;
+  const { device, records } = foundation;
+  const indexed = createLiveIndex(foundation);
   const words = new WeakMap<IndexedClaim, string>();
-  onRecordsChange(() => void (index = null));
-  const indexed = (): Promise<IndexedClaim[]> => (index ??= readClaimIndex(foundation));
 
   function wordsOf(claim: IndexedClaim): string {
     const { brokerName, facilityName, loadNo, invoiceNo } = claim;
@@ -49,14 +48,14 @@ export function createClaimList(foundation: Foundation): ClaimList {
     return words.get(claim) ?? '';
   }
 
-  async function matching({ statuses, query }: ClaimFilter, limit: number, after?: Claim): Promise<Claim[]> {
+  async function matching({ status, query }: ClaimFilter, limit: number, after?: Claim): Promise<Claim[]> {
     // Drivers know a load by its last digits, so a number matches inside a word too.
     const wanted = queryWords(query).map((word) => (/^\d/.test(word) ? word : ` ${word}`));
-    if (statuses.length === 0 && wanted.length === 0) return records.page('claim', limit, after);
+    if (!status && wanted.length === 0) return records.page('claim', limit, after);
     const found = (await indexed()).filter(
       (claim) =>
-        (!after || claim.createdAt + claim.id < after.createdAt + after.id) &&
-        (statuses.length === 0 || statuses.includes(claim.status)) &&
+        (!after || sortKeyOf(claim) < sortKeyOf(after)) &&
+        (!status || claim.status === status) &&
         wanted.every((word) => wordsOf(claim).includes(word)),
     );
     const claims = await Promise.all(found.slice(0, limit).map(({ id }) => records.get('claim', id)));

@@ -58,6 +58,18 @@ describe('an invoice that is queued with no signal', () => {
     expect(phone.unsent).toMatchObject([{ failure: { code: 'amount_changed' } }]);
   });
 
+  it('never names a payee that was changed while it waited', async () => {
+    const { stopId, to, phone, claims, settle, mail, view } = await aDriver();
+    await phone.account.profile.save({ remitTo: 'First Factor' });
+    await settle();
+    loseSignal();
+    await claims.send(stopId, to);
+    await phone.account.profile.save({ remitTo: 'Second Factor' });
+    await settle();
+    expect(mail().map(({ text }) => text!.match(/\w+ Factor/g))).toEqual([['Second Factor']]);
+    expect(isClaimOutdated(...(await view()))).toBe(false);
+  });
+
   it.each([
     [{ status: 'paid', payment: aPayment(22_500) }, 22_500],
     [{ status: 'denied' }, null],
@@ -115,6 +127,22 @@ it('leaves no claim after "I sent it myself" is undone, on either phone', async 
   expect(await settle()).toMatchObject({ status: 'open', selfSent: true });
 });
 
+it('sends a correction though the other phone approved the claim while it waited', async () => {
+  const { stopId, to, claims, planning, newPhone, settle, mail } = await aDriver();
+  const id = await claims.send(stopId, to);
+  const other = await newPhone();
+  await settle();
+  loseSignal();
+  await planning.update(stopId, { rateCents: 10_000 });
+  await claims.send(stopId, to);
+  office.server.clock.advance(60_000);
+  await other.account.claims.change(id, { payBy: toInstant(day(30)) });
+  office.server.setFaults(null);
+  await other.sync();
+  expect(await settle()).toMatchObject({ amountCents: 30_000 });
+  expect(mail().map(amountsIn)).toEqual([['$225.00'], ['$300.00']]);
+});
+
 it('mails one advance notice for a double tap, and another a little later', async () => {
   const { stopId, to, claims, settle, mail } = await aDriver();
   await Promise.all([claims.sendAdvanceNotice(stopId, to), claims.sendAdvanceNotice(stopId, to)]);
@@ -140,11 +168,37 @@ it('finds claims by status and by words, a page at a time', async () => {
   }
   await settle();
   const loads = (page) => page.map(({ claim }) => claim.loadNo);
-  const filter = { statuses: [], query: 'joliet 002' };
+  const filter = { status: null, query: 'joliet 002' };
   const first = await claims.list.page(filter, 1);
   expect([loads(first), loads(await claims.list.page(filter, 5, first[0]))]).toEqual([['B-2002'], ['A-1002']]);
-  expect(loads(await claims.list.page({ statuses: ['open'], query: 'a-100' }, 5))).toEqual(['A-1002', 'A-1001']);
+  expect(loads(await claims.list.page({ status: 'open', query: 'a-100' }, 5))).toEqual(['A-1002', 'A-1001']);
   expect((await claims.list.totals()).waitingCents).toBe(45_000);
+});
+
+it('keeps its totals and its search in step with each change', async () => {
+  const { driver, stopId, to, claims, settle } = await aDriver();
+  const seen = async () => [
+    Object.values(await claims.list.totals()),
+    (await claims.list.page({ status: 'open', query: '' }, 5)).map(({ claim }) => claim.id),
+  ];
+  expect(await seen()).toEqual([[0, 0], []]);
+
+  const [{ stop }, id] = [await saveStop(driver), randomUUID()];
+  okBody(await driver.put(`/claims/${id}`, { stopId: stop.id, to, selfSentAt: toInstant(DAY_0) }));
+  office.server.clock.advance(1_000);
+  await claims.markSelfSent(stopId);
+  await settle();
+  expect(await seen()).toEqual([
+    [45_000, 0],
+    [stopId, id],
+  ]);
+  await claims.change(stopId, { payment: aPayment(1_000) });
+  expect(await seen()).toEqual([
+    [44_000, 1_000],
+    [stopId, id],
+  ]);
+  await claims.change(id, { selfSentAt: null });
+  expect(await seen()).toEqual([[21_500, 1_000], [stopId]]);
 });
 
 it('gives a restored server back its invoices, mails and payments, and mails nothing again', async () => {
