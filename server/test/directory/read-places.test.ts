@@ -60,6 +60,14 @@ describe('reading a list of facilities', () => {
     ]);
   });
 
+  it('reads a point whose numbers are text, and says when it has none', () => {
+    const list = geoJson({ name: CAFE.name, address: CAFE.address, city: 'Joliet', state: 'IL' });
+    expect(placesIn(list.replace('-88.0817,41.525', '"-88.0817","41.525"'))).toEqual([CAFE]);
+    expect(read(list.replace('-88.0817', 'null')).skipped).toMatchObject([
+      { reason: expect.stringContaining('lng ""') },
+    ]);
+  });
+
   it('skips a bad row with its number and the reason, and keeps the others', () => {
     const { places, skipped } = read(
       [

@@ -68,7 +68,7 @@ const featureCollectionSchema = z.object({
     z.object({
       properties: z.record(z.string(), z.unknown()).nullish(),
       geometry: z
-        .object({ type: z.literal('Point'), coordinates: z.array(z.number()) })
+        .object({ type: z.literal('Point'), coordinates: z.array(z.unknown()) })
         .nullable()
         .catch(null),
     }),
