@@ -59,7 +59,9 @@ function totalsTable(
 }
 
 export function weeklyReportHtml({ weeks, total }: WeeklyReport, carrier: Carrier, timeZone: string): string {
-  const table = totalsTable('Week', weeks, total, ({ firstDay, lastDay }) => formatDayRange(firstDay, lastDay));
+  const table = totalsTable('Week', [...weeks].reverse(), total, ({ firstDay, lastDay }) =>
+    formatDayRange(firstDay, lastDay),
+  );
   return reportPage('Weekly detention totals', total, carrier, timeZone, table);
 }
 

@@ -1,4 +1,4 @@
-import { floorTo, formatMoney, HOUR_MS, REPORT_BASIS } from '@detention/core';
+import { floorTo, formatMoney, HOUR_MS, REPORT_BASIS, weeklyReport } from '@detention/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/components/routes';
@@ -34,10 +34,11 @@ export function ReportsScreen(): ReactElement {
   // The app stays open for days, and "this week" has to move on.
   const hour = useClockValue((nowMs) => floorTo(nowMs, HOUR_MS));
   const { data: ledger } = useLocalQuery(['ledger', hour], reports.readLedger);
+  const thisWeek = ledger?.claims.length ? weeklyReport(ledger.claims, ledger.today, 1).total : null;
   return (
     <Screen
       title="Reports"
-      subtitle="Detention billed and paid"
+      subtitle={thisWeek ? `${formatMoney(thisWeek.billedCents)} billed this week` : 'Detention billed and paid'}
       back={false}
       actions={<ProfileButton />}
       onRefresh={sync.syncNow}

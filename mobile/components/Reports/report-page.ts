@@ -2,10 +2,12 @@ import {
   formatDayNumber,
   formatDayRange,
   formatMonth,
+  mondayOf,
   reportablePeriod,
   taxReport,
   weeklyReport,
   yearOfDay,
+  type DayNumber,
   type PeriodTotals,
 } from '@detention/core';
 import type { Ledger, Report } from '@/stores/claims/reports';
@@ -18,7 +20,7 @@ export interface ReportPage {
   report: Report;
   title: string;
   periods: PeriodTotals[];
-  /** In the table's order. Weeks go newest first, and a tax year as its forms do. */
+  /** In the table's order. Weeks go newest first, back to the first claim, and a tax year as its forms do. */
   rows: PeriodTotals[];
   periodHeading: string;
   nameOf(period: PeriodTotals): string;
@@ -30,16 +32,16 @@ export interface ReportPage {
 
 type Layout = Omit<ReportPage, 'hasEarlier' | 'hasLater'>;
 
-function weeksPage({ claims, today }: Ledger, step: number): Layout {
+function weeksPage({ claims, today }: Ledger, step: number, startDay: DayNumber): Layout {
   const report = weeklyReport(claims, today + step * WEEKS_SHOWN * 7, WEEKS_SHOWN);
   return {
     report,
     // Too long for one line with both years, and then it breaks after the dash.
     title: formatDayRange(report.total.firstDay, report.total.lastDay).replace(/(\d{4} –) /, '$1\n'),
     periods: report.weeks,
-    rows: [...report.weeks].reverse(),
+    rows: report.weeks.filter(({ lastDay }) => lastDay >= startDay).reverse(),
     periodHeading: 'Week of',
-    nameOf: ({ firstDay }) => formatDayNumber(firstDay),
+    nameOf: ({ firstDay }) => (firstDay === mondayOf(today) ? 'This week' : formatDayNumber(firstDay)),
     labelOf: ({ firstDay }) => formatDayNumber(firstDay).replace(' ', '\n'),
   };
 }
@@ -59,7 +61,7 @@ function yearPage({ claims, today }: Ledger, step: number): Layout {
 
 /** Step 0 holds today, and -1 is the page before. */
 export function reportPage(ledger: Ledger, kind: ReportKind, step: number): ReportPage {
-  const page = kind === 'weekly' ? weeksPage(ledger, step) : yearPage(ledger, step);
   const { firstDay, lastDay } = reportablePeriod(ledger.claims, ledger.today);
+  const page = kind === 'weekly' ? weeksPage(ledger, step, firstDay) : yearPage(ledger, step);
   return { ...page, hasEarlier: firstDay < page.report.total.firstDay, hasLater: lastDay > page.report.total.lastDay };
 }
