@@ -44,12 +44,12 @@ export function AlertsCard(): ReactElement {
         <Row
           icon="time-outline"
           title="Allow notifications"
-          subtitle="Get a reminder when a stop is still open after 12 hours. Always free."
+          subtitle="Get a reminder when a stop is still open after 12 hours, or waits to be invoiced. Always free."
           onPress={toggles.allowNotifications}
         />
       ) : (
         <Text variant="small" color="secondary">
-          You always get a reminder when a stop is still open after 12 hours.
+          You always get a reminder when a stop is still open after 12 hours, or waits to be invoiced.
           {device.notifier.onInApp && ' In a browser, alerts work only while this page is open.'}
         </Text>
       )}

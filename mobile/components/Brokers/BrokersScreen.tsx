@@ -25,6 +25,7 @@ export function BrokersScreen({ route, navigation }: ScreenProps<'Brokers'>): Re
   const [search, setSearch] = useState('');
   const [wantsHidden, setWantsHidden] = useState(false);
   const hasHidden = !pick && !!brokers?.some(({ hidden }) => hidden);
+  const hasSearch = !!brokers && brokers.length > FITS_WITHOUT_SEARCH;
   const showsHidden = wantsHidden && hasHidden;
   const matches = brokers?.filter(
     (broker) => broker.hidden === showsHidden && hasTypedWords(brokerWords(broker), search),
@@ -56,20 +57,21 @@ export function BrokersScreen({ route, navigation }: ScreenProps<'Brokers'>): Re
         )
       }
     >
-      {hasHidden && (
+      {(hasSearch || hasHidden) && (
         <Card>
-          <Chips label="Which brokers" options={SHOWN_OR_HIDDEN} value={showsHidden} onChange={setWantsHidden} />
-        </Card>
-      )}
-      {brokers && brokers.length > FITS_WITHOUT_SEARCH && (
-        <Card>
-          <TextField
-            label="Search brokers"
-            value={search}
-            onChangeText={setSearch}
-            inputMode="search"
-            autoCorrect={false}
-          />
+          {hasSearch && (
+            <TextField
+              label="Search brokers"
+              placeholder="Name, email or MC number"
+              value={search}
+              onChangeText={setSearch}
+              inputMode="search"
+              autoCorrect={false}
+            />
+          )}
+          {hasHidden && (
+            <Chips label="Which brokers" options={SHOWN_OR_HIDDEN} value={showsHidden} onChange={setWantsHidden} />
+          )}
         </Card>
       )}
     </ListScreen>

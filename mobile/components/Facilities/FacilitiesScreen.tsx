@@ -44,7 +44,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
     setWantsHidden(false);
   }
 
-  const add = (name?: string): void => navigation.navigate('FacilityForm', { pick, name });
+  const add = (): void => navigation.navigate('FacilityForm', { pick, name: query.q.trim() });
 
   function emptyState(): ReactElement {
     if (error) {
@@ -65,7 +65,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
         icon="business-outline"
         title="No facility matches"
         message="Check the spelling, or add it yourself."
-        action={{ label: 'Add this facility', onPress: () => add(query.q.trim()) }}
+        action={{ label: 'Add this facility', onPress: add }}
       />
     );
   }
@@ -82,7 +82,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
             label="Nearest first"
             onPress={async () => setHere(await directory.locate())}
           />
-          <HeaderButton icon="add" label="Add facility" onPress={() => add()} />
+          <HeaderButton icon="add" label="Add facility" onPress={add} />
         </>
       }
       items={found}
@@ -116,7 +116,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
           tone="neutral"
           icon="search-outline"
           title="No exact match"
-          action={{ label: 'Add it', onPress: () => add(query.q.trim()) }}
+          action={{ label: 'Add it', onPress: add }}
         />
       )}
       {view && !view.hasSharedList && !isReachable && (
