@@ -1,5 +1,5 @@
-import { aBroker, aFacility } from '@detention/core/testing';
-import { okBody } from '@detention/server/testing';
+import { aBroker, aDetail, aFacility } from '@detention/core/testing';
+import { okBody, saveStop } from '@detention/server/testing';
 import { expect, test } from './support';
 
 test("a broker's terms are typed once, filled in from then on, and billed", async ({ app, page, driver }) => {
@@ -77,6 +77,15 @@ test("a broker's terms are typed once, filled in from then on, and billed", asyn
   await app.sees('$40.00 / h, at most $200.00, a flat $250.00 layover from 480 min');
   await app.shot('filled-in');
   await app.tap('Save stop');
-  await app.sees('$40.00 / h + terms');
+  await app.sees("Broker's terms");
   await app.shot('log-with-terms');
+});
+
+test('Log Stop leads with the invoice that is due next', async ({ app, driver }) => {
+  await app.setTime('18:00');
+  for (const submitWithinHours of [2, 24, 48]) await saveStop(driver, aDetail(undefined, { submitWithinHours }));
+  await app.signIn(driver);
+  await app.sees('Send by Jan 6, 1:00 PM CST');
+  await app.tap('Show 2 more');
+  await expect(app.button(/^\$225\.00 to invoice/)).toHaveText([/Jan 6/, /Jan 7/, /Was due Jan 5/]);
 });

@@ -5,14 +5,18 @@ import { stopSubtitle } from '@/components/shared/stop-words';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { useClockValue } from '@/components/ui/useClockValue';
 import { useDeadline, useToInvoice } from './useToInvoice';
 
 /** "$175.00 to invoice", with its deadline, for each stop that waits. Nothing when none does. */
 export function ToInvoiceList({ shownAtFirst = 3 }: { shownAtFirst?: number }): ReactElement | null {
   const waiting = useToInvoice();
   const [showsAll, setShowsAll] = useState(false);
+  const inTime = useClockValue((nowMs) => waiting.filter(({ dueMs }) => dueMs >= nowMs).length);
   if (waiting.length === 0) return null;
-  const shown = showsAll ? waiting : waiting.slice(0, shownAtFirst);
+  // The next deadline leads, and those that have passed come last.
+  const byUrgency = [...waiting.slice(0, inTime).reverse(), ...waiting.slice(inTime)];
+  const shown = showsAll ? byUrgency : byUrgency.slice(0, shownAtFirst);
   return (
     <Card>
       {shown.map((item) => (
@@ -25,7 +29,7 @@ export function ToInvoiceList({ shownAtFirst = 3 }: { shownAtFirst?: number }): 
   );
 }
 
-export function ToInvoiceRow({ item }: { item: ToInvoice }): ReactElement {
+function ToInvoiceRow({ item }: { item: ToInvoice }): ReactElement {
   const navigation = useAppNavigation();
   const { isPast, words } = useDeadline(item);
   return (

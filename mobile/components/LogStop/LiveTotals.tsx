@@ -56,7 +56,7 @@ function FreeTimeBar({ detail, timeZone }: Props & { timeZone: string }): ReactE
   const styles = useStyles();
   const { freeMin, rateCents, agreedCents } = detail.stop;
   // The terms in full would push the next stamp out of view.
-  const rate = `${formatRate(rateCents)}${payPhrases(detail.stop).length > 0 ? ' + terms' : ''}`;
+  const rate = payPhrases(detail.stop).length > 0 ? "Broker's terms" : formatRate(rateCents);
   const waitMin = useClockValue((nowMs) => detentionSoFar(detail, nowMs)?.waitMin ?? 0);
   const detention = detentionSoFar(detail, 0);
   const usedMin = Math.min(waitMin, freeMin);

@@ -10,9 +10,9 @@ import type { PlanForm } from './usePlanForm';
 import { ZoneField } from './ZoneField';
 
 const KINDS = [
-  { value: 'time', label: 'I have one' },
+  { value: 'time', label: 'A time' },
   { value: 'window', label: 'A window' },
-  { value: 'none', label: 'None, first come' },
+  { value: 'none', label: 'None' },
 ] as const;
 
 interface Props {
@@ -33,7 +33,7 @@ export function AppointmentCard({ control, placing, timeZone }: Props): ReactEle
       <Chips label="Appointment kind" options={KINDS} value={kind.value} onChange={kind.onChange} />
       {kind.value === 'none' ? (
         <Text variant="small" color="secondary">
-          With no appointment, the clock starts at Arrived.
+          First come, first served: the clock starts at Arrived.
         </Text>
       ) : (
         <ZonedTimeField

@@ -85,11 +85,11 @@ function Summary({ detail }: { detail: StopDetail }): ReactElement {
         />
       )}
       <StopClaimCard detail={detail} />
-      <BillingDeadline detail={detail} />
       <StopWarnings detail={detail} />
       {stamps.length > 0 && (
         <>
           <PhotosCard detail={detail} />
+          <BillingDeadline detail={detail} />
           <StampsCard detail={detail} timeZone={timeZone} />
         </>
       )}
