@@ -89,3 +89,32 @@ test('Log Stop leads with the invoice that is due next', async ({ app, driver })
   await app.tap('Show 2 more');
   await expect(app.button(/^\$225\.00 to invoice/)).toHaveText([/Jan 6/, /Jan 7/, /Was due Jan 5/]);
 });
+
+test("a load's next stop keeps its terms and trailer, and another broker does not inherit the cap", async ({
+  app,
+  driver,
+}) => {
+  const first = aDetail({}, { capCents: 20_000, trailerNo: '53-881' });
+  await saveStop(driver, { ...first, broker: { ...first.broker, capCents: 20_000 } });
+  okBody(await driver.post('/brokers', aBroker({ name: 'Other Freight', email: 'ap@other.example' })));
+  await app.signIn(driver);
+  await app.tap('Next stop, same load');
+  await app.tap('Facility: Choose or add');
+  await app.field('Search facilities').fill('joliet cold');
+  await app.tap(/^Joliet Cold Storage/);
+  await app.field('Appointment time').fill('2027-01-05T16:00');
+  await app.tap('Save stop');
+
+  await app.tap(/^Stop Summary/);
+  await app.tap('Edit details');
+  await app.tap(/^Broker: Example Freight/);
+  await app.tap(/^Other Freight/);
+  await app.sees('Your usual terms are filled in');
+  await app.tap('Save stop');
+  await expect
+    .poll(async () => okBody(await driver.get('/sync')).records.stop)
+    .toMatchObject([
+      { capCents: 20_000, trailerNo: '53-881' },
+      { id: first.stop.id, capCents: null },
+    ]);
+});

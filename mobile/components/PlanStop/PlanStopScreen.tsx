@@ -86,14 +86,7 @@ function PlanForm(source: PlanSource): ReactElement {
           placeholder="Choose or add"
           onPress={chooseBroker}
         />
-        {brokerTerms.filled && (
-          <Banner
-            tone="green"
-            icon="checkmark-circle-outline"
-            title="Their terms are filled in"
-            message={brokerTerms.filled}
-          />
-        )}
+        {brokerTerms.filled && <Banner tone="green" icon="checkmark-circle-outline" {...brokerTerms.filled} />}
         {broker && <ScoreLine targetType="broker" targetId={broker.id} />}
       </Card>
       <AppointmentCard control={control} placing={facility || editing ? placing : undefined} timeZone={timeZone} />
