@@ -4,7 +4,7 @@ import {
   dollarsText,
   emailSchema,
   formatMoney,
-  freeMinText,
+  minutesText,
   parseDollars,
   readTypedTime,
   toInstant,
@@ -82,7 +82,7 @@ describe('free minutes', () => {
 
   test('reads back whatever a field starts with', () => {
     for (let minutes = 0; minutes <= 600; minutes++)
-      expect(typedFreeMinSchema.parse(freeMinText(minutes))).toBe(minutes);
+      expect(typedFreeMinSchema.parse(minutesText(minutes))).toBe(minutes);
   });
 });
 

@@ -1,8 +1,7 @@
 import type { StopDetail } from '../models';
 import { metersBetween, sitePin, type Position } from '../places/geo';
 import { stopTimeZone } from '../places/time-zone';
-import { stampsInOrder } from '../stamps/removal';
-import { isActive, isOnSite, STAMP_LABELS, stopState } from '../stamps/standing';
+import { isActive, isOnSite, STAMP_LABELS, stampsInOrder, stopState } from '../stamps/standing';
 import { formatTime } from '../text/format';
 import { alertId, type Alert } from './ids';
 

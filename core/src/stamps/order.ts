@@ -1,6 +1,6 @@
 import type { Problem, Stamp, StampKind } from '../models';
 import { floorTo, MINUTE_MS, SECOND_MS, toInstant } from '../time/units';
-import { STAMP_LABELS, standingStamps } from './standing';
+import { STAMP_LABELS, stampsInOrder } from './standing';
 
 const KINDS_BEFORE: Record<StampKind, readonly StampKind[]> = {
   arrived: [],
@@ -12,7 +12,7 @@ const KINDS_BEFORE: Record<StampKind, readonly StampKind[]> = {
 
 /** The stamps between which this kind must lie. */
 export function neighboursOf(kind: StampKind, stamps: readonly Stamp[]): { before?: Stamp; after?: Stamp } {
-  const inTimeOrder = Object.values(standingStamps(stamps)).sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  const inTimeOrder = stampsInOrder(stamps);
   return {
     before: inTimeOrder.filter((stamp) => KINDS_BEFORE[kind].includes(stamp.kind)).pop(),
     after: inTimeOrder.find((stamp) => KINDS_BEFORE[stamp.kind].includes(kind)),

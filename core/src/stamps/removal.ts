@@ -1,15 +1,7 @@
-import { stampKindSchema, type Stamp } from '../models';
+import type { Stamp } from '../models';
 import { revise } from '../sync/versions';
 import { toInstant } from '../time/units';
-import { standingStamps } from './standing';
-
-/** The stamps that count, earliest first. */
-export function stampsInOrder(stamps: readonly Stamp[]): Stamp[] {
-  const standing = standingStamps(stamps);
-  return stampKindSchema.options
-    .flatMap((kind) => standing[kind] ?? [])
-    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
-}
+import { stampsInOrder } from './standing';
 
 /** Stamps go latest first, so that those that are left stay in order. Check-in is apart from the others. */
 export function canRemove(stamp: Stamp, stamps: readonly Stamp[]): boolean {

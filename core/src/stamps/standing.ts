@@ -1,4 +1,4 @@
-import type { Stamp, StampKind, Stop, StopDetail, StopState } from '../models';
+import { stampKindSchema, type Stamp, type StampKind, type Stop, type StopDetail, type StopState } from '../models';
 
 /** The four buttons, in order. Check-in is apart from them. */
 export const TAP_KINDS = ['arrived', 'dockIn', 'completed', 'departed'] as const;
@@ -26,6 +26,14 @@ export function standingStamps(stamps: readonly Stamp[]): StandingStamps {
     if (!stamp.setAside && (!rival || chosenAt(stamp) > chosenAt(rival))) standing[stamp.kind] = stamp;
   }
   return standing;
+}
+
+/** The stamps that count, earliest first. */
+export function stampsInOrder(stamps: readonly Stamp[]): Stamp[] {
+  const standing = standingStamps(stamps);
+  return stampKindSchema.options
+    .flatMap((kind) => standing[kind] ?? [])
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 }
 
 export function stopState(stop: Pick<Stop, 'state' | 'cancelledWith'>, stamps: readonly Stamp[]): StopState {

@@ -2,8 +2,7 @@ import type { Stamp, StampKind } from '../models';
 import { formatDate } from '../text/format';
 import { HOUR_MS, toInstant } from '../time/units';
 import { neighboursOf } from './order';
-import { stampsInOrder } from './removal';
-import { standingStamps } from './standing';
+import { stampsInOrder, standingStamps } from './standing';
 
 /** A longer stay is more often a wrong day than a real wait. */
 export const LONG_STAY_MS = 12 * HOUR_MS;

@@ -33,14 +33,15 @@ export function parseMinutes(text: string): number | null {
 }
 
 /** The number in a text such as "2", which could mean hours or minutes. Null for any other. */
-export function hoursOrMinutes(text: string): number | null {
+export function hoursOrMinutes(text: string, mostHours = MOST_HOURS): number | null {
   const count = /^\s*\d{1,2}\s*$/.test(text) ? Number(text) : 0;
-  return count > 0 && count <= MOST_HOURS ? count : null;
+  return count > 0 && count <= mostHours ? count : null;
 }
 
-/** What a free time field starts out holding: "120", or "10 min" where the number alone could be hours. */
-export function freeMinText(minutes: number): string {
-  return hoursOrMinutes(String(minutes)) ? `${minutes} min` : String(minutes);
+/** What a field of minutes starts out holding: "120", or "10 min" where the number alone could be hours. */
+export function minutesText(minutes: number | null, mostHours = MOST_HOURS): string {
+  const text = String(minutes ?? '');
+  return hoursOrMinutes(text, mostHours) ? `${text} min` : text;
 }
 
 type TypedNumber = z.ZodType<number, string>;

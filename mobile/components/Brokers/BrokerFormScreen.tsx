@@ -1,7 +1,7 @@
 import {
   blankAsNull,
   brokerSchema,
-  freeMinText,
+  minutesText,
   invoiceContacts,
   invoiceRecipients,
   isSameBroker,
@@ -66,7 +66,7 @@ function BrokerForm({ broker, pick }: { broker: Broker | null; pick?: boolean })
       email: broker ? invoiceRecipients(broker) : '',
       noticeEmail: broker?.noticeEmail ?? '',
       mcNumber: broker?.mcNumber ?? '',
-      freeMin: typeof broker?.freeMin === 'number' ? freeMinText(broker.freeMin) : '',
+      freeMin: minutesText(broker?.freeMin ?? null),
       rateCents: amountText(broker?.rateCents ?? null),
       ...moreTermsText(broker ?? moreTermsSchema.parse({})),
     },

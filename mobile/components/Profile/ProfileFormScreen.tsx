@@ -1,7 +1,7 @@
 import {
   blankAsNull,
   dollarsText,
-  freeMinText,
+  minutesText,
   profileSchema,
   typedFreeMinSchema,
   typedRateSchema,
@@ -57,7 +57,7 @@ export function ProfileFormScreen({ route, navigation }: ScreenProps<'ProfileSet
       carrierEmail: user.carrierEmail ?? '',
       leasedOn: user.leasedOn,
       replyEmail: user.replyEmail,
-      defaultFreeMin: freeMinText(user.defaultFreeMin),
+      defaultFreeMin: minutesText(user.defaultFreeMin),
       defaultRateCents: isSetup ? '' : dollarsText(user.defaultRateCents),
     },
   });

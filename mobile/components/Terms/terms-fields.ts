@@ -3,9 +3,10 @@ import {
   amountCentsSchema,
   blankAsNull,
   dollarsText,
-  freeMinText,
+  hoursOrMinutes,
   layoverAfterMinSchema,
   layoverProblem,
+  minutesText,
   moreTermsSchema,
   noticeLeadMinSchema,
   parseMinutes,
@@ -31,21 +32,14 @@ export function blankOr(schema: Typed<number>): Typed<number | null> {
   return blankAsNull(z.string().trim()).pipe(schema.nullable());
 }
 
-const mayBeHours = (text: string, mostHours: number): boolean => /^0*[1-9]\d*$/.test(text) && Number(text) <= mostHours;
-
 function typedMinutes(range: z.ZodInt, mostHours = 0): Typed<number> {
   return z
     .string()
-    .refine((text) => !mayBeHours(text, mostHours), {
+    .refine((text) => hoursOrMinutes(text, mostHours) === null, {
       error: ({ input }) => `If that is hours, enter ${Number(input) * 60}. If not, "${String(input)} min".`,
     })
     .transform((text) => parseMinutes(text) ?? NaN)
     .pipe(range);
-}
-
-function minutesText(minutes: number | null, mostHours: number): string {
-  const text = String(minutes ?? '');
-  return mayBeHours(text, mostHours) ? `${text} min` : text;
 }
 
 export const amountText = (cents: number | null): string => (cents === null ? '' : dollarsText(cents));
@@ -90,7 +84,7 @@ export function moreTermsText(terms: MoreTerms): MoreTermsText {
 }
 
 export function termsText(terms: Terms): z.input<typeof termsFields> {
-  return { ...moreTermsText(terms), freeMin: freeMinText(terms.freeMin), rateCents: dollarsText(terms.rateCents) };
+  return { ...moreTermsText(terms), freeMin: minutesText(terms.freeMin), rateCents: dollarsText(terms.rateCents) };
 }
 
 export function stopTermsText(terms: Terms, agreement?: Agreement): StopTermsText {

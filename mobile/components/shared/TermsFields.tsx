@@ -2,7 +2,7 @@ import {
   formatPlural,
   formatRate,
   formatSpan,
-  freeMinText,
+  minutesText,
   hoursOrMinutes,
   MINUTE_MS,
   typedFreeMinSchema,
@@ -55,8 +55,8 @@ export function TermsFields<Values extends FieldValues, Output>({
         <Chips
           label="Hours or minutes"
           options={[
-            { value: freeMinText(count * 60), label: formatPlural(count, 'hour') },
-            { value: freeMinText(count), label: formatPlural(count, 'minute') },
+            { value: minutesText(count * 60), label: formatPlural(count, 'hour') },
+            { value: minutesText(count), label: formatPlural(count, 'minute') },
           ]}
           value=""
           onChange={free.onChange}
