@@ -1,2 +1,1 @@
 export * from './scores';
-export * from './tally';

@@ -1,15 +1,12 @@
 import {
-  addTotals,
   canUse,
   queryWords,
   scoreFigures,
   scoresPageSchema,
   scoresQuerySchema,
-  tallyShares,
   type Score,
   type ScoresPage,
   type ScoresQuery,
-  type ScoreTotals,
   type TargetType,
 } from '@detention/core';
 import { and, eq, inArray, isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
@@ -20,6 +17,8 @@ import type { Db } from '../db/types';
 import { notFound } from '../http/errors';
 import type { App } from '../http/types';
 import { requireFeature } from '../rows/require-feature';
+import type { Share } from './shares';
+import { withOwnShares } from './tally';
 import { loadTargets, targetWords, type Target } from './targets';
 
 const PAGE_SIZE = 50;
@@ -59,13 +58,13 @@ async function place<Item extends Target>(db: Db, targets: Item[]): Promise<(Ite
 }
 
 /** What the driver adds to each pool in their own eyes only, until they confirm their address. */
-async function privateTotals(db: Db, ownerId: string): Promise<(poolId: string) => ScoreTotals> {
+async function privateShares(db: Db, ownerId: string): Promise<(poolId: string) => Share[]> {
   const shares = await db
     .select()
     .from(scoreShares)
     .where(and(eq(scoreShares.ownerId, ownerId), eq(scoreShares.isPublic, false)));
   const placed = await place(db, shares);
-  return (poolId) => tallyShares(placed.filter((share) => share.poolId === poolId));
+  return (poolId) => placed.filter((share) => share.poolId === poolId);
 }
 
 /** Under the names that the driver knows them by. */
@@ -81,11 +80,14 @@ async function scoresOf(
     .filter(({ words }) => needles.every((needle) => words.includes(needle)))
     .sort((a, b) => (a.words + a.targetId < b.words + b.targetId ? -1 : 1));
   const page = await place(db, matches.slice(offset, offset + PAGE_SIZE));
-  const privateTo = await privateTotals(db, ownerId);
+  const privateTo = await privateShares(db, ownerId);
   const poolIds = page.map(({ poolId }) => poolId);
   const pools = await db.select().from(scorePools).where(inArray(scorePools.id, poolIds));
   const scores = page.map(({ targetType, targetId, name, detail, poolId }): Score => {
-    const totals = addTotals([...pools.filter(({ id }) => id === poolId), privateTo(poolId)]);
+    const totals = withOwnShares(
+      pools.find(({ id }) => id === poolId),
+      privateTo(poolId),
+    );
     return { targetType, targetId, name, detail, ...scoreFigures(totals) };
   });
   return { scores, more: matches.length > offset + PAGE_SIZE };
@@ -108,13 +110,13 @@ async function publishedScores(
     .offset(offset)
     .limit(PAGE_SIZE + 1);
   const ownIds = new Map((await place(db, own)).map(({ poolId, targetId }) => [poolId, targetId]));
-  const privateTo = await privateTotals(db, ownerId);
+  const privateTo = await privateShares(db, ownerId);
   const scores = pools.slice(0, PAGE_SIZE).map((pool): Score => ({
     targetType: pool.targetType,
     targetId: ownIds.get(pool.id) ?? pool.publicTargetId ?? pool.opaqueId,
     name: pool.name ?? '',
     detail: pool.detail,
-    ...scoreFigures(addTotals([pool, privateTo(pool.id)])),
+    ...scoreFigures(withOwnShares(pool, privateTo(pool.id))),
   }));
   return { scores, more: pools.length > PAGE_SIZE };
 }
