@@ -52,7 +52,9 @@ export function formatElapsed(durationMs: number): string {
 export function formatSpan(durationMs: number): string {
   const minutes = Math.floor(Math.abs(durationMs) / MINUTE_MS);
   if (minutes < 60) return `${minutes} min`;
-  return `${formatCount(Math.floor(minutes / 60))} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
+  const hours = Math.floor(minutes / 60);
+  if (hours < 72) return `${hours} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
+  return `${formatCount(Math.floor(hours / 24))} days${hours % 24 ? ` ${hours % 24} h` : ''}`;
 }
 
 export function formatDistance(meters: number): string {

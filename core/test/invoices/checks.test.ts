@@ -54,6 +54,7 @@ test.each([
 test('a passed deadline counts, unless the invoice went in time', () => {
   const twoDaysOn = chicago('14:00', '2027-01-07');
   expect(titles(signed(), undefined, twoDaysOn)).toEqual(['25 h past the deadline']);
+  expect(titles(signed(), undefined, chicago('15:30', '2027-01-16'))).toEqual(['10 days 2 h past the deadline']);
   expect(titles(signed({ submitWithinHours: 48 }), undefined, twoDaysOn)).toEqual(['1 h past the deadline']);
   expect(titles({ ...signed(), claim: { billedAt: chicago('15:00') } }, undefined, twoDaysOn)).toEqual([]);
 });
