@@ -15,7 +15,7 @@ import {
 } from '../documents/paper';
 import { googleMapsUrl } from '../places/geo';
 import { formatMoney, formatPlural } from '../text/format';
-import { invoiceReference, type Invoice, type InvoiceProof } from './invoice';
+import { invoiceMarks, invoiceReference, type Invoice, type InvoiceProof } from './invoice';
 import { siteDiagram } from './site-diagram';
 import { SITE_FRAME } from './site-layout';
 import { invoiceWording, type InvoiceWording } from './wording';
@@ -99,7 +99,7 @@ function stampTable({ stamps }: Invoice): Content {
 }
 
 function stopMap({ pin, stamps }: Invoice, { pinNote }: InvoiceWording, snapshot: InvoiceImages['map']): Content {
-  const marks = stamps.flatMap(({ position }, index) => (position ? [{ label: String(index + 1), position }] : []));
+  const marks = invoiceMarks({ stamps });
   const center = pin ?? marks[0]?.position;
   const drawing = snapshot
     ? picture(snapshot, 'Map of the stop', SITE_FRAME.width, SITE_FRAME.height)

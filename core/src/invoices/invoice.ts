@@ -20,6 +20,7 @@ import { formatAppointment } from '../time/appointment';
 import { attachmentLabel, proofUrl } from './attachments';
 import { invoiceBlockers, invoiceNumber } from './checks';
 import { printedAdvanceNotice } from './printed-notice';
+import type { SiteMark } from './site-layout';
 
 export interface InvoiceStamp {
   label: string;
@@ -105,6 +106,11 @@ export function invoiceReference({
 export function invoiceFileName({ number, loadNo }: Pick<Invoice, 'number' | 'loadNo'>): string {
   const load = loadNo.match(/[A-Za-z0-9]+/g) ?? [];
   return `${['Detention', number, ...(load.length > 0 ? ['load', ...load] : [])].join('-')}.pdf`;
+}
+
+/** The stamps that have a position, under their numbers in the table. */
+export function invoiceMarks({ stamps }: Pick<Invoice, 'stamps'>): SiteMark[] {
+  return stamps.flatMap(({ position }, index) => (position ? [{ label: String(index + 1), position }] : []));
 }
 
 const linesOf = (text: string | null): string[] | undefined => text?.match(/\S[^\r\n]*/g) ?? undefined;

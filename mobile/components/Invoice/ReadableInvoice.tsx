@@ -1,4 +1,11 @@
-import { formatMoney, invoiceReference, invoiceWording, type Invoice, type InvoiceStamp } from '@detention/core';
+import {
+  formatMoney,
+  invoiceMarks,
+  invoiceReference,
+  invoiceWording,
+  type Invoice,
+  type InvoiceStamp,
+} from '@detention/core';
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { SiteDiagram } from '@/components/StopSummary/SiteDiagram';
@@ -11,7 +18,7 @@ export function ReadableInvoice({ invoice }: { invoice: Invoice }): ReactElement
   const { stamps, math, pin, proofs } = invoice;
   const wording = invoiceWording(invoice);
   const amount = formatMoney(invoice.amountCents);
-  const marks = stamps.flatMap(({ position }, index) => (position ? [{ label: String(index + 1), position }] : []));
+  const marks = invoiceMarks(invoice);
   return (
     <View testID="Invoice preview" style={styles.cards}>
       <Card title={wording.title} style={styles.lines}>
