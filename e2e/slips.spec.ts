@@ -38,6 +38,7 @@ test('a pasted pin, both zone crossings, and a Departed that is removed and type
   await app.shot('crossing-arrived');
   await app.tap('7:57 AM, when you got here');
   await expect(app.testId('stamp-arrived')).toContainText(/7:57 AM.*0 ft from the pin/);
+  await page.waitForFunction(() => localStorage.getItem('zone-watch')?.includes('"hasArrived":true'));
   await driveTo('outside', '10:30');
   await app.setTime('10:40');
   await app.tap(/^Log Departed\?/);
@@ -136,4 +137,16 @@ test('planning a pinless Texas dock asks for its zone, and takes a window and "2
   await app.tap('Save stop');
   await app.sees('Jan 5, 2027, 8:00 AM to 2:00 PM CST');
   await expect(app.button('Next stop, same load')).toBeAttached();
+});
+
+test('Arrived at the dock of another planned stop offers that one', async ({ app, driver }) => {
+  const nextDoor = { ...JOLIET, lat: JOLIET.lat + 0.03 };
+  await saveStop(driver, plannedAt({}));
+  await saveStop(driver, plannedAt({ name: 'Next Door', ...nextDoor }, { appointmentAt: chicago('12:00') }));
+  await app.moveTo(nextDoor);
+  await app.signIn(driver);
+  await app.tap('Arrived');
+  await app.tap("I'm at Next Door");
+  await expect(app.page.getByRole('heading', { name: 'Next Door' })).toBeVisible();
+  await expect(app.testId('stamp-arrived')).toContainText(/7:00 AM.*0 ft from the pin/);
 });

@@ -70,6 +70,14 @@ test('an early Departed is removed with no signal and tapped again, and the invo
   ]);
 });
 
+test("a removed Departed puts the stop back on the other phone's Log Stop", async () => {
+  const { phone, stopId, addPhone } = await departedEarly();
+  const other = await addPhone();
+  await phone.account.corrections.remove(stopId, 'departed');
+  for (const each of [phone, other]) await each.sync();
+  expect(other.account.stops.store.getState().currentId).toBe(stopId);
+});
+
 test('removing an Arrived that was tapped at a truck stop takes back the pin that it set, and no older one', async () => {
   const { phone, driver, addFacility, plan, stampAt, moveTo, question } = await startDriving(server);
   const { corrections, directory } = phone.account;
