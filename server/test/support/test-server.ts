@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { finished } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, toInstant, type Clock } from '@detention/core';
 import { eq } from 'drizzle-orm';
@@ -78,10 +79,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
   if (options.preload !== false) await preloadDirectory(context);
   const app = await buildApp(context);
   const running = new Set<unknown>();
-  app.addHook('onRequest', async (request) => void running.add(request));
+  app.addHook('onRequest', async (request, reply) => {
+    running.add(request);
+    // A request that was cut off may never be answered, but its handler can still be at work.
+    finished(reply.raw, () => void sleep(250).then(() => running.delete(request)));
+  });
   app.addHook('onSend', async (request) => void running.delete(request));
-  // A request that was cut off may never be answered, but its handler can still be at work.
-  app.addHook('onRequestAbort', async (request) => void sleep(250).then(() => running.delete(request)));
   await app.ready();
 
   let faults: FaultPicker | null = null;
