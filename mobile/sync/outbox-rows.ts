@@ -1,6 +1,7 @@
 import type { AdvanceNoticeWrite, ClaimRestore, ClaimWrite, Problem } from '@detention/core';
 import type { SqlConnection } from '@/device/ports';
 import { readRow, ROW_COLUMNS, rowValues, type Typed } from './rows';
+import { readSetting, writeSetting } from './settings';
 
 /** `record` is what screens show until the server answers, and is also what is sent unless there is a `request`. */
 export type Write = Typed & {
@@ -25,8 +26,9 @@ export type OutboxEntry = Write & {
   delay?: Problem;
 };
 
-/** Leaves room for more entries than a phone can hold. */
-const FIRST_RESEND_SEQ = -(2 ** 30);
+/** The places of one recheck's resends: more than a phone can hold. */
+const RESEND_ROOM = 2 ** 24;
+const RESENDS_FROM_KEY = 'resendsFrom';
 
 interface OutboxRow {
   seq: number;
@@ -88,9 +90,19 @@ export async function insertEntries(
   });
 }
 
-export async function nextResendSeq(sql: SqlConnection): Promise<number> {
-  const [row] = await sql.all<{ seq: number | null }>('SELECT max(seq) AS seq FROM outbox WHERE seq < 0', []);
-  return (row?.seq ?? FIRST_RESEND_SEQ) + 1;
+/** A second restore can lose a stop whose stamps still wait from the first, so its resends go before those too. */
+export async function makeRoomForResends(sql: SqlConnection, owner: string): Promise<void> {
+  const [row] = await sql.all<{ seq: number | null }>('SELECT min(seq) AS seq FROM outbox WHERE seq < 0', []);
+  await writeSetting(sql, owner, RESENDS_FROM_KEY, (Math.floor((row?.seq ?? 0) / RESEND_ROOM) - 1) * RESEND_ROOM);
+}
+
+export async function nextResendSeq(sql: SqlConnection, owner: string): Promise<number> {
+  const from = (await readSetting<number>(sql, owner, RESENDS_FROM_KEY)) ?? -RESEND_ROOM;
+  const [row] = await sql.all<{ seq: number | null }>('SELECT max(seq) AS seq FROM outbox WHERE seq >= ? AND seq < ?', [
+    from,
+    from + RESEND_ROOM,
+  ]);
+  return (row?.seq ?? from) + 1;
 }
 
 export async function deleteEntries(sql: SqlConnection, entries: readonly OutboxEntry[]): Promise<number> {

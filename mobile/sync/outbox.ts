@@ -119,7 +119,7 @@ export async function openOutbox({ database, owner, onChange }: OutboxOptions): 
     async resend(writes) {
       if (writes.length === 0) return;
       const added = await database.exclusively(async (sql) => {
-        const first = await nextResendSeq(sql);
+        const first = await nextResendSeq(sql, owner);
         return insertEntries(sql, owner, writes, (_, index) => first + index);
       });
       swap([], added);

@@ -12,6 +12,7 @@ import type { SqlConnection } from '@/device/ports';
 import { DOUBT } from './confirmed';
 import type { Database } from './database';
 import type { Outbox, OutboxEntry, Write } from './outbox';
+import { makeRoomForResends } from './outbox-rows';
 import { PROGRESS_KEY, type Progress } from './progress';
 import { familyOf, readRow, readRows, type Row, type Typed } from './rows';
 import { writeSetting } from './settings';
@@ -49,6 +50,7 @@ export async function startRecheck({ database, owner, outbox }: Copy): Promise<P
   await database.transaction(async (sql) => {
     await sql.run("UPDATE records SET doubt = ? WHERE owner = ? AND type != 'user'", [DOUBT.recheck, owner]);
     await sql.run('UPDATE tombstones SET doubt = NULL WHERE owner = ? AND doubt IS NOT NULL', [owner]);
+    await makeRoomForResends(sql, owner);
     await writeSetting(sql, owner, PROGRESS_KEY, progress);
   });
   return progress;

@@ -11,6 +11,18 @@ export interface Settings {
   set(key: string, value: unknown): Promise<void>;
 }
 
+export async function readSetting<Value>(
+  sql: Pick<SqlConnection, 'all'>,
+  owner: string,
+  key: string,
+): Promise<Value | null> {
+  const [row] = await sql.all<{ value: string }>('SELECT value FROM settings WHERE owner = ? AND key = ?', [
+    owner,
+    key,
+  ]);
+  return row ? JSON.parse(row.value) : null;
+}
+
 export function writeSetting(sql: SqlConnection, owner: string, key: string, value: unknown): Promise<void> {
   return value === null
     ? sql.run('DELETE FROM settings WHERE owner = ? AND key = ?', [owner, key])
@@ -19,13 +31,7 @@ export function writeSetting(sql: SqlConnection, owner: string, key: string, val
 
 export function createSettings(database: Database, owner: string): Settings {
   return {
-    async get(key) {
-      const [row] = await database.all<{ value: string }>('SELECT value FROM settings WHERE owner = ? AND key = ?', [
-        owner,
-        key,
-      ]);
-      return row ? JSON.parse(row.value) : null;
-    },
+    get: (key) => readSetting(database, owner, key),
     set: (key, value) => database.exclusively((sql) => writeSetting(sql, owner, key, value)),
   };
 }

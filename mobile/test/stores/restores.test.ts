@@ -66,6 +66,25 @@ describe('a server that was restored from a backup', () => {
     expect((await serverCopy(driver)).stamp).toMatchObject([{ kind: 'arrived' }]);
   });
 
+  test('again, while stamps from the first time still wait, gets their stop first', async () => {
+    const { driver, a } = await setUp();
+    const backup = await server.backUp();
+    await a.stamp(await plan(a, 'NEW'), 'arrived');
+    await a.sync();
+    server.setFaults(({ path }) => path === '/stamps' && { refuse: 500 });
+    for (const time of [1, 2]) {
+      await server.restore(backup);
+      await a.sync();
+      expect(
+        a.unsent.map(({ type }) => type),
+        `restore ${time}`,
+      ).toEqual(['stamp']);
+    }
+    goOnline();
+    await a.sync();
+    expect([a.unsent, (await serverCopy(driver)).stamp.length]).toEqual([[], 5]);
+  });
+
   test('is told again of a deletion', async () => {
     const { driver, a, stopId } = await setUp();
     const backup = await server.backUp();
