@@ -2,6 +2,7 @@ import { aDetail } from '@detention/core/testing';
 import { okBody, saveStop } from '@detention/server/testing';
 import { codeIn, type Inbox } from '../server/test/mail/inbox';
 import { expect, type App } from './support';
+import { openFinishedStop } from './support/invoicing';
 import { test } from './support/mail';
 
 const NEW_PASSWORD = 'copper violin harbor tundra';
@@ -37,6 +38,7 @@ test('held mail says why, and leaves once a mistyped email is mended and confirm
   expect(inbox.mailTo(broker!.email)).toEqual([]);
 
   await app.open('/app/profile');
+  await app.sees('Mail to brokers waits');
   await app.shot('email-profile');
   await app.tap('Enter code: Confirm your email');
   await app.tap('Wrong address? Change it');
@@ -82,6 +84,43 @@ test("an address's owner claims it, with a code that outlasts a restart", async 
   await app.shot('email-start-empty');
   await app.tap('Start empty');
   await app.sees('Set up your profile');
+});
+
+test('sign-up asks for the code without waiting for it', async ({ app, inbox }) => {
+  await app.open();
+  await app.tap('Sign up');
+  await app.field('Email').fill('driver@example.com');
+  await app.field('Password').fill(NEW_PASSWORD);
+  await app.tap('Create account');
+  await app.field('Your name').fill('Test Driver');
+  await app.shot('email-setup');
+  await app.tap('Enter code: Confirm your email');
+  await app.field('Code').fill(await codeFor(inbox, 'driver@example.com', 'Confirm'));
+  await app.tap('Confirm');
+  await app.sees('Your email is confirmed');
+  await expect(app.field('Your name')).toHaveValue('Test Driver');
+});
+
+test('a held invoice says why, also once the address has gone to its owner', async ({ app, server, inbox }) => {
+  const driver = await server.signUpUnconfirmed('owner@example.com');
+  okBody(await driver.put('/me', { name: 'Test Driver' }));
+  await server.grantPro(driver);
+  await openFinishedStop(app, driver);
+  await app.tap('Preview invoice');
+  await app.tap('Send to broker');
+  await app.sees('Mail to brokers waits');
+  await app.shot('email-send');
+  await app.tap('Send $225.00 invoice');
+  await app.sees(/as soon as you confirm your email/);
+  await app.shot('email-held-claim');
+
+  const { email } = driver;
+  okBody(await server.request('POST', '/auth/forgot', { email }));
+  const claim = { email, code: await codeFor(inbox, email, 'Reset'), password: NEW_PASSWORD, startFresh: true };
+  okBody(await server.request('POST', '/auth/reset', claim));
+  await app.page.reload();
+  await app.sees('Another account has confirmed');
+  await app.shot('email-lost');
 });
 
 test('a driver who never confirmed and forgot the password gets their stops back', async ({ app, server, inbox }) => {

@@ -24,7 +24,7 @@ test('acceptance check 5: a stamp and 2 photos made in airplane mode upload late
     { name: 'page-1.jpg', mimeType: 'image/jpeg', buffer: sideways },
     { name: 'page-2.png', mimeType: 'image/png', buffer: await aPhoto('png') },
   ]);
-  await expect(app.button('BOL photo 2')).toBeVisible();
+  await expect(app.button('BOL 2')).toBeVisible();
   await page.reload();
   await app.sees('Saved on this phone');
   expect(await onServer(driver)).toMatchObject({ stamp: [], attachment: [] });

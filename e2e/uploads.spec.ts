@@ -18,12 +18,13 @@ test('a slow photo shows its progress, and says why when the server puts it off'
   ]);
   await expect.poll(() => pieces).toBe(3);
   await app.sees(/^Uploading BOL photo: [1-9]\d%$/);
-  await app.text(/^Uploading/).scrollIntoViewIfNeeded();
+  await expect(app.button(/^BOL [1-9]\d%$/)).toBeInViewport();
   await app.shot('upload-moving');
 
   server.context.storage.freeBytes = async () => 0;
   letThrough();
   await app.sees('The server has no room for files just now');
+  await expect(app.button('BOL Later')).toBeInViewport();
   await app.shot('upload-put-off');
   await app.text('The server has no room').click();
   await app.sees('1 change saved on this phone');

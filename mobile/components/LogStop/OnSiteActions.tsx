@@ -2,12 +2,12 @@ import { formatTime, standingStamps, type StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { AdvanceNoticeButton } from '@/components/AdvanceNotice/AdvanceNoticeButton';
+import { BolButton } from '@/components/Photos/BolButton';
 import { useAddPhotos } from '@/components/Photos/useAddPhotos';
 import { useAppNavigation } from '@/components/routes';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Row';
-import { Tag } from '@/components/ui/Tag';
 import { useAccount } from '@/stores/hooks';
 
 export function OnSiteActions({ detail, timeZone }: { detail: StopDetail; timeZone: string }): ReactElement {
@@ -17,7 +17,6 @@ export function OnSiteActions({ detail, timeZone }: { detail: StopDetail; timeZo
   const stopId = detail.stop.id;
   const addPhotos = useAddPhotos(stopId);
   const { checkin, completed } = standingStamps(detail.stamps);
-  const photoCount = detail.attachments.filter(({ kind }) => kind === 'bol').length;
   const hasSignedBol = detail.attachments.some(
     ({ kind, createdAt }) => kind === 'bol' && createdAt >= (completed?.at ?? ''),
   );
@@ -41,9 +40,7 @@ export function OnSiteActions({ detail, timeZone }: { detail: StopDetail; timeZo
             checkin ? navigation.navigate('Stamp', { stopId, kind: 'checkin' }) : stamping.tap(stopId, 'checkin')
           }
         />
-        <Button kind="secondary" icon="camera-outline" label="BOL photo" onPress={addPhotos}>
-          {photoCount > 0 && <Tag label={String(photoCount)} />}
-        </Button>
+        <BolButton detail={detail} />
       </Columns>
       <AdvanceNoticeButton detail={detail} />
     </>
