@@ -1,19 +1,10 @@
 import { aDetail } from '@detention/core/testing';
-import { okBody, saveStop, type TestDriver } from '@detention/server/testing';
-import { smtpError, startInbox, type Inbox } from '../server/test/mail/inbox';
-import { test as base, expect, type App } from './support';
+import { okBody, saveStop } from '@detention/server/testing';
+import { smtpError } from '../server/test/mail/inbox';
+import { expect, type App } from './support';
+import { BROKER, openClaim, sendByApi } from './support/claims';
 import { onDay, openFinishedStop, seesLine } from './support/invoicing';
-
-const BROKER = 'ap@broker.example';
-
-const test = base.extend<{ inbox: Inbox }>({
-  inbox: async ({ browserName: _ }, provide) => {
-    const inbox = await startInbox();
-    await provide(inbox);
-    await inbox.close();
-  },
-  settings: ({ inbox }, provide) => provide({ SMTP_URL: inbox.url }),
-});
+import { test } from './support/mail';
 
 async function sendFromSummary(app: App) {
   await app.tap('Preview invoice');
@@ -21,19 +12,6 @@ async function sendFromSummary(app: App) {
   await expect(app.field('Broker email')).toHaveValue(BROKER);
   await app.shot('send');
   await app.tap('Send $225.00 invoice');
-}
-
-async function sendByApi(app: App, driver: TestDriver) {
-  await app.setTime(onDay(0));
-  const { stop } = await saveStop(driver);
-  okBody(await driver.put(`/claims/${stop.id}`, { stopId: stop.id, to: BROKER }));
-  return stop;
-}
-
-async function openClaim(app: App, driver: TestDriver) {
-  await app.signIn(driver);
-  await app.tab('Claims');
-  await app.tap(/^Example Freight/);
 }
 
 test('acceptance check 7: "Send to broker" opens the Paywall for a free driver, and goes on after a purchase', async ({
@@ -74,9 +52,7 @@ test('acceptance check 9: marking a claim paid after 2 notices clears the next d
   server,
   inbox,
 }) => {
-  await server.grantPro(driver);
-  await sendByApi(app, driver);
-  await server.runJobs();
+  await sendByApi(app, server, driver);
   await app.setTime(onDay(3));
   await server.runJobs();
   await openClaim(app, driver);
@@ -142,9 +118,7 @@ test('a changed stop offers a corrected invoice, and a mistaken close can be und
   server,
   inbox,
 }) => {
-  await server.grantPro(driver);
-  const stop = await sendByApi(app, driver);
-  await server.runJobs();
+  const { stop } = await sendByApi(app, server, driver);
   await app.setTime(onDay(1));
   okBody(await driver.post('/stops', { ...stop, rateCents: 10_000 }));
   await openClaim(app, driver);
@@ -172,9 +146,7 @@ test('a claim takes a part payment and an approval, shows its invoice as sent, a
   server,
   inbox,
 }) => {
-  await server.grantPro(driver);
-  await sendByApi(app, driver);
-  await server.runJobs();
+  await sendByApi(app, server, driver);
   await openClaim(app, driver);
   await app.tap('Mark paid');
   await app.field('Amount received').fill('22500');
@@ -206,17 +178,24 @@ test('a claim takes a part payment and an approval, shows its invoice as sent, a
   await app.field('Search claims').fill('nobody');
   await app.sees('No such claim');
   await app.field('Search claims').fill('213');
+  await app.sees('$74.75 open');
+  await app.page.getByRole('radio', { name: 'Paid' }).click();
+  await app.sees('No such claim');
+  await app.page.getByRole('radio', { name: 'Open' }).click();
   await app.tap(/^Example Freight/);
   await app.tap(/^Withdraw/);
   await app.tap('Yes, withdraw it');
   await expect.poll(() => inbox.mailTo(BROKER).at(-1)?.subject).toMatch(/^Withdrawn/);
   await app.shot('withdrawn');
+
+  await app.open('/app/reports');
+  await expect(app.testId('Paid')).toHaveText('$150.25');
+  await expect(app.testId('Billed')).toHaveText('$0.00');
 });
 
 test('a claim says that its notices are paused once Pro has ended', async ({ app, driver, server }) => {
+  await sendByApi(app, server, driver);
   await server.grantPro(driver, onDay(1));
-  await sendByApi(app, driver);
-  await server.runJobs();
   await app.setTime(onDay(4));
   await openClaim(app, driver);
   await seesLine(app, 'Next notice', 'Paused');
