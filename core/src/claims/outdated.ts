@@ -38,6 +38,11 @@ export function hasInvoiceChanged(detail: StopDetail, user: User): boolean {
   return isRenamed || claim.fingerprint !== invoiceFingerprint(detail);
 }
 
+/** An invoice of release 0.1 kept too little to show every change, so the driver's word decides a resend. */
+export function isComparable(claim: Claim): boolean {
+  return readSource(claim, standingInvoice(claim)) !== null;
+}
+
 export function isClaimOutdated(detail: StopDetail, user: User): boolean {
   return detail.claim?.status === 'open' && hasInvoiceChanged(detail, user);
 }

@@ -18,7 +18,7 @@ import {
   withWithdrawal,
 } from './mails';
 import { nextInvoice } from './next-invoice';
-import { hasInvoiceChanged } from './outdated';
+import { hasInvoiceChanged, isComparable } from './outdated';
 import {
   balanceCents,
   claimRecipients,
@@ -75,7 +75,8 @@ function effectOn(claim: Claim, send: ClaimSend, hasChanged: boolean, filesMail 
   if (isCorrecting && isReaddressed(claim, send)) return 'invoice';
   if (claim.selfSent || claim.restored || neverLeft(claim)) return 'invoice';
   if (claim.undelivered && (!filesMail || send.version !== undefined)) return 'invoice';
-  return claim.delivery === 'failed' ? 'retry' : 'none';
+  if (claim.delivery === 'failed') return 'retry';
+  return send.corrected && send.status === 'open' && !isComparable(claim) ? 'invoice' : 'none';
 }
 
 function sendProblem(detail: StopDetail, send: ClaimSend, stopAt: string): Problem | null {

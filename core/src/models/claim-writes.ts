@@ -10,7 +10,7 @@ export const claimSendSchema = z.object({
   selfSentAt: instantSchema.optional(),
   /** Replaces an invoice that has changed, or sends it to other addresses, and restarts the notices. */
   corrected: z.boolean().optional(),
-  /** With `corrected`, sends a denied or withdrawn claim's invoice again though nothing has changed. */
+  /** With `corrected`, sends a denied, withdrawn or release 0.1 claim's invoice again though no change shows. */
   status: z.literal('open').optional(),
   /** If the stop now has another broker, tells the earlier one that the invoice is withdrawn. */
   withdrawEarlier: z.boolean().optional(),

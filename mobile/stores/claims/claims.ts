@@ -2,6 +2,7 @@ import {
   applyClaimChange,
   applyClaimSend,
   finalDetention,
+  isComparable,
   isNotice,
   nextVersion,
   REPLACED_BEFORE_LEAVING,
@@ -66,12 +67,13 @@ export function createClaims(foundation: Foundation): Claims {
       shown && overtaken.some(queuesEmail)
         ? summarized(withQueueCancelled(shown, REPLACED_BEFORE_LEAVING, isNotice), nowMs)
         : shown;
-    const reopens = (claim && claim.status !== 'open') || earlierSends.some(({ status }) => status);
+    const insists =
+      (claim && (claim.status !== 'open' || !isComparable(claim))) || earlierSends.some(({ status }) => status);
     const request: ClaimSend = {
       stopId,
       amountCents: finalDetention(detail)?.payCents,
       corrected: true,
-      status: reopens ? 'open' : undefined,
+      status: insists ? 'open' : undefined,
       version: nextVersion(claim?.version, nowMs),
       ...fields,
       withdrawEarlier: fields.withdrawEarlier ?? earlierSends.at(-1)?.withdrawEarlier,

@@ -85,3 +85,18 @@ describe.each([
     }
   });
 });
+
+test("sends such a claim's invoice again once, for a change that it kept too little to notice", async () => {
+  const { stop, facility, claim } = (await stopsByLoad()).OPEN;
+  const { claims, directory } = phone.account;
+  await directory.save({ address: '7 Right Rd' }, facility);
+  await claims.send(stop.id, claim.to);
+  await phone.sync();
+  const corrected = (await stopsByLoad()).OPEN.claim;
+  expect(claims.invoices.asSent(corrected, corrected.invoices[1].serial)?.invoice).toMatchObject({
+    facility: { address: '7 Right Rd' },
+    replacesDate: 'Jan 5, 2027',
+  });
+  expect(phone.unsent).toEqual([]);
+  await expect(claims.send(stop.id, claim.to)).rejects.toThrow('already gone there');
+});
