@@ -27,7 +27,6 @@ import {
   isUnderWayOrSent,
   isVoid,
   neverLeft,
-  receivedCents,
   standingInvoice,
 } from './standing';
 import { summarized } from './summary';
@@ -130,7 +129,7 @@ function invoiced(id: string, send: ClaimSend, { detail, user, nowMs }: SendSett
     payments: earlier?.payments ?? [],
     version: Math.max(version, earlier?.version ?? 0),
   };
-  const amountCents = Math.max(0, invoice.amountCents - receivedCents(facts));
+  const amountCents = balanceCents(facts);
   const queued = invoice.selfSent
     ? facts
     : withMail(facts, queuedMail({ serial, notice: 1, attempt: 0, to, amountCents }, nowMs));

@@ -129,7 +129,7 @@ export function balanceCents(claim: ClaimFacts): number {
   return Math.max(0, standingInvoice(claim).amountCents - receivedCents(claim));
 }
 
-/** How much less was paid than billed. Zero while nothing was paid. */
-export function shortfallCents({ amountCents, paidCents }: Claim): number {
-  return Math.max(0, amountCents - (paidCents ?? amountCents));
+/** How much less was paid than billed. Zero while nothing was paid, and once it is withdrawn. */
+export function shortfallCents({ status, amountCents, paidCents }: Claim): number {
+  return status === 'withdrawn' ? 0 : Math.max(0, amountCents - (paidCents ?? amountCents));
 }

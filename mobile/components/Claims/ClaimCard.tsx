@@ -16,7 +16,7 @@ export function ClaimCard({ claim, detail }: ListedClaim): ReactElement {
   const { tag, progress } = useClaimStanding(claim, detail);
   const { status, stopType, facilityName } = claim;
   const isLost = status === 'denied' || status === 'withdrawn';
-  const shortfall = status === 'withdrawn' ? 0 : shortfallCents(claim);
+  const shortfall = shortfallCents(claim);
   const date = formatDate(claim.stopAt ?? claim.createdAt, device.timeZone());
   const place = stopType ? `${STOP_TYPE_LABELS[stopType]} at ${facilityName}` : facilityName;
   return (

@@ -66,7 +66,7 @@ function Totals({ claim, standing }: { claim: Claim; standing: ClaimStanding }):
   const date = (moment: Moment): string => formatDate(moment, device.timeZone());
   const { status, paidCents, closedAt, payBy, billableMin } = claim;
   const { isPaused, hold, nextNoticeMs } = standing;
-  const shortfall = status === 'withdrawn' ? 0 : shortfallCents(claim);
+  const shortfall = shortfallCents(claim);
   const noDate = claim.nextNoticeAt && hold ? 'Waiting for you' : isPaused ? 'Paused' : 'None';
   return (
     <Card style={styles.totals}>
