@@ -14,6 +14,7 @@ import type { ReactElement } from 'react';
 import { useOpenSend } from '@/components/Invoice/useSending';
 import { usePaywall } from '@/components/Paywall/usePaywall';
 import { useAppNavigation } from '@/components/routes';
+import { useUploadNote } from '@/components/Sync/useUploadNote';
 import { Banner } from '@/components/ui/Banner';
 import { useAccount, useIsReachable } from '@/stores/hooks';
 import { CorrectionOffer } from './CorrectionOffer';
@@ -78,7 +79,10 @@ function MailAlerts({ claim, standing }: Omit<Props, 'detail'>): ReactElement {
   const refused = missedRecipients(claim);
   const resend = failedResend(claim);
   const nextName = noticeName(claim.sentAt ? (notices.at(-1)?.notice ?? noticesSent) : 1);
-  const waiting = isReachable ? 'The broker does not have it yet.' : 'It goes to the broker when you have signal.';
+  const uploadNote = useUploadNote(claim.stopId);
+  const online =
+    standing.isUnsent && uploadNote ? `It waits for its files.\n${uploadNote}` : 'The broker does not have it yet.';
+  const waiting = isReachable ? online : 'It goes to the broker when you have signal.';
   return (
     <>
       {delivery === 'failed' && (
