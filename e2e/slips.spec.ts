@@ -150,3 +150,17 @@ test('Arrived at the dock of another planned stop offers that one', async ({ app
   await expect(app.page.getByRole('heading', { name: 'Next Door' })).toBeVisible();
   await expect(app.testId('stamp-arrived')).toContainText(/7:00 AM.*0 ft from the pin/);
 });
+
+test('a Departed that is tapped three days late passes over the missed stamps, and is questioned', async ({
+  app,
+  driver,
+}) => {
+  await saveStop(driver, aDetail({ arrived: '08:00' }));
+  await app.setTime(Date.parse(chicago('14:00', '2027-01-08')));
+  await app.signIn(driver);
+  await app.tap(/^Forgot to tap\?/);
+  await app.tap('I have left: go to Departed');
+  await app.tap('Departed');
+  await app.sees('On site for 3 days 6 h?');
+  await app.shot('late-departed');
+});
