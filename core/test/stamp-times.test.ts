@@ -26,13 +26,18 @@ test('typing a forgotten Departed starts now on the same day, and at the last st
   expect([from(ms('14:00')), from(ms('14:00', '2027-01-08'))]).toEqual([chicago('14:00'), chicago('10:41')]);
 });
 
-test('a typed time is questioned where it makes the stay longer, and over 12 hours', () => {
+test('a typed time is questioned where it begins or ends a stay of over 12 hours', () => {
   expect(['20:00', '21:00'].map((time) => longStayWith('departed', chicago(time), stamps))).toEqual([
     null,
     13 * HOUR_MS,
   ]);
   const long = aDetail({ arrived: '08:00', departed: '23:00' }).stamps;
   expect(longStayWith('dockIn', chicago('12:00'), long)).toBeNull();
+});
+
+test('a late Departed that gets the right hour but keeps the wrong day is still questioned', () => {
+  const tappedLate = [...stamps, aStamp(stop.id, 'departed', chicago('14:00', '2027-01-08'))];
+  expect(longStayWith('departed', chicago('13:00', '2027-01-08'), tappedLate)).toBe(77 * HOUR_MS);
 });
 
 test('a crossing is offered only to its own stop, and not once a later stamp is made', () => {

@@ -19,11 +19,11 @@ export function stayMs(stamps: readonly Stamp[]): number {
   return spanOf(stampsInOrder(stamps).map(({ at }) => at));
 }
 
-/** The stay that this typed time would make, if that is long and longer than it was. */
+/** The stay that this typed time would make, if that is long and this time is one of its ends. */
 export function longStayWith(kind: StampKind, at: string, stamps: readonly Stamp[]): number | null {
-  const others = stampsInOrder(stamps).filter((stamp) => stamp.kind !== kind);
-  const spanMs = spanOf([at, ...others.map((stamp) => stamp.at)]);
-  return spanMs > Math.max(LONG_STAY_MS, stayMs(stamps)) ? spanMs : null;
+  const others = stampsInOrder(stamps).flatMap((stamp) => (stamp.kind === kind ? [] : stamp.at));
+  const spanMs = spanOf([at, ...others]);
+  return spanMs > Math.max(LONG_STAY_MS, spanOf(others)) ? spanMs : null;
 }
 
 function spanOf(instants: string[]): number {
