@@ -32,5 +32,5 @@ const changesSchema = syncPageSchema.extend({
 export type Changes = z.infer<typeof changesSchema>;
 
 export function getChanges(client: Client, query: SyncQuery): Promise<Changes> {
-  return client({ url: '/sync', params: query }, changesSchema);
+  return client({ url: '/sync', params: { ...query, brief: true, openFirst: true } }, changesSchema);
 }

@@ -1,6 +1,6 @@
 import { mergeWrite, PROFILE_FIELDS, type Attachment, type Tombstone, type User } from '@detention/core';
 import type { SqlConnection } from '@/device/ports';
-import { readRows, recordsOfType, ROW_COLUMNS, rowValues, type Row, type Typed } from './rows';
+import { readRows, recordsOfType, ROW_COLUMNS, ROW_FROM_JSON, rowValues, type Row, type Typed } from './rows';
 
 /* Writes to the phone's copy of what the server holds. Each removal gives back the attachments whose files can go. */
 
@@ -19,7 +19,7 @@ export function storeConfirmed(
 ): Promise<void> {
   return sql.run(
     `INSERT OR REPLACE INTO records (owner, doubt, ${ROW_COLUMNS})
-     SELECT ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?)`,
+     SELECT ?, ?, ${ROW_FROM_JSON} FROM json_each(?)`,
     [owner, doubt, JSON.stringify(list.map(rowValues))],
   );
 }

@@ -1,6 +1,6 @@
 import type { AdvanceNoticeWrite, ClaimRestore, ClaimWrite, Problem } from '@detention/core';
 import type { SqlConnection } from '@/device/ports';
-import { readRow, ROW_COLUMNS, rowValues, type Typed } from './rows';
+import { readRow, ROW_COLUMNS, ROW_FROM_JSON, rowValues, type Typed } from './rows';
 import { readSetting, writeSetting } from './settings';
 
 /** `record` is what screens show until the server answers, and is also what is sent unless there is a `request`. */
@@ -77,7 +77,7 @@ export async function insertEntries(
   ]);
   const rows = await sql.all<{ seq: number }>(
     `INSERT INTO outbox (owner, ${ROW_COLUMNS}, removes, request, seq)
-     SELECT ?, ${values[0]?.map((_, column) => `value ->> ${column}`).join()} FROM json_each(?) RETURNING seq`,
+     SELECT ?, ${ROW_FROM_JSON}, value ->> 6, value ->> 7, value ->> 8 FROM json_each(?) RETURNING seq`,
     [owner, JSON.stringify(values)],
   );
   // SQLite returns rows in no promised order, but numbers new ones in the order given.

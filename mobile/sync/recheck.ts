@@ -11,7 +11,7 @@ import {
 import type { SqlConnection } from '@/device/ports';
 import { DOUBT } from './confirmed';
 import type { Database } from './database';
-import type { Outbox, OutboxEntry, Write } from './outbox';
+import type { Outbox, Write } from './outbox';
 import { makeRoomForResends } from './outbox-rows';
 import { PROGRESS_KEY, type Progress } from './progress';
 import { familyOf, readRow, readRows, type Row, type Typed } from './rows';
@@ -66,6 +66,15 @@ export async function unechoed({ database, owner }: Copy): Promise<string[]> {
   return rows.map(({ key }) => key);
 }
 
+/** A row that the phone holds or, with no data, a deletion that it knows of. */
+interface Held {
+  type: string;
+  id: string;
+  data: string | null;
+  doubt: number | null;
+  seen: string | null;
+}
+
 export interface Comparison {
   /** The pulled records to store. In place of one that this version can't read, it holds the phone's own. */
   records: Typed[];
@@ -73,17 +82,18 @@ export interface Comparison {
   hasSkipped: boolean;
 }
 
-/** Holds a page against the phone's copy. On a new phone that is three queries that find nothing. */
+/** Holds a page against the phone's copy. On a new phone that is one query that finds nothing. */
 export async function compare({ database, owner }: Copy, pulled: Typed[], deleted: Tombstone[]): Promise<Comparison> {
-  const held = await database.all<Row & { id: string; doubt: number | null }>(
-    `SELECT type, id, data, doubt FROM records WHERE +owner = ? AND ${AMONG}`,
-    [owner, keysOf(pulled)],
+  const held = await database.all<Held>(
+    `SELECT type, id, data, doubt, NULL AS seen FROM records WHERE +owner = ?1 AND id IN (SELECT value FROM json_each(?2))
+     UNION ALL SELECT type, id, NULL, NULL, seen FROM tombstones WHERE +owner = ?1 AND id IN (SELECT value FROM json_each(?2))`,
+    [owner, JSON.stringify(pulled.map(({ record }) => record.id))],
   );
-  const heldByKey = new Map(held.map((row) => [row.type + row.id, row]));
+  const rows = new Map(held.flatMap((row) => (row.data ? [[row.type + row.id, { ...row, data: row.data }]] : [])));
   const resends: Write[] = [];
   let hasSkipped = false;
   const records = pulled.map((typed) => {
-    const row = heldByKey.get(typed.type + typed.record.id);
+    const row = rows.get(typed.type + typed.record.id);
     const data = row && JSON.stringify(typed.record);
     const ours = row && row.data !== data && readRow(row);
     if (!ours || !data) return typed;
@@ -94,17 +104,14 @@ export async function compare({ database, owner }: Copy, pulled: Typed[], delete
     if (row.doubt && copy && stored && isAhead(typed.type as RecordType, copy, stored)) resends.push(asResend(ours));
     return typed;
   });
-  const redone = [...(await lostDeletions(database, owner, pulled)), ...(await unseenWork(database, owner, deleted))];
+  const redone = [...lostDeletions(held, pulled), ...(await unseenWork(database, owner, deleted))];
   return { records, resends: [...inSendingOrder(resends), ...redone], hasSkipped };
 }
 
-async function lostDeletions(sql: Pick<SqlConnection, 'all'>, owner: string, pulled: Typed[]): Promise<Write[]> {
-  const tombstones = await sql.all<{ type: string; id: string; seen: string | null }>(
-    `SELECT type, id, seen FROM tombstones WHERE +owner = ? AND ${AMONG}`,
-    [owner, keysOf(pulled)],
-  );
-  return tombstones.flatMap(({ type, id, seen }) => {
-    const back = pulled.find((typed) => typed.type === type && typed.record.id === id);
+function lostDeletions(held: Held[], pulled: Typed[]): Write[] {
+  return held.flatMap(({ type, id, data, seen }) => {
+    const sent = data === null && pulled.find((typed) => typed.type === type && typed.record.id === id);
+    const back = sent && readRow({ type, data: JSON.stringify(sent.record) });
     const request = type === 'stop' ? { seen: JSON.parse(seen ?? '[]') } : undefined;
     return back ? { ...back, removes: true, request } : [];
   });
@@ -157,8 +164,8 @@ export async function finishRecheck({ database, owner, outbox }: Copy): Promise<
       ]),
     );
   }
-  // These met the server before the phone had noticed.
-  await outbox.setFailure(({ failure }: OutboxEntry) => failure?.code === 'not_found', null);
+  // These met the server before the phone had noticed, or a deletion that the restore may have undone.
+  await outbox.setFailure(({ failure }) => failure?.code === 'not_found' || failure?.code === 'deleted', null);
   await database.exclusively((sql) =>
     sql.run('UPDATE records SET doubt = NULL WHERE owner = ? AND doubt = ?', [owner, DOUBT.recheck]),
   );

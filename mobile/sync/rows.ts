@@ -9,7 +9,6 @@ import {
   type RecordType,
   type User,
 } from '@detention/core';
-import type { SqlValue } from '@/device/ports';
 
 export type LocalType = RecordType | 'user';
 export type LocalRecordOf<Type extends LocalType> = Type extends RecordType ? RecordOf<Type> : User;
@@ -36,9 +35,13 @@ function sortKeyOf({ type, record }: Typed): string | null {
 
 export const ROW_COLUMNS = 'type, id, parent_id, sort_key, active, data';
 
-export function rowValues(typed: Typed): SqlValue[] {
+/** Reads `ROW_COLUMNS` out of a JSON list of `rowValues`. */
+export const ROW_FROM_JSON = 'value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value -> 5';
+
+/** The record stays an object, so that it is turned into text once, with its whole list. */
+export function rowValues(typed: Typed): unknown[] {
   const active = typed.type === 'stop' && isActive(typed.record.state) ? 1 : null;
-  return [typed.type, typed.record.id, familyOf(typed), sortKeyOf(typed), active, JSON.stringify(typed.record)];
+  return [typed.type, typed.record.id, familyOf(typed), sortKeyOf(typed), active, typed.record];
 }
 
 export interface Row {

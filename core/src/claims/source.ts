@@ -4,6 +4,7 @@ import { buildInvoice, type Invoice } from '../invoices/invoice';
 import {
   advanceNoticeSchema,
   attachmentSchema,
+  briefWriter,
   brokerSchema,
   facilitySchema,
   pinSchema,
@@ -41,8 +42,14 @@ const sourceSchema: z.ZodType<InvoiceSource> = z.object({
   user: userSchema,
 });
 
+/** Brief, since it is most of a claim's size. */
 export function writeSource({ detail, user }: InvoiceSource): string {
-  return JSON.stringify({ detail: { ...detail, claim: null, ratings: [] }, user: { ...user, subscription: null } });
+  const stop = briefWriter(stopSchema)(detail.stop);
+  const stamps = detail.stamps.map(briefWriter(stampSchema));
+  return JSON.stringify({
+    detail: { ...detail, stop, stamps, claim: null, ratings: [] },
+    user: briefWriter(userSchema)({ ...user, subscription: null }),
+  });
 }
 
 /** A deleted stop's stamps, positions and files must not live on in its claim. */

@@ -49,6 +49,10 @@ export const syncQuerySchema = z.object({
   mark: idSchema.optional(),
   /** Asks for a mark that no backup holds yet. */
   renew: z.stringbool().optional(),
+  /** Leaves out each field that is null or false and has that as its default. */
+  brief: z.stringbool().optional(),
+  /** A first page that is not the last also brings the planned and open stops, which come again in their turn. */
+  openFirst: z.stringbool().optional(),
 });
 export type SyncQuery = z.infer<typeof syncQuerySchema>;
 

@@ -2,6 +2,7 @@ export * from './advance-notice';
 export * from './api';
 export * from './attachment';
 export * from './billing';
+export * from './brief';
 export * from './broker';
 export * from './claim';
 export * from './claim-facts';

@@ -1,12 +1,22 @@
-import { recordTypeSchema, type RecordLists, type SyncPage } from '@detention/core';
-import { and, eq, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import {
+  briefWriter,
+  isActive,
+  RECORD_TYPES,
+  recordTypeSchema,
+  stopStateSchema,
+  type RecordLists,
+  type SyncPage,
+  type SyncQuery,
+} from '@detention/core';
+import { and, desc, eq, gt, inArray, isNull, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { facilities, tombstones } from '../db/tables/records';
+import { facilities, stops, tombstones } from '../db/tables/records';
 import type { UserRow } from '../db/tables/users';
 import type { Db } from '../db/types';
 import { RECORD_TABLES, toAttachment, toRecord, type RowOf } from '../rows/models';
 
 const SYNC_PAGE_RECORDS = 1_000;
+const MOST_EARLY_STOPS = 50;
 
 const SOURCES = { ...RECORD_TABLES, tombstones };
 type SourceName = keyof typeof SOURCES;
@@ -18,28 +28,31 @@ type SourceName = keyof typeof SOURCES;
 export async function readChanges(
   { db, publicUrl }: Context,
   user: UserRow,
-  since: number,
+  { since, brief, openFirst }: SyncQuery,
 ): Promise<Pick<SyncPage, 'records' | 'deleted' | 'cursor'>> {
   const { cursor, changedSources } = await planPage(db, user, since);
+  const earlyIds = openFirst && since === 0 && cursor < user.revision ? await openStopsAndParties(db, user.id) : [];
 
   async function read<Name extends SourceName>(name: Name): Promise<(typeof SOURCES)[Name]['$inferSelect'][]> {
     if (!changedSources.includes(name)) return [];
     const table = SOURCES[name as SourceName];
+    const early = and(changedBetween(name, user.id, cursor, user.revision), inArray(familyColumn(name), earlyIds));
     const rows = await db
       .select()
       .from(table)
-      .where(changedBetween(name, user.id, since, cursor))
+      .where(or(changedBetween(name, user.id, since, cursor), earlyIds.length > 0 ? early : undefined))
       .orderBy(table.revision);
     return rows as (typeof SOURCES)[Name]['$inferSelect'][];
   }
 
   const lists: Partial<Record<keyof RecordLists, unknown[]>> = {};
   for (const type of recordTypeSchema.options) {
-    lists[type] = (await read(type)).map((row) =>
+    const list = (await read(type)).map((row) =>
       type === 'attachment'
         ? toAttachment(row as RowOf<'attachment'>, publicUrl)
         : toRecord(type, row as RowOf<typeof type>),
     );
+    lists[type] = brief && list.length > 0 ? list.map(briefWriter(RECORD_TYPES[type].schema)) : list;
   }
   const records = lists as RecordLists;
   for (const row of await preloadedAmong(db, [...records.stop, ...records.pin])) {
@@ -50,6 +63,22 @@ export async function readChanges(
     deleted: (await read('tombstones')).map(({ type, id, seen }) => ({ type, id, seen: seen ?? undefined })),
     cursor,
   };
+}
+
+/** What names the stop that a row belongs to, the facility of a pin, or else the row itself. */
+function familyColumn(name: SourceName): Column {
+  const parent = name === 'tombstones' ? undefined : RECORD_TYPES[name].parent;
+  return SOURCES[name][(parent ?? 'id') as 'id'];
+}
+
+async function openStopsAndParties(db: Db, ownerId: string): Promise<string[]> {
+  const open = await db
+    .select({ id: stops.id, facilityId: stops.facilityId, brokerId: stops.brokerId })
+    .from(stops)
+    .where(and(eq(stops.ownerId, ownerId), inArray(stops.state, stopStateSchema.options.filter(isActive))))
+    .orderBy(desc(stops.revision))
+    .limit(MOST_EARLY_STOPS);
+  return open.flatMap((stop) => Object.values(stop).filter((id) => id !== null));
 }
 
 function changedBetween(name: SourceName, ownerId: string, after: number, upTo: number): SQL | undefined {

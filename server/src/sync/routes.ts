@@ -24,7 +24,7 @@ export function registerSyncRoutes(app: App, context: Context): void {
       // Either means that the database was restored from a backup, and the cursor counts another history.
       const restarted = (query.mark !== undefined && !known) || query.since > caller.revision;
       const user = query.renew ? await writeAccount(db, caller.id, async (write) => write.user) : caller;
-      const changes = await readChanges(context, user, restarted ? 0 : query.since);
+      const changes = await readChanges(context, user, { ...query, since: restarted ? 0 : query.since });
       return {
         ...changes,
         restarted,

@@ -34,6 +34,28 @@ it('pages without splitting a revision, and gives each record once', async () =>
   expect(new Set(pages.flat()).size).toBe(2400);
 });
 
+it('says the same in brief, in far fewer bytes', async () => {
+  const { driver } = await fullAccount(server);
+  const [whole, brief] = [(await driver.get('/sync')).body, (await driver.get('/sync?brief=true')).body];
+  expect(syncPageSchema.parse(brief)).toStrictEqual(whole);
+  expect(JSON.stringify(brief.records.stamp).length).toBeLessThan(JSON.stringify(whole.records.stamp).length * 0.7);
+});
+
+it('puts an open stop, with its stamps and parties, on the first page of a long history', async () => {
+  const driver = await server.signUp();
+  await writeAccount(server.db, driver.id, async ({ tx, revision }) => {
+    const owned = { ownerId: driver.id, revision };
+    await tx.insert(brokers).values(Array.from({ length: 1_000 }, () => ({ ...aBroker(), ...owned })));
+  });
+  await saveStop(driver);
+  const { stop, stamps, facility, broker } = await saveStop(driver, aDetail({ arrived: '08:00' }));
+  const { records, more, cursor } = (await driver.get('/sync?openFirst=true')).body;
+  expect([more, records.broker.length]).toEqual([true, 1_001]);
+  expect(records).toMatchObject({ stop: [{ id: stop.id }], stamp: stamps, facility: [{ id: facility!.id }] });
+  expect(records.broker.at(-1).id).toBe(broker!.id);
+  expect((await driver.get(`/sync?openFirst=true&since=${cursor}`)).body.records.stop).toHaveLength(2);
+});
+
 it('misses nothing that is written while a phone pulls', async () => {
   const driver = await server.signUp();
   const details = Array.from({ length: 12 }, () => aDetail());
