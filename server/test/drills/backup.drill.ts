@@ -14,7 +14,9 @@ it('moves from the embedded database to PostgreSQL and back, by backups taken un
   const { remoteUrl } = okBody(await uploadFile(owner, { stopId: (await saveStop(owner)).stop.id }));
   const AUTH_SECRET = readFileSync(join(first.DATA_DIR, 'auth-secret'), 'utf8');
   const stampIds = async () =>
-    (await Promise.all(drivers.map((driver) => pullPages(driver)))).flat().flatMap(({ records }) => records.stamp.map(({ id }) => id));
+    (await Promise.all(drivers.map((driver) => pullPages(driver))))
+      .flat()
+      .flatMap(({ records }) => records.stamp.map(({ id }) => id));
 
   for (const next of [{ ...(await postgresRig()).settings, AUTH_SECRET }, embedded(), embedded(), embedded()]) {
     const archive = join(tempFolder(), 'pay.tar.gz');

@@ -56,7 +56,8 @@ describe('a disk of 200 MB', () => {
     const { stop } = await saveStop(driver);
     const photo = Buffer.concat([await aPhoto()], 10e6);
     const codes = [];
-    for (let count = 0; count < 20; count++) codes.push((await uploadFile(driver, { stopId: stop.id }, photo)).body.code);
+    for (let count = 0; count < 20; count++)
+      codes.push((await uploadFile(driver, { stopId: stop.id }, photo)).body.code);
     expect([...new Set(codes)]).toEqual([undefined, 'storage_low']);
     await saveStop(driver);
 

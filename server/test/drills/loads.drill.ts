@@ -36,8 +36,7 @@ async function fillDirectory(url: string) {
 /** Encoded beforehand, so that the work of this process stays out of the stamps' times. */
 async function preparedUpload(url: string, driver: TestDriver, stopId: string, bytes: Buffer) {
   const { options, body } = await encodedUpload(driver, stopId, bytes);
-  return async () =>
-    (await once(request(`${url}/attachments`, options).end(body), 'response'))[0].resume().statusCode;
+  return async () => (await once(request(`${url}/attachments`, options).end(body), 'response'))[0].resume().statusCode;
 }
 
 it('answers huge pictures, stalled readers and directory searches at once, in 1 GB, while stamps stay quick', async () => {
@@ -64,8 +63,9 @@ it('answers huge pictures, stalled readers and directory searches at once, in 1 
     await timeCall(`${url}/stops/${strangers[0]!.stopId}/invoice.pdf`, strangers[0]!.driver);
     const driver = await signUpAt(url);
     async function stampWhile(goesOn: (count: number) => boolean, samples: number[]) {
-      for (let count = 0; goesOn(count); ) {
-        for (const stamp of await stampsToPost(url, driver, 4)) samples.push(await timeCall(`${url}/stamps`, driver, stamp));
+      for (let count = 0; goesOn(count);) {
+        for (const stamp of await stampsToPost(url, driver, 4))
+          samples.push(await timeCall(`${url}/stamps`, driver, stamp));
         count += 4;
       }
     }

@@ -28,4 +28,5 @@ export const helpersOf = (pid: number, named = '') =>
     .filter((child) => procFile(child, 'cmdline').includes(named));
 
 /** The most that the process has ever held. */
-export const peakMegabytes = (pid: number) => Math.round(Number(/VmHWM:\s+(\d+)/.exec(procFile(pid, 'status'))![1]) / 1024);
+export const peakMegabytes = (pid: number) =>
+  Math.round(Number(/VmHWM:\s+(\d+)/.exec(procFile(pid, 'status'))![1]) / 1024);
