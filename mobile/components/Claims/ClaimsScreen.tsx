@@ -65,7 +65,7 @@ export function ClaimsScreen(): ReactElement {
       onRefresh={sync.syncNow}
       empty={emptyState()}
     >
-      <Tiles />
+      <Tiles waits={pages.isPending && !isNarrowed} />
       <SyncBanner />
       {(items.length > 0 || isNarrowed || pages.isPending) && (
         <Card>
@@ -84,9 +84,10 @@ export function ClaimsScreen(): ReactElement {
   );
 }
 
-function Tiles(): ReactElement {
+/** The first totals read every claim, so they wait until the first page shows. */
+function Tiles({ waits }: { waits: boolean }): ReactElement {
   const { claims } = useAccount();
-  const { data: totals } = useLocalQuery(['claim totals'], claims.list.totals);
+  const { data: totals } = useLocalQuery(['claim totals', waits], async () => (waits ? null : claims.list.totals()));
   const toInvoiceCents = useToInvoice().reduce((sum, { amountCents }) => sum + amountCents, 0);
   const money = (cents: number | undefined): string => (cents === undefined ? '…' : formatMoney(cents));
   return (
