@@ -20,8 +20,9 @@ const FEET_PER_MILE = 5_280;
 const epochMs = (moment: Moment): number => new Date(moment).getTime();
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
+/** For whole numbers. `toLocaleString` goes through Intl, which is slow on Hermes. */
 export function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** "1 photo", "2 photos". */

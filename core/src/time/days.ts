@@ -1,29 +1,13 @@
 import { formatDate, formatDay } from '../text/format';
-import { DAY_MS, floorTo, HOUR_MS, toInstant } from './units';
+import { DAY_MS, toInstant } from './units';
 import { utcOffsetMs } from './wall-time';
 
 /** A date on the calendar, counted in days from 1970-01-01. */
 export type DayNumber = number;
 
-const SPANS_MS = [16 * DAY_MS, DAY_MS, HOUR_MS];
-
-/**
- * Gives the date of a moment in one zone. Intl is slow on Hermes, so it is asked only for the
- * ends of a span, and for a shorter span only where the clocks changed in between.
- */
+/** Gives the date of a moment in one zone. */
 export function dayFinder(timeZone: string): (epochMs: number) => DayNumber {
-  const offsets = new Map<number, number>();
-  function offsetAt(epochMs: number): number {
-    const offset = offsets.get(epochMs) ?? utcOffsetMs(epochMs, timeZone);
-    offsets.set(epochMs, offset);
-    return offset;
-  }
-  return (epochMs) => {
-    const steady = SPANS_MS.find(
-      (span) => offsetAt(floorTo(epochMs, span)) === offsetAt(floorTo(epochMs, span) + span),
-    );
-    return Math.floor((epochMs + offsetAt(steady ? floorTo(epochMs, steady) : epochMs)) / DAY_MS);
-  };
+  return (epochMs) => Math.floor((epochMs + utcOffsetMs(epochMs, timeZone)) / DAY_MS);
 }
 
 /** The month counts from 0, and may run past 11. */
