@@ -1,12 +1,39 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
-import type { SqlConnection } from './ports';
+import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
+import type { SqlConnection, SqlValue } from './ports';
 
 export const DATABASE_NAME = 'detention-pay.db';
 
+const MOST_PREPARED = 64;
+
+/** Keeps the statements last used. To prepare one and to finalize it are two more round trips to SQLite's thread. */
 export function toConnection(database: SQLiteDatabase): SqlConnection {
-  return {
-    exec: (sql) => database.execAsync(sql),
-    run: async (sql, params) => void (await database.runAsync(sql, params)),
-    all: (sql, params) => database.getAllAsync(sql, params),
-  };
+  /** The longest unused comes first. One that is running is not here, so no two callers share it. */
+  const idle = new Map<string, SQLiteStatement>();
+
+  async function keep(sql: string, statement: SQLiteStatement): Promise<void> {
+    if (idle.has(sql)) return statement.finalizeAsync();
+    idle.set(sql, statement);
+    const [oldest] = idle;
+    if (!oldest || idle.size <= MOST_PREPARED) return;
+    idle.delete(oldest[0]);
+    await oldest[1].finalizeAsync();
+  }
+
+  async function all<Row>(sql: string, params: SqlValue[]): Promise<Row[]> {
+    const kept = idle.get(sql);
+    idle.delete(sql);
+    const statement = kept ?? (await database.prepareAsync(sql));
+    let rows: Row[];
+    try {
+      // Read to its end, which is what commits a write and lets go of the file.
+      rows = await (await statement.executeAsync<Row>(params)).getAllAsync();
+    } catch (error) {
+      await statement.finalizeAsync();
+      throw error;
+    }
+    await keep(sql, statement);
+    return rows;
+  }
+
+  return { exec: (sql) => database.execAsync(sql), run: async (sql, params) => void (await all(sql, params)), all };
 }

@@ -71,6 +71,8 @@ export function useLocalQuery<Result>(key: unknown[], read: () => Promise<Result
   return useQuery({ queryKey: [LOCAL_QUERY, ...key], queryFn: read, staleTime: Infinity, subscribed: useIsFocused() });
 }
 
+/** The first page fills a screen and no more, since the driver waits for that one. */
+const FIRST_PAGE_SIZE = 8;
 const PAGE_SIZE = 40;
 
 export type LocalPages<Item> = UseInfiniteQueryResult<InfiniteData<Item[]>>;
@@ -82,9 +84,10 @@ export function useLocalPages<Item>(
 ): LocalPages<Item> {
   return useInfiniteQuery({
     queryKey: [LOCAL_QUERY, key],
-    queryFn: ({ pageParam }) => readPage(PAGE_SIZE, (pageParam as Item | null) ?? undefined),
+    queryFn: ({ pageParam }) => (pageParam ? readPage(PAGE_SIZE, pageParam as Item) : readPage(FIRST_PAGE_SIZE)),
     initialPageParam: null as unknown,
-    getNextPageParam: (page: Item[]) => (page.length === PAGE_SIZE ? page.at(-1) : undefined),
+    getNextPageParam: (page: Item[], _, after) =>
+      page.length === (after ? PAGE_SIZE : FIRST_PAGE_SIZE) ? page.at(-1) : undefined,
     staleTime: Infinity,
     subscribed: useIsFocused(),
   });

@@ -9,11 +9,17 @@ import {
   type User,
 } from '@detention/core';
 import { confirmedUser } from './confirmed';
-import { placeholders, type Database } from './database';
+import type { Database } from './database';
 import { familyOf, readRows, recordsOfType, type Row, type Typed } from './rows';
 
 type Site = Pick<StopDetail, 'facility' | 'ownPin'>;
 type ListedType = 'stop' | 'broker' | 'facility' | 'pin';
+
+const GIVEN = 'SELECT value FROM json_each(?2)';
+const namedBy = (field: keyof Stop): string =>
+  `SELECT data ->> '${field}' FROM latest WHERE id IN (${GIVEN}) AND +type = 'stop' AND +owner = ?1`;
+/** Stops with their facilities and brokers, so that one round trip to SQLite's thread brings them all. */
+const WITH_PARTIES = `${GIVEN} UNION ALL ${namedBy('facilityId')} UNION ALL ${namedBy('brokerId')}`;
 
 /** What the driver sees: the server's records with this phone's unsent changes laid over them. */
 export interface Records {
@@ -46,15 +52,18 @@ export function createRecords(database: Database, owner: string): Records {
     return readRows(rows).map(({ record }) => record as Item);
   }
 
-  async function byParent(parentIds: readonly string[]): Promise<Map<string, Typed[]>> {
-    const families = new Map<string, Typed[]>(parentIds.map((id) => [id, []]));
-    if (families.size === 0) return families;
-    const ids = [...families.keys()];
+  /** The records of the families whose ids `parents` selects, given `ids` as ?2. */
+  async function readFamilies(parents: string, ids: readonly string[]): Promise<Map<string, Typed[]>> {
+    const families = new Map<string, Typed[]>();
+    if (ids.length === 0) return families;
     const rows = await database.all<Row>(
-      `SELECT type, data, seq, id FROM latest WHERE +owner = ? AND parent_id IN (${placeholders(ids)}) ORDER BY seq, id`,
-      [owner, ...ids],
+      `SELECT type, data, seq, id FROM latest WHERE +owner = ?1 AND parent_id IN (${parents}) ORDER BY seq, id`,
+      [owner, JSON.stringify(ids)],
     );
-    for (const typed of readRows(rows)) families.get(familyOf(typed))?.push(typed);
+    for (const typed of readRows(rows)) {
+      const id = familyOf(typed);
+      families.set(id, [...(families.get(id) ?? []), typed]);
+    }
     return families;
   }
 
@@ -69,20 +78,14 @@ export function createRecords(database: Database, owner: string): Records {
         limit,
       ]),
     async details(stopIds) {
-      const families = await byParent(stopIds);
-      const stops = [...families.values()].flatMap((family) => recordsOfType(family, 'stop'));
-      const parties = await byParent(
-        stops.flatMap((stop) => [stop.facilityId, stop.brokerId]).filter((id) => id !== null),
-      );
-      return stops.map((stop) =>
-        assembleDetail(stop, [
-          ...(families.get(stop.id) ?? []),
-          ...(parties.get(stop.facilityId ?? '') ?? []),
-          ...(parties.get(stop.brokerId ?? '') ?? []),
-        ]),
-      );
+      const families = await readFamilies(WITH_PARTIES, stopIds);
+      const family = (id: string | null): Typed[] => families.get(id ?? '') ?? [];
+      return [...new Set(stopIds)]
+        .flatMap((id) => recordsOfType(family(id), 'stop'))
+        .map((stop) => assembleDetail(stop, [stop.id, stop.facilityId, stop.brokerId].flatMap(family)));
     },
-    site: async (facilityId) => siteIn([...(await byParent(facilityId ? [facilityId] : [])).values()].flat()),
+    site: async (facilityId) =>
+      siteIn([...(await readFamilies(GIVEN, facilityId ? [facilityId] : [])).values()].flat()),
     async unsitedStopIds(facilityId) {
       const rows = await database.all<{ id: string }>(
         `SELECT id FROM latest WHERE owner = ? AND type = 'stop' AND sort_key IS NOT NULL

@@ -53,6 +53,27 @@ export const MIGRATIONS = [
 
   DELETE FROM settings WHERE key = 'syncCursor';
 
+  -- What totals and the search need of a claim. It is kept in the index, so reading every one opens no record.
+  ALTER TABLE records ADD COLUMN digest TEXT AS (
+    CASE WHEN type = 'claim' AND json_valid(data) AND json_type(data, '$.payments') = 'array' THEN json_extract(
+      data, '$.id', '$.createdAt', '$.status', '$.amountCents', '$.billableMin', '$.billedAt', '$.paidCents',
+      '$.payments', '$.invoiceNo', '$.loadNo', '$.brokerName', '$.facilityName'
+    ) END
+  );
+  DROP INDEX records_in_order;
+  CREATE INDEX records_in_order ON records (owner, type, sort_key, id, digest) WHERE sort_key IS NOT NULL;
+
+  -- The casts give both halves the same types. Only then does SQLite page through them by index, with no sort.
+  DROP VIEW latest;
+  CREATE VIEW latest AS
+    SELECT owner, type, id, parent_id, sort_key, active, data, digest, CAST(0 AS INTEGER) AS seq FROM records r
+    WHERE NOT EXISTS (SELECT 1 FROM outbox o WHERE o.id = r.id AND o.type = r.type AND o.owner = r.owner)
+    UNION ALL
+    SELECT owner, type, id, parent_id, sort_key, active, data, CAST(NULL AS TEXT), seq FROM outbox o
+    WHERE NOT removes AND NOT EXISTS (
+      SELECT 1 FROM outbox n WHERE n.id = o.id AND n.type = o.type AND n.owner = o.owner AND n.seq > o.seq
+    );
+
   -- Format 1 left signed-out and deleted accounts readable in its free pages.
   INSERT INTO settings SELECT '', 'mustOverwrite', 'true' FROM settings LIMIT 1;
   `,

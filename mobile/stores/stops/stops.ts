@@ -1,4 +1,11 @@
-import { currentStopId, inWorkingOrder, isChoiceInForce, type StopChoice, type StopDetail } from '@detention/core';
+import {
+  currentStopId,
+  inWorkingOrder,
+  isActive,
+  isChoiceInForce,
+  type StopChoice,
+  type StopDetail,
+} from '@detention/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -57,15 +64,21 @@ export async function openStops(workspace: Workspace): Promise<StopsStore> {
     store.setState((state) => replaceEqualDeep(state, { details, activeIds, currentId }), true);
   }
 
-  const reload = (): Promise<void> =>
+  async function read(ids: string[]): Promise<StopsState['details']> {
+    const found = await records.details(ids);
+    return Object.fromEntries([...ids.map((id) => [id, null]), ...found.map((each) => [each.stop.id, each])]);
+  }
+
+  /** A change to stops in hand, as every tap is, reads only those. Any other may bring in a stop, or touch them all. */
+  const reload = (changed?: string[]): Promise<void> =>
     loading.runExclusive(async () => {
-      const ids = [...(await records.activeStopIds()), ...watched];
-      const found = await records.details(ids);
-      const details = Object.fromEntries([
-        ...ids.map((id) => [id, null]),
-        ...found.map((each) => [each.stop.id, each]),
-      ]);
-      show(details);
+      const { details } = store.getState();
+      if (!changed?.every((id) => details[id]))
+        return show(await read([...(await records.activeStopIds()), ...watched]));
+      const inHand = Object.entries({ ...details, ...(await read(changed)) }).filter(
+        ([id, detail]) => watched.includes(id) || (detail && isActive(detail.stop.state)),
+      );
+      show(Object.fromEntries(inHand));
     });
 
   await reload();

@@ -21,22 +21,29 @@ export function createToInvoice(workspace: Workspace, stops: StopsStore): ToInvo
   const { device, database, records, userId, signal } = workspace;
   const store = createStore<ToInvoice[]>(() => []);
   const reading = new Mutex();
-  let isQueued = false;
+  /** The families that changed since the last read: null if any may have, and empty while no read is queued. */
+  let changed: string[] | null = [];
+
+  /** A stop that is still under way, and was before, is no news here. */
+  const isUnderWay = (id: string): boolean =>
+    stops.store.getState().activeIds.includes(id) && !store.getState().some(({ detail }) => detail.stop.id === id);
 
   async function read(): Promise<void> {
+    const families = changed;
+    changed = [];
     // A tap waits for the stops in hand, so they go first.
     await stops.settled();
-    isQueued = false;
-    if (signal.aborted) return;
+    if (signal.aborted || families?.every(isUnderWay)) return;
     const ids = await unbilledStopIds(database, userId, toInstant(device.clock() - LOOK_BACK_MS), MOST_STOPS);
     const waiting = (await records.details(ids)).flatMap((detail) => toInvoice(detail) ?? []);
     waiting.sort((a, b) => b.dueMs - a.dueMs);
     store.setState((before) => replaceEqualDeep(before, waiting), true);
   }
 
-  function refresh(): void {
+  function refresh(families?: string[]): void {
+    const isQueued = changed?.length !== 0;
+    changed = changed && families ? [...changed, ...families] : null;
     if (isQueued) return;
-    isQueued = true;
     reading.runExclusive(read).catch(device.reportError);
   }
 

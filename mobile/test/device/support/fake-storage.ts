@@ -9,10 +9,21 @@ export const fakeSqlite = {
     const database = name === 'ExpoSQLiteStorage' ? new Database() : (phone.database ??= new Database());
     return {
       execAsync: async (sql: string) => void database.exec(sql),
-      runAsync: async (sql: string, params: SqlValue[]) => void database.run(sql, params),
-      async getAllAsync(sql: string, params: SqlValue[]) {
-        const [{ columns = [], values = [] } = {}] = database.exec(sql, params);
-        return values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
+      async prepareAsync(sql: string) {
+        const statement = database.prepare(sql);
+        return {
+          async executeAsync(params: SqlValue[]) {
+            statement.bind(params);
+            const rows = statement.step() ? [statement.getAsObject()] : [];
+            return {
+              async getAllAsync() {
+                while (rows.length > 0 && statement.step()) rows.push(statement.getAsObject());
+                return rows;
+              },
+            };
+          },
+          finalizeAsync: async () => void statement.free(),
+        };
       },
     };
   },
