@@ -3,8 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
-import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashScreen } from '@/components/Startup/CrashScreen';
 import { DialogHost } from '@/components/ui/Dialog';
@@ -13,7 +12,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { device } from '@/device';
 import { openSession, type SessionStore } from '@/stores/account/session';
 import { SessionContext } from '@/stores/hooks';
-import { makeStyles, SIZES } from '@/styles/theme';
+import { DarkContext, makeStyles, SIZES } from '@/styles/theme';
 import { FONT_FILES } from '@/styles/typography';
 import { RootNavigator } from './RootNavigator';
 
@@ -32,21 +31,33 @@ function start(): Promise<SessionStore> {
 }
 
 export function App(): ReactElement {
+  return (
+    <DarkContext value={useColorScheme() === 'dark'}>
+      <Page />
+    </DarkContext>
+  );
+}
+
+function Page(): ReactElement {
   const styles = useStyles();
   const [hasCrashed, setCrashed] = useState(false);
   return (
-    <GestureHandlerRootView style={styles.page}>
+    <View style={styles.page}>
       <SafeAreaProvider>
         <View style={styles.phone}>
           <StatusBar style="light" />
-          <ErrorBoundary FallbackComponent={CrashScreen} onError={device.reportError} onReset={() => setCrashed(true)}>
+          <ErrorBoundary
+            fallbackRender={(crash) => <CrashScreen {...crash} />}
+            onError={device.reportError}
+            onReset={() => setCrashed(true)}
+          >
             <Started hasCrashed={hasCrashed} />
           </ErrorBoundary>
           <DialogHost />
           <ToastHost />
         </View>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -25,11 +25,11 @@ export function Tabs(): ReactElement {
       detachInactiveScreens
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="LogStop" component={LogStopScreen} />
-      <Tab.Screen name="Stops" component={StopsScreen} />
-      <Tab.Screen name="Claims" component={ClaimsScreen} />
-      <Tab.Screen name="Scores" component={ScoresScreen} />
-      <Tab.Screen name="Reports" component={ReportsScreen} />
+      <Tab.Screen name="LogStop" getComponent={() => LogStopScreen} />
+      <Tab.Screen name="Stops" getComponent={() => StopsScreen} />
+      <Tab.Screen name="Claims" getComponent={() => ClaimsScreen} />
+      <Tab.Screen name="Scores" getComponent={() => ScoresScreen} />
+      <Tab.Screen name="Reports" getComponent={() => ReportsScreen} />
     </Tab.Navigator>
   );
 }

@@ -29,23 +29,24 @@ import { StopSummaryScreen } from '@/components/StopSummary/StopSummaryScreen';
 import { SyncScreen } from '@/components/Sync/SyncScreen';
 import { Tabs } from './Tabs';
 
+// With `getComponent` and Metro's inline requires, a screen's code first runs when the screen is opened.
 const Stack = createNativeStackNavigator<Routes>();
 const OWN_HEADERS = { headerShown: false };
 
 /** Reached during setup as well as after it. */
 const EMAIL_SCREENS = (
   <>
-    <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
-    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+    <Stack.Screen name="ConfirmEmail" getComponent={() => ConfirmEmailScreen} />
+    <Stack.Screen name="ChangeEmail" getComponent={() => ChangeEmailScreen} />
   </>
 );
 
 export function SignedOutStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={OWN_HEADERS}>
-      <Stack.Screen name="SignIn" component={CredentialsScreen} />
-      <Stack.Screen name="SignUp" component={CredentialsScreen} />
-      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="SignIn" getComponent={() => CredentialsScreen} />
+      <Stack.Screen name="SignUp" getComponent={() => CredentialsScreen} />
+      <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
     </Stack.Navigator>
   );
 }
@@ -53,7 +54,7 @@ export function SignedOutStack(): ReactElement {
 export function SetupStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={OWN_HEADERS}>
-      <Stack.Screen name="ProfileSetup" component={ProfileFormScreen} />
+      <Stack.Screen name="ProfileSetup" getComponent={() => ProfileFormScreen} />
       {EMAIL_SCREENS}
     </Stack.Navigator>
   );
@@ -62,30 +63,30 @@ export function SetupStack(): ReactElement {
 export function MainStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={OWN_HEADERS}>
-      <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
-      <Stack.Screen name="EditProfile" component={ProfileFormScreen} />
+      <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+      <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+      <Stack.Screen name="EditProfile" getComponent={() => ProfileFormScreen} />
       {EMAIL_SCREENS}
-      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-      <Stack.Screen name="Sync" component={SyncScreen} />
-      <Stack.Screen name="PlanStop" component={PlanStopScreen} />
-      <Stack.Screen name="Brokers" component={BrokersScreen} />
-      <Stack.Screen name="BrokerForm" component={BrokerFormScreen} />
-      <Stack.Screen name="Facilities" component={FacilitiesScreen} />
-      <Stack.Screen name="FacilityForm" component={FacilityFormScreen} />
-      <Stack.Screen name="StopSummary" component={StopSummaryScreen} />
-      <Stack.Screen name="Stamp" component={StampScreen} />
-      <Stack.Screen name="Pin" component={PinScreen} />
-      <Stack.Screen name="Photo" component={PhotoScreen} />
-      <Stack.Screen name="Paperwork" component={PaperworkScreen} />
-      <Stack.Screen name="AdvanceNotice" component={AdvanceNoticeScreen} />
-      <Stack.Screen name="InvoicePreview" component={InvoicePreviewScreen} />
-      <Stack.Screen name="SendInvoice" component={SendInvoiceScreen} />
-      <Stack.Screen name="ClaimDetail" component={ClaimDetailScreen} />
-      <Stack.Screen name="MarkPaid" component={MarkPaidScreen} />
-      <Stack.Screen name="ClaimDate" component={ClaimDateScreen} />
-      <Stack.Screen name="SentInvoice" component={SentInvoiceScreen} />
-      <Stack.Screen name="Paywall" component={PaywallScreen} />
+      <Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
+      <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
+      <Stack.Screen name="PlanStop" getComponent={() => PlanStopScreen} />
+      <Stack.Screen name="Brokers" getComponent={() => BrokersScreen} />
+      <Stack.Screen name="BrokerForm" getComponent={() => BrokerFormScreen} />
+      <Stack.Screen name="Facilities" getComponent={() => FacilitiesScreen} />
+      <Stack.Screen name="FacilityForm" getComponent={() => FacilityFormScreen} />
+      <Stack.Screen name="StopSummary" getComponent={() => StopSummaryScreen} />
+      <Stack.Screen name="Stamp" getComponent={() => StampScreen} />
+      <Stack.Screen name="Pin" getComponent={() => PinScreen} />
+      <Stack.Screen name="Photo" getComponent={() => PhotoScreen} />
+      <Stack.Screen name="Paperwork" getComponent={() => PaperworkScreen} />
+      <Stack.Screen name="AdvanceNotice" getComponent={() => AdvanceNoticeScreen} />
+      <Stack.Screen name="InvoicePreview" getComponent={() => InvoicePreviewScreen} />
+      <Stack.Screen name="SendInvoice" getComponent={() => SendInvoiceScreen} />
+      <Stack.Screen name="ClaimDetail" getComponent={() => ClaimDetailScreen} />
+      <Stack.Screen name="MarkPaid" getComponent={() => MarkPaidScreen} />
+      <Stack.Screen name="ClaimDate" getComponent={() => ClaimDateScreen} />
+      <Stack.Screen name="SentInvoice" getComponent={() => SentInvoiceScreen} />
+      <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
     </Stack.Navigator>
   );
 }

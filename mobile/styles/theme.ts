@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 const LIGHT = {
   background: '#F5F5F5',
@@ -83,21 +84,28 @@ export const SIZES = {
   maxWidth: 560,
 } as const;
 
+/** The app's root follows the system for everyone, so that no text or icon needs a listener of its own. */
+export const DarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return use(DarkContext);
 }
 
 export function useColors(): Colors {
   return useIsDark() ? DARK : LIGHT;
 }
 
-/** Builds a style sheet once for each theme, and gives the hook that picks between them. */
+/** Builds a style sheet once for each theme, at its first use, and gives the hook that picks between them. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(build(LIGHT));
-  const dark = StyleSheet.create(build(DARK));
+  const sheets = new Map<Colors, Styles>();
+  function sheetFor(colors: Colors): Styles {
+    const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
+    sheets.set(colors, sheet);
+    return sheet;
+  }
   return function useStyles() {
-    return useIsDark() ? dark : light;
+    return sheetFor(useColors());
   };
 }

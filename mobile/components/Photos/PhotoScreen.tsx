@@ -1,7 +1,6 @@
 import { attachmentLabel } from '@detention/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import type { ScreenProps } from '@/components/routes';
 import { Button } from '@/components/ui/Button';
@@ -34,7 +33,7 @@ export function PhotoScreen({ route: { params }, navigation }: ScreenProps<'Phot
       subtitle={attachment && (attachment.uploaded ? 'Uploaded' : 'Saved on this phone')}
       footer={<Button kind="danger" icon="trash-outline" label="Remove photo" onPress={remove} />}
     >
-      <View style={styles.stage}>
+      <GestureHandlerRootView style={styles.stage}>
         <Zoomable>
           {attachment && (
             <AttachmentImage
@@ -46,7 +45,7 @@ export function PhotoScreen({ route: { params }, navigation }: ScreenProps<'Phot
             />
           )}
         </Zoomable>
-      </View>
+      </GestureHandlerRootView>
     </ScreenFrame>
   );
 }

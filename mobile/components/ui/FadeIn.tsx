@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Animated } from 'react-native';
+import { useMotion, type Motion } from './useMotion';
 
-const ENTRANCE = FadeInDown.duration(180);
+const ENTRANCE: Motion = (value, config) => Animated.timing(value, { ...config, duration: 180 });
 
 /** Fades in from below, unless the system asks for reduced motion. */
-export function FadeIn(props: ViewProps): ReactElement {
-  return <Animated.View entering={ENTRANCE} {...props} />;
+export function FadeIn({ children }: { children: ReactNode }): ReactElement {
+  const [opacity, moveTo] = useMotion(0, ENTRANCE);
+  useEffect(() => void moveTo(1), [moveTo]);
+  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [25, 0] });
+  return <Animated.View style={{ opacity, transform: [{ translateY }] }}>{children}</Animated.View>;
 }

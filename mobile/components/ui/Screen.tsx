@@ -78,6 +78,9 @@ interface ListProps<Item> extends FrameProps, Refreshable {
   onEndReached?: FlashListProps<Item>['onEndReached'];
 }
 
+/** By default the first cards come two at a time, and the whole list is laid out after each two. */
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 6 };
+
 /** A long list of `ListCard`s. `children` scroll with it, above the first item. */
 export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
   const { items, renderItem, keyOf, empty, onEndReached, onRefresh, children, ...frame } = props;
@@ -92,6 +95,7 @@ export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
         keyExtractor={keyOf}
         // About one card past the edge: a search redraws every mounted card at each keystroke.
         drawDistance={100}
+        overrideProps={A_SCREENFUL_AT_ONCE}
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onEndReached}
         ListHeaderComponent={children ? <View style={[styles.stack, styles.listHeader]}>{children}</View> : null}

@@ -1,11 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { Animated, Pressable, View } from 'react-native';
 import { makeStyles, SIZES, useIsDark } from '@/styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useMotion, type Motion } from './useMotion';
+
+const SPRING: Motion = (value, config) => Animated.spring(value, { ...config, speed: 40, bounciness: 0 });
 
 export interface TabLook {
   label: string;
@@ -26,9 +28,7 @@ export function TabBar({
           {state.routes.map(({ key, name }, index) => {
             const look = looks[name];
             return (
-              look && (
-                <Tab key={key} {...look} selected={index === state.index} onPress={() => navigation.navigate(name)} />
-              )
+              look && <Tab key={key} {...look} name={name} selected={index === state.index} navigation={navigation} />
             );
           })}
         </View>
@@ -37,22 +37,22 @@ export function TabBar({
   );
 }
 
-function Tab({ label, icon, selected, onPress }: TabLook & { selected: boolean; onPress(): void }): ReactElement {
+type TabProps = TabLook & Pick<BottomTabBarProps, 'navigation'> & { name: string; selected: boolean };
+
+function Tab({ label, icon, name, selected, navigation }: TabProps): ReactElement {
   const styles = useStyles();
-  const scale = useSharedValue(1);
-  const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  const springTo = (value: number) => (): void => scale.set(withSpring(value, { duration: 200 }));
+  const [scale, moveTo] = useMotion(1, SPRING);
   const color = selected ? 'green' : 'secondary';
   return (
     <Pressable
       role="tab"
       aria-selected={selected}
-      onPress={onPress}
-      onPressIn={springTo(0.85)}
-      onPressOut={springTo(1)}
+      onPress={() => navigation.navigate(name)}
+      onPressIn={() => moveTo(0.85)}
+      onPressOut={() => moveTo(1)}
       style={styles.tab}
     >
-      <Animated.View style={[styles.face, selected && styles.selected, pressed]}>
+      <Animated.View style={[styles.face, selected && styles.selected, { transform: [{ scale }] }]}>
         <Icon name={icon} size={22} color={color} />
         <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
           {label}

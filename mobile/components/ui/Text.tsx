@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { useColors, type ColorName } from '@/styles/theme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { makeStyles, type ColorName } from '@/styles/theme';
 import { TYPE, type TextVariant } from '@/styles/typography';
 
 interface Props extends TextProps {
@@ -10,12 +10,18 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', center, style, ...rest }: Props): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[TYPE[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
+      style={[styles[variant], inks[color], center && styles.center, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...TYPE, center: { textAlign: 'center' } });
+
+const useInks = makeStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { SIZES } from '@/styles/theme';
 import { showError } from './toast';
 
@@ -28,10 +28,12 @@ export function Touchable({ onPress, style, disabled, children, ...rest }: Touch
       role="button"
       disabled={disabled || busy}
       onPress={press}
-      style={({ pressed }) => [{ minHeight: SIZES.target }, style, pressed && { opacity: 0.65 }]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...rest}
     >
       {typeof children === 'function' ? children({ busy }) : children}
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({ target: { minHeight: SIZES.target }, pressed: { opacity: 0.65 } });

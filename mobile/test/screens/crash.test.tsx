@@ -7,7 +7,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: jest.requireActual('react-native').View }));
 jest.mock('@/device', () => ({ device: { reportError: jest.fn() } }));
 jest.mock('@/stores/account/session', () => ({ openSession: jest.fn(async () => ({})) }));
 jest.mock('@/app/RootNavigator', () => ({
