@@ -50,6 +50,12 @@ export async function startRecheck({ database, owner, outbox }: Copy): Promise<P
   await database.transaction(async (sql) => {
     await sql.run("UPDATE records SET doubt = ? WHERE owner = ? AND type != 'user'", [DOUBT.recheck, owner]);
     await sql.run('UPDATE tombstones SET doubt = NULL WHERE owner = ? AND doubt IS NOT NULL', [owner]);
+    // A deleted stop with unsent work is this phone's again, unless the pull shows that the server still knows better.
+    await sql.run(
+      "DELETE FROM tombstones WHERE +owner = ?1 AND type = 'stop' AND id IN (SELECT id FROM deleted_stops WHERE owner = ?1)",
+      [owner],
+    );
+    await sql.run('DELETE FROM deleted_stops WHERE owner = ?', [owner]);
     await makeRoomForResends(sql, owner);
     await writeSetting(sql, owner, PROGRESS_KEY, progress);
   });

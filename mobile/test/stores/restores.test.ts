@@ -85,6 +85,22 @@ describe('a server that was restored from a backup', () => {
     expect([a.unsent, (await serverCopy(driver)).stamp.length]).toEqual([[], 5]);
   });
 
+  test('gets back a stop that the other phone deleted, if this one has stamped it since', async () => {
+    const { driver, a, b } = await setUp();
+    const backup = await server.backUp();
+    const stopId = await plan(a, 'NEW');
+    for (const phone of [a, b]) await phone.sync();
+    await b.account.planning.remove(stopId);
+    await b.sync();
+    await a.stamp(stopId, 'arrived');
+    await a.sync();
+    expect(a.unsent).toMatchObject([{ failure: { code: 'deleted' } }]);
+    await server.restore(backup);
+    for (const phone of [a, b, b, a]) await phone.sync();
+    const held = await serverCopy(driver);
+    expect([a.unsent, b.unsent, loads(held.stop), held.stamp.length]).toEqual([[], [], ['48213', 'NEW'], 5]);
+  });
+
   test('is told again of a deletion', async () => {
     const { driver, a, stopId } = await setUp();
     const backup = await server.backUp();
