@@ -40,7 +40,8 @@ function describeFailure(error: FastifyError): Failure {
 /** What to tell the client. A fault of the server's own is logged, and the client learns nothing of it. */
 export function reportFailure(error: FastifyError, request: FastifyRequest): Failure {
   const failure = describeFailure(error);
-  if (failure.problem === SERVER_FAULT) request.log.error({ err: error }, 'request failed');
+  const hasHungUp = error.code === 'ERR_STREAM_PREMATURE_CLOSE' && request.raw.socket.destroyed;
+  if (failure.problem === SERVER_FAULT && !hasHungUp) request.log.error({ err: error }, 'request failed');
   if (failure.problem === CANT_SAVE) request.log.error({ err: error }, "can't write: a disk is full or read-only");
   return failure;
 }
