@@ -57,6 +57,10 @@ async function send(pusher: Pusher, entry: OutboxEntry): Promise<Typed | null> {
   return { type: entry.type, record: answer ?? entry.record } as Typed;
 }
 
+function missedItsStop(entry: OutboxEntry, stopId: string): boolean {
+  return entry.type === 'attachment' && entry.failure?.code === 'not_found' && entry.record.stopId === stopId;
+}
+
 async function settle(pusher: Pusher, entry: OutboxEntry): Promise<void> {
   const { outbox } = pusher;
   const isThis = ({ seq }: OutboxEntry): boolean => seq === entry.seq;
@@ -64,6 +68,8 @@ async function settle(pusher: Pusher, entry: OutboxEntry): Promise<void> {
     const answer = await send(pusher, entry);
     await outbox.confirm(entry, answer);
     pusher.onAnswer(entry, answer);
+    // Files go beside the records, so one can miss a stop that a restored server was still to get back.
+    if (answer?.type === 'stop') await outbox.setFailure((each) => missedItsStop(each, entry.record.id), null);
   } catch (error) {
     if (!isFinalRefusal(error)) throw error;
     if (!entry.removes || !STAYS.includes(error.problem.code)) return outbox.setFailure(isThis, error.problem);
