@@ -17,6 +17,7 @@ import { ProfileButton } from '@/components/shared/ProfileButton';
 import { facilityName, joinWords, loadLabel, STOP_TYPE_LABELS } from '@/components/shared/stop-words';
 import { StopWarnings } from '@/components/Stamps/StopWarnings';
 import { UndoButton } from '@/components/Stamps/UndoButton';
+import { SyncBanner } from '@/components/Sync/SyncBanner';
 import { SyncLine } from '@/components/Sync/SyncLine';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -48,6 +49,7 @@ function NoStop(): ReactElement {
   const navigation = useAppNavigation();
   const { stamping, sync } = useAccount();
   const gap = useSyncGap();
+  const isPartial = gap === 'notRestored';
   const hasUnsent = useUnsent().length > 0;
   const hasToInvoice = useToInvoice().length > 0;
   const plan = { label: 'Plan a stop', onPress: () => navigation.navigate('PlanStop') };
@@ -59,10 +61,11 @@ function NoStop(): ReactElement {
       actions={<ProfileButton />}
       onRefresh={sync.syncNow}
     >
-      {hasToInvoice ? (
+      {isPartial && <SyncBanner />}
+      {hasToInvoice || isPartial ? (
         <>
           <ToInvoiceList shownAtFirst={1} />
-          <Card title="No stop planned">
+          <Card title={isPartial ? undefined : 'No stop planned'}>
             <Button {...plan} />
           </Card>
         </>
@@ -80,7 +83,7 @@ function NoStop(): ReactElement {
           Stamps Arrived at once. Add the details while you wait.
         </Text>
       </Card>
-      {(hasUnsent || (gap && gap !== 'restoring')) && <SyncLine />}
+      {!isPartial && (hasUnsent || (gap && gap !== 'restoring')) && <SyncLine />}
     </Screen>
   );
 }
