@@ -5,6 +5,7 @@ import pdfmake from 'pdfmake';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
 import { answerTasks } from '../helper-process';
 import { loadFallbacks, ROBOTO } from './fonts';
+import { orderLinesByDirection } from './line-order';
 import { assignFonts } from './text-runs';
 
 const RULE_WIDTH = 0.5;
@@ -22,6 +23,7 @@ const tableLayout = (padX: number, padY: number, ruleWidth: number): CustomTable
 pdfmake.setTableLayouts({ beside: tableLayout(0, 0, 0), ruled: tableLayout(PAPER.cellX, PAPER.cellY, RULE_WIDTH) });
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => Object.values(ROBOTO).includes(path));
+orderLinesByDirection();
 
 const { window } = new JSDOM('');
 

@@ -4,6 +4,8 @@ import { fallbackFor, type FontSlice } from './fonts';
 interface Run {
   text: string;
   slice: FontSlice | null;
+  /** Odd for right to left. `line-order.ts` reads it once the lines are broken. */
+  bidiLevel: number;
 }
 
 const bidi = bidiFactory();
@@ -14,20 +16,19 @@ function sliceFor(letter: string): FontSlice | null {
 }
 
 /**
- * The text as it stands from left to right, in pieces of one font. pdfmake knows no direction, and the font engine
- * turns only single words around, so the words are reordered here and each keeps its letters as they were typed.
+ * The text in the order typed, in pieces of one font and direction. The font engine sets a piece in its script's own
+ * direction, so a letter that runs against that, like a bracket among Hebrew words, is a piece by itself.
  */
 function runsOf(text: string): Run[] {
-  const embedding = bidi.getEmbeddingLevels(text, 'ltr');
-  const mirrored = bidi.getMirroredCharactersMap(text, embedding.levels);
-  const letters = new Map([...graphemes.segment(text)].map(({ index, segment }) => [index, segment]));
+  const { levels } = bidi.getEmbeddingLevels(text, 'ltr');
+  const mirrored = bidi.getMirroredCharactersMap(text, levels);
   const runs: Run[] = [];
-  for (const index of bidi.getReorderedIndices(text, embedding)) {
-    const letter = mirrored.get(index) ?? letters.get(index);
-    if (!letter) continue;
-    const [slice, last] = [sliceFor(letter), runs.at(-1)];
-    if (last?.slice !== slice) runs.push({ text: letter, slice });
-    else last.text = slice?.isRightToLeft ? letter + last.text : last.text + letter;
+  for (const { index, segment } of graphemes.segment(text)) {
+    const letter = mirrored.get(index) ?? segment;
+    const [slice, bidiLevel, last] = [sliceFor(letter), levels[index] ?? 0, runs.at(-1)];
+    const runsWithFont = (bidiLevel % 2 === 1) === !!slice?.isRightToLeft;
+    if (runsWithFont && last?.slice === slice && last.bidiLevel === bidiLevel) last.text += letter;
+    else runs.push({ text: letter, slice, bidiLevel });
   }
   return runs;
 }
@@ -41,9 +42,9 @@ export function assignFonts(content: unknown, used = new Set<FontSlice>()): Set<
   } else if (sliceFor(node.text)) {
     // Nested text inherits no style.
     const { bold, color, fontSize } = node;
-    node.text = runsOf(node.text).map(({ text, slice }) => {
+    node.text = runsOf(node.text).map(({ text, slice, bidiLevel }) => {
       if (slice) used.add(slice);
-      return { text, font: slice?.name, bold, color, fontSize };
+      return { text, font: slice?.name, bold, color, fontSize, bidiLevel };
     });
   }
   return used;
