@@ -1,9 +1,10 @@
-import { FIRST_VERSIONS, standingStamps, type Attachment, type Rating, type Stamp } from '@detention/core';
+import type { Attachment } from '@detention/core';
 import { Refusal } from '@/api/errors';
-import { isSameRecord, type OutboxEntry, type Write } from '@/sync/outbox';
+import { isSameRecord, type OutboxEntry } from '@/sync/outbox';
 import { familyOf } from '@/sync/rows';
 import { laneOf } from '@/sync/send-order';
 import type { Foundation } from './foundation';
+import { saveAnew } from './kept-stop';
 
 const NOT_DELETED = { code: 'not_deleted', message: 'This stop has not been deleted.' };
 
@@ -28,16 +29,8 @@ export interface Unsent {
   keepAsNewStop(stopId: string): Promise<void>;
 }
 
-export function createUnsent({ device, outbox, records, stops, sync }: Foundation): Unsent {
-  async function copyFile(attachment: Attachment, stopId: string): Promise<Write[]> {
-    const uri = await device.files.uri(attachment);
-    if (!uri) return [];
-    const linkToken = device.newLinkToken();
-    const copy = { ...attachment, id: device.newId(), stopId, linkToken, uploaded: false, remoteUrl: null };
-    await device.files.keep(copy, { uri, mime: attachment.mime, sizeBytes: 0 });
-    return [{ type: 'attachment', record: copy }];
-  }
-
+export function createUnsent(foundation: Foundation): Unsent {
+  const { device, outbox, records, stops, sync } = foundation;
   return {
     retry: (matches) => outbox.setFailure((entry) => entry.failure !== null && matches(entry), null),
     async discard(change) {
@@ -56,37 +49,10 @@ export function createUnsent({ device, outbox, records, stops, sync }: Foundatio
       const uris = await Promise.all(detail.attachments.map((attachment) => device.files.uri(attachment)));
       return detail.attachments.filter((_, index) => !uris[index]);
     },
-    keepAsNewStop: (oldId) =>
-      stops.act(oldId, async ({ stop, stamps, attachments, ratings }) => {
-        if (!(await records.isDeletedElsewhere(oldId))) throw new Refusal(NOT_DELETED);
-        const stopId = device.newId();
-        const standing = Object.values(standingStamps(stamps));
-        // Those that do not count go first, as they did.
-        const inOrder = [...stamps.filter((stamp) => !standing.includes(stamp)), ...standing];
-        const copyRating = (rating: Rating): Write => ({
-          type: 'rating',
-          record: { ...rating, id: device.newId(), stopId },
-        });
-        const copyStamp = (stamp: Stamp): Write => ({
-          type: 'stamp',
-          record: {
-            ...stamp,
-            id: device.newId(),
-            stopId,
-            setAside: !standing.includes(stamp),
-            versions: FIRST_VERSIONS,
-          },
-        });
-        const files = await Promise.all(attachments.map((attachment) => copyFile(attachment, stopId)));
-        await outbox.add(
-          [
-            { type: 'stop', record: { ...stop, id: stopId } },
-            ...inOrder.map(copyStamp),
-            ...files.flat(),
-            ...ratings.map(copyRating),
-          ],
-          (entry) => familyOf(entry) === oldId,
-        );
+    keepAsNewStop: (stopId) =>
+      stops.act(stopId, async (detail) => {
+        if (!(await records.isDeletedElsewhere(stopId))) throw new Refusal(NOT_DELETED);
+        await saveAnew(foundation, detail);
       }),
   };
 }

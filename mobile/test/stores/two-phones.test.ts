@@ -119,6 +119,39 @@ describe('"Keep the stop"', () => {
     const { stop, stamp, attachment } = await serverCopy(driver);
     expect([stop.length, stamp.length, attachment.length]).toEqual([1, 2, 1]);
   });
+
+  async function keepAfter(a, b, stopId, offlineWork) {
+    await a.sync();
+    await collectMail(server);
+    for (const phone of [a, b]) await phone.sync();
+    goOffline(b);
+    await offlineWork();
+    await a.account.planning.remove(stopId);
+    await a.sync();
+    goOnline();
+    await b.sync();
+    await b.account.unsent.keepAsNewStop(stopId);
+    await b.sync();
+    expect([b.unsent, await collectMail(server)]).toEqual([[], []]);
+  }
+
+  test('keeps the advance notice, and an unsent claim with its payment, and mails nothing', async () => {
+    const { driver, a, b, detail, stopId } = await setUp();
+    await a.account.claims.sendAdvanceNotice(stopId, detail.broker.email);
+    await keepAfter(a, b, stopId, async () => {
+      await b.account.claims.change(await b.account.claims.markSelfSent(stopId), { status: 'paid', paidCents: 20_000 });
+    });
+    const { stop, claim, advanceNotice } = await serverCopy(driver);
+    expect(claim).toMatchObject([{ stopId: stop[0].id, status: 'paid', paidCents: 20_000 }]);
+    expect(advanceNotice).toMatchObject([{ stopId: stop[0].id, status: 'sent' }]);
+  });
+
+  test('does not ask for an invoice again when the claim outlived the stop', async () => {
+    const { driver, a, b, stopId } = await setUp();
+    await a.account.claims.change(await a.account.claims.markSelfSent(stopId), { status: 'denied' });
+    await keepAfter(a, b, stopId, () => addPhoto(b, stopId));
+    expect(await serverCopy(driver)).toMatchObject({ stop: [{ notBilling: true }], claim: [{ stopId }] });
+  });
 });
 
 describe('a refusal', () => {
