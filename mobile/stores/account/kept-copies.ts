@@ -20,6 +20,7 @@ import { UNREPORTED_KEY } from '../billing/receipts';
 import { profileWrite, withUnsent } from './profile';
 
 const SIGNED_OUT_KEY = 'signedOutByDriver';
+const SERVED_KEY = 'stillOnServer';
 const OVERWRITE_KEY = 'mustOverwrite';
 
 /** What this phone holds of an account that has the signed-in one's email, and that the server no longer knows. */
@@ -37,6 +38,8 @@ export interface KeptCopies {
   erase(owner: string): Promise<void>;
   /** Finishes an erasure that a full disk or the end of the process cut short. */
   overwriteIfDue(): Promise<void>;
+  /** At sign-in. An earlier account with this email may have taken another address, and then keeps its work. */
+  askAboutEarlier(user: Pick<User, 'id' | 'email'>): Promise<void>;
   workFor(user: Pick<User, 'id' | 'email'>): Promise<KeptWork | null>;
   /** Neither account may be open. */
   giveTo(userId: string, work: KeptWork): Promise<void>;
@@ -45,10 +48,20 @@ export interface KeptCopies {
 export function createKeptCopies(device: Device, database: Database, client: Client): KeptCopies {
   const phoneSettings = createSettings(database, THIS_PHONE);
 
+  async function fateOf(owner: string): Promise<AccountFate | null> {
+    const progress = await createSettings(database, owner).get<Progress>(PROGRESS_KEY);
+    return getFate(client, owner, progress?.mark).catch(() => null);
+  }
+
+  async function othersWithEmail({ id, email }: Pick<User, 'id' | 'email'>): Promise<string[]> {
+    const others = (await accountsOnPhone(database)).filter((owner) => owner !== id);
+    const users = await Promise.all(others.map((owner) => confirmedUser(database, owner)));
+    return others.filter((_, index) => users[index]?.email === email);
+  }
+
   async function fateIfErasable(owner: string): Promise<AccountFate | null> {
     const settings = createSettings(database, owner);
-    const progress = await settings.get<Progress>(PROGRESS_KEY);
-    const fate = await getFate(client, owner, progress?.mark).catch(() => null);
+    const fate = await fateOf(owner);
     if (fate === 'deleted') return fate;
     if (!(await settings.get(SIGNED_OUT_KEY)) || (await settings.get(UNREPORTED_KEY))) return null;
     return fate === 'stored' && !(await hasUnprovenWork(database, owner)) ? fate : null;
@@ -79,9 +92,15 @@ export function createKeptCopies(device: Device, database: Database, client: Cli
       // It needs room on the disk, and stays due if there is none.
       await overwriteIfDue().catch(device.reportError);
     },
-    async workFor({ id, email }) {
-      for (const owner of await accountsOnPhone(database)) {
-        if (owner === id || (await confirmedUser(database, owner))?.email !== email) continue;
+    async askAboutEarlier(user) {
+      for (const owner of await othersWithEmail(user)) {
+        const fate = await fateOf(owner);
+        if (fate) await createSettings(database, owner).set(SERVED_KEY, fate === 'stored' || null);
+      }
+    },
+    async workFor(user) {
+      for (const owner of await othersWithEmail(user)) {
+        if (await createSettings(database, owner).get(SERVED_KEY)) continue;
         return { owner, stopCount: await countStops(database, owner) };
       }
       return null;

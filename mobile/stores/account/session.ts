@@ -64,6 +64,7 @@ export async function openSession(device: Device): Promise<SessionStore> {
   const enter = ({ user, accessToken, refreshToken }: Session): Promise<void> =>
     turns.runExclusive(async () => {
       await identity.check();
+      await copies.askAboutEarlier(user);
       await device.vault.write({ userId: user.id, accessToken, refreshToken });
       await copies.markSignedOut(user.id, false);
       await database.transaction(async (sql) => {

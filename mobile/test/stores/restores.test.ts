@@ -232,6 +232,25 @@ test('an emptied server signs the phone out with its work kept, and a new sign-u
   expect(okBody(await again.get('/me')).name).toBe('Test Driver');
 });
 
+test('the work of an account that the server still has is not offered to a new one with its old email', async () => {
+  const { driver, a, stopId } = await setUp({ arrived: '08:00' });
+  goOffline();
+  await a.stamp(stopId, 'dockIn');
+  await a.session.signOut();
+  goOnline();
+  const moved = { email: `moved.${driver.email}`, password: driver.password };
+  okBody(await driver.put('/me/email', moved));
+  await a.session.signIn(await server.signUp(driver.email));
+  expect(a.session.store.getState().keptWork).toBeNull();
+  await a.restart();
+  expect(a.session.store.getState().keptWork).toBeNull();
+
+  await a.session.signOut();
+  await a.session.signIn(moved);
+  await a.sync();
+  expect((await serverCopy(driver)).stamp).toHaveLength(2);
+});
+
 test('a new phone that loses the signal is not restored, and mends itself', async () => {
   const { driver } = await setUp();
   server.setFaults(({ path }) => path === '/sync' && { drop: 'before' });
