@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 
@@ -20,6 +21,11 @@ const SERVER_LAYERS = [
   ...['directory', 'scores', 'auth', 'records', 'attachments', 'invoices', 'claims'],
   ...['sync', 'billing', 'legal', 'account', 'backup'],
 ];
+
+for (const entry of readdirSync(new URL('server/src', import.meta.url), { withFileTypes: true })) {
+  if (entry.isDirectory() && !SERVER_LAYERS.includes(entry.name))
+    throw new Error(`Give server/src/${entry.name} its place in SERVER_LAYERS.`);
+}
 
 const MISSING_ON_HERMES = [
   ...['toSorted', 'toReversed', 'toSpliced'].map((property) => ({ property })),

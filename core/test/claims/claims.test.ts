@@ -151,6 +151,9 @@ describe('the invoice that was sent', () => {
     const earlier = { ...detail, stop: { ...detail.stop, appointmentAt: chicago('07:30') }, claim: sent };
     expect(finalDetention(earlier)!.payCents).toBe(sent.amountCents);
     expect(isClaimOutdated(earlier, user)).toBe(true);
+    const ofFirstRelease = { ...sent, invoices: sent.invoices.map((invoice) => ({ ...invoice, source: null })) };
+    expect(isClaimOutdated({ ...detail, claim: ofFirstRelease }, user)).toBe(false);
+    expect(isClaimOutdated({ ...earlier, claim: ofFirstRelease }, user)).toBe(true);
   });
 
   it('fails only once every recipient has bounced', () => {

@@ -5,6 +5,7 @@ import { aPhoto, okBody, RELEASED_SERVER, startTestServer, TEST_PASSWORD } from 
 import { afterAll, describe, expect, test } from 'vitest';
 import { createHardware } from './support/fake-device';
 import { launchOn } from './support/phone';
+import { collectMail } from './support/two-phones';
 
 const server = await startTestServer({
   upgradedFrom: RELEASED_SERVER,
@@ -16,6 +17,9 @@ hardware.sqlite.exec(await readFile(new URL('../fixtures/phone-1.sql', import.me
 for (const [id] of hardware.sqlite.exec("SELECT id FROM latest WHERE type = 'attachment'")[0].values) {
   hardware.files.set(id, new Blob([await aPhoto()], { type: 'image/jpeg' }));
 }
+const releasedRows = hardware.sqlite.exec(
+  "SELECT type, id, data FROM latest WHERE type IN ('stop', 'stamp', 'facility', 'pin', 'broker', 'rating')",
+)[0].values;
 const login = { email: 'driver@example.com', password: TEST_PASSWORD };
 const { user, ...tokens } = okBody(await server.request('POST', '/auth/login', login));
 hardware.tokens = { userId: user.id, ...tokens };
@@ -64,6 +68,14 @@ describe.each([
     expect([hardware.files.size, hardware.reportedErrors]).toEqual([2, []]);
   });
 
+  test('has every value of these, so that no appointment, zone or rate has moved', async () => {
+    for (const [type, id, data] of releasedRows) {
+      // The server works out a stop's state from its stamps.
+      const { versions: _versions, state: _state, ...released } = JSON.parse(data);
+      expect(await phone.account.records.get(type, id), type).toMatchObject(released);
+    }
+  });
+
   test('measures each stamp from the pin that stood at its time', async () => {
     const measured = Object.values(await stopsByLoad()).flatMap((detail) =>
       detail.stamps.map((stamp) => [metersFromPin(stamp, sitePin(detail)), stamp.distanceFromPinM]),
@@ -84,6 +96,12 @@ describe.each([
       expect(isClaimOutdated(stops[loadNo], phone.account.profile.store.getState().user), loadNo).toBe(false);
     }
   });
+});
+
+test('mails the invoice that the first release had queued, once', async () => {
+  const { claim } = (await stopsByLoad()).QUEUED;
+  expect(claim.mails).toMatchObject([{ notice: 1, status: 'sent' }]);
+  expect((await collectMail(server)).filter((to) => to === claim.to)).toHaveLength(1);
 });
 
 test("sends such a claim's invoice again once, for a change that it kept too little to notice", async () => {

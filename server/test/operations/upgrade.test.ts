@@ -18,8 +18,9 @@ const { accessToken } = okBody(await server.request('POST', '/auth/login', login
 const get = (path: string) => server.request('GET', path, undefined, { authorization: `Bearer ${accessToken}` });
 const { user, records } = okBody(await get('/sync'));
 const claimOf = (loadNo: string) => records.claim.find((claim) => claim.loadNo === loadNo);
+const asInstant = (value) => (/^\d{4}-\d\d-\d\d[T ]/.test(value) ? new Date(value).toISOString() : value);
 
-test('the database of the first release opens with every record', () => {
+test('the database of the first release opens with every record and value', () => {
   const { tables } = RELEASED_SERVER;
   const ids = (list) => list.map(({ id }) => id).sort();
   expect(recordListsSchema.safeParse(records).error).toBeUndefined();
@@ -35,6 +36,13 @@ test('the database of the first release opens with every record', () => {
     rating: 'ratings',
   })) {
     expect(ids(records[type]), type).toEqual(ids(tables[table]));
+    for (const row of tables[table]) {
+      const record = records[type].find(({ id }) => id === row.id);
+      const released = Object.entries(row)
+        .map(([column, value]) => [column.replace(/_(.)/g, (_, letter) => letter.toUpperCase()), asInstant(value)])
+        .filter(([field]) => field in record);
+      expect(record, type).toMatchObject(Object.fromEntries(released));
+    }
   }
   expect(user).toMatchObject({ company: 'Example Hauling LLC', plan: 'pro' });
 });
