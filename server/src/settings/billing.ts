@@ -54,6 +54,7 @@ const LOCAL_BUYERS = { '1': 'anyone', loopback: 'loopback', '0': 'nobody' } as c
 export const billingSettings = z
   .object({
     LOCAL_BILLING: z.enum(['1', 'loopback', '0'], 'Must be 1, loopback or 0.').default('0'),
+    PUBLIC_URL: z.string().optional(),
     MONTHLY_PRODUCT_ID: z.string().default('pro_monthly'),
     YEARLY_PRODUCT_ID: z.string().default('pro_yearly'),
     APPLE_BUNDLE_ID: z.string().optional(),
@@ -85,8 +86,10 @@ export const billingSettings = z
     const { GOOGLE_PACKAGE_NAME: packageName, GOOGLE_SERVICE_ACCOUNT_FILE: serviceAccount } = env;
     const { GOOGLE_PUSH_EMAIL: pushEmail, GOOGLE_PUSH_AUDIENCE: pushAudience } = env;
     const { GOOGLE_API_URL: apiUrl, GOOGLE_CERTS_URL: certsUrl } = env;
+    // Only a proxy gives this server HTTPS, and one that adds no header makes everybody look local.
+    const isProxied = env.LOCAL_BILLING === 'loopback' && /^https:/i.test(env.PUBLIC_URL ?? '');
     const billing: BillingConfig = {
-      local: LOCAL_BUYERS[env.LOCAL_BILLING],
+      local: isProxied ? 'nobody' : LOCAL_BUYERS[env.LOCAL_BILLING],
       apple: bundleId && appId ? { bundleId, appId, rootSha256: APPLE_ROOT_SHA256, products } : null,
       google:
         packageName && serviceAccount && pushEmail && pushAudience

@@ -111,6 +111,13 @@ describe('billing settings', () => {
     expect(readConfig({}).billing).toEqual({ local: 'nobody', apple: null, google: null });
   });
 
+  test('take nobody for local at an HTTPS address', () => {
+    const buyers = (LOCAL_BILLING, PUBLIC_URL) => readConfig({ LOCAL_BILLING, PUBLIC_URL }).billing.local;
+    expect(buyers('loopback', 'https://pay.example.com')).toBe('nobody');
+    expect(buyers('loopback', 'http://localhost:8080')).toBe('loopback');
+    expect(buyers('1', 'https://pay.example.com')).toBe('anyone');
+  });
+
   test.each([
     [{ LOCAL_BILLING: 'yes' }, 'LOCAL_BILLING: Must be 1, loopback or 0.'],
     [{ APPLE_BUNDLE_ID: 'com.example.app' }, 'APPLE_APP_ID: Must be set together with APPLE_BUNDLE_ID.'],
