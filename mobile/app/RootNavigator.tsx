@@ -6,7 +6,7 @@ import { AlertsHost } from '@/components/Alerts/AlertsHost';
 import type { Routes } from '@/components/routes';
 import { StampPrompts } from '@/components/Stamps/StampPrompts';
 import { SyncPrompts } from '@/components/Sync/SyncPrompts';
-import { AccountContext, useSession, useUser } from '@/stores/hooks';
+import { AccountContext, useAccount, useSession, useUser } from '@/stores/hooks';
 import { useColors, useIsDark } from '@/styles/theme';
 import { LINKING } from './links';
 import { MainStack, SetupStack, SignedOutStack } from './stacks';
@@ -38,6 +38,7 @@ export function RootNavigator({ followsLink }: { followsLink: boolean }): ReactE
 function SignedIn({ followsLink }: { followsLink: boolean }): ReactElement {
   const needsSetup = useUser().name === '';
   const [isNewDriver] = useState(needsSetup);
+  const { stops } = useAccount();
   if (needsSetup) {
     return (
       <Navigation key="setup">
@@ -45,9 +46,10 @@ function SignedIn({ followsLink }: { followsLink: boolean }): ReactElement {
       </Navigation>
     );
   }
+  const hasFirstStopToPlan = isNewDriver && !stops.store.getState().currentId;
   const usualStart = followsLink ? undefined : AT_LOG_STOP;
   return (
-    <Navigation linking={LINKING} initialState={isNewDriver ? AT_PLAN_STOP : usualStart}>
+    <Navigation linking={LINKING} initialState={hasFirstStopToPlan ? AT_PLAN_STOP : usualStart}>
       <MainStack />
       <StampPrompts />
       <AlertsHost />
