@@ -80,8 +80,10 @@ export async function openOutbox({ database, owner, onChange }: OutboxOptions): 
 
   function swap(gone: OutboxEntry[], added: OutboxEntry[] = []): void {
     const seqs = new Set(gone.map(({ seq }) => seq));
-    const entries = matching(({ seq }) => !seqs.has(seq)).concat(added);
-    store.setState({ entries: added.length > 0 ? entries.sort((a, b) => a.seq - b.seq) : entries });
+    const kept = seqs.size > 0 ? matching(({ seq }) => !seqs.has(seq)) : store.getState().entries;
+    const entries = kept.concat(added);
+    const isOutOfLine = added.some(({ seq }, index) => seq < (entries[kept.length + index - 1]?.seq ?? seq));
+    store.setState({ entries: isOutOfLine ? entries.sort((a, b) => a.seq - b.seq) : entries });
   }
 
   /** A refused entry, and those for the same record that wait behind it. */
@@ -93,8 +95,10 @@ export async function openOutbox({ database, owner, onChange }: OutboxOptions): 
   }
 
   const add: Outbox['add'] = async (writes, replaces) => {
-    const gone = replaces ? matching(replaces) : writes.flatMap(refusedBefore);
-    const places = new Map(replaces ? [] : writes.map((write) => [refusedBefore(write)[0]?.seq, write]));
+    const mayMend = !replaces && store.getState().entries.some(({ failure }) => failure);
+    const refused = mayMend ? writes.map(refusedBefore) : [];
+    const gone = replaces ? matching(replaces) : refused.flat();
+    const places = new Map(refused.map((entries, index) => [entries[0]?.seq, writes[index]]));
     const placeOf = (write: Write): number | undefined =>
       write.removes ? undefined : [...places].find(([, heir]) => heir === write)?.[0];
     // One statement is a transaction by itself, which saves a tap two round trips to SQLite's thread.

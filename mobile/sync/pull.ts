@@ -97,7 +97,8 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
       await writeSetting(sql, owner, PROGRESS_KEY, progress);
       return removeConfirmed(sql, owner, deleted);
     });
-    await onChange({ removedFiles, families: [...records.map(familyOf), ...deleted.map(({ id }) => id)] });
+    // A tombstone does not say which stop its record belonged to.
+    await onChange({ removedFiles, families: deleted.length > 0 ? undefined : [...new Set(records.map(familyOf))] });
     return progress;
   }
 

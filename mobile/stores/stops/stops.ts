@@ -3,6 +3,7 @@ import {
   inWorkingOrder,
   isActive,
   isChoiceInForce,
+  stopState,
   type StopChoice,
   type StopDetail,
 } from '@detention/core';
@@ -11,6 +12,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Refusal } from '@/api/errors';
 import type { Workspace } from '../account/workspace';
+import { touchedIds } from './touched';
 
 const CHOSEN_KEY = 'stopChoice';
 
@@ -69,14 +71,13 @@ export async function openStops(workspace: Workspace): Promise<StopsStore> {
     return Object.fromEntries([...ids.map((id) => [id, null]), ...found.map((each) => [each.stop.id, each])]);
   }
 
-  /** A change to stops in hand, as every tap is, reads only those. Any other may bring in a stop, or touch them all. */
-  const reload = (changed?: string[]): Promise<void> =>
+  const reload = (families?: string[]): Promise<void> =>
     loading.runExclusive(async () => {
       const { details } = store.getState();
-      if (!changed?.every((id) => details[id]))
-        return show(await read([...(await records.activeStopIds()), ...watched]));
-      const inHand = Object.entries({ ...details, ...(await read(changed)) }).filter(
-        ([id, detail]) => watched.includes(id) || (detail && isActive(detail.stop.state)),
+      const touched = touchedIds(families, Object.values(details));
+      if (!touched) return show(await read([...(await records.activeStopIds()), ...watched]));
+      const inHand = Object.entries({ ...details, ...(await read(touched)) }).filter(
+        ([id, detail]) => watched.includes(id) || (detail && isActive(stopState(detail.stop, detail.stamps))),
       );
       show(Object.fromEntries(inHand));
     });
@@ -92,7 +93,7 @@ export async function openStops(workspace: Workspace): Promise<StopsStore> {
     settled: () => loading.waitForUnlock(),
     watch(stopId) {
       watched.push(stopId);
-      if (!(stopId in store.getState().details) || loading.isLocked()) reload().catch(device.reportError);
+      if (!(stopId in store.getState().details) || loading.isLocked()) reload([stopId]).catch(device.reportError);
       return () => void watched.splice(watched.indexOf(stopId), 1);
     },
     choose(stopId) {

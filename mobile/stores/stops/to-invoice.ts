@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { unbilledStopIds } from '@/sync/unbilled';
 import type { Workspace } from '../account/workspace';
 import type { StopsStore } from './stops';
+import { touchedIds } from './touched';
 
 /** Bounds that keep the list's cost apart from the size of the history. Older stops are still under Stops. */
 const LOOK_BACK_MS = 90 * DAY_MS;
@@ -28,16 +29,32 @@ export function createToInvoice(workspace: Workspace, stops: StopsStore): ToInvo
   const isUnderWay = (id: string): boolean =>
     stops.store.getState().activeIds.includes(id) && !store.getState().some(({ detail }) => detail.stop.id === id);
 
+  const since = (): string => toInstant(device.clock() - LOOK_BACK_MS);
+  const waitingAmong = async (ids: string[]): Promise<ToInvoice[]> =>
+    (await records.details(ids)).flatMap((detail) => (detail.stop.createdAt > since() && toInvoice(detail)) || []);
+
   async function read(): Promise<void> {
     const families = changed;
     changed = [];
     // A tap waits for the stops in hand, so they go first.
     await stops.settled();
     if (signal.aborted || families?.every(isUnderWay)) return;
-    const ids = await unbilledStopIds(database, userId, toInstant(device.clock() - LOOK_BACK_MS), MOST_STOPS);
-    const waiting = (await records.details(ids)).flatMap((detail) => toInvoice(detail) ?? []);
-    waiting.sort((a, b) => b.dueMs - a.dueMs);
-    store.setState((before) => replaceEqualDeep(before, waiting), true);
+    const before = store.getState();
+    const touched = touchedIds(
+      families,
+      before.map(({ detail }) => detail),
+    );
+    const patched = touched && [
+      ...before.filter(({ detail }) => !touched.includes(detail.stop.id)),
+      ...(await waitingAmong(touched)),
+    ];
+    // A place that comes free in a full list goes to the next stop.
+    const hasFreedPlace = patched && before.length === MOST_STOPS && patched.length < MOST_STOPS;
+    const waiting =
+      patched && !hasFreedPlace
+        ? patched
+        : await waitingAmong(await unbilledStopIds(database, userId, since(), MOST_STOPS));
+    store.setState(replaceEqualDeep(before, waiting.sort((a, b) => b.dueMs - a.dueMs).slice(0, MOST_STOPS)), true);
   }
 
   function refresh(families?: string[]): void {

@@ -1,9 +1,13 @@
+import { setMaxListeners } from 'node:events';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Credentials, StampKind } from '@detention/core';
 import type { TestServer } from '@detention/server/testing';
 import type { Device } from '@/device/ports';
 import { openSession } from '@/stores/account/session';
 import { createFakeDevice, createHardware, type Hardware } from './fake-device';
+
+// Each request under way listens to the session's signal, beside the stores.
+setMaxListeners(30);
 
 /** The app's real stores, outbox and SQL on a fake phone, signed in to the test server. */
 export async function startPhone(server: TestServer, { email, password }: Credentials, parts: Partial<Device> = {}) {
