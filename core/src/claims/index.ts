@@ -1,6 +1,7 @@
 export * from './advance-notice';
 export * from './change';
 export * from './mails';
+export * from './mended-addresses';
 export * from './next-invoice';
 export * from './notices';
 export * from './outdated';

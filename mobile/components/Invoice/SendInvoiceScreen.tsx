@@ -1,5 +1,6 @@
 import type { StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
+import { SwitchRow } from '@/components/Alerts/SwitchRow';
 import { ConfirmEmailBanner } from '@/components/Auth/ConfirmEmailBanner';
 import type { ScreenProps } from '@/components/routes';
 import { RecipientField } from '@/components/shared/RecipientField';
@@ -33,9 +34,12 @@ function SendForm({ detail }: { detail: StopDetail }): ReactElement {
       <Card>
         <RecipientField control={state.control} label={isRecord ? 'Carrier email' : undefined} />
         {state.usual && <Button kind="quiet" label={`Use ${state.usual}`} onPress={handlers.fillUsual} />}
+        {state.mending && (
+          <SwitchRow icon="save-outline" {...state.mending} isLocked={false} onPress={handlers.toggleMending} />
+        )}
         <Row
           icon="repeat-outline"
-          title={isCorrection ? 'It replaces your earlier invoice' : 'We follow up for you'}
+          title={isCorrection ? `It replaces your earlier ${isRecord ? 'record' : 'invoice'}` : 'We follow up for you'}
           subtitle={`${isCorrection ? 'Notices start again, on' : 'On'} days 3, 7 and 14, until you mark it paid or denied.`}
         />
       </Card>

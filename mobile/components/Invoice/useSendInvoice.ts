@@ -3,17 +3,21 @@ import {
   finalDetention,
   formatMoney,
   hasInvoiceChanged,
+  invoiceContacts,
   invoiceHolders,
   joinAddresses,
+  mendAddresses,
   missedRecipients,
   noticeName,
   offeredRecipients,
   recipientsSchema,
   splitAddresses,
   usualRecipients,
+  wasTurnedAway,
   type StopDetail,
 } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { describeRefusals } from '@/components/Claims/mail-words';
@@ -37,17 +41,19 @@ export interface SendInvoice {
     isReachable: boolean;
     /** The broker's saved addresses, where the field began with others. */
     usual: string | null;
+    /** The offer to save what was typed over a broker's address that was turned away. */
+    mending: { title: string; subtitle: string; isOn: boolean } | null;
   };
-  handlers: { send(): unknown; fillUsual(): void };
+  handlers: { send(): unknown; fillUsual(): void; toggleMending(): void };
 }
 
 export function useSendInvoice(detail: StopDetail): SendInvoice {
   const navigation = useAppNavigation();
   const gate = usePaywall();
-  const { claims } = useAccount();
+  const { claims, planning } = useAccount();
   const user = useUser();
   const isReachable = useIsReachable();
-  const { stop, claim } = detail;
+  const { stop, broker, claim } = detail;
   const amountCents = finalDetention(detail)?.payCents ?? 0;
   const hasChanged = hasInvoiceChanged(detail, user);
   const known = offeredRecipients(detail, user);
@@ -59,6 +65,10 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
 
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { to: offered } });
   const typed = recipientsSchema.safeParse(useWatch({ control: form.control, name: 'to' })).data;
+  const saved = splitAddresses(usual);
+  const isUsualWrong = !!claim && saved.some((address) => wasTurnedAway(claim, address));
+  const mend = claim && broker && typed && !user.leasedOn ? mendAddresses(claim, saved, splitAddresses(typed)) : null;
+  const [savesMend, setSavesMend] = useState(true);
   const isRetry =
     claim?.status === 'open' &&
     claim.delivery === 'failed' &&
@@ -85,6 +95,8 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
   const submit = useSubmit(form, async ({ to }) => {
     const withdrawEarlier = await mustTellEarlierBroker(to);
     if (withdrawEarlier === null) return;
+    // First, since the invoice prints the broker's address.
+    if (mend && savesMend) await planning.saveBroker(invoiceContacts(joinAddresses(mend.mended)), broker);
     const claimId = await claims.send(stop.id, to, withdrawEarlier ? { withdrawEarlier } : {});
     navigation.popTo('ClaimDetail', { claimId });
   });
@@ -104,11 +116,17 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
       sendsInvoice: notice === 1,
       failure: claim?.failure ?? (describeRefusals(missed) || null),
       isReachable,
-      usual: usual && usual !== offered ? usual : null,
+      usual: usual && usual !== offered && !isUsualWrong ? usual : null,
+      mending: mend && {
+        title: 'Save for this broker',
+        subtitle: `In place of ${joinAddresses(mend.dropped)}`,
+        isOn: savesMend,
+      },
     },
     handlers: {
       send: () => gate('sendInvoice', submit, { amountCents }),
       fillUsual: () => form.setValue('to', usual, { shouldValidate: true }),
+      toggleMending: () => setSavesMend(!savesMend),
     },
   };
 }
