@@ -16,6 +16,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { returnToPlan, useAppNavigation, type ScreenProps } from '@/components/routes';
+import { AddressesField } from '@/components/shared/AddressesField';
 import { askAboutDuplicate } from '@/components/shared/ask-about-duplicate';
 import { HideButton } from '@/components/shared/HideButton';
 import { joinWords } from '@/components/shared/stop-words';
@@ -33,7 +34,7 @@ import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { CODE_INPUT, EMAIL_INPUT, FormText } from '@/components/ui/TextField';
+import { CODE_INPUT, FormText } from '@/components/ui/TextField';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useAccount, useRecord } from '@/stores/hooks';
 
@@ -89,21 +90,17 @@ function BrokerForm({ broker, pick }: { broker: Broker | null; pick?: boolean })
     <Screen title={broker ? 'Edit broker' : 'Add broker'} footer={<Button label="Save broker" onPress={submit} />}>
       <Card>
         <FormText control={form.control} name="name" label="Broker name" autoCapitalize="words" />
-        <FormText
+        <AddressesField
           control={form.control}
           name="email"
           label="Broker email"
           hint="Invoices go here. Up to three, with commas."
-          {...EMAIL_INPUT}
-          autoComplete="off"
         />
-        <FormText
+        <AddressesField
           control={form.control}
           name="noticeEmail"
           label="Email for advance notices (optional)"
           hint="Such as your dispatch contact, if that is somebody else."
-          {...EMAIL_INPUT}
-          autoComplete="off"
         />
         <FormText control={form.control} name="mcNumber" label="MC number (optional)" {...CODE_INPUT} />
       </Card>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
-import { EMAIL_INPUT, FormText } from '@/components/ui/TextField';
 import { useUser } from '@/stores/hooks';
+import { AddressesField } from './AddressesField';
 
 interface Props {
   control: Control<{ to: string }>;
@@ -10,5 +10,5 @@ interface Props {
 
 export function RecipientField({ control, label = 'Broker email' }: Props): ReactElement {
   const hint = `Up to three, with commas. You get a copy, and replies go to ${useUser().replyEmail}.`;
-  return <FormText control={control} name="to" label={label} hint={hint} {...EMAIL_INPUT} autoComplete="off" />;
+  return <AddressesField control={control} name="to" label={label} hint={hint} />;
 }

@@ -4,18 +4,34 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { useColors } from '@/styles/theme';
 import { Field, useFieldStyles, type FieldWords } from './Field';
 
-type Props = FieldWords & TextInputProps & { ref?: Ref<TextInput> };
+type Props = FieldWords &
+  TextInputProps & {
+    ref?: Ref<TextInput>;
+    /** Wraps the text, in a box that is at least this many lines high. */
+    lines?: number;
+  };
 
-export function TextField({ label, hint, error, ...input }: Props): ReactElement {
+const LINE_HEIGHT = 22;
+const PADDING = 15;
+
+export function TextField({ label, hint, error, lines, ...input }: Props): ReactElement {
   const styles = useFieldStyles();
   const colors = useColors();
+  const sized = !!lines && { minHeight: lines * LINE_HEIGHT + 2 * PADDING, paddingTop: PADDING, paddingBottom: 0 };
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondary}
         maxFontSizeMultiplier={2}
-        style={[styles.box, styles.value, input.multiline && styles.multiline, !!error && styles.invalid]}
+        multiline={!!lines}
+        style={[
+          styles.box,
+          styles.value,
+          (input.multiline || !!lines) && styles.multiline,
+          sized,
+          !!error && styles.invalid,
+        ]}
         {...input}
       />
     </Field>
