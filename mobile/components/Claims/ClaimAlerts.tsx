@@ -1,6 +1,5 @@
 import {
   failedResend,
-  joinAddresses,
   LAST_NOTICE,
   missedRecipients,
   noticeName,
@@ -18,6 +17,7 @@ import { useUploadNote } from '@/components/Sync/useUploadNote';
 import { Banner } from '@/components/ui/Banner';
 import { useAccount, useIsReachable } from '@/stores/hooks';
 import { CorrectionOffer } from './CorrectionOffer';
+import { FailedResend } from './FailedResend';
 import { describeRefusals, UNDELIVERED } from './mail-words';
 import type { ClaimStanding } from './useClaimStanding';
 
@@ -91,14 +91,7 @@ function MailAlerts({ claim, standing }: Omit<Props, 'detail'>): ReactElement {
       {delivery === 'queued' && !standing.hold && (
         <Banner icon="time-outline" title={`${nextName} queued`} message={notices.at(-1)?.held ?? waiting} />
       )}
-      {resend && (
-        <Banner
-          tone="red"
-          title={`Not sent to ${joinAddresses(resend.to)}`}
-          message={`${resend.failure}\nThe invoice that you sent before stands.`}
-          action={send('Retry')}
-        />
-      )}
+      {resend && <FailedResend claimId={claim.id} mail={resend} retry={send('Retry')} />}
       {delivery === 'sent' && !resend && !standing.hold && refused.length > 0 && (
         <Banner title="Not everyone got it" message={describeRefusals(refused)} action={send('Resend')} />
       )}

@@ -43,8 +43,11 @@ function ClaimDetail({ claim }: { claim: Claim }): ReactElement {
   const detail = useStopDetail(claim.stopId);
   const standing = useClaimStanding(claim, detail);
   const hasNextStop = useStore(stops.store, ({ activeIds }) => activeIds.length > 0);
+  // The links that change a claim are at its foot, and what came of it is at the top: a new key scrolls back there.
+  const outcome = [claim.status, claim.invoices.length, claim.paidCents, claim.payBy, standing.hold].join();
   return (
     <Screen
+      key={outcome}
       title="Claim"
       subtitle={joinWords(claim.brokerName, `Load ${claim.loadNo}`)}
       onRefresh={sync.syncNow}

@@ -41,19 +41,20 @@ export function CorrectionOffer({ claim, detail, hold }: Props): ReactElement | 
   if (!isCorrectable || !hasInvoiceChanged(detail, user)) return null;
 
   const payCents = finalDetention(detail)?.payCents ?? 0;
+  const paper = user.leasedOn ? 'record' : 'invoice';
   const waits = hold && (claim.nextNoticeAt || claim.delivery === 'queued');
   const preview = (): void => navigation.navigate('InvoicePreview', { stopId: claim.stopId }, { pop: true });
   return (
     <>
       <Banner
-        title={waits ? 'Notices wait for a correction' : 'The invoice has changed'}
+        title={waits ? 'Notices wait for a correction' : `The ${paper} has changed`}
         message={blocker?.message ?? describeChange(hold, payCents)}
         action={{ label: blocker ? 'Review' : 'Preview', onPress: preview }}
       />
       {blocker ? (
         <Button kind="secondary" label="Withdraw the claim" onPress={withdraw} />
       ) : (
-        <Button kind="secondary" label="Send corrected invoice" onPress={() => openSend(payCents)} />
+        <Button kind="secondary" label={`Send corrected ${paper}`} onPress={() => openSend(payCents)} />
       )}
     </>
   );

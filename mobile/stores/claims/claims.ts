@@ -12,6 +12,7 @@ import {
   withQueueCancelled,
   type Claim,
   type ClaimChange,
+  type ClaimMail,
   type ClaimSend,
   type Problem,
   type StopDetail,
@@ -27,6 +28,9 @@ import { createInvoices, type Invoices } from './invoices';
 const NEEDS_PRO: Problem = { code: 'pro_required', message: 'Sending the invoice to the broker needs Pro.' };
 const ALREADY_SENT: Problem = { code: 'already_sent', field: 'to', message: 'This invoice has already gone there.' };
 
+const failureKey = (claimId: string): string => `knownFailure:${claimId}`;
+const tryOf = ({ serial, attempt }: ClaimMail): string => `${serial}.${attempt}`;
+
 /** Each action is on disk when it resolves, and reaches the server through the outbox. */
 export interface Claims extends AdvanceNotices {
   invoices: Invoices;
@@ -38,10 +42,13 @@ export interface Claims extends AdvanceNotices {
   change(claimId: string, change: Omit<ClaimChange, 'version'>): Promise<void>;
   /** Gives up a write that the server refused. Payments queued behind it stay. */
   discardRefused(claimId: string): Promise<void>;
+  /** Whether the driver has put away, on this phone, the news that this resend failed. */
+  knowsOfFailure(claimId: string, resend: ClaimMail): Promise<boolean>;
+  acknowledgeFailure(claimId: string, resend: ClaimMail): Promise<void>;
 }
 
 export function createClaims(foundation: Foundation): Claims {
-  const { outbox, profile, records, serverClock, stops } = foundation;
+  const { outbox, profile, records, serverClock, settings, stops } = foundation;
   const queue = createClaimQueue(foundation);
   // Not the stops' own lock, since a claim outlives its stop.
   const writing = new Mutex();
@@ -133,5 +140,7 @@ export function createClaims(foundation: Foundation): Claims {
       ),
     change: (claimId, change) => writing.runExclusive(() => queueChange(claimId, change)),
     discardRefused: (claimId) => writing.runExclusive(() => discardRefused(claimId)),
+    knowsOfFailure: async (claimId, mail) => (await settings.get(failureKey(claimId))) === tryOf(mail),
+    acknowledgeFailure: (claimId, mail) => settings.set(failureKey(claimId), tryOf(mail)),
   };
 }
