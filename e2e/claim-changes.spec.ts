@@ -1,4 +1,4 @@
-import { okBody, type TestDriver, type TestServer } from '@detention/server/testing';
+import { EMPTY_SERVER, okBody, type TestDriver, type TestServer } from '@detention/server/testing';
 import { correspondentFor } from '../server/src/background';
 import { sentInvoices } from '../server/src/db/tables/claims';
 import { writeAccount } from '../server/src/rows/write-account';
@@ -39,9 +39,31 @@ test("a bounced invoice goes again to the broker's mended addresses, and one tha
   await expect(app.field('Broker email')).toHaveValue('pat@broker.example, typo@broker.example');
   await app.shot('resend');
   await app.field('Broker email').fill('pat@broker.example, Lee <lee@broker.example>');
+  await app.sees('In place of typo@broker.example');
   await app.tap('Send $225.00 invoice');
   await expect.poll(() => inbox.mailTo('lee@broker.example')).toHaveLength(1);
   await expect(app.text('Not everyone got it')).toBeHidden();
+  await expect(app.button('Send corrected invoice')).toBeHidden();
+  expect(okBody(await driver.get('/sync')).records.broker).toMatchObject([
+    { email: 'pat@broker.example', moreEmails: 'lee@broker.example' },
+  ]);
+
+  await app.tap(/^Send to another address/);
+  await app.field('Broker email').fill('typo2@broker.example');
+  await app.tap('Send $225.00 invoice');
+  await expect(app.text('The invoice that you sent before stands')).toBeInViewport();
+  await app.tap('Got it');
+  await expect(app.text('The invoice that you sent before stands')).toBeHidden();
+});
+
+test('a question goes with the session that asked it', async ({ app, driver, server }) => {
+  await sendByApi(app, server, driver);
+  await openClaim(app, driver);
+  await app.tap('Mark denied');
+  await server.restore(EMPTY_SERVER);
+  await app.setSignal(true);
+  await app.sees('You were signed out');
+  await expect(app.page.getByRole('dialog')).toBeHidden();
 });
 
 test('a mistaken "Mark paid" is taken back, also on a withdrawn claim', async ({ app, driver, server }) => {

@@ -1,12 +1,13 @@
 import { credentialsSchema, type Credentials } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 import type { ScreenProps } from '@/components/routes';
 import { LegalLinks } from '@/components/shared/LegalLinks';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { withdrawQuestions } from '@/components/ui/Dialog';
 import { EMAIL_INPUT, FormText } from '@/components/ui/TextField';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { Refusal } from '@/stores/errors';
@@ -22,6 +23,8 @@ export function CredentialsScreen({ route, navigation }: ScreenProps<'SignIn' | 
   const form = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email: '', password: '' } });
   const submit = useSubmit(form, isNew ? signUp : session.signIn, { guardsLeaving: false });
   const [takenEmail, setTakenEmail] = useState<string | null>(null);
+  // The server can end a session while one of its screens is asking something.
+  useEffect(withdrawQuestions, []);
 
   async function signUp(credentials: Credentials): Promise<void> {
     setTakenEmail(null);

@@ -38,7 +38,9 @@ export function useInvoicePreview(detail: StopDetail): InvoicePreview {
   const isUnbilled = !claim || hasFailed || isWithdrawn || isOutdated;
   const maySend = isUnbilled || (claim.selfSent && claim.status === 'open');
   const sendAction = {
-    label: isOutdated ? 'Send corrected invoice' : `Send to ${invoice.isRecord ? 'my carrier' : 'broker'}`,
+    label: isOutdated
+      ? `Send corrected ${invoice.isRecord ? 'record' : 'invoice'}`
+      : `Send to ${invoice.isRecord ? 'my carrier' : 'broker'}`,
     icon: can.sendInvoice ? 'paper-plane-outline' : 'lock-closed-outline',
   } as const;
 

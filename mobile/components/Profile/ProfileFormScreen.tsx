@@ -93,7 +93,7 @@ export function ProfileFormScreen({ route, navigation }: ScreenProps<'ProfileSet
       <Card title="Your usual terms">
         <TermsFields control={control} freeMin="defaultFreeMin" rate="defaultRateCents" />
         <Text variant="small" color="secondary">
-          New stops start with these. Stops you already have keep their own.
+          New stops start with these. {isSetup ? 'Each can have its own.' : 'Stops you already have keep their own.'}
         </Text>
       </Card>
       <Card title="Getting paid">

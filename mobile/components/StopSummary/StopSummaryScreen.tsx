@@ -32,7 +32,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/stores/hooks';
+import { useAccount, useUser } from '@/stores/hooks';
 import { EndStopButtons } from './EndStopButtons';
 import { LoadCard } from './LoadCard';
 import { MapCard } from './MapCard';
@@ -133,6 +133,7 @@ function MainAction({
 }): ReactElement {
   const navigation = useAppNavigation();
   const { planning, stamping, stops } = useAccount();
+  const { leasedOn } = useUser();
   const state = stopState(stop, stamps);
 
   function openOnLogStop(): void {
@@ -149,7 +150,7 @@ function MainAction({
     return <Button label="Reopen this stop" onPress={() => planning.setCancelled(stop.id, false)} />;
   if (state !== 'departed') return <Button label="Open on Log Stop" onPress={openOnLogStop} />;
   if (!isBillable) return <Button label="Plan a stop" onPress={() => navigation.push('PlanStop')} />;
-  return <Button label="Preview invoice" onPress={openInvoice} />;
+  return <Button label={leasedOn ? 'Preview record' : 'Preview invoice'} onPress={openInvoice} />;
 }
 
 const styles = StyleSheet.create({ stamps: { gap: 6 } });

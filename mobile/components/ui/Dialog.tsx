@@ -40,6 +40,11 @@ export function ask<const Value>(question: Question<Value>, signal?: AbortSignal
   });
 }
 
+/** Answers null to every open question. */
+export function withdrawQuestions(): void {
+  useAsked.getState().forEach(({ answer }) => answer(null));
+}
+
 interface Confirmation extends Omit<Question<true>, 'choices'> {
   label: string;
   kind?: ButtonKind;
