@@ -5,7 +5,7 @@ import { okBody, saveStop } from '@detention/server/testing';
 const TRIAL = ['autoDetect', 'dockReminders'];
 const ALL = [...TRIAL, 'sendInvoice', 'followUpNotices', 'eldLog', 'allScores'];
 
-/** The steps that lead to each state, and the gated features that it allows, written out from the spec. */
+/** The steps that lead to each state, and the gated features that it allows, written out apart from `FEATURE_TIERS`. */
 export const PLAN_STATES = {
   free: { steps: [], allows: TRIAL },
   'trial used': { steps: ['selfSend'], allows: [] },
