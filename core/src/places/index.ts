@@ -1,7 +1,7 @@
 export * from './coordinates';
 export * from './duplicates';
 export * from './geo';
-export { indexPlaces, PLACE_INDEX_VERSION, type PlaceIndex } from './place-index';
+export { indexPlaces, packIndexes, PLACE_INDEX_VERSION, unpackIndexes, type PlaceIndex } from './place-index';
 export type { FacilityOrder } from './place-order';
 export * from './place-words';
 export * from './search';

@@ -1,11 +1,11 @@
 import type { Facility, FacilityType } from '../models';
 import { placeInitials, placeWords } from './place-words';
 
-/** Goes up when `indexPlaces` gives other words, so that phones index their copy anew. */
-export const PLACE_INDEX_VERSION = 2;
+/** Goes up when the words or their packing change, so that phones index their copy anew. */
+export const PLACE_INDEX_VERSION = 3;
 
 /**
- * A few thousand places, with the rows in which each word occurs. It is plain JSON of few and flat
+ * A few thousand places, with the rows in which each word occurs. It is a few flat
  * values, so that a phone can keep it on disk and load it without building an object for each place.
  */
 export interface PlaceIndex {
@@ -18,7 +18,7 @@ export interface PlaceIndex {
   words: string;
 }
 
-/** Keeps the characters clear of the tab, the line break and what JSON has to escape. */
+/** Keeps the characters clear of the separators. */
 export const FIRST_ROW_CODE = 93;
 /** Well below the surrogates, which do not survive storage. */
 const PLACES_PER_INDEX = 5_000;
@@ -55,6 +55,21 @@ function indexOf(facilities: readonly Facility[]): PlaceIndex {
     details: facilities.map(detailsOf).join('\n'),
     words: words.map((word) => `${word}\t${rowsByWord.get(word)}\n`).join(''),
   };
+}
+
+/** For storage. The long strings stay as they are, since parsing them as JSON would take most of a load's time. */
+export function packIndexes(indexes: readonly PlaceIndex[]): string {
+  return indexes.map(({ details, words, ...rest }) => [JSON.stringify(rest), details, words].join('\f')).join('\v');
+}
+
+export function unpackIndexes(packed: string): PlaceIndex[] {
+  return packed
+    .split('\v')
+    .filter(Boolean)
+    .map((index) => {
+      const [rest = '', details, words] = index.split('\f');
+      return { ...JSON.parse(rest), details, words };
+    });
 }
 
 /** Left out of `details`, which halves them. */
@@ -95,6 +110,10 @@ function firstLineFrom(words: string, start: string): number {
     else high = line;
   }
   return low;
+}
+
+export function hasWordFrom({ words }: PlaceIndex, start: string): boolean {
+  return words.startsWith(start, firstLineFrom(words, start));
 }
 
 /** Visits each word that begins with `start`, with its rows as characters counted from `FIRST_ROW_CODE`. */

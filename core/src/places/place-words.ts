@@ -62,7 +62,7 @@ export function placeWords({ name, address, city, state, type }: Facility): stri
 /** "lbct" for Long Beach Container Terminal (Pier E). None where they would be too few to mean anything. */
 function initialsOf(name: string, skipped = 0): string[] {
   const words = foldText(name.replace(/\(.*/, '')).split(' ').slice(skipped);
-  return words.length < 3 ? [] : [words.map((word) => word[0]).join('')];
+  return words.length < 3 ? [] : [words.map(([initial]) => initial).join('')];
 }
 
 /** A ramp's name starts with a word or two for its railroad, which its initials leave out: "BNSF LPC", "UP DIT". */

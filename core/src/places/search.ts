@@ -1,11 +1,20 @@
 import type { Facility, FacilityType } from '../models';
 import { typedWords } from '../text/words';
-import { FIRST_ROW_CODE, forEachWord, initialsMark, stateMark, typeMark, type PlaceIndex } from './place-index';
+import {
+  FIRST_ROW_CODE,
+  forEachWord,
+  hasWordFrom,
+  initialsMark,
+  stateMark,
+  typeMark,
+  type PlaceIndex,
+} from './place-index';
 import { listPlaces, type FacilityOrder } from './place-order';
 
 export const FACILITY_TYPE_LABELS: Record<FacilityType, string> = { dock: 'Dock', ramp: 'Ramp', port: 'Port' };
 
 const SHORTEST_MISTYPED = 4;
+const REMEMBERED_WORDS = 40;
 /** A near match is shown when it has this share of the best one's weight. */
 const NEAR_SHARE = 0.5;
 
@@ -68,8 +77,18 @@ export function createFacilitySearch(indexes: readonly PlaceIndex[], order: Faci
     return hits;
   }
 
-  const hitsOf = (...starts: string[]): Hits =>
-    starts.reduce((hits, start) => addHits(hits, start), { places: [], strength: new Uint8Array(count) } as Hits);
+  const noHits = (): Hits => ({ places: [], strength: new Uint8Array(count) });
+  const isKnown = (start: string): boolean => indexes.some((index) => hasWordFrom(index, start));
+
+  // A keystroke changes one word, so the others are not looked up again.
+  const remembered = new Map<string, Hits>();
+  function hitsOf(...starts: string[]): Hits {
+    const known = starts.filter(isKnown);
+    const hits = remembered.get(`${known}`) ?? known.reduce((sum, start) => addHits(sum, start), noHits());
+    if (remembered.size >= REMEMBERED_WORDS) remembered.clear();
+    remembered.set(`${known}`, hits);
+    return hits;
+  }
 
   let all: Hits | undefined;
   const everyPlace = (): Hits => (all ??= hitsOf(typeMark('')));
@@ -107,7 +126,7 @@ export function createFacilitySearch(indexes: readonly PlaceIndex[], order: Faci
   /** "global4" and "ns47th" are two words each, unless a place has them as one. */
   function parted(word: string): string[] {
     const parts = /^([a-z]+)(\d.*)$/.exec(word)?.slice(1);
-    return parts && hitsOf(word).places.length === 0 ? parts : [word];
+    return parts && !isKnown(word) ? parts : [word];
   }
 
   return ({ q = '', state, type }, limit) => {
@@ -121,11 +140,11 @@ export function createFacilitySearch(indexes: readonly PlaceIndex[], order: Faci
     const exact = withEvery([...wanted, ...filters], limit);
     if (exact.length > 0) return { facilities: exact, isNear: false };
 
-    words.forEach((word, at) => {
+    const forgiven = words.map((word, at) => {
       const hits = wanted[at] as Hits;
       const mayBeMistyped = hits.places.length === 0 && word.length >= SHORTEST_MISTYPED && !/\d/.test(word);
-      if (mayBeMistyped) addHits(hits, word.slice(0, 1), (known) => startsWithOneSlip(known, word));
+      return mayBeMistyped ? addHits(noHits(), word.slice(0, 1), (known) => startsWithOneSlip(known, word)) : hits;
     });
-    return { facilities: withMost(wanted, filters, limit), isNear: true };
+    return { facilities: withMost(forgiven, filters, limit), isNear: true };
   };
 }

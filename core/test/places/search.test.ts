@@ -1,10 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createFacilitySearch, indexPlaces, metersBetween, type Facility, type FacilityOrder } from '../../src';
+import {
+  createFacilitySearch,
+  indexPlaces,
+  metersBetween,
+  packIndexes,
+  unpackIndexes,
+  type Facility,
+  type FacilityOrder,
+} from '../../src';
 import { aFacility, JOLIET } from '../builders';
 
 const matchOver = (facilities: Facility[], order?: FacilityOrder) =>
-  createFacilitySearch(JSON.parse(JSON.stringify(indexPlaces(facilities))), order);
+  createFacilitySearch(unpackIndexes(packIndexes(indexPlaces(facilities))), order);
 const searchOver = (facilities: Facility[], order?: FacilityOrder) => (query: object, limit: number) =>
   matchOver(facilities, order)(query, limit).facilities;
 
@@ -113,6 +121,19 @@ describe('facility search', () => {
         expect(distances(found)).toEqual(distances(found).sort((a, b) => a - b));
         expect(search({ q: typed.join(' ') }, limit)).toEqual(found.slice(0, limit));
       }),
+    );
+  });
+
+  it('answers each keystroke as it would with nothing typed before', () => {
+    fc.assert(
+      fc.property(fc.array(place), fc.stringMatching(/^[bjqz ]{1,14}$/), (places, typed) => {
+        const search = matchOver(places);
+        for (let length = 0; length <= typed.length; length++) {
+          const query = { q: typed.slice(0, length) };
+          expect(search(query, 5)).toEqual(matchOver(places)(query, 5));
+        }
+      }),
+      { numRuns: 30 },
     );
   });
 

@@ -1,5 +1,5 @@
 import { positionOf, type Facility, type FacilityType } from '@detention/core';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { returnToPlan, type ScreenProps } from '@/components/routes';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -25,12 +25,15 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
   const isReachable = useIsReachable();
   const [here, setHere] = useState(positionOf({ lat, lng }));
   const [query, setQuery] = useState<{ q: string; type?: FacilityType; limit: number }>({ q: '', limit: PAGE_SIZE });
+  // Apart from the query, so that a keystroke does not draw the header's buttons again.
+  const typed = useRef('');
   const { data: view, error, refetch } = useDirectory(here);
   const [wantsHidden, setWantsHidden] = useState(false);
   const hidden = pick ? [] : (view?.hidden ?? []);
   const showsHidden = wantsHidden && hidden.length > 0;
   const matches = view?.search(query, query.limit);
-  const found = showsHidden ? hidden : (matches?.facilities ?? []);
+  const isLoading = view?.sharedList === 'loading';
+  const found = showsHidden ? hidden : !matches || (isLoading && matches.isNear) ? [] : matches.facilities;
 
   async function choose(facility: Facility): Promise<void> {
     const facilityId = facility.id;
@@ -42,9 +45,10 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
   function ask(change: { q?: string; type?: FacilityType }): void {
     setQuery((before) => ({ ...before, ...change, limit: PAGE_SIZE }));
     setWantsHidden(false);
+    typed.current = change.q ?? typed.current;
   }
 
-  const add = (): void => navigation.navigate('FacilityForm', { pick, name: query.q.trim() });
+  const add = (): void => navigation.navigate('FacilityForm', { pick, name: typed.current.trim() });
 
   function emptyState(): ReactElement {
     if (error) {
@@ -59,7 +63,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
         />
       );
     }
-    if (!view) return <Skeleton />;
+    if (!view || isLoading) return <Skeleton />;
     return (
       <EmptyState
         icon="business-outline"
@@ -119,7 +123,7 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
           action={{ label: 'Add it', onPress: add }}
         />
       )}
-      {view && !view.hasSharedList && !isReachable && (
+      {view?.sharedList === 'missing' && !isReachable && (
         <Banner
           icon="cloud-offline-outline"
           title="Only your own facilities for now"

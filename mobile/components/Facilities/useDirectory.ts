@@ -12,7 +12,7 @@ export function useDirectory(here: Position | null): UseQueryResult<DirectoryVie
   useEffect(() => void directory.update(), [directory]);
   return useQuery({
     queryKey: ['directory', edition, here],
-    queryFn: () => directory.open(here),
+    queryFn: ({ client, queryKey }) => directory.open(here, (recent) => client.setQueryData(queryKey, recent)),
     placeholderData: keepPreviousData,
     structuralSharing: false,
     staleTime: Infinity,

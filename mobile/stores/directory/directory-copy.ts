@@ -1,4 +1,12 @@
-import { facilitySchema, indexPlaces, PLACE_INDEX_VERSION, type Facility, type PlaceIndex } from '@detention/core';
+import {
+  facilitySchema,
+  indexPlaces,
+  packIndexes,
+  PLACE_INDEX_VERSION,
+  unpackIndexes,
+  type Facility,
+  type PlaceIndex,
+} from '@detention/core';
 import { Mutex } from 'async-mutex';
 import { getDirectoryPage } from '@/api/directory';
 import { createSettings, THIS_PHONE, writeSetting } from '@/sync/settings';
@@ -14,9 +22,6 @@ interface Progress {
   indexVersion?: number;
 }
 
-/** Release 0.1.0 stored a page as a list. Such a copy serves until there is signal to fetch it anew. */
-type StoredPage = PlaceIndex[] | { facility: Facility }[];
-
 /**
  * The phone's copy of the shared directory, for every account on it. Each page is indexed as it comes and stored
  * as one value, so loading takes a read per thousand places and a stamp's write fits in between.
@@ -24,13 +29,16 @@ type StoredPage = PlaceIndex[] | { facility: Facility }[];
 export interface DirectoryCopy {
   /** Oldest first, and read from disk on first use. */
   indexes(): Promise<PlaceIndex[]>;
+  isRead(): boolean;
   /** Fetches what is new, and resolves with whether there was any. */
   update(onPage: (facilities: Facility[]) => Promise<void>): Promise<boolean>;
 }
 
-function indexesIn(page: StoredPage): PlaceIndex[] {
-  const listed = page.flatMap((item) => ('facility' in item ? facilitySchema.parse(item.facility) : []));
-  return listed.length > 0 ? indexPlaces(listed) : (page as PlaceIndex[]);
+function indexesIn(page: string): PlaceIndex[] {
+  if (!page.startsWith('[')) return unpackIndexes(page);
+  // Release 0.1.0 stored a list. Such a copy serves until there is signal to fetch it anew.
+  const listed: { facility?: unknown }[] = JSON.parse(page);
+  return indexPlaces(listed.flatMap(({ facility }) => (facility ? facilitySchema.parse(facility) : [])));
 }
 
 export function createDirectoryCopy({ database, client, device: { serverUrl } }: Workspace): DirectoryCopy {
@@ -39,20 +47,27 @@ export function createDirectoryCopy({ database, client, device: { serverUrl } }:
   const reading = new Mutex();
   const fetching = new Mutex();
   const loadedPages: PlaceIndex[][] = [];
+  let isRead = false;
 
   async function readProgress(): Promise<Progress> {
     const progress = await settings.get<Progress>(PROGRESS_KEY);
     return progress?.serverUrl === serverUrl ? progress : fresh;
   }
 
+  async function readPage(pageNumber: number): Promise<PlaceIndex[]> {
+    const sql = 'SELECT value FROM settings WHERE owner = ? AND key = ?';
+    const [row] = await database.all<{ value: string }>(sql, [THIS_PHONE, pageKey(pageNumber)]);
+    return indexesIn(row?.value ?? '');
+  }
+
   /** A first page takes the place of all that was there. */
   const store = (facilities: Facility[], pageNumber: number, progress: Progress): Promise<void> =>
     reading.runExclusive(async () => {
-      const indexes = indexPlaces(facilities);
+      const page = packIndexes(indexPlaces(facilities));
       await database.transaction(async (sql) => {
         if (pageNumber === 0)
           await sql.run('DELETE FROM settings WHERE owner = ? AND key LIKE ?', [THIS_PHONE, pageKey('%')]);
-        await writeSetting(sql, THIS_PHONE, pageKey(pageNumber), indexes);
+        await sql.run('INSERT OR REPLACE INTO settings VALUES (?, ?, ?)', [THIS_PHONE, pageKey(pageNumber), page]);
         await writeSetting(sql, THIS_PHONE, PROGRESS_KEY, progress);
       });
       if (pageNumber === 0) loadedPages.length = 0;
@@ -81,10 +96,12 @@ export function createDirectoryCopy({ database, client, device: { serverUrl } }:
     indexes: () =>
       reading.runExclusive(async () => {
         for (const { pages } = await readProgress(); loadedPages.length < pages;) {
-          loadedPages.push(indexesIn((await settings.get<StoredPage>(pageKey(loadedPages.length))) ?? []));
+          loadedPages.push(await readPage(loadedPages.length));
         }
+        isRead = true;
         return loadedPages.flat();
       }),
+    isRead: () => isRead,
     update: (onPage) => fetching.runExclusive(() => fetchNew(onPage)),
   };
 }

@@ -45,14 +45,18 @@ export interface DirectoryView {
   ownPins: Map<string, Pin>;
   /** The driver's own that they have hidden, which no search finds. */
   hidden: Facility[];
-  hasSharedList: boolean;
+  /** While it is loading, the search has only the recent facilities. */
+  sharedList: 'listed' | 'loading' | 'missing';
 }
 
 export interface Directory {
   /** `edition` goes up whenever an open view is out of date. */
   store: StoreApi<{ edition: number }>;
-  /** Nearest first from `here`. Without it, recent ones first and then those near the last stamp. */
-  open(here: Position | null): Promise<DirectoryView>;
+  /**
+   * Nearest first from `here`. Without it, recent ones first and then those near the last stamp.
+   * If the shared list has to be read from disk, `onRecent` gets the top of the view meanwhile.
+   */
+  open(here: Position | null, onRecent?: (view: DirectoryView) => void): Promise<DirectoryView>;
   /** A listed or hidden facility that is most likely this one. */
   findDuplicate(facility: FacilityIdentity): Promise<Facility | undefined>;
   /** Fetches what is new in the shared list. Never rejects. */
@@ -110,25 +114,31 @@ export function createDirectory(foundation: Foundation): Directory {
     }),
   );
 
-  async function open(here: Position | null): Promise<DirectoryView> {
-    const [shared, kept, stops, ownPins] = await Promise.all([
-      copy.indexes(),
+  const open: Directory['open'] = async (here, onRecent) => {
+    const [kept, stops, ownPins] = await Promise.all([
       records.list('facility'),
       records.page('stop', RECENT_STOPS),
       readOwnPins(),
     ]);
     const usedIds = new Set(stops.flatMap(({ facilityId }) => facilityId ?? []));
     const recentIds = here ? [] : [...usedIds].slice(0, RECENT_FACILITIES);
+    const hidden = kept.filter(({ hidden, source }) => hidden && source === 'user');
+    if (onRecent && !copy.isRead()) {
+      const recent = indexPlaces(kept.filter(({ id }) => recentIds.includes(id)));
+      const search = createFacilitySearch(recent, { firstIds: recentIds });
+      onRecent({ search, recentIds, ownPins, hidden, sharedList: 'loading' });
+    }
+
     const lastStamps = (await records.details(stops.map(({ id }) => id))).flatMap(({ stamps }) => stamps);
     const near = here ?? lastStamps.map(positionOf).find(Boolean);
+    const shared = await copy.indexes();
     const search = createFacilitySearch([...shared, ...indexPlaces(kept)], {
       firstIds: recentIds,
       near,
       pins: ownPins,
     });
-    const hidden = kept.filter(({ hidden, source }) => hidden && source === 'user');
-    return { search, recentIds, ownPins, hidden, hasSharedList: shared.length > 0 };
-  }
+    return { search, recentIds, ownPins, hidden, sharedList: shared.length > 0 ? 'listed' : 'missing' };
+  };
 
   const own: Directory['own'] = async (facilityId) => {
     const { facility, ownPin } = await records.site(facilityId);

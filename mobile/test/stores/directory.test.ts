@@ -46,6 +46,19 @@ describe('the directory on the phone', () => {
     expect(await find('bulk', 2_000)).toHaveLength(1_500);
   });
 
+  it('offers the recent facilities while it first reads the shared list, in the places that they keep', async () => {
+    const { facility } = await saveStop(await signIn());
+    await phone.sync();
+    await phone.restart();
+    const early = [];
+    const view = await phone.account.directory.open(null, (recent) => early.push(recent));
+    await phone.account.directory.open(null, (recent) => early.push(recent));
+    expect([...early, view].map(({ sharedList, search }) => [sharedList, search({}, 2).facilities])).toMatchObject([
+      ['loading', [{ id: facility.id }]],
+      ['listed', [{ id: facility.id }, { source: 'preloaded' }]],
+    ]);
+  });
+
   it('gives a planned stop the better pin that an import brings', async () => {
     await signIn();
     const [ramp] = await find('corwith');
