@@ -102,14 +102,16 @@ export function placeAt(index: PlaceIndex, row: number): Facility {
 
 /** Where the line of the first word from `start` on begins. */
 function firstLineFrom(words: string, start: string): number {
+  const lineFrom = (at: number): number => (at === 0 ? 0 : words.indexOf('\n', at - 1) + 1);
   let [low, high] = [0, words.length];
   while (low < high) {
-    const line = words.lastIndexOf('\n', ((low + high) >> 1) - 1) + 1;
-    const tab = words.indexOf('\t', line);
-    if (words.slice(line, tab) < start) low = words.indexOf('\n', tab) + 1;
-    else high = line;
+    const middle = (low + high) >> 1;
+    const line = lineFrom(middle);
+    // A tab is below every letter, so what follows a short word never decides.
+    if (line < words.length && words.slice(line, line + start.length) < start) low = line + 1;
+    else high = middle;
   }
-  return low;
+  return lineFrom(low);
 }
 
 export function hasWordFrom({ words }: PlaceIndex, start: string): boolean {

@@ -1,0 +1,62 @@
+import type { Facility, Position } from '@detention/core';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { DirectoryView } from '@/stores/directory/directory';
+import type { DirectoryQueryStore } from './directory-query';
+import { FacilityCard } from './FacilityCard';
+
+const LEAST_CARD_HEIGHT = 80;
+/** The header and the filters. */
+const LEAST_HEIGHT_ABOVE = 200;
+
+interface Props {
+  query: DirectoryQueryStore;
+  view: DirectoryView;
+  here: Position | null;
+  onChoose(facility: Facility): Promise<void>;
+  onAdd(): void;
+}
+
+/** Plain cards, a screenful at a time: a recycling list would measure and draw itself again at each keystroke. */
+export function FacilityResults({ query, view, here, onChoose, onAdd }: Props): ReactElement {
+  const { q, type, wantsHidden, pages } = useStore(query);
+  const screenful = Math.ceil((useWindowDimensions().height - LEAST_HEIGHT_ABOVE) / LEAST_CARD_HEIGHT);
+  const { facilities, isNear } =
+    wantsHidden && view.hidden.length > 0
+      ? { facilities: view.hidden, isNear: false }
+      : view.search({ q, type }, pages * screenful);
+
+  if (isNear && view.sharedList === 'loading') return <Skeleton />;
+  if (facilities.length === 0) {
+    return (
+      <EmptyState
+        icon="business-outline"
+        title="No facility matches"
+        message="Check the spelling, or add it yourself."
+        action={{ label: 'Add this facility', onPress: onAdd }}
+      />
+    );
+  }
+  return (
+    <>
+      {isNear && (
+        <Banner
+          tone="neutral"
+          icon="search-outline"
+          title="No exact match"
+          action={{ label: 'Add it', onPress: onAdd }}
+        />
+      )}
+      <View>
+        {facilities.map((facility, place) => (
+          // By its place in the list, so that a keystroke only changes the text of cards that are there.
+          <FacilityCard key={place} facility={facility} view={view} here={here} onPress={onChoose} />
+        ))}
+      </View>
+    </>
+  );
+}
