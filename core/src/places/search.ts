@@ -14,7 +14,7 @@ import { listPlaces, type FacilityOrder } from './place-order';
 export const FACILITY_TYPE_LABELS: Record<FacilityType, string> = { dock: 'Dock', ramp: 'Ramp', port: 'Port' };
 
 const SHORTEST_MISTYPED = 4;
-const REMEMBERED_WORDS = 40;
+const MOST_REMEMBERED = 64;
 /** A near match is shown when it has this share of the best one's weight. */
 const NEAR_SHARE = 0.5;
 
@@ -37,6 +37,16 @@ interface Hits {
   places: number[];
   /** For every place: 0 for no match, 1 for a word's start, 2 for a whole word where that tells. */
   strength: Uint8Array;
+}
+
+/** A keystroke changes one word, so the others need not be looked up again. */
+function remembering<Answer>(lookUp: (key: string) => Answer): (key: string) => Answer {
+  const answers = new Map<string, Answer>();
+  return (key) => {
+    if (answers.size >= MOST_REMEMBERED) answers.clear();
+    if (!answers.has(key)) answers.set(key, lookUp(key));
+    return answers.get(key) as Answer;
+  };
 }
 
 /** Whether `word` begins with `typed` but for one letter that was dropped, added, mistaken or swapped. */
@@ -78,17 +88,14 @@ export function createFacilitySearch(indexes: readonly PlaceIndex[], order: Faci
   }
 
   const noHits = (): Hits => ({ places: [], strength: new Uint8Array(count) });
-  const isKnown = (start: string): boolean => indexes.some((index) => hasWordFrom(index, start));
-
-  // A keystroke changes one word, so the others are not looked up again.
-  const remembered = new Map<string, Hits>();
-  function hitsOf(...starts: string[]): Hits {
-    const known = starts.filter(isKnown);
-    const hits = remembered.get(`${known}`) ?? known.reduce((sum, start) => addHits(sum, start), noHits());
-    if (remembered.size >= REMEMBERED_WORDS) remembered.clear();
-    remembered.set(`${known}`, hits);
-    return hits;
-  }
+  const isKnown = remembering((start) => indexes.some((index) => hasWordFrom(index, start)));
+  const hitsOfKnown = remembering((starts) =>
+    starts
+      .split(' ')
+      .filter(Boolean)
+      .reduce((hits, start) => addHits(hits, start), noHits()),
+  );
+  const hitsOf = (...starts: string[]): Hits => hitsOfKnown(starts.filter(isKnown).join(' '));
 
   let all: Hits | undefined;
   const everyPlace = (): Hits => (all ??= hitsOf(typeMark('')));
