@@ -149,7 +149,7 @@ describe.each(['ios', 'android'] as const)('auto-detect on %s', (system) => {
 
   it('moves its one zone to the current stop', async () => {
     const { app } = await watchingAStop();
-    await app.planStop({}, aFacility(FAR_AWAY));
+    await app.planStop({ appointmentAt: chicago('07:30') }, aFacility(FAR_AWAY));
     expect(phone.fence?.region.latitude).toBe(FAR_AWAY.lat);
     await driveTo(JOLIET);
     expect(phone.seen).toEqual([]);

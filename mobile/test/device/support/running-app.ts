@@ -11,6 +11,7 @@ let mockUser: User;
 jest.mock('@/api/auth', () => ({
   logIn: async () => ({ user: mockUser, accessToken: 'access', refreshToken: 'refresh' }),
   logOut: async () => undefined,
+  getFate: async () => 'unknown',
 }));
 jest.mock('@/sync/rounds', () => ({ repeatWithBackoff: () => ({ run: async () => undefined }) }));
 
