@@ -14,6 +14,11 @@ test('the directory is searched with no signal, and a picked ramp opens on Log S
   await app.signIn(driver);
   await openPicker(app);
   await app.shot('directory');
+  await expect(places(app)).toHaveCount(5);
+  await app.button('Show more').scrollIntoViewIfNeeded();
+  await app.shot('directory-more');
+  await app.tap('Show more');
+  await expect(places(app)).toHaveCount(35);
   await app.setSignal(false);
   await app.open();
   await openPicker(app);

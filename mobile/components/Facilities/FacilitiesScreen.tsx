@@ -45,7 +45,6 @@ export function FacilitiesScreen({ route, navigation }: ScreenProps<'Facilities'
           <HeaderButton icon="add" label="Add facility" onPress={add} />
         </>
       }
-      onEndReached={() => query.setState(({ pages }) => ({ pages: pages + 1 }))}
     >
       <FacilityFilters query={query} hasHidden={!pick && !!view?.hidden.length} />
       {view?.sharedList === 'missing' && !isReachable && (

@@ -18,7 +18,7 @@ export function FacilityFilters({
   hasHidden: boolean;
 }): ReactElement {
   const { q, type, wantsHidden } = useStore(query);
-  const ask = (change: Partial<DirectoryQuery>): void => query.setState({ wantsHidden: false, pages: 1, ...change });
+  const ask = (change: Partial<DirectoryQuery>): void => query.setState({ wantsHidden: false, more: 0, ...change });
   return (
     <Card>
       <TextField

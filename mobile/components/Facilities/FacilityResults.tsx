@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { DirectoryView } from '@/stores/directory/directory';
 import type { DirectoryQueryStore } from './directory-query';
 import { FacilityCard } from './FacilityCard';
 
-const LEAST_CARD_HEIGHT = 80;
+const CARD_HEIGHT = 90;
 /** The header and the filters. */
-const LEAST_HEIGHT_ABOVE = 200;
+const HEIGHT_ABOVE = 240;
+const MORE_AT_ONCE = 30;
 
 interface Props {
   query: DirectoryQueryStore;
@@ -21,14 +23,15 @@ interface Props {
   onAdd(): void;
 }
 
-/** Plain cards, a screenful at a time: a recycling list would measure and draw itself again at each keystroke. */
+/** Plain cards, one screenful of them: a recycling list would measure and draw itself again at each keystroke. */
 export function FacilityResults({ query, view, here, onChoose, onAdd }: Props): ReactElement {
-  const { q, type, wantsHidden, pages } = useStore(query);
-  const screenful = Math.ceil((useWindowDimensions().height - LEAST_HEIGHT_ABOVE) / LEAST_CARD_HEIGHT);
+  const { q, type, wantsHidden, more } = useStore(query);
+  const limit = Math.ceil((useWindowDimensions().height - HEIGHT_ABOVE) / CARD_HEIGHT) + more;
   const { facilities, isNear } =
     wantsHidden && view.hidden.length > 0
       ? { facilities: view.hidden, isNear: false }
-      : view.search({ q, type }, pages * screenful);
+      : view.search({ q, type }, limit + 1);
+  const showMore = (): void => query.setState({ more: more + MORE_AT_ONCE });
 
   if (isNear && view.sharedList === 'loading') return <Skeleton />;
   if (facilities.length === 0) {
@@ -52,11 +55,12 @@ export function FacilityResults({ query, view, here, onChoose, onAdd }: Props): 
         />
       )}
       <View>
-        {facilities.map((facility, place) => (
+        {facilities.slice(0, limit).map((facility, place) => (
           // By its place in the list, so that a keystroke only changes the text of cards that are there.
           <FacilityCard key={place} facility={facility} view={view} here={here} onPress={onChoose} />
         ))}
       </View>
+      {facilities.length > limit && <Button kind="secondary" label="Show more" onPress={showMore} />}
     </>
   );
 }
