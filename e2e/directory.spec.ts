@@ -28,7 +28,7 @@ test('the directory is searched with no signal, and a picked ramp opens on Log S
   await expect(places(app)).toHaveText([/Union Pacific Global IV.*Approximate pin/s]);
   await app.shot('directory-search');
   await places(app).click();
-  await app.page.getByRole('radio', { name: /first come/i }).click();
+  await app.page.getByRole('radio', { name: 'None' }).click();
   await app.tap('Save stop');
   await expect(app.button('Arrived')).toBeEnabled();
   await app.open();
