@@ -17,7 +17,7 @@ const plannedStopId = async () => (await saveStop(driver, aDetail({}))).stop.id;
 const stored = (stopId: string) => loadStopDetail(server.context, server.db, driver.id, stopId);
 const pull = async (since = 0) => (await driver.get(`/sync?since=${since}`)).body;
 
-it("takes the required fields alone, and answers with the whole model", async () => {
+it('takes the required fields alone, and answers with the whole model', async () => {
   const sent = { id: randomUUID(), stopId: await plannedStopId(), kind: 'arrived', at: '2027-01-05T08:00:00-06:00' };
   const { body } = await driver.post('/stamps', sent);
   expect(body).toStrictEqual(stampSchema.parse(sent));

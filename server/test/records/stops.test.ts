@@ -14,7 +14,7 @@ const pull = async () => (await driver.get('/sync')).body;
 const aPin = (facilityId: string) => ({ id: randomUUID(), facilityId, ...JOLIET, setAt: chicago('08:00') });
 
 describe('stops', () => {
-  it("takes the required fields alone, and leaves the others as they are on an update", async () => {
+  it('takes the required fields alone, and leaves the others as they are on an update', async () => {
     const sent = { id: randomUUID(), type: 'pickup', freeMin: 60, rateCents: 5000 };
     const createdAt = toInstant(server.clock.now());
     expect((await driver.post('/stops', sent)).body).toStrictEqual(stopSchema.parse({ ...sent, createdAt }));
