@@ -36,6 +36,12 @@ const MISSING_ON_HERMES = [
   { object: 'Intl', property: 'NumberFormat' },
 ].map((entry) => ({ ...entry, message: 'Hermes lacks this, wholly or on iOS, and Node tests would not notice.' }));
 
+/** The ways around `AccountView`, by which a screen could reach the database, outbox, records or client. */
+const PAST_THE_STORES = ['account', 'openDatabase', 'vault'].map((property) => ({
+  property,
+  message: 'Screens use `useAccount()` and its stores.',
+}));
+
 const OWN_CLOCK = 'Take the time from the injected clock.';
 
 export default defineConfig([
@@ -80,6 +86,13 @@ export default defineConfig([
     files: ['core/src/**', 'mobile/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: { 'no-restricted-properties': ['error', ...MISSING_ON_HERMES] },
+  },
+  {
+    files: ['mobile/components/**'],
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_ON_HERMES, ...PAST_THE_STORES],
+      'no-restricted-imports': ['error', { name: '@/stores/hooks', importNames: ['AccountContext'] }],
+    },
   },
   {
     files: ['core/src/**'],
