@@ -113,10 +113,15 @@ for (const { name, viewport, colorScheme, words } of LOOKS) {
       await visit('claims', 'claims', 'notice sent');
       await visit('claim', `claims/${claim}`, 'Notices sent');
       await visit('mark-paid', `claims/${claim}/paid`, 'Save payment');
+      await visit('approval', `claims/${claim}/dates/payBy`, 'Save date');
+      await visit('sent-invoice', `claims/${claim}/invoices/1`, 'Easy to read');
       await visit('scores', 'scores', 'Not enough data');
       await visit('reports', 'reports', 'Export CSV');
       await visit('profile', 'profile', 'Edit profile');
       await visit('profile-form', 'profile/edit', 'Save profile');
+      await visit('confirm-email', 'profile/confirm', 'Email me a new code');
+      await visit('change-email', 'profile/email', 'New email');
+      await visit('change-password', 'profile/password', 'Current password');
       await visit('sync', 'sync', 'Everything is synced');
       await visit('missing-stop', `stops/${randomUUID()}`, 'This stop is gone');
       await app.setSignal(false);
