@@ -7,14 +7,27 @@ import { Row } from '@/components/ui/Row';
 import { useAccount } from '@/stores/hooks';
 import { useDeadline } from './useToInvoice';
 
-/** When a stop's invoice is due, and the way to let it go. */
+/** When a stop's invoice is due. */
 export function BillingDeadline({ detail }: { detail: StopDetail }): ReactElement | null {
+  const item = toInvoice(detail);
+  return item && <Deadline item={item} />;
+}
+
+/** For the foot of the screen, where a second tap on Departed can't land on it. */
+export function NotBilling({ detail }: { detail: StopDetail }): ReactElement | null {
   const { planning } = useAccount();
   const { stop } = detail;
-  const item = toInvoice({ ...detail, stop: { ...stop, notBilling: false } });
   const setNotBilling = (notBilling: boolean): Promise<void> => planning.update(stop.id, { notBilling });
-  if (!item) return null;
-  if (!stop.notBilling) return <Deadline item={item} onGiveUp={() => setNotBilling(true)} />;
+  if (!toInvoice({ ...detail, stop: { ...stop, notBilling: false } })) return null;
+  if (!stop.notBilling)
+    return (
+      <Button
+        kind="secondary"
+        icon="notifications-off-outline"
+        label="Not billing this one"
+        onPress={() => setNotBilling(true)}
+      />
+    );
   return (
     <Banner
       tone="neutral"
@@ -26,7 +39,7 @@ export function BillingDeadline({ detail }: { detail: StopDetail }): ReactElemen
   );
 }
 
-function Deadline({ item, onGiveUp }: { item: ToInvoice; onGiveUp(): Promise<void> }): ReactElement {
+function Deadline({ item }: { item: ToInvoice }): ReactElement {
   const { isPast, words } = useDeadline(item);
   const hours = item.detail.stop.submitWithinHours;
   return (
@@ -37,7 +50,6 @@ function Deadline({ item, onGiveUp }: { item: ToInvoice; onGiveUp(): Promise<voi
         title={words}
         subtitle={`${hours ? 'This broker wants' : 'Many brokers want'} it within ${hours ?? USUAL_SUBMIT_HOURS} h.`}
       />
-      <Button kind="quiet" label="Not billing this one" onPress={onGiveUp} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import {
   formatZone,
   invoiceBlockers,
   isActive,
+  isClaimOutdated,
   stampKindSchema,
   standingStamps,
   stopState,
@@ -13,7 +14,7 @@ import {
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { StopClaimCard } from '@/components/Claims/StopClaimCard';
-import { BillingDeadline } from '@/components/Invoice/BillingDeadline';
+import { BillingDeadline, NotBilling } from '@/components/Invoice/BillingDeadline';
 import { EldLogCard } from '@/components/Invoice/EldLogCard';
 import { PaperworkCard } from '@/components/Paperwork/PaperworkCard';
 import { PhotosCard } from '@/components/Photos/PhotosCard';
@@ -105,6 +106,7 @@ function Summary({ detail }: { detail: StopDetail }): ReactElement {
         </>
       )}
       {isActive(state) && <NextStopOffer detail={detail} />}
+      <NotBilling detail={detail} />
       <EndStopButtons detail={detail} />
     </Screen>
   );
@@ -124,16 +126,11 @@ function StampsCard({ detail, timeZone }: { detail: StopDetail; timeZone: string
   );
 }
 
-function MainAction({
-  detail: { stop, stamps },
-  isBillable,
-}: {
-  detail: StopDetail;
-  isBillable: boolean;
-}): ReactElement {
+function MainAction({ detail, isBillable }: { detail: StopDetail; isBillable: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const { planning, stamping, stops } = useAccount();
-  const { leasedOn } = useUser();
+  const user = useUser();
+  const { stop, stamps } = detail;
   const state = stopState(stop, stamps);
 
   function openOnLogStop(): void {
@@ -150,7 +147,9 @@ function MainAction({
     return <Button label="Reopen this stop" onPress={() => planning.setCancelled(stop.id, false)} />;
   if (state !== 'departed') return <Button label="Open on Log Stop" onPress={openOnLogStop} />;
   if (!isBillable) return <Button label="Plan a stop" onPress={() => navigation.push('PlanStop')} />;
-  return <Button label={leasedOn ? 'Preview record' : 'Preview invoice'} onPress={openInvoice} />;
+  // The claim's card says so too, but is out of view after a stamp further down was edited.
+  const corrected = detail.claim?.sentAt && isClaimOutdated(detail, user) ? 'corrected ' : '';
+  return <Button label={`Preview ${corrected}${user.leasedOn ? 'record' : 'invoice'}`} onPress={openInvoice} />;
 }
 
 const styles = StyleSheet.create({ stamps: { gap: 6 } });
