@@ -56,7 +56,11 @@ test("a bounced invoice goes again to the broker's mended addresses, and one tha
   await expect(app.text('The invoice that you sent before stands')).toBeHidden();
 });
 
-test('a question goes with the session that asked it', async ({ app, driver, server }) => {
+test('a session that the server ends takes its question along, and leaves the email typed in', async ({
+  app,
+  driver,
+  server,
+}) => {
   await sendByApi(app, server, driver);
   await openClaim(app, driver);
   await app.tap('Mark denied');
@@ -64,6 +68,20 @@ test('a question goes with the session that asked it', async ({ app, driver, ser
   await app.setSignal(true);
   await app.sees('You were signed out');
   await expect(app.page.getByRole('dialog')).toBeHidden();
+  await expect(app.field('Email')).toHaveValue(driver.email);
+});
+
+test("a changed stop's summary leads to the correction, which is a record for a leased-on driver", async ({
+  app,
+  driver,
+  server,
+}) => {
+  const { stop } = await sendByApi(app, server, driver);
+  okBody(await driver.put('/me', { leasedOn: true }));
+  await app.signIn(driver);
+  await app.open(`/app/stops/${stop.id}`);
+  await app.tap('Preview corrected record');
+  await expect(app.button('Send corrected record')).toBeVisible();
 });
 
 test('a mistaken "Mark paid" is taken back, also on a withdrawn claim', async ({ app, driver, server }) => {

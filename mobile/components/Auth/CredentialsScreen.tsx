@@ -20,7 +20,8 @@ export function CredentialsScreen({ route, navigation }: ScreenProps<'SignIn' | 
   const isNew = route.name === 'SignUp';
   const session = useSession();
   const ending = useStore(session.store, (state) => state.ending);
-  const form = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email: '', password: '' } });
+  const email = session.store.getState().endedEmail ?? '';
+  const form = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email, password: '' } });
   const submit = useSubmit(form, isNew ? signUp : session.signIn, { guardsLeaving: false });
   const [takenEmail, setTakenEmail] = useState<string | null>(null);
   // The server can end a session while one of its screens is asking something.

@@ -21,6 +21,8 @@ export interface SessionState {
   account: Account | null;
   /** Why the last session is over, unless the driver signed out. */
   ending: Ending | null;
+  /** The address of a session that the server ended, so that a driver at a dock types only the password. */
+  endedEmail?: string;
   keptWork: KeptWork | null;
 }
 
@@ -82,7 +84,8 @@ export async function openSession(device: Device): Promise<SessionStore> {
       await settings.set(USER_KEY, null);
       await (ending === 'deleted' ? copies.erase(userId) : copies.markSignedOut(userId, ending === null));
       await Promise.all([device.vault.clear(), device.files.clearCache()]).catch(device.reportError);
-      store.setState({ account: null, ending, keptWork: null });
+      const email = store.getState().account?.profile.store.getState().user.email;
+      store.setState({ account: null, ending, endedEmail: ending === 'ended' ? email : undefined, keptWork: null });
     });
   };
 
@@ -92,8 +95,8 @@ export async function openSession(device: Device): Promise<SessionStore> {
       await turns.runExclusive(async () => {
         if ((await settings.get<string>(USER_KEY)) === owner) return;
         await copies.erase(owner);
-        store.setState(({ account, ending, keptWork }) => ({
-          ending: !account && fate === 'deleted' ? 'deleted' : ending,
+        store.setState(({ account, keptWork }) => ({
+          ...(!account && fate === 'deleted' && { ending: 'deleted', endedEmail: undefined }),
           keptWork: keptWork?.owner === owner ? null : keptWork,
         }));
       });
