@@ -11,8 +11,8 @@ type Props = FieldWords &
     lines?: number;
   };
 
-const LINE_HEIGHT = 22;
-const PADDING = 15;
+const LINE_HEIGHT = 20;
+const PADDING = 16;
 
 export function TextField({ label, hint, error, lines, ...input }: Props): ReactElement {
   const styles = useFieldStyles();
