@@ -37,7 +37,13 @@ async function saveStops(driver: TestDriver, words: Partial<typeof LONG>) {
   okBody(await driver.post('/stamps', { ...finished.stamps[2], at: chicago('12:40') }));
   const photo = okBody(await uploadFile(driver, { stopId: finished.stop.id }));
   const claim = okBody(await driver.put(`/claims/${randomUUID()}`, { stopId: claimed.stop.id, to: broker.email }));
-  return { finished: finished.stop.id, open: open.stop.id, photo: photo.id, claim: claim.id };
+  return {
+    finished: finished.stop.id,
+    open: open.stop.id,
+    photo: photo.id,
+    claim: claim.id,
+    serial: claim.invoices[0].serial,
+  };
 }
 
 /** Nothing serious for axe, nothing wider than the phone, and no target too small for a glove. */
@@ -86,7 +92,7 @@ for (const { name, viewport, colorScheme, words } of LOOKS) {
       await visit('profile-free', 'profile', 'Edit profile');
 
       okBody(await driver.post('/billing/receipts', { store: 'local', plan: 'yearly' }));
-      const { finished, open, photo, claim } = await saveStops(driver, words);
+      const { finished, open, photo, claim, serial } = await saveStops(driver, words);
       await server.runJobs();
       await visit('log', 'log', 'Owed so far');
       await expect(app.button('Completed')).toBeInViewport({ ratio: 1 });
@@ -114,7 +120,7 @@ for (const { name, viewport, colorScheme, words } of LOOKS) {
       await visit('claim', `claims/${claim}`, 'Notices sent');
       await visit('mark-paid', `claims/${claim}/paid`, 'Save payment');
       await visit('approval', `claims/${claim}/dates/payBy`, 'Save date');
-      await visit('sent-invoice', `claims/${claim}/invoices/1`, 'Easy to read');
+      await visit('sent-invoice', `claims/${claim}/invoices/${serial}`, 'Easy to read');
       await visit('scores', 'scores', 'Not enough data');
       await visit('reports', 'reports', 'Export CSV');
       await visit('profile', 'profile', 'Edit profile');
