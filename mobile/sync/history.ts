@@ -17,9 +17,10 @@ export interface History {
   departedTargetIds(): Promise<string[]>;
 }
 
-const STOPS = "FROM latest WHERE owner = ? AND type = 'stop' AND sort_key < ?";
+const STOPS = "FROM latest stop WHERE owner = ? AND type = 'stop' AND sort_key < ?";
 const PAST_EVERY_KEY = '~';
-const field = (name: keyof Stop | `${TargetType}Id`): string => `json_extract(data, '$.${name}')`;
+const IN_DIGEST = ['facilityId', 'brokerId', 'state', 'loadNo', 'rateConNo'] as const;
+const field = (name: (typeof IN_DIGEST)[number]): string => `(digest ->> ${IN_DIGEST.indexOf(name)})`;
 
 // "48213" finds "48-213".
 const NUMBERS = [...'-./ '].reduce(
@@ -28,6 +29,9 @@ const NUMBERS = [...'-./ '].reduce(
 );
 const isAmongIds = (name: `${TargetType}Id`): string => `${field(name)} IN (SELECT value FROM json_each(?))`;
 const FITS_CLUE = ` AND (instr(${NUMBERS}, ?) OR ${isAmongIds('brokerId')} OR ${isAmongIds('facilityId')})`;
+const HAS_CLAIM = ` AND EXISTS (
+  SELECT 1 FROM latest WHERE parent_id = stop.id AND +owner = stop.owner AND +type = 'claim' AND +sort_key IS NOT NULL
+)`;
 
 export function createHistory(database: Database, owner: string): History {
   async function newestIds(
@@ -50,13 +54,7 @@ export function createHistory(database: Database, owner: string): History {
       return newestIds(FITS_CLUE.repeat(clues.length), params, limit, after && after.createdAt + after.id);
     },
     stopIdsOf(targetId, limit, { claimed }) {
-      const hasClaim =
-        " AND +id IN (SELECT parent_id FROM latest WHERE owner = ? AND type = 'claim' AND sort_key > '')";
-      return newestIds(
-        ` AND instr(data, ?)${claimed ? hasClaim : ''}`,
-        claimed ? [targetId, owner] : [targetId],
-        limit,
-      );
+      return newestIds(` AND instr(digest, ?)${claimed ? HAS_CLAIM : ''}`, [targetId], limit);
     },
     async departedTargetIds() {
       const pairs = await database.all<{ facilityId: string | null; brokerId: string | null }>(

@@ -16,10 +16,11 @@ type Site = Pick<StopDetail, 'facility' | 'ownPin'>;
 type ListedType = 'stop' | 'broker' | 'facility' | 'pin';
 
 const GIVEN = 'SELECT value FROM json_each(?2)';
+const IS_GIVEN = `parent_id IN (${GIVEN})`;
 const namedBy = (field: keyof Stop): string =>
   `SELECT data ->> '${field}' FROM latest WHERE id IN (${GIVEN}) AND +type = 'stop' AND +owner = ?1`;
 /** Stops with their facilities and brokers, so that one round trip to SQLite's thread brings them all. */
-const WITH_PARTIES = `${GIVEN} UNION ALL ${namedBy('facilityId')} UNION ALL ${namedBy('brokerId')}`;
+const WITH_PARTIES = `parent_id IN (${GIVEN} UNION ALL ${namedBy('facilityId')} UNION ALL ${namedBy('brokerId')})`;
 
 /** What the driver sees: the server's records with this phone's unsent changes laid over them. */
 export interface Records {
@@ -28,8 +29,8 @@ export interface Records {
   list<Type extends ListedType>(type: Type): Promise<RecordOf<Type>[]>;
   /** Newest first. Pass the last record of one page to get the next. */
   page<Type extends 'stop' | 'claim'>(type: Type, limit: number, after?: RecordOf<Type>): Promise<RecordOf<Type>[]>;
-  /** In the order of `stopIds`, without those that don't exist. */
-  details(stopIds: readonly string[]): Promise<StopDetail[]>;
+  /** In the order of `stopIds`, without those that don't exist. With `only`, just the stop and that part are read. */
+  details(stopIds: readonly string[], only?: 'stamp' | 'claim'): Promise<StopDetail[]>;
   site(facilityId: string | null): Promise<Site>;
   /** The stops at a facility that have no site of their own. */
   unsitedStopIds(facilityId: string): Promise<string[]>;
@@ -52,12 +53,12 @@ export function createRecords(database: Database, owner: string): Records {
     return readRows(rows).map(({ record }) => record as Item);
   }
 
-  /** The records of the families whose ids `parents` selects, given `ids` as ?2. */
-  async function readFamilies(parents: string, ids: readonly string[]): Promise<Map<string, Typed[]>> {
+  /** By family, the records that meet a condition, which has `ids` as ?2. */
+  async function readFamilies(condition: string, ids: readonly string[]): Promise<Map<string, Typed[]>> {
     const families = new Map<string, Typed[]>();
     if (ids.length === 0) return families;
     const rows = await database.all<Row>(
-      `SELECT type, data, seq, id FROM latest WHERE +owner = ?1 AND parent_id IN (${parents}) ORDER BY seq, id`,
+      `SELECT type, data, seq, id FROM latest WHERE +owner = ?1 AND ${condition} ORDER BY seq, id`,
       [owner, JSON.stringify(ids)],
     );
     for (const typed of readRows(rows)) {
@@ -77,15 +78,18 @@ export function createRecords(database: Database, owner: string): Records {
         after ? after.createdAt + after.id : '~',
         limit,
       ]),
-    async details(stopIds) {
-      const families = await readFamilies(WITH_PARTIES, stopIds);
+    async details(stopIds, only) {
+      const families = await readFamilies(
+        only ? `${IS_GIVEN} AND +type IN ('stop', '${only}')` : WITH_PARTIES,
+        stopIds,
+      );
       const family = (id: string | null): Typed[] => families.get(id ?? '') ?? [];
       return [...new Set(stopIds)]
         .flatMap((id) => recordsOfType(family(id), 'stop'))
         .map((stop) => assembleDetail(stop, [stop.id, stop.facilityId, stop.brokerId].flatMap(family)));
     },
     site: async (facilityId) =>
-      siteIn([...(await readFamilies(GIVEN, facilityId ? [facilityId] : [])).values()].flat()),
+      siteIn([...(await readFamilies(IS_GIVEN, facilityId ? [facilityId] : [])).values()].flat()),
     async unsitedStopIds(facilityId) {
       const rows = await database.all<{ id: string }>(
         `SELECT id FROM latest WHERE owner = ? AND type = 'stop' AND sort_key IS NOT NULL

@@ -1,4 +1,17 @@
 /**
+ * What totals and searches need of a stop or a claim, as a JSON array. It is kept in an index, so a question about the
+ * whole history opens no record. This is part of format 2.
+ */
+const DIGEST = `CASE
+  WHEN type NOT IN ('stop', 'claim') OR NOT json_valid(data) THEN NULL
+  WHEN type = 'stop' THEN json_extract(data, '$.facilityId', '$.brokerId', '$.state', '$.loadNo', '$.rateConNo')
+  WHEN json_type(data, '$.payments') = 'array' THEN json_extract(
+    data, '$.id', '$.createdAt', '$.status', '$.amountCents', '$.billableMin', '$.billedAt', '$.paidCents',
+    '$.payments', '$.invoiceNo', '$.loadNo', '$.brokerName', '$.facilityName'
+  )
+END`;
+
+/**
  * One entry per format version, applied in order. A released entry is never changed.
  *
  * `records` holds only what the server has confirmed and `outbox` only what it has not, so a pull
@@ -53,13 +66,7 @@ export const MIGRATIONS = [
 
   DELETE FROM settings WHERE key = 'syncCursor';
 
-  -- What totals and the search need of a claim. It is kept in the index, so reading every one opens no record.
-  ALTER TABLE records ADD COLUMN digest TEXT AS (
-    CASE WHEN type = 'claim' AND json_valid(data) AND json_type(data, '$.payments') = 'array' THEN json_extract(
-      data, '$.id', '$.createdAt', '$.status', '$.amountCents', '$.billableMin', '$.billedAt', '$.paidCents',
-      '$.payments', '$.invoiceNo', '$.loadNo', '$.brokerName', '$.facilityName'
-    ) END
-  );
+  ALTER TABLE records ADD COLUMN digest TEXT AS (${DIGEST});
   DROP INDEX records_in_order;
   CREATE INDEX records_in_order ON records (owner, type, sort_key, id, digest) WHERE sort_key IS NOT NULL;
 
@@ -69,7 +76,7 @@ export const MIGRATIONS = [
     SELECT owner, type, id, parent_id, sort_key, active, data, digest, CAST(0 AS INTEGER) AS seq FROM records r
     WHERE NOT EXISTS (SELECT 1 FROM outbox o WHERE o.id = r.id AND o.type = r.type AND o.owner = r.owner)
     UNION ALL
-    SELECT owner, type, id, parent_id, sort_key, active, data, CAST(NULL AS TEXT), seq FROM outbox o
+    SELECT owner, type, id, parent_id, sort_key, active, data, CAST(${DIGEST} AS TEXT), seq FROM outbox o
     WHERE NOT removes AND NOT EXISTS (
       SELECT 1 FROM outbox n WHERE n.id = o.id AND n.type = o.type AND n.owner = o.owner AND n.seq > o.seq
     );

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
+import { Later } from '@/components/ui/Later';
 import { Columns } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -20,7 +21,7 @@ import type { Ledger } from '@/stores/claims/reports';
 import { useAccount, useLocalQuery } from '@/stores/hooks';
 import { SIZES } from '@/styles/theme';
 import { BarChart } from './BarChart';
-import { reportPage, type ReportKind } from './report-page';
+import { reportPage, WEEKS_SHOWN, type ReportKind } from './report-page';
 import { TotalsTable } from './TotalsTable';
 
 const KINDS = [
@@ -33,7 +34,7 @@ export function ReportsScreen(): ReactElement {
   const { reports, sync } = useAccount();
   // The app stays open for days, and "this week" has to move on.
   const hour = useClockValue((nowMs) => floorTo(nowMs, HOUR_MS));
-  const { data: ledger } = useLocalQuery(['ledger', hour], reports.readLedger);
+  const { data: ledger } = useLocalQuery(['recent ledger', hour], () => reports.readLedger(WEEKS_SHOWN));
   const thisWeek = ledger?.claims.length ? weeklyReport(ledger.claims, ledger.today, 1).total : null;
   return (
     <Screen
@@ -47,7 +48,7 @@ export function ReportsScreen(): ReactElement {
       {!ledger ? (
         <Skeleton />
       ) : ledger.claims.length > 0 ? (
-        <ReportPages ledger={ledger} />
+        <ReportPages recent={ledger} />
       ) : (
         <WhenRestored>
           <EmptyState
@@ -62,11 +63,19 @@ export function ReportsScreen(): ReactElement {
   );
 }
 
-function ReportPages({ ledger }: { ledger: Ledger }): ReactElement {
+const OPENING = { kind: 'weekly' as ReportKind, step: 0 };
+
+/** The opening page needs only recent claims. The rest are read when the driver leaves it. */
+function ReportPages({ recent }: { recent: Ledger }): ReactElement {
   const { reports } = useAccount();
-  const [{ kind, step }, show] = useState({ kind: 'weekly' as ReportKind, step: 0 });
+  const [wanted, show] = useState(OPENING);
+  const needsAll = wanted !== OPENING;
+  const { data: all } = useLocalQuery(['ledger', recent.today, needsAll], async () =>
+    needsAll ? reports.readLedger() : null,
+  );
+  const { kind, step } = all ? wanted : OPENING;
   const { report, title, periods, rows, periodHeading, nameOf, labelOf, hasEarlier, hasLater } = reportPage(
-    ledger,
+    all ?? recent,
     kind,
     step,
   );
@@ -76,7 +85,7 @@ function ReportPages({ ledger }: { ledger: Ledger }): ReactElement {
         <Chips<ReportKind>
           label="Report"
           options={KINDS}
-          value={kind}
+          value={wanted.kind}
           onChange={(next) => show({ kind: next, step: 0 })}
         />
         <View style={styles.pager}>
@@ -96,10 +105,12 @@ function ReportPages({ ledger }: { ledger: Ledger }): ReactElement {
         <Button kind="secondary" icon="share-outline" label="Export CSV" onPress={() => reports.share(report, 'csv')} />
         <Button kind="secondary" icon="share-outline" label="Export PDF" onPress={() => reports.share(report, 'pdf')} />
       </Columns>
-      <TotalsTable heading={periodHeading} periods={rows} nameOf={nameOf} />
-      <Text variant="small" color="secondary" center>
-        {REPORT_BASIS}
-      </Text>
+      <Later>
+        <TotalsTable heading={periodHeading} periods={rows} nameOf={nameOf} />
+        <Text variant="small" color="secondary" center>
+          {REPORT_BASIS}
+        </Text>
+      </Later>
     </>
   );
 }

@@ -12,7 +12,7 @@ import {
 } from '@detention/core';
 import type { Ledger, Report } from '@/stores/claims/reports';
 
-const WEEKS_SHOWN = 8;
+export const WEEKS_SHOWN = 8;
 
 export type ReportKind = 'weekly' | 'tax';
 

@@ -71,11 +71,12 @@ export function createLists({ database, records, userId }: Workspace): Lists {
       );
     },
     async ownFigure(targetType, targetId) {
-      const stopIds = await history.stopIdsOf(targetId, STOPS_PER_FIGURE, { claimed: targetType === 'broker' });
-      const details = await records.details(stopIds);
+      const claimed = targetType === 'broker';
+      const stopIds = await history.stopIdsOf(targetId, STOPS_PER_FIGURE, { claimed });
+      const details = await records.details(stopIds, claimed ? 'claim' : 'stamp');
       return ownFigure(
         targetType,
-        details.filter((detail) => detail[targetType]?.id === targetId),
+        details.filter(({ stop }) => stop[`${targetType}Id`] === targetId),
       );
     },
   };

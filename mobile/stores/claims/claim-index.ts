@@ -22,20 +22,25 @@ function fromDigest(digest: unknown[]): IndexedClaim {
   } as IndexedClaim;
 }
 
+const CLAIMS =
+  "SELECT coalesce(digest, data) AS claim, sort_key FROM latest WHERE owner = ?1 AND type = 'claim' AND sort_key IS NOT NULL";
+/** Billed before ?2, and paid before then or never. The few that were paid in parts don't count as earlier. */
+const IS_EARLIER = `coalesce(digest ->> 5, ?2) < ?2 AND coalesce(digest ->> '$[7][0].receivedAt', '') < ?2
+  AND digest -> '$[7][1]' IS NULL`;
+const SINCE = `${CLAIMS} AND NOT (${IS_EARLIER}) UNION ALL SELECT * FROM (${CLAIMS} AND ${IS_EARLIER} LIMIT 1)`;
+
 /**
- * Every claim, newest first, in one row, since each row costs more to hand over than its text does.
- * An unsent claim has no digest, nor has one of an earlier release, whose payment has yet to be worked out.
+ * Every claim, newest first. With `since`, in no order, and of the earlier ones only one, to show that there are
+ * such. One that an earlier release stored has no digest, since its payment has yet to be worked out.
  */
-export async function readClaimIndex({
-  database,
-  userId,
-}: Pick<Foundation, 'database' | 'userId'>): Promise<IndexedClaim[]> {
+export async function readClaimIndex(
+  { database, userId }: Pick<Foundation, 'database' | 'userId'>,
+  since?: string,
+): Promise<IndexedClaim[]> {
+  // In one row, since each row costs more to hand over than its text does.
   const [row] = await database.all<{ claims: string | null }>(
-    `SELECT group_concat(claim) AS claims FROM (
-       SELECT coalesce(digest, data) AS claim, sort_key FROM latest
-       WHERE owner = ? AND type = 'claim' AND sort_key IS NOT NULL ORDER BY sort_key DESC
-     )`,
-    [userId],
+    `SELECT group_concat(claim) AS claims FROM (${since ? SINCE : `${CLAIMS} ORDER BY sort_key DESC`})`,
+    since ? [userId, since] : [userId],
   );
   const claims: unknown[] = JSON.parse(`[${row?.claims ?? ''}]`);
   return claims.flatMap((claim) =>

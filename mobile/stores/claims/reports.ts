@@ -1,9 +1,11 @@
 import {
   dateClaims,
+  DAY_MS,
   dayFinder,
   isoDay,
   taxReportCsv,
   taxReportHtml,
+  toInstant,
   weeklyReportCsv,
   weeklyReportHtml,
   type DatedClaim,
@@ -22,18 +24,20 @@ export interface Ledger {
 }
 
 export interface Reports {
-  /** Every claim on this phone, dated in the phone's zone. */
-  readLedger(): Promise<Ledger>;
+  /** Every claim on this phone, dated in the phone's zone. With `weeks`, only enough for a report of the last so many. */
+  readLedger(weeks?: number): Promise<Ledger>;
   share(report: Report, format: 'csv' | 'pdf'): Promise<void>;
 }
 
 export function createReports(foundation: Foundation): Reports {
   const { device, profile } = foundation;
   return {
-    async readLedger() {
+    async readLedger(weeks) {
+      // A day more, for the week in which the clocks change.
+      const since = weeks ? toInstant(device.clock() - (7 * weeks + 1) * DAY_MS) : undefined;
       const timeZone = device.timeZone();
       return {
-        claims: dateClaims(await readClaimIndex(foundation), timeZone),
+        claims: dateClaims(await readClaimIndex(foundation, since), timeZone),
         today: dayFinder(timeZone)(device.clock()),
       };
     },
