@@ -3,8 +3,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
-import { useColorScheme, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppState, useColorScheme, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashScreen } from '@/components/Startup/CrashScreen';
 import { DialogHost } from '@/components/ui/Dialog';
 import { ICON_FONT } from '@/components/ui/Icon';
@@ -30,6 +30,9 @@ function start(): Promise<SessionStore> {
   return Promise.all([starting, fonts]).then(([session]) => session);
 }
 
+// SQLite's thread and the fonts get going before the first render. `Started` shows a failure.
+if (AppState.currentState === 'active') start().catch(() => undefined);
+
 export function App(): ReactElement {
   return (
     <DarkContext value={useColorScheme() === 'dark'}>
@@ -43,7 +46,7 @@ function Page(): ReactElement {
   const [hasCrashed, setCrashed] = useState(false);
   return (
     <View style={styles.page}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <View style={styles.phone}>
           <StatusBar style="light" />
           <ErrorBoundary

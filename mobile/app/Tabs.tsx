@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ClaimsScreen } from '@/components/Claims/ClaimsScreen';
 import { LogStopScreen } from '@/components/LogStop/LogStopScreen';
 import { ReportsScreen } from '@/components/Reports/ReportsScreen';
 import type { TabRoutes } from '@/components/routes';
 import { ScoresScreen } from '@/components/Scores/ScoresScreen';
 import { StopsScreen } from '@/components/Stops/StopsScreen';
+import { loadLists } from '@/components/ui/Screen';
 import { TabBar, type TabLook } from '@/components/ui/TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -18,7 +19,13 @@ const LOOKS: Record<keyof TabRoutes, TabLook> = {
   Reports: { label: 'Reports', icon: 'bar-chart-outline' },
 };
 
+const SETTLED_MS = 500;
+
 export function Tabs(): ReactElement {
+  useEffect(() => {
+    const timer = setTimeout(loadLists, SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} looks={LOOKS} />}

@@ -14,6 +14,7 @@ import { locate } from './location/locate';
 import { pickers } from './photos/pickers';
 import type { Device } from './ports';
 import { serverUrl } from './server-url';
+import { timeZone } from './time-zone';
 import { vault } from './vault';
 
 const HAPTICS = { stamp: Haptics.NotificationFeedbackType.Success, warning: Haptics.NotificationFeedbackType.Warning };
@@ -22,7 +23,7 @@ export const device: Device = {
   serverUrl,
   clock: () => Date.now(),
   wait: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
-  timeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  timeZone,
   newId: randomUUID,
   // Short enough to type from a printed invoice: a UUID's 122 random bits, and 16 more.
   newLinkToken: () => `${randomUUID()}${randomUUID().slice(0, 4)}`.replaceAll('-', ''),

@@ -1,6 +1,7 @@
 import type { RecordOf, RecordType, StopDetail, User } from '@detention/core';
 import { useIsFocused } from '@react-navigation/native';
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -77,7 +78,7 @@ const PAGE_SIZE = 40;
 
 export type LocalPages<Item> = UseInfiniteQueryResult<InfiniteData<Item[]>>;
 
-/** A long list, read a page at a time as it is scrolled. */
+/** A long list, read a page at a time as it is scrolled. Under a new key, the old pages stay until the new are read. */
 export function useLocalPages<Item>(
   key: string,
   readPage: (limit: number, after?: Item) => Promise<Item[]>,
@@ -85,6 +86,7 @@ export function useLocalPages<Item>(
   return useInfiniteQuery({
     queryKey: [LOCAL_QUERY, key],
     queryFn: ({ pageParam }) => (pageParam ? readPage(PAGE_SIZE, pageParam as Item) : readPage(FIRST_PAGE_SIZE)),
+    placeholderData: keepPreviousData,
     initialPageParam: null as unknown,
     getNextPageParam: (page: Item[], _, after) =>
       page.length === (after ? PAGE_SIZE : FIRST_PAGE_SIZE) ? page.at(-1) : undefined,

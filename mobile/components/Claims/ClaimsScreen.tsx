@@ -37,7 +37,7 @@ export function ClaimsScreen(): ReactElement {
   const isNarrowed = status !== null || typed !== '' || query !== '';
 
   function emptyState(): ReactElement {
-    if (pages.isPending) return <Skeleton />;
+    if (pages.isPlaceholderData) return <Skeleton />;
     if (isNarrowed)
       return <EmptyState icon="search-outline" title="No such claim" message="Try another word, or choose All." />;
     return (
@@ -59,15 +59,16 @@ export function ClaimsScreen(): ReactElement {
       back={false}
       actions={<ProfileButton />}
       items={items}
+      isLoading={pages.isPending}
       keyOf={({ claim }) => claim.id}
       renderItem={(item) => <ClaimCard {...item} />}
       onEndReached={() => void pages.fetchNextPage({ cancelRefetch: false })}
       onRefresh={sync.syncNow}
       empty={emptyState()}
     >
-      <Tiles waits={pages.isPending && !isNarrowed} />
+      <Tiles />
       <SyncBanner />
-      {(items.length > 0 || isNarrowed || pages.isPending) && (
+      {(items.length > 0 || isNarrowed || pages.isPlaceholderData) && (
         <Card>
           <TextField
             label="Search claims"
@@ -84,10 +85,9 @@ export function ClaimsScreen(): ReactElement {
   );
 }
 
-/** The first totals read every claim, so they wait until the first page shows. */
-function Tiles({ waits }: { waits: boolean }): ReactElement {
+function Tiles(): ReactElement {
   const { claims } = useAccount();
-  const { data: totals } = useLocalQuery(['claim totals', waits], async () => (waits ? null : claims.list.totals()));
+  const { data: totals } = useLocalQuery(['claim totals'], claims.list.totals);
   const toInvoiceCents = useToInvoice().reduce((sum, { amountCents }) => sum + amountCents, 0);
   const money = (cents: number | undefined): string => (cents === undefined ? '…' : formatMoney(cents));
   return (

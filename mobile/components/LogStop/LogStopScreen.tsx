@@ -23,6 +23,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Later } from '@/components/ui/Later';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -116,29 +117,31 @@ function CurrentStop({ detail }: { detail: StopDetail }): ReactElement {
     >
       <LiveTotals detail={detail} timeZone={timeZone} />
       <StampSteps detail={detail} timeZone={timeZone} />
-      {hasRivalStamps(stamps) && (
-        <Banner
-          icon="phone-portrait-outline"
-          title="Two phones stamped this stop"
-          message="Check that the right stamps count."
-          action={{ label: 'Check', onPress: openSummary }}
-        />
-      )}
-      <StopWarnings detail={detail} />
-      {isAtDock && <OnSiteActions detail={detail} timeZone={timeZone} />}
-      <ToInvoiceList shownAtFirst={1} />
-      <SyncLine stopId={stop.id} />
-      <RemindersOffer />
-      <Card>
-        <ForgotButton detail={detail} />
-        <Row
-          icon="document-text-outline"
-          title="Stop Summary"
-          subtitle="Photos, map, edit or cancel"
-          onPress={openSummary}
-        />
-      </Card>
-      <OtherStops sameLoadAs={stop.id} />
+      <Later>
+        {hasRivalStamps(stamps) && (
+          <Banner
+            icon="phone-portrait-outline"
+            title="Two phones stamped this stop"
+            message="Check that the right stamps count."
+            action={{ label: 'Check', onPress: openSummary }}
+          />
+        )}
+        <StopWarnings detail={detail} />
+        {isAtDock && <OnSiteActions detail={detail} timeZone={timeZone} />}
+        <ToInvoiceList shownAtFirst={1} />
+        <SyncLine stopId={stop.id} />
+        <RemindersOffer />
+        <Card>
+          <ForgotButton detail={detail} />
+          <Row
+            icon="document-text-outline"
+            title="Stop Summary"
+            subtitle="Photos, map, edit or cancel"
+            onPress={openSummary}
+          />
+        </Card>
+        <OtherStops sameLoadAs={stop.id} />
+      </Later>
     </Screen>
   );
 }

@@ -38,12 +38,13 @@ export function StopsScreen(): ReactElement {
         </>
       }
       items={stops}
+      isLoading={history.isPending}
       keyOf={({ stop }) => stop.id}
       renderItem={(detail) => <StopCard detail={detail} />}
       onEndReached={() => void history.fetchNextPage({ cancelRefetch: false })}
       onRefresh={sync.syncNow}
       empty={
-        history.isPending ? (
+        history.isPlaceholderData ? (
           <Skeleton />
         ) : search ? (
           <EmptyState icon="search-outline" title="No stop matches" message="Try the load number, or fewer words." />

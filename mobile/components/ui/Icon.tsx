@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { TONES, useColors, type ColorName, type Tone } from '@/styles/theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
@@ -13,8 +13,14 @@ interface IconProps {
   color?: ColorName;
 }
 
+/** Draws the glyph itself: the start has loaded the font, and the library's component is two more for each icon. */
 export function Icon({ name, size = 20, color = 'green' }: IconProps): ReactElement {
-  return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
+  const style = [styles.glyph, { fontSize: size, color: useColors()[color] }];
+  return (
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 interface BadgeProps {
@@ -33,3 +39,5 @@ export function IconBadge({ name, tone = 'green', size = 38 }: BadgeProps): Reac
     </View>
   );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily() } });

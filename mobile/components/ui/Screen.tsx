@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, SIZES, useColors } from '@/styles/theme';
 import { Header, type HeaderProps } from './Header';
 import { ScrollerContext } from './reveal-error';
+import { Skeleton } from './Skeleton';
 
 interface FrameProps extends HeaderProps {
   /** The screen's main action, which stays in view above the keyboard. */
@@ -75,32 +76,43 @@ interface ListProps<Item> extends FrameProps, Refreshable {
   renderItem(item: Item): ReactElement;
   keyOf(item: Item): string;
   empty: ReactElement;
+  /** Until the first items are read. A list laid out without them would only be laid out again. */
+  isLoading?: boolean;
   onEndReached?: FlashListProps<Item>['onEndReached'];
 }
 
 /** By default the first cards come two at a time, and the whole list is laid out after each two. */
 const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 6 };
 
+/** Runs the list library's code, which is otherwise left until the first list is opened. */
+export const loadLists = (): unknown => FlashList;
+
 /** A long list of `ListCard`s. `children` scroll with it, above the first item. */
 export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
-  const { items, renderItem, keyOf, empty, onEndReached, onRefresh, children, ...frame } = props;
+  const { items, renderItem, keyOf, empty, isLoading, onEndReached, onRefresh, children, ...frame } = props;
   const styles = useStyles();
   const scrolling = useScrolling({ onRefresh }, !!frame.footer);
   return (
     <ScreenFrame {...frame}>
-      <FlashList
-        {...scrolling}
-        data={items}
-        renderItem={({ item }) => renderItem(item)}
-        keyExtractor={keyOf}
-        // About one card past the edge: a search redraws every mounted card at each keystroke.
-        drawDistance={100}
-        overrideProps={A_SCREENFUL_AT_ONCE}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={onEndReached}
-        ListHeaderComponent={children ? <View style={[styles.stack, styles.listHeader]}>{children}</View> : null}
-        ListEmptyComponent={empty}
-      />
+      {isLoading ? (
+        <View style={scrolling.contentContainerStyle}>
+          <Skeleton />
+        </View>
+      ) : (
+        <FlashList
+          {...scrolling}
+          data={items}
+          renderItem={({ item }) => renderItem(item)}
+          keyExtractor={keyOf}
+          // About one card past the edge: a search redraws every mounted card at each keystroke.
+          drawDistance={100}
+          overrideProps={A_SCREENFUL_AT_ONCE}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={onEndReached}
+          ListHeaderComponent={children ? <View style={[styles.stack, styles.listHeader]}>{children}</View> : null}
+          ListEmptyComponent={empty}
+        />
+      )}
     </ScreenFrame>
   );
 }

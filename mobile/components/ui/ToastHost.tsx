@@ -8,6 +8,8 @@ import type { ToastContent } from './toast';
 import { Touchable } from './Touchable';
 
 const CONFIG: ToastConfig = {
+  // The library would draw this one, out of sight, at each start.
+  success: () => null,
   frosted: ({ props, isVisible }) => isVisible && <FrostedToast {...(props as ToastContent)} />,
 };
 
