@@ -71,6 +71,7 @@ function lostProfile(held: User | null, user: User): Write[] {
 export function createPuller(options: PullOptions, clock: Clock, onRecheck: () => void): Puller {
   const { database, owner, outbox, settings, client, signal, onChange, onServerTime } = options;
   let acceptedUsers = 0;
+  let isShown = true;
 
   async function fetchPage({ cursor, mark }: Pick<Progress, 'cursor' | 'mark'>, renew?: boolean): Promise<Fetched> {
     const asked = { acceptedUsers, ms: clock() };
@@ -97,8 +98,11 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
       await writeSetting(sql, owner, PROGRESS_KEY, progress);
       return removeConfirmed(sql, owner, deleted);
     });
+    // Screens read again after the first page of a long pull and after its end, not after each one between.
+    isShown &&= !page.more || before.cursor === 0;
     // A tombstone does not say which stop its record belonged to.
-    await onChange({ removedFiles, families: deleted.length > 0 ? undefined : [...new Set(records.map(familyOf))] });
+    const families = deleted.length > 0 ? undefined : [...new Set(records.map(familyOf))];
+    if (isShown || removedFiles.length > 0) await onChange({ removedFiles, families });
     return progress;
   }
 
@@ -115,28 +119,41 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
     return startRecheck(options);
   }
 
+  async function takePages(
+    from: Progress,
+    { givesWay, renews }: PullRequest,
+  ): Promise<{ progress: Progress; more: boolean }> {
+    let progress = from;
+    for (let fetching = fetchPage(progress, renews); ;) {
+      const fetched = await fetching;
+      const { page } = fetched;
+      if (page.restarted) progress = await recheck();
+      // The next page travels while this one is stored.
+      const next = page.more && !givesWay() ? fetchPage(page) : null;
+      next?.catch(() => undefined);
+      progress = await storePage(progress, fetched);
+      await dropMissingFiles(page);
+      if (!next) return { progress, more: page.more };
+      fetching = next;
+    }
+  }
+
+  async function showAll(): Promise<void> {
+    if (isShown) return;
+    isShown = true;
+    await onChange({});
+  }
+
   return {
-    async pull({ givesWay, renews }) {
+    async pull(request) {
       const saved = await settings.get<Progress>(PROGRESS_KEY);
-      let progress = saved && (saved.skippedBy ?? APP_VERSION) === APP_VERSION ? saved : await startRecheck(options);
+      const progress = saved && (saved.skippedBy ?? APP_VERSION) === APP_VERSION ? saved : await startRecheck(options);
       const answered = new Set(await unechoed(options));
-      let fetching: Promise<Fetched> | null = fetchPage(progress, renews);
-      let more = true;
-      while (fetching) {
-        const fetched: Fetched = await fetching;
-        const { page } = fetched;
-        if (page.restarted) progress = await recheck();
-        more = page.more;
-        // The next page travels while this one is stored.
-        fetching = more && !givesWay() ? fetchPage(page) : null;
-        fetching?.catch(() => undefined);
-        progress = await storePage(progress, fetched);
-        await dropMissingFiles(page);
-      }
-      if (more) return true;
-      if (progress.isRechecking) {
+      const taken = await takePages(progress, request).finally(showAll);
+      if (taken.more) return true;
+      if (taken.progress.isRechecking) {
         await finishRecheck(options);
-        await settings.set(PROGRESS_KEY, { ...progress, isRechecking: false });
+        await settings.set(PROGRESS_KEY, { ...taken.progress, isRechecking: false });
       }
       if (answered.size === 0 || !(await unechoed(options)).some((key) => answered.has(key))) return false;
       await recheck();

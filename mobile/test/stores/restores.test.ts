@@ -1,7 +1,10 @@
 import { HOUR_MS, MINUTE_MS, standingStamps } from '@detention/core';
-import { chicago } from '@detention/core/testing';
-import { EMPTY_SERVER, okBody } from '@detention/server/testing';
-import { describe, expect, test } from 'vitest';
+import { aBroker, aDetail, chicago } from '@detention/core/testing';
+import { EMPTY_SERVER, okBody, saveStop } from '@detention/server/testing';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { brokers } from '../../../server/src/db/tables/records';
+import { writeAccount } from '../../../server/src/rows/write-account';
+import { startPhone } from './support/phone';
 import { byId, serverCopy } from './support/server-copy';
 import { addPhoto, collectMail, openDepot } from './support/two-phones';
 
@@ -260,6 +263,35 @@ test('a new phone that loses the signal is not restored, and mends itself', asyn
   phone.hardware.connectionListeners.forEach((listener) => listener());
   await expect.poll(() => phone.account.sync.store.getState().restoring, { timeout: 20_000 }).toBe(false);
   expect(await phone.account.records.list('stop')).toHaveLength(1);
+});
+
+test('a long restore shows the open stop after its first page, and all that it got when it is cut short', async () => {
+  const driver = await server.signUp();
+  const addPageOfBrokers = () =>
+    writeAccount(server.db, driver.id, async ({ tx, revision }) => {
+      const owned = { ownerId: driver.id, revision };
+      await tx.insert(brokers).values(Array.from({ length: 1_000 }, () => ({ ...aBroker(), ...owned })));
+    });
+  await addPageOfBrokers();
+  const unbilled = await saveStop(driver);
+  for (const _ of [2, 3]) await addPageOfBrokers();
+  const open = await saveStop(driver, aDetail({ arrived: '08:00' }));
+
+  let pages = 0;
+  let goOn!: () => void;
+  const secondPage = new Promise<void>((resolve) => (goOn = resolve));
+  server.setFaults(
+    ({ path }) => path === '/sync' && [null, { delay: secondPage }, { drop: 'before' as const }][Math.min(pages++, 2)],
+  );
+  const phone = await startPhone(server, driver);
+  onTestFinished(phone.kill);
+  const { stops, toInvoice } = phone.account;
+  await expect.poll(() => stops.store.getState().currentId, { timeout: 30_000 }).toBe(open.stop.id);
+  expect(toInvoice.store.getState()).toEqual([]);
+  goOn();
+  await phone.sync();
+  await toInvoice.settled();
+  expect(toInvoice.store.getState()).toMatchObject([{ detail: { stop: { id: unbilled.stop.id } } }]);
 });
 
 test("a copy of a phone's backup takes an id of its own, sends the stamps and holds the mail", async () => {
