@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { toInstant, type Session } from '@detention/core';
-import { desc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { sessions } from '../db/tables/auth';
 import { users, type UserRow } from '../db/tables/users';
@@ -21,12 +21,23 @@ export interface Sessions {
 
 const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
 
-function holding(refreshToken: string): SQL | undefined {
-  const hash = hashOf(refreshToken);
-  return or(eq(sessions.tokenHash, hash), eq(sessions.previousTokenHash, hash));
-}
+/** A sign-in's own token is random. Each later one is "<session>.<generation>.<signature>". */
+const generationOf = (token: string): number => Number(token.split('.')[1] ?? 0);
 
 export function createSessions({ db, clock }: Context, tokens: Tokens): Sessions {
+  const tokenFor = (id: string, generation: number): string =>
+    `${id}.${generation}.${tokens.derive('next refresh token', `${id}.${generation}`)}`;
+
+  /** A token that this server signed and that lies ahead of its session shows a restore, which signs nobody out. */
+  function holding(refreshToken: string): SQL | undefined {
+    const hash = hashOf(refreshToken);
+    const [id = ''] = refreshToken.split('.');
+    const generation = generationOf(refreshToken);
+    const isSigned = hash === hashOf(tokenFor(id, generation));
+    const isAhead = isSigned ? and(eq(sessions.id, id), lt(sessions.generation, generation)) : undefined;
+    return or(eq(sessions.tokenHash, hash), eq(sessions.previousTokenHash, hash), isAhead);
+  }
+
   const toSession = async (id: string, refreshToken: string, user: UserRow): Promise<Session> => ({
     accessToken: await tokens.signAccess({ userId: user.id, sessionId: id }),
     refreshToken,
@@ -52,14 +63,22 @@ export function createSessions({ db, clock }: Context, tokens: Tokens): Sessions
 
     // The successor follows from the token, so a repeated or late request can't replace the one the phone holds.
     async refresh(refreshToken, userId) {
-      const successor = tokens.derive('next refresh token', refreshToken);
-      const [session] = await db
-        .update(sessions)
-        .set({ tokenHash: hashOf(successor), previousTokenHash: hashOf(refreshToken), usedAt: toInstant(clock()) })
-        .where(holding(refreshToken))
-        .returning();
-      const [user] = session ? await db.select().from(users).where(eq(users.id, session.ownerId)) : [];
-      if (session && user) return toSession(session.id, successor, user);
+      const [held] = await db
+        .select({ id: sessions.id, user: users })
+        .from(sessions)
+        .innerJoin(users, eq(users.id, sessions.ownerId))
+        .where(holding(refreshToken));
+      if (held) {
+        const generation = generationOf(refreshToken) + 1;
+        const successor = tokenFor(held.id, generation);
+        const hashes = { tokenHash: hashOf(successor), previousTokenHash: hashOf(refreshToken) };
+        const renewed = await db
+          .update(sessions)
+          .set({ ...hashes, generation, usedAt: toInstant(clock()) })
+          .where(holding(refreshToken))
+          .returning({ id: sessions.id });
+        if (renewed.length > 0) return toSession(held.id, successor, held.user);
+      }
       const isGone = userId !== undefined && (await fateOf(db, userId)) === 'deleted';
       throw isGone ? new ApiError(401, { code: 'account_deleted', message: 'This account was deleted.' }) : signedOut();
     },

@@ -118,6 +118,16 @@ describe('tokens', () => {
     expect((await refresh(third)).status).toBe(200);
   });
 
+  it('signs nobody out when the server is restored to before some refreshes, and takes no forged token', async () => {
+    const chain = [(await server.signUp()).session.refreshToken];
+    const backup = await server.backUp();
+    while (chain.length < 4) chain.push((await refresh(chain.at(-1)!)).body.refreshToken);
+    await server.restore(backup);
+    expect((await refresh(chain[3]!.replace('.3.', '.9.'))).status).toBe(401);
+    expect((await me((await refresh(chain[3]!)).body.accessToken)).status).toBe(200);
+    for (const spent of chain.slice(0, 3)) expect((await refresh(spent)).status).toBe(401);
+  });
+
   it('ends one session at sign-out, at once, and leaves the other phone signed in', async () => {
     const { session, email } = await server.signUp();
     const otherPhone = (await login(email, TEST_PASSWORD)).body;

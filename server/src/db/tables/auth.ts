@@ -10,6 +10,8 @@ export const sessions = pgTable(
     tokenHash: text().notNull().unique(),
     /** Stays good until `tokenHash` is first used, in case the answer that carried it was lost. */
     previousTokenHash: text().unique(),
+    /** How many refreshes `tokenHash` is from the sign-in. */
+    generation: integer().notNull().default(0),
     usedAt: instant().notNull(),
   },
   (table) => [index().on(table.ownerId)],
