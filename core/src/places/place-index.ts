@@ -2,7 +2,7 @@ import type { Facility, FacilityType } from '../models';
 import { placeInitials, placeWords } from './place-words';
 
 /** Goes up when the words or their packing change, so that phones index their copy anew. */
-export const PLACE_INDEX_VERSION = 3;
+export const PLACE_INDEX_VERSION = 4;
 
 /**
  * A few thousand places, with the rows in which each word occurs. It is a few flat
@@ -27,12 +27,18 @@ const PLACES_PER_INDEX = 5_000;
 export const stateMark = (state: string): string => `#${state}`;
 export const typeMark = (type: FacilityType | ''): string => `@${type}`;
 export const initialsMark = (initials: string): string => `=${initials}.`;
+/** One letter starts hundreds of words, so their places are listed together as well. */
+export const letterMark = (letter: string): string => `^${letter}`;
+/** The start that only this very word has. */
+export const wholeWordStart = (word: string): string => `${word}\t`;
 
 /** A hidden place keeps its row, to cover an older version of itself, and has no words. */
 function wordsOf(facility: Facility): Set<string> {
   if (facility.hidden) return new Set();
   const marks = [stateMark(facility.state), typeMark(facility.type), ...placeInitials(facility).map(initialsMark)];
-  return new Set([...placeWords(facility), ...marks]);
+  const words = placeWords(facility);
+  const letters = words.filter((word) => /^[a-z]/.test(word)).map((word) => letterMark(word.charAt(0)));
+  return new Set([...words, ...letters, ...marks]);
 }
 
 export function indexPlaces(facilities: readonly Facility[]): PlaceIndex[] {

@@ -5,6 +5,8 @@ import {
   forEachWord,
   hasWordFrom,
   initialsMark,
+  letterMark,
+  wholeWordStart,
   stateMark,
   typeMark,
   type PlaceIndex,
@@ -49,6 +51,9 @@ function remembering<Answer>(lookUp: (key: string) => Answer): (key: string) => 
   };
 }
 
+const startsOf = (word: string): string[] =>
+  /^[a-z]$/.test(word) ? [letterMark(word), wholeWordStart(word)] : [word, initialsMark(word)];
+
 /** Whether `word` begins with `typed` but for one letter that was dropped, added, mistaken or swapped. */
 function startsWithOneSlip(word: string, typed: string): boolean {
   let at = 0;
@@ -69,7 +74,7 @@ export function createFacilitySearch(indexes: readonly PlaceIndex[], order: Faci
   function addHits(hits: Hits, start: string, accepts?: (word: string) => boolean): Hits {
     const { places, strength } = hits;
     // "ca" is California before it is Cargill, and "4" is not 47th. A longer word may be half typed.
-    const wholeWord = start.length <= 2 || /^\d+$/.test(start) ? start : null;
+    const wholeWord = /^([\p{L}\d]{1,2}|\d+)\t?$/u.exec(start)?.[1];
     indexes.forEach((index, at) => {
       const offset = (offsets[at] as number) - FIRST_ROW_CODE;
       forEachWord(index, start, (word, rows) => {
@@ -143,7 +148,7 @@ export function createFacilitySearch(indexes: readonly PlaceIndex[], order: Faci
     );
     // "wal mart" is also "walmart", which counts for both of its halves.
     const joined = (at: number): string[] => (at >= 0 && at < words.length - 1 ? [`${words[at]}${words[at + 1]}`] : []);
-    const wanted = words.map((word, at) => hitsOf(word, initialsMark(word), ...joined(at - 1), ...joined(at)));
+    const wanted = words.map((word, at) => hitsOf(...startsOf(word), ...joined(at - 1), ...joined(at)));
     const exact = withEvery([...wanted, ...filters], limit);
     if (exact.length > 0) return { facilities: exact, isNear: false };
 

@@ -45,6 +45,8 @@ describe('facility search', () => {
     ["o'reilly", ['O’Reilly DC']],
     ['ca', ['O’Reilly DC', 'Cargill Meat']],
     ['gill', []],
+    ['dc s', ['O’Reilly DC', 'Wal-Mart DC']],
+    ['w', ['Wal-Mart DC']],
     ['3201 trail street', ['Cargill Meat']],
     ['union pacific global 4', ['UP Global IV']],
     ['oreilly distribution center', ['O’Reilly DC']],
@@ -60,6 +62,11 @@ describe('facility search', () => {
     ['walmart dc gate 7', 'Wal-Mart DC'],
   ])('offers the closest place for %s, and says that it is only near', (q, name) => {
     expect(matchOver(PLACES)({ q }, 10)).toMatchObject({ facilities: [{ name }], isNear: true });
+  });
+
+  it('puts a place that has a typed letter as a word before one that it only starts', () => {
+    const piers = ['Pier East', 'Pier West E'].map((name) => aFacility({ name, address: '' }));
+    expect(names(searchOver(piers)({ q: 'pier e' }, 10))).toEqual(['Pier West E', 'Pier East']);
   });
 
   it('holds near matches to the filters', () => {
