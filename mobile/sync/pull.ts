@@ -11,12 +11,12 @@ import {
 } from '@detention/core';
 import { APP_VERSION, type Client } from '@/api/client';
 import { getChanges, type Changes } from '@/api/records';
-import { confirmedUser, removeConfirmed, storeAnswer, storeConfirmed } from './confirmed';
-import type { Change, OutboxEntry, Write } from './outbox';
+import { confirmedUser, readConfirmed, removeConfirmed, storeAnswer, storeConfirmed } from './confirmed';
+import type { Change, Write } from './outbox';
 import { PROGRESS_KEY, type Progress } from './progress';
-import { FILE_MISSING } from './push';
 import { compare, finishRecheck, startRecheck, unechoed, type Copy } from './recheck';
 import { familyOf, type Typed } from './rows';
+import { laneOf } from './send-order';
 import { writeSetting, type Settings } from './settings';
 
 /** An answer that took longer, as when the app slept, says nothing about the clocks. */
@@ -106,12 +106,16 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
     return progress;
   }
 
-  /** The phone that has a lost file has sent it again, or its driver has deleted it. */
-  async function dropMissingFiles({ records, deleted }: Changes): Promise<void> {
-    const ids = new Set([...(records.attachment ?? []), ...deleted].map(({ id }) => id));
-    const isSettled = ({ failure, record }: OutboxEntry): boolean =>
-      failure?.code === FILE_MISSING.code && ids.has(record.id);
-    if (outbox.store.getState().entries.some(isSettled)) await outbox.discard(isSettled);
+  /** Another phone may have sent a lost file again, or deleted it, which ends this one's try, made or still to come. */
+  async function settleLostFiles({ records, deleted }: Changes): Promise<void> {
+    const lost = outbox.store.getState().entries.filter((entry) => entry.seq < 0 && laneOf(entry) === 'uploads');
+    for (const entry of lost) {
+      const isThis = ({ id }: { id: string }): boolean => id === entry.record.id;
+      const stored =
+        records.attachment?.some(isThis) && (await readConfirmed(database, owner, entry.type, entry.record.id));
+      if (stored) await outbox.confirm(entry, stored);
+      else if (deleted.some(isThis)) await outbox.discard(({ seq }) => seq === entry.seq);
+    }
   }
 
   function recheck(): Promise<Progress> {
@@ -132,7 +136,7 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
       const next = page.more && !givesWay() ? fetchPage(page) : null;
       next?.catch(() => undefined);
       progress = await storePage(progress, fetched);
-      await dropMissingFiles(page);
+      await settleLostFiles(page);
       if (!next) return { progress, more: page.more };
       fetching = next;
     }

@@ -13,7 +13,7 @@ import { nextToSend, sendsMail, type Lane } from './send-order';
 /** Several stops share each round trip's wait. Files would only share the signal, so they go one by one. */
 const RECORDS_AT_ONCE = 4;
 
-export const FILE_MISSING = {
+const FILE_MISSING = {
   code: 'file_missing',
   message: 'Neither the server nor this phone has the file. If another phone took it, open the app there.',
 };

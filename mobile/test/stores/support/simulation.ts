@@ -20,7 +20,11 @@ const MAY_CLASH = ['claim', 'advanceNotice'];
  * Plays one schedule on two phones of a new account, heals the network, and checks the outcome.
  * `sabotage` damages a phone's outbox at each restart, to show that the checks can fail.
  */
-export async function simulate(server: TestServer, { steps, faults }: Schedule, sabotage?: (hardware: Hardware) => void) {
+export async function simulate(
+  server: TestServer,
+  { steps, faults }: Schedule,
+  sabotage?: (hardware: Hardware) => void,
+) {
   await server.restore(EMPTY_SERVER);
   let driver = await server.signUp();
   const credentials = { email: driver.email, password: driver.password };
@@ -71,26 +75,32 @@ export async function simulate(server: TestServer, { steps, faults }: Schedule, 
   }
 
   async function mend(phone: Phone) {
-    for (let failed; (failed = phone.unsent.find(({ failure }) => failure && failure.code !== 'file_missing')); await phone.sync()) {
+    // A missing file is left for the other phone to send, unless its driver had deleted it.
+    const needsDriver = ({ failure, record }) =>
+      failure && (failure.code !== 'file_missing' || ledger.deleted.has(record.createdAt));
+    for (let failed; (failed = phone.unsent.find(needsDriver)); await phone.sync()) {
       const stopId = stopIdOf(failed);
       if (failed.failure.code === 'deleted' && (await phone.account.unsent.filesLostWith(stopId))) {
         keptStops += 1;
         await phone.account.unsent.keepAsNewStop(stopId);
         continue;
       }
-      if (!MAY_CLASH.includes(failed.type)) expect(failed.failure).toMatchObject({ code: 'stamp_order' });
+      if (!MAY_CLASH.includes(failed.type)) expect(['stamp_order', 'file_missing']).toContain(failed.failure.code);
       await phone.account.unsent.discard(failed);
     }
   }
 
   try {
-    for (const loadNo of ['1', '2']) await phones[0].account.planning.plan({ facilityId, brokerId, loadNo, freeMin: 0 });
+    for (const loadNo of ['1', '2'])
+      await phones[0].account.planning.plan({ facilityId, brokerId, loadNo, freeMin: 0 });
     for (const phone of phones) await phone.sync();
 
     let requests = 0;
     server.setFaults(({ headers, path }) => {
       if (/^\/auth\/(?!refresh)/.test(path)) return null;
-      const isCutOff = [...withoutSignal].some(({ hardware }) => headers.authorization?.endsWith(hardware.tokens?.accessToken));
+      const isCutOff = [...withoutSignal].some(({ hardware }) =>
+        headers.authorization?.endsWith(hardware.tokens?.accessToken),
+      );
       return isCutOff ? { drop: 'before' } : headers['app-version'] && faults[requests++ % faults.length];
     });
     for (const { phone: index, action, pick, diesAfter } of steps) {
@@ -137,16 +147,25 @@ export async function simulate(server: TestServer, { steps, faults }: Schedule, 
       expect(storedById.get(id) ?? at, 'a stamp was re-timed').toBe(at);
       expect(tapTimes.includes(at) || ledger.deleted.has(at), 'a stamp was lost').toBe(true);
     }
-    expect(tapTimes.filter((at) => !ledger.tapped.has(at)), 'a stamp was re-timed').toEqual([]);
+    expect(
+      tapTimes.filter((at) => !ledger.tapped.has(at)),
+      'a stamp was re-timed',
+    ).toEqual([]);
     // Each phone that keeps a deleted stop makes a copy of its own.
     const taps = held.stamp.map((stamp) => tapTime(stamp) + (keptStops > 0 ? stamp.stopId : ''));
     expect(new Set(taps).size, 'a stamp was doubled').toBe(taps.length);
-    expect([...ledger.undone].filter((id) => storedById.has(id)), 'an undone stamp was sent').toEqual([]);
+    expect(
+      [...ledger.undone].filter((id) => storedById.has(id)),
+      'an undone stamp was sent',
+    ).toEqual([]);
     for (const at of [...ledger.photos].filter((each) => !ledger.deleted.has(each))) {
       const photo = held.attachment.find(({ createdAt }) => createdAt === at);
       expect(photo && (await server.request('GET', `/proof/${photo.linkToken}`)).status, 'a photo was lost').toBe(200);
     }
-    expect(mailed.filter((to, index) => mailed.indexOf(to) !== index), 'a mail went twice').toEqual([]);
+    expect(
+      mailed.filter((to, index) => mailed.indexOf(to) !== index),
+      'a mail went twice',
+    ).toEqual([]);
     for (const phone of phones) {
       const details = await phone.account.lists.stops(1_000);
       expect(phone.unsent).toEqual([]);
