@@ -69,7 +69,8 @@ export function registerProofRoutes(app: App, context: Context): void {
       .headers({
         'content-length': stored.sizeBytes,
         'content-disposition': `inline; filename="${file.kind}-${file.id.slice(0, 8)}.${EXTENSIONS[file.mime]}"`,
-        'cache-control': 'private, max-age=300',
+        // A browser's cache would keep the file past its deletion.
+        'cache-control': 'no-store',
         // Not "sandbox" or "default-src 'none'": either can blank a browser's own PDF viewer.
         'content-security-policy': "script-src 'none'; frame-ancestors 'self'",
         'cross-origin-resource-policy': 'cross-origin',
