@@ -274,7 +274,7 @@ test('a long restore shows the open stop after its first page, and all that it g
     });
   await addPageOfBrokers();
   const unbilled = await saveStop(driver);
-  for (const _ of [2, 3]) await addPageOfBrokers();
+  await addPageOfBrokers().then(addPageOfBrokers);
   const open = await saveStop(driver, aDetail({ arrived: '08:00' }));
 
   let pages = 0;

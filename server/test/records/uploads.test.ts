@@ -121,7 +121,7 @@ describe('"later"', () => {
   it('is not the answer for what was uploaded while the clock ran a year ahead', async () => {
     const [photo, nowMs] = [await photoOf(4e6), server.clock.now()];
     server.clock.advance(365 * 24 * HOUR_MS);
-    for (const _ of [1, 2]) okBody(await uploadFile(driver, { stopId }, photo));
+    for (let count = 0; count < 2; count++) okBody(await uploadFile(driver, { stopId }, photo));
     server.clock.set(nowMs);
     expect((await uploadFile(driver, { stopId }, photo)).status).toBe(200);
   });
