@@ -14,6 +14,8 @@ export default defineConfig({
     hasTouch: true,
     // Not the dock's zone, so that every journey proves facility-local time.
     timezoneId: 'America/Los_Angeles',
+    // Journeys stop the page's clock, and an animation would stop with it.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROME_PATH },

@@ -2,6 +2,10 @@
 import '@/device/alerts/background';
 // Other modules wait until they are used, but crash reports and notification handlers can't, for the same reason.
 import '@/device';
+import '@/app/start';
+// Every start needs these, so they load while the database opens.
+import '@detention/core';
+import '@react-navigation/native';
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 
