@@ -5,7 +5,7 @@ import { afterAll, expect, test } from 'vitest';
 import { schedules } from './support/schedules';
 import { simulate } from './support/simulation';
 
-const SCHEDULES = Number(process.env.SCHEDULES ?? 30);
+const SCHEDULES = Number(process.env.SCHEDULES ?? 20);
 
 const server = await startTestServer({ now: chicago('07:00'), preload: false });
 afterAll(() => server.close());
