@@ -9,7 +9,7 @@ import { push, type Pusher, type Uploading } from './push';
 import { repeatWithBackoff, type Rounds } from './rounds';
 import { nextToSend, type Lane } from './send-order';
 
-const RESTORED_KEY = 'restored';
+export const RESTORED_KEY = 'restored';
 
 export interface SyncState {
   /** Whether the last round reached the server; null before the first. */

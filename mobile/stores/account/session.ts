@@ -7,6 +7,7 @@ import { deleteAccount } from '@/api/me';
 import type { Device } from '@/device/ports';
 import { storeAnswer } from '@/sync/confirmed';
 import { openDatabase } from '@/sync/database';
+import { RESTORED_KEY } from '@/sync/engine';
 import { createSettings, THIS_PHONE, writeSetting } from '@/sync/settings';
 import { openAccount, type Account } from './account';
 import { createKeptCopies, type KeptWork } from './kept-copies';
@@ -63,7 +64,7 @@ export async function openSession(device: Device): Promise<SessionStore> {
     if (!signal.aborted) store.setState({ account, ending: null, keptWork });
   }
 
-  const enter = ({ user, accessToken, refreshToken }: Session): Promise<void> =>
+  const enter = ({ user, accessToken, refreshToken }: Session, { isNew = false } = {}): Promise<void> =>
     turns.runExclusive(async () => {
       await identity.check();
       await copies.askAboutEarlier(user);
@@ -72,6 +73,8 @@ export async function openSession(device: Device): Promise<SessionStore> {
       await database.transaction(async (sql) => {
         await storeAnswer(sql, user.id, { type: 'user', record: user });
         await writeSetting(sql, THIS_PHONE, USER_KEY, user.id);
+        // A new account has nothing to restore, even if the signal goes before its first pull.
+        if (isNew) await writeSetting(sql, user.id, RESTORED_KEY, true);
       });
       await open(user.id);
     });
@@ -114,7 +117,7 @@ export async function openSession(device: Device): Promise<SessionStore> {
     store,
     async signUp(credentials) {
       await requireStrongPassword(credentials);
-      await enter(await auth.signUp(client, credentials));
+      await enter(await auth.signUp(client, credentials), { isNew: true });
     },
     signIn: async (credentials) => enter(await auth.logIn(client, credentials)),
     requestResetCode: (email) => auth.requestResetCode(client, email),
