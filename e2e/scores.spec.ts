@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { aBroker, aDetail, chicago } from '@detention/core/testing';
 import { okBody, saveStop, type TestServer } from '@detention/server/testing';
-import { expect, test, type App } from './support';
+import { expect, type App } from './support';
+// Only a claim whose mail reached the broker counts.
+import { test } from './support/mail';
 
 const stars = (app: App, target: string, name: string) =>
   app.page.getByRole('radiogroup', { name: `Rate the ${target}` }).getByRole('radio', { name });
@@ -17,8 +19,8 @@ async function rateAsAnother(server: TestServer) {
     const rating = { id: randomUUID(), stopId: stop.id, targetType: 'broker', targetId: broker.id, stars: 2 };
     okBody(await other.post('/ratings', rating));
     const path = `/claims/${randomUUID()}`;
-    okBody(await other.put(path, { stopId: stop.id, to: broker.email }));
-    await server.runJobs();
+    const send = async () => okBody(await other.put(path, { stopId: stop.id, to: broker.email }));
+    await expect.poll(send).toMatchObject({ delivery: 'sent' });
     if (isPaid) okBody(await other.put(path, { status: 'paid', paidCents: 22500 }));
   }
 }
