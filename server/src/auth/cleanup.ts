@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@detention/core';
-import { notBetween } from 'drizzle-orm';
+import { gt, lte, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { attempts, emailCodes, passwordResets } from '../db/tables/auth';
 import type { Job } from '../jobs';
@@ -12,7 +12,7 @@ export function authCleanupJob({ db, clock }: Context): Job {
       // None lasts over a day, so one that ends later dates from a clock that had jumped.
       const [now, latest] = [toInstant(clock()), toInstant(clock() + DAY_MS + HOUR_MS)];
       for (const table of [attempts, passwordResets, emailCodes]) {
-        await db.delete(table).where(notBetween(table.expiresAt, now, latest));
+        await db.delete(table).where(or(lte(table.expiresAt, now), gt(table.expiresAt, latest)));
       }
     },
   };
