@@ -8,6 +8,17 @@ const plannedAt = (fields, stopFields = {}) => {
   return { ...aDetail({}, { facilityId: facility.id, ...stopFields }), facility };
 };
 
+const reportOf = (page, { lat }) =>
+  page.evaluate(
+    (wanted) =>
+      new Promise((resolve) => {
+        const id = navigator.geolocation.watchPosition(({ coords }) => {
+          if (coords.latitude === wanted) resolve(navigator.geolocation.clearWatch(id));
+        });
+      }),
+    lat,
+  );
+
 test('a pasted pin, both zone crossings, and a Departed that is removed and typed in three days later', async ({
   app,
   page,
@@ -39,6 +50,9 @@ test('a pasted pin, both zone crossings, and a Departed that is removed and type
   await app.tap('7:57 AM, when you got here');
   await expect(app.testId('stamp-arrived')).toContainText(/7:57 AM.*0 ft from the pin/);
   await page.waitForFunction(() => localStorage.getItem('zone-watch')?.includes('"hasArrived":true'));
+  // A first report gives no time, and Chromium makes none until the position changes, as a real one would.
+  const parked = { ...JOLIET, lat: JOLIET.lat + 0.0001 };
+  await Promise.all([reportOf(page, parked), app.moveTo(parked)]);
   await driveTo('outside', '10:30');
   await app.setTime('10:40');
   await app.tap(/^Log Departed\?/);

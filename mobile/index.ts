@@ -2,6 +2,8 @@
 import '@/device/alerts/background';
 // Other modules wait until they are used, but crash reports and notification handlers can't, for the same reason.
 import '@/device';
+// It notes when the app started, which tells a late zone report from a fresh one.
+import '@/device/alerts/late-start';
 import '@/app/start';
 // Every start needs these, so they load while the database opens.
 import '@detention/core';
