@@ -10,6 +10,8 @@ export function HtmlView({ html, title, style }: HtmlViewProps): ReactElement {
     <View style={[{ flexGrow: 1, overflow: 'hidden' }, style]} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       {scale > 0 && (
         <iframe
+          // Chromium can drop a new srcDoc that comes while the last is still loading.
+          key={html}
           title={title}
           srcDoc={asLetterPage(html)}
           sandbox="allow-popups allow-popups-to-escape-sandbox"
