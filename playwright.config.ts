@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.max(1, Math.floor(availableParallelism() / 2)),
+  workers: Math.max(1, Math.floor(availableParallelism() * 0.75)),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

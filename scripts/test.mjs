@@ -7,7 +7,7 @@ import { announce, chosenFrom, MOBILE, runTool } from './run.mjs';
 const steps = chosenFrom({
   lint() {
     announce('Lint');
-    runTool('eslint', ['.', '--max-warnings', '0']);
+    runTool('eslint', ['.', '--max-warnings', '0', '--concurrency', '3']);
   },
   types() {
     announce('Types');
