@@ -15,7 +15,7 @@ import type { Account, AccountView } from './account/account';
 import type { Access } from './account/profile';
 import type { SessionStore } from './account/session';
 import { stopIdOf, type UnsentChange } from './account/unsent';
-import { LOCAL_QUERY } from './account/workspace';
+import { localPages, localQuery, type PageReader } from './local-queries';
 
 export const SessionContext = createContext<SessionStore | null>(null);
 export const AccountContext = createContext<Account | null>(null);
@@ -69,28 +69,16 @@ export function useIsReachable(): boolean {
 
 /** Reads this phone's records, and again after each change while the screen is in front. */
 export function useLocalQuery<Result>(key: unknown[], read: () => Promise<Result>): UseQueryResult<Result> {
-  return useQuery({ queryKey: [LOCAL_QUERY, ...key], queryFn: read, staleTime: Infinity, subscribed: useIsFocused() });
+  return useQuery({ ...localQuery(key, read), subscribed: useIsFocused() });
 }
-
-/** The first page fills a screen and no more, since the driver waits for that one. */
-const FIRST_PAGE_SIZE = 8;
-const PAGE_SIZE = 40;
 
 export type LocalPages<Item> = UseInfiniteQueryResult<InfiniteData<Item[]>>;
 
 /** A long list, read a page at a time as it is scrolled. Under a new key, the old pages stay until the new are read. */
-export function useLocalPages<Item>(
-  key: string,
-  readPage: (limit: number, after?: Item) => Promise<Item[]>,
-): LocalPages<Item> {
+export function useLocalPages<Item>(key: string, readPage: PageReader<Item>): LocalPages<Item> {
   return useInfiniteQuery({
-    queryKey: [LOCAL_QUERY, key],
-    queryFn: ({ pageParam }) => (pageParam ? readPage(PAGE_SIZE, pageParam as Item) : readPage(FIRST_PAGE_SIZE)),
+    ...localPages(key, readPage),
     placeholderData: keepPreviousData,
-    initialPageParam: null as unknown,
-    getNextPageParam: (page: Item[], _, after) =>
-      page.length === (after ? PAGE_SIZE : FIRST_PAGE_SIZE) ? page.at(-1) : undefined,
-    staleTime: Infinity,
     subscribed: useIsFocused(),
   });
 }

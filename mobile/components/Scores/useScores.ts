@@ -1,9 +1,9 @@
 import type { Score, ScoresPage, ScoresQuery } from '@detention/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { LOCAL_QUERY } from '@/stores/account/workspace';
 import { needsPro } from '@/stores/directory/scores';
 import { useAccount, useEntitlement } from '@/stores/hooks';
+import { LOCAL_QUERY } from '@/stores/local-queries';
 
 export function useScores(query: ScoresQuery): UseInfiniteQueryResult<Score[]> {
   const { scores, billing } = useAccount();

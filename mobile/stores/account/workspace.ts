@@ -8,10 +8,8 @@ import { startSyncEngine, type SyncEngine } from '@/sync/engine';
 import { openOutbox, type Change, type Outbox } from '@/sync/outbox';
 import { createRecords, type Records } from '@/sync/records';
 import { createSettings, type Settings } from '@/sync/settings';
+import { outdateLocalQueries } from '../local-queries';
 import { openServerClock, type ServerClock } from './server-clock';
-
-/** The first part of the key of every query that reads this phone's records. */
-export const LOCAL_QUERY = 'local';
 
 interface KeptStop {
   stopId: string;
@@ -69,7 +67,7 @@ export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptio
     for (const file of removedFiles) device.files.remove(file).catch(device.reportError);
     if (signal.aborted) return;
     await Promise.all(listeners.map((listener) => listener(families)));
-    void queries.invalidateQueries({ queryKey: [LOCAL_QUERY] });
+    outdateLocalQueries(queries);
   }
 
   const serverClock = await openServerClock(device, settings, signal);
