@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ClaimsScreen } from '@/components/Claims/ClaimsScreen';
 import { LogStopScreen } from '@/components/LogStop/LogStopScreen';
 import { ReportsScreen } from '@/components/Reports/ReportsScreen';
 import type { TabRoutes } from '@/components/routes';
 import { ScoresScreen } from '@/components/Scores/ScoresScreen';
 import { StopsScreen } from '@/components/Stops/StopsScreen';
-import { loadLists } from '@/components/ui/Screen';
 import { TabBar, type TabLook } from '@/components/ui/TabBar';
+import { useReadAhead } from './read-ahead';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -19,13 +19,8 @@ const LOOKS: Record<keyof TabRoutes, TabLook> = {
   Reports: { label: 'Reports', icon: 'bar-chart-outline' },
 };
 
-const SETTLED_MS = 500;
-
 export function Tabs(): ReactElement {
-  useEffect(() => {
-    const timer = setTimeout(loadLists, SETTLED_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useReadAhead();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} looks={LOOKS} />}

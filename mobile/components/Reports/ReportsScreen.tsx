@@ -1,4 +1,4 @@
-import { floorTo, formatMoney, HOUR_MS, REPORT_BASIS, weeklyReport } from '@detention/core';
+import { formatMoney, REPORT_BASIS, weeklyReport } from '@detention/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/components/routes';
@@ -21,7 +21,8 @@ import type { Ledger } from '@/stores/claims/reports';
 import { useAccount, useLocalQuery } from '@/stores/hooks';
 import { SIZES } from '@/styles/theme';
 import { BarChart } from './BarChart';
-import { reportPage, WEEKS_SHOWN, type ReportKind } from './report-page';
+import { hourOf, recentLedger } from './recent-ledger';
+import { reportPage, type ReportKind } from './report-page';
 import { TotalsTable } from './TotalsTable';
 
 const KINDS = [
@@ -32,9 +33,8 @@ const KINDS = [
 export function ReportsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { reports, sync } = useAccount();
-  // The app stays open for days, and "this week" has to move on.
-  const hour = useClockValue((nowMs) => floorTo(nowMs, HOUR_MS));
-  const { data: ledger } = useLocalQuery(['recent ledger', hour], () => reports.readLedger(WEEKS_SHOWN));
+  const hour = useClockValue(hourOf);
+  const { data: ledger } = useLocalQuery(...recentLedger(reports, hour));
   const thisWeek = ledger?.claims.length ? weeklyReport(ledger.claims, ledger.today, 1).total : null;
   return (
     <Screen

@@ -1,4 +1,3 @@
-import type { StopDetail } from '@detention/core';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { ProfileButton } from '@/components/shared/ProfileButton';
@@ -11,6 +10,7 @@ import { ListScreen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAccount, useLocalPages } from '@/stores/hooks';
+import { stopPages } from './stop-pages';
 import { StopCard } from './StopCard';
 
 const FITS_WITHOUT_SEARCH = 3;
@@ -20,7 +20,7 @@ export function StopsScreen(): ReactElement {
   const { lists, sync } = useAccount();
   const { label } = useSyncStatus();
   const [search, setSearch] = useState('');
-  const history = useLocalPages<StopDetail>(`stops ${search}`, (limit, after) => lists.stops(limit, after, search));
+  const history = useLocalPages(...stopPages(lists, search));
   const stops = history.data?.pages.flat() ?? [];
   // Once there, the field stays while the next answer loads.
   const [hasSearch, setHasSearch] = useState(false);

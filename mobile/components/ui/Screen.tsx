@@ -1,7 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { use, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, SIZES, useColors } from '@/styles/theme';
 import { Header, type HeaderProps } from './Header';
@@ -78,20 +85,20 @@ interface ListProps<Item> extends FrameProps, Refreshable {
   empty: ReactElement;
   /** Until the first items are read. A list laid out without them would only be laid out again. */
   isLoading?: boolean;
-  onEndReached?: FlashListProps<Item>['onEndReached'];
+  onEndReached?(): void;
 }
 
-/** By default the first cards come two at a time, and the whole list is laid out after each two. */
-const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 6 };
-
-/** Runs the list library's code, which is otherwise left until the first list is opened. */
-export const loadLists = (): unknown => FlashList;
+/** About the lowest that a `ListCard` gets. */
+const CARD_HEIGHT = 96;
+/** The header and the first card, which holds a search or a note. */
+const HEIGHT_ABOVE = 180;
 
 /** A long list of `ListCard`s. `children` scroll with it, above the first item. */
 export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
   const { items, renderItem, keyOf, empty, isLoading, onEndReached, onRefresh, children, ...frame } = props;
   const styles = useStyles();
   const scrolling = useScrolling({ onRefresh }, !!frame.footer);
+  const screenful = Math.max(1, Math.ceil((useWindowDimensions().height - HEIGHT_ABOVE) / CARD_HEIGHT));
   return (
     <ScreenFrame {...frame}>
       {isLoading ? (
@@ -99,15 +106,16 @@ export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
           <Skeleton />
         </View>
       ) : (
-        <FlashList
+        <FlatList
           {...scrolling}
           data={items}
           renderItem={({ item }) => renderItem(item)}
           keyExtractor={keyOf}
-          // About one card past the edge: a search redraws every mounted card at each keystroke.
-          drawDistance={100}
-          overrideProps={A_SCREENFUL_AT_ONCE}
-          maintainVisibleContentPosition={{ disabled: true }}
+          initialNumToRender={screenful}
+          // Small batches leave room for a tap between them.
+          maxToRenderPerBatch={4}
+          windowSize={5}
+          onEndReachedThreshold={1}
           onEndReached={onEndReached}
           ListHeaderComponent={children ? <View style={[styles.stack, styles.listHeader]}>{children}</View> : null}
           ListEmptyComponent={empty}

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { hourOf, recentLedger } from '@/components/Reports/recent-ledger';
+import { ReportsScreen } from '@/components/Reports/ReportsScreen';
+import { stopPages } from '@/components/Stops/stop-pages';
+import { StopCard } from '@/components/Stops/StopCard';
+import { StopsScreen } from '@/components/Stops/StopsScreen';
+import { useAccount } from '@/stores/hooks';
+import { localPages, localQuery } from '@/stores/local-queries';
+import { inSteps } from './in-steps';
+
+const SETTLED_MS = 300;
+
+/** Once the first screen has settled, loads the code and the first page of the tabs that read the history. */
+export function useReadAhead(): void {
+  const { device, lists, queries, reports, signal } = useAccount();
+  useEffect(() => {
+    const steps = [
+      () => queries.prefetchInfiniteQuery(localPages(...stopPages(lists))),
+      () => queries.prefetchQuery(localQuery(...recentLedger(reports, hourOf(device.clock())))),
+      () => [StopsScreen, StopCard, ReportsScreen],
+    ];
+    const timer = setTimeout(() => inSteps(steps, signal).catch(device.reportError), SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, [device, lists, queries, reports, signal]);
+}
