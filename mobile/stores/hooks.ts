@@ -51,8 +51,12 @@ export function useStopDetail(stopId: string | null | undefined): StopDetail | n
 
 /** The changes that the server has not confirmed: all of them, or one stop's. */
 export function useUnsent(stopId?: string): UnsentChange[] {
+  const { outbox, stops } = useWholeAccount();
+  // Told along with the stops in hand. Any sooner, a frame would be drawn between a tap's write and its stamp.
+  const subscribe: typeof outbox.store.subscribe = (listener) =>
+    outbox.store.subscribe((...change) => queueMicrotask(() => void stops.settled().then(() => listener(...change))));
   return useStore(
-    useWholeAccount().outbox.store,
+    { ...outbox.store, subscribe },
     useShallow(({ entries }) => entries.filter((entry) => !stopId || stopIdOf(entry) === stopId)),
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Touchable, type PressHandler } from '@/components/ui/Touchable';
+import { showError } from '@/components/ui/toast';
+import { Touchable } from '@/components/ui/Touchable';
 import { useAccount } from '@/stores/hooks';
 import { makeStyles, SIZES } from '@/styles/theme';
 
@@ -12,15 +13,17 @@ interface Props {
   note?: string;
   /** For screen readers. */
   name?: string;
-  onPress: PressHandler;
+  onPress(): Promise<unknown>;
 }
 
 /** The one large button, made for a gloved thumb. */
 export function StampButton({ label, note, name = label, onPress }: Props): ReactElement {
   const styles = useStyles();
   const resting = useStore(useAccount().stamping.store, (state) => state.resting);
+  // Not left to `Touchable`, which would draw the button as busy while the driver waits for the stamp.
+  const press = (): void => void onPress().catch(showError);
   return (
-    <Touchable aria-label={name} onPress={onPress} disabled={resting} style={[styles.button, !!note && styles.noted]}>
+    <Touchable aria-label={name} onPress={press} disabled={resting} style={[styles.button, !!note && styles.noted]}>
       {!note && <Icon name="location" size={24} color="onGreen" />}
       <Text variant="stat" color="onGreen" center maxFontSizeMultiplier={1.6}>
         {label}

@@ -56,14 +56,17 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
   /** The undo window may end while an undo is still being written, and must not release that stamp. */
   const takenBack = new WeakSet<Stamp>();
   const beganStop = new WeakSet<Stamp>();
+  /** Not in the store, since to draw the buttons at rest would hold up the write. */
+  let isWriting = false;
 
   async function once(write: (tappedMs: number) => Promise<Stamp | null>): Promise<Stamp | null> {
-    if (store.getState().resting) return null;
-    const tappedMs = device.clock();
-    store.setState({ resting: true });
+    if (isWriting || store.getState().resting) return null;
+    isWriting = true;
     try {
-      return await write(tappedMs);
+      return await write(device.clock());
     } finally {
+      isWriting = false;
+      store.setState({ resting: true });
       void device.wait(DOUBLE_TAP_MS).then(() => store.setState({ resting: false }));
     }
   }
