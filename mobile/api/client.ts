@@ -1,5 +1,5 @@
 import { sessionSchema } from '@detention/core';
-import { create, type AxiosRequestConfig } from 'axios';
+import { create, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import type { Tokens, TokenVault } from '@/device/ports';
 import { version } from '../package.json';
@@ -13,8 +13,10 @@ const TIMEOUT_MS = 20_000;
 export type Client = <Answer>(request: AxiosRequestConfig, answer: z.ZodType<Answer>) => Promise<Answer>;
 
 export function createPublicClient(serverUrl: string, signal?: AbortSignal): Client {
-  const http = create({ baseURL: serverUrl, timeout: TIMEOUT_MS, signal, headers: { 'App-Version': APP_VERSION } });
+  // Made at the first request, so that a start does not wait for the library to load.
+  let http: AxiosInstance | undefined;
   return async (request, answer) => {
+    http ??= create({ baseURL: serverUrl, timeout: TIMEOUT_MS, signal, headers: { 'App-Version': APP_VERSION } });
     const response = await http.request(request).catch((error: unknown) => Promise.reject(toApiError(error)));
     // A Wi-Fi portal may answer an empty 200, which must not pass for the server's 204.
     const parsed = answer.safeParse(response.status === 204 ? undefined : response.data);

@@ -7,6 +7,7 @@ import { StopsScreen } from '@/components/Stops/StopsScreen';
 import { useAccount } from '@/stores/hooks';
 import { localPages, localQuery } from '@/stores/local-queries';
 import { inSteps } from './in-steps';
+import { loadPhotoScreen } from './LazyPhotoScreen';
 
 const SETTLED_MS = 300;
 
@@ -18,6 +19,7 @@ export function useReadAhead(): void {
       () => queries.prefetchInfiniteQuery(localPages(...stopPages(lists))),
       () => queries.prefetchQuery(localQuery(...recentLedger(reports, hourOf(device.clock())))),
       () => [StopsScreen, StopCard, ReportsScreen],
+      loadPhotoScreen,
     ];
     const timer = setTimeout(() => inSteps(steps, signal).catch(device.reportError), SETTLED_MS);
     return () => clearTimeout(timer);
