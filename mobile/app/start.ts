@@ -25,7 +25,14 @@ export function start(): Promise<SessionStore> {
 }
 
 /** Every start runs this code, and to name it is to load it. The longest comes late, once SQLite's thread is under way. */
-const NEEDED = [() => QueryClient, () => NavigationContainer, () => MainStack, () => Tabs, () => userSchema, () => LogStopScreen];
+const NEEDED = [
+  () => QueryClient,
+  () => NavigationContainer,
+  () => MainStack,
+  () => Tabs,
+  () => userSchema,
+  () => LogStopScreen,
+];
 
 // SQLite's thread and the fonts get going before the first render, which asks again and shows any failure.
 if (AppState.currentState === 'active') Promise.all([start(), inSteps(NEEDED)]).catch(() => undefined);

@@ -1,9 +1,13 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import type { SqlConnection, SqlValue } from '@/device/ports';
 import { MIGRATIONS } from './schema';
 
-/** One connection, used by one caller at a time, so that nobody reads half of a transaction. */
+/** A read is several round trips to SQLite's thread, and this many reads make theirs together. */
+const READS_AT_ONCE = 8;
+
+/** One connection, which a writer has to itself, so that nobody reads half of a transaction. */
 export interface Database {
+  /** For reading only. */
   all<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
   /** Several statements with nothing in between, but no transaction. */
   exclusively<Result>(work: (sql: SqlConnection) => Promise<Result>): Promise<Result>;
@@ -11,11 +15,11 @@ export interface Database {
 }
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
-  const mutex = new Mutex();
-  const exclusively: Database['exclusively'] = (work) => mutex.runExclusive(() => work(connection));
+  const turns = new Semaphore(READS_AT_ONCE);
+  const exclusively: Database['exclusively'] = (work) => turns.runExclusive(() => work(connection), READS_AT_ONCE);
   const database: Database = {
     exclusively,
-    all: (sql, params) => exclusively(() => connection.all(sql, params)),
+    all: (sql, params) => turns.runExclusive(() => connection.all(sql, params)),
     transaction: (work) =>
       exclusively(async () => {
         await connection.exec('BEGIN IMMEDIATE');

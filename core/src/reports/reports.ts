@@ -121,18 +121,23 @@ function taxLines(period: Period, { claim, billedOn, payments }: DatedClaim): Ta
   }));
 }
 
+const monthsOf = (year: number, from = 0, to = 12): Period => ({
+  firstDay: firstDayOf(year, from),
+  lastDay: firstDayOf(year, to) - 1,
+});
+
+export function yearTotals(claims: readonly DatedClaim[], year: number): PeriodTotals {
+  return totalsOf(monthsOf(year), claims);
+}
+
 export function taxReport(claims: readonly DatedClaim[], year: number): TaxReport {
-  const months = (from: number, to: number): Period => ({
-    firstDay: firstDayOf(year, from),
-    lastDay: firstDayOf(year, to) - 1,
-  });
-  const period = months(0, 12);
+  const period = monthsOf(year);
   const counted = countedIn(period, claims);
   const sortDay = ({ billedOn, payments }: DatedClaim): number => billedOn ?? payments[0]?.paidOn ?? 0;
   return {
     year,
-    total: totalsOf(period, counted),
-    months: Array.from({ length: 12 }, (_, month) => totalsOf(months(month, month + 1), counted)),
+    total: yearTotals(counted, year),
+    months: Array.from({ length: 12 }, (_, month) => totalsOf(monthsOf(year, month, month + 1), counted)),
     lines: counted
       .sort((a, b) => sortDay(a) - sortDay(b) || (a.claim.invoiceNo < b.claim.invoiceNo ? -1 : 1))
       .flatMap((claim) => taxLines(period, claim)),

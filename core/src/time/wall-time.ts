@@ -79,6 +79,7 @@ function rememberedOffsetMs(epochMs: number, timeZone: string): number {
  * and for a shorter span only where the clocks changed in between.
  */
 export function utcOffsetMs(epochMs: number, timeZone: string): number {
+  if (timeZone === 'UTC') return 0;
   for (const span of SPANS_MS) {
     const start = floorTo(epochMs, span);
     const offset = rememberedOffsetMs(start, timeZone);

@@ -32,8 +32,8 @@ export function useScoreRows(scope: Scope, q: string): ScoreRows {
   } = useScores(isOwn ? { scope } : { scope, q });
   const loadMore = (): void => void fetchNextPage({ cancelRefetch: false });
 
-  // The server pages by name, and this list goes by the latest stop.
-  const lacksPages = isOwn && hasNextPage && !isFetching && !error;
+  // The server pages by name, and this list goes by the latest stop. The phone's own list is shown first.
+  const lacksPages = isOwn && !!targets && hasNextPage && !isFetching && !error;
   useEffect(() => void (lacksPages && fetchNextPage()), [fetchNextPage, lacksPages, scores]);
 
   if (!isOwn) return { rows: scores?.map((score) => ({ ...score, score })), error, refetch, loadMore };

@@ -114,7 +114,7 @@ export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
           initialNumToRender={screenful}
           // Small batches leave room for a tap between them.
           maxToRenderPerBatch={4}
-          windowSize={5}
+          windowSize={3}
           onEndReachedThreshold={1}
           onEndReached={onEndReached}
           ListHeaderComponent={children ? <View style={[styles.stack, styles.listHeader]}>{children}</View> : null}

@@ -43,8 +43,7 @@ export type AccountView = Omit<Account, 'database' | 'outbox' | 'records' | 'cli
 
 export async function openAccount(options: WorkspaceOptions): Promise<Account> {
   const workspace = await openWorkspace(options);
-  const profile = await openProfile(workspace);
-  const stops = await openStops(workspace);
+  const [profile, stops] = await Promise.all([openProfile(workspace), openStops(workspace)]);
   const foundation: Foundation = { ...workspace, profile, stops, toInvoice: createToInvoice(workspace, stops) };
   const pinCheck = createPinCheck(foundation);
   const crossings = createCrossings(foundation);

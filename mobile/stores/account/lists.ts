@@ -36,11 +36,12 @@ export function createLists({ database, records, userId }: Workspace): Lists {
   const history = createHistory(database, userId);
 
   async function readTargets(): Promise<OwnTarget[]> {
-    const brokers = (await records.list('broker')).map((broker): OwnTarget => {
+    const [allBrokers, allFacilities] = await Promise.all([records.list('broker'), records.list('facility')]);
+    const brokers = allBrokers.map((broker): OwnTarget => {
       const { id, name, mcNumber, hidden } = broker;
       return { targetType: 'broker', targetId: id, name, detail: mcNumber, words: brokerWords(broker), hidden };
     });
-    const facilities = (await records.list('facility')).map((facility): OwnTarget => {
+    const facilities = allFacilities.map((facility): OwnTarget => {
       const { id, name, city, state, hidden } = facility;
       const detail = `${city}, ${state}`;
       return { targetType: 'facility', targetId: id, name, detail, words: placeWords(facility), hidden };
@@ -62,13 +63,16 @@ export function createLists({ database, records, userId }: Workspace): Lists {
     brokers: () => records.list('broker'),
     stops: async (limit, after, search = '') => records.details(await findStopIds(typedWords(search), limit, after)),
     async ownTargets() {
-      const unsentIds = (await records.details(await records.activeStopIds()))
+      const [active, targets, departedIds] = await Promise.all([
+        records.activeStopIds().then(records.details),
+        readTargets(),
+        history.departedTargetIds(),
+      ]);
+      const unsentIds = active
         .filter(({ stop, stamps }) => stopState(stop, stamps) === 'departed')
         .flatMap(({ stop }) => [stop.facilityId, stop.brokerId]);
-      const shown = new Map((await readTargets()).filter(({ hidden }) => !hidden).map((each) => [each.targetId, each]));
-      return [...new Set([...unsentIds, ...(await history.departedTargetIds())])].flatMap(
-        (id) => shown.get(id ?? '') ?? [],
-      );
+      const shown = new Map(targets.filter(({ hidden }) => !hidden).map((each) => [each.targetId, each]));
+      return [...new Set([...unsentIds, ...departedIds])].flatMap((id) => shown.get(id ?? '') ?? []);
     },
     async ownFigure(targetType, targetId) {
       const claimed = targetType === 'broker';

@@ -3,8 +3,8 @@ import {
   dayFinder,
   queryWords,
   searchWords,
-  taxReport,
   yearOfDay,
+  yearTotals,
   type Claim,
   type ClaimStatus,
   type StopDetail,
@@ -78,7 +78,7 @@ export function createClaimList(foundation: Foundation): ClaimList {
         waitingCents: claims
           .filter(({ status, billedAt }) => status === 'open' && billedAt)
           .reduce((sum, { amountCents, paidCents }) => sum + Math.max(0, amountCents - (paidCents ?? 0)), 0),
-        paidThisYearCents: taxReport(dateClaims(claims, timeZone), year).total.paidCents,
+        paidThisYearCents: yearTotals(dateClaims(claims, timeZone), year).paidCents,
       };
     },
   };
