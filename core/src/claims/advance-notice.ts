@@ -1,6 +1,7 @@
 import { calculateDetention } from '../detention/detention';
 import { agreementPhrase, payPhrases } from '../detention/terms-words';
 import { carrierName } from '../invoices/invoice';
+import { noticesToBroker } from '../invoices/printed-notice';
 import { labelledAuthority } from '../invoices/wording';
 import type { AdvanceNotice, AdvanceNoticeWrite, Problem, Stop, StopDetail, User } from '../models';
 import { stopTimeZone } from '../places/time-zone';
@@ -24,14 +25,15 @@ export function knownFacts(facts: Fact[]): Letter['facts'] {
   return facts.flatMap(([label, value]) => (value ? [[label, value]] : []));
 }
 
-export function newAdvanceNotice({ id, stopId, to: recipients }: AdvanceNoticeWrite, nowMs: number): AdvanceNotice {
-  const [to, ...cc] = splitAddresses(recipients);
+export function newAdvanceNotice(write: AdvanceNoticeWrite, nowMs: number): AdvanceNotice {
+  const { id, stopId, brokerId = null } = write;
+  const [to, ...cc] = splitAddresses(write.to);
   const unanswered = { refused: [], held: null, sentAt: null, failure: null, undelivered: false };
-  return { id, stopId, to, cc, status: 'queued', createdAt: toInstant(nowMs), ...unanswered };
+  return { id, stopId, brokerId, to, cc, status: 'queued', createdAt: toInstant(nowMs), ...unanswered };
 }
 
-export function latestAdvanceNotice(notices: readonly AdvanceNotice[]): AdvanceNotice | null {
-  return notices.reduce<AdvanceNotice | null>(
+export function latestAdvanceNotice(detail: StopDetail): AdvanceNotice | null {
+  return noticesToBroker(detail).reduce<AdvanceNotice | null>(
     (latest, notice) => (latest && latest.createdAt > notice.createdAt ? latest : notice),
     null,
   );

@@ -1,10 +1,13 @@
-import type { Claim } from '../models';
+import type { ClaimMail } from '../models';
 import { MAX_RECIPIENTS } from '../models/fields';
 import { acceptedBy } from './standing';
 
-type Mailed = Pick<Claim, 'mails'>;
+/** A claim, or a stop's advance notices. Oldest first. */
+export interface Mailed {
+  mails: Pick<ClaimMail, 'to' | 'status' | 'refused'>[];
+}
 
-/** Whether the latest mail of the claim that had an answer for this address failed to reach it. */
+/** Whether the latest mail that had an answer for this address failed to reach it. */
 export function wasTurnedAway({ mails }: Mailed, address: string): boolean {
   const last = mails.findLast(({ to, status }) => to.includes(address) && (status === 'sent' || status === 'failed'));
   return !!last && (last.status === 'failed' || !acceptedBy(last).includes(address));
@@ -17,8 +20,8 @@ export interface MendedAddresses {
 }
 
 /** Null unless the driver has typed over a saved address that was turned away. */
-export function mendAddresses(claim: Mailed, saved: string[], typed: string[]): MendedAddresses | null {
-  const dropped = saved.filter((address) => !typed.includes(address) && wasTurnedAway(claim, address));
+export function mendAddresses(mailed: Mailed, saved: string[], typed: string[]): MendedAddresses | null {
+  const dropped = saved.filter((address) => !typed.includes(address) && wasTurnedAway(mailed, address));
   if (dropped.length === 0) return null;
   const kept = saved.filter((address) => !dropped.includes(address));
   return { dropped, mended: [...new Set([...kept, ...typed])].slice(0, MAX_RECIPIENTS) };

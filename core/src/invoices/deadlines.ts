@@ -2,6 +2,7 @@ import { detentionSoFar, finalDetention } from '../detention/detention';
 import type { StopDetail } from '../models';
 import { standingStamps, stopState } from '../stamps/standing';
 import { HOUR_MS, MINUTE_MS } from '../time/units';
+import { noticesToBroker } from './printed-notice';
 
 /** What many brokers ask, for a stop whose broker's own deadlines are not set. */
 export const USUAL_NOTICE_LEAD_MIN = 30;
@@ -14,8 +15,8 @@ export function noticeDeadlineMs(detail: StopDetail): number | null {
 }
 
 /** True once a notice is on its way, or the driver has told the broker some other way. */
-export function isBrokerTold({ stop, advanceNotices }: StopDetail): boolean {
-  return stop.toldBrokerAt !== null || advanceNotices.some(({ status }) => status !== 'failed');
+export function isBrokerTold(detail: StopDetail): boolean {
+  return detail.stop.toldBrokerAt !== null || noticesToBroker(detail).some(({ status }) => status !== 'failed');
 }
 
 /** When the invoice should have gone. Null before Departed. */

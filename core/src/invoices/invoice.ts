@@ -152,8 +152,8 @@ function invoiceProofs({ attachments }: StopDetail, serverUrl: string): InvoiceP
   );
 }
 
-function advanceNoticeLine({ advanceNotices }: StopDetail, timeZone: string): Invoice['advanceNotice'] {
-  const notice = printedAdvanceNotice(advanceNotices);
+function advanceNoticeLine(detail: StopDetail, timeZone: string): Invoice['advanceNotice'] {
+  const notice = printedAdvanceNotice(detail);
   return (
     notice && {
       sent: formatDateTime(notice.sentAt, timeZone),

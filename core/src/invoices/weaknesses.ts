@@ -6,6 +6,7 @@ import { locationCaveat } from '../stamps/wording';
 import { formatDistance, formatMinutes, formatSpan } from '../text/format';
 import { MINUTE_MS } from '../time/units';
 import { invoiceDeadlineMs, USUAL_SUBMIT_HOURS } from './deadlines';
+import { printedAdvanceNotice } from './printed-notice';
 
 /** A clerk's wall clock and pen are never exact. */
 const BOL_TOLERANCE_MS = 5 * MINUTE_MS;
@@ -35,11 +36,15 @@ export function lateArrivalWeakness({ lateMin }: Detention): Weakness | null {
   };
 }
 
-function noticeWeakness({ stop, advanceNotices }: StopDetail, { freeEndsMs }: Detention): Weakness | null {
+function noticeWeakness(detail: StopDetail, { freeEndsMs }: Detention): Weakness | null {
+  const { stop } = detail;
   // The broker who agreed to an amount has heard of it.
   if (stop.agreedCents) return null;
-  const delivered = advanceNotices.filter(({ status, undelivered }) => status === 'sent' && !undelivered);
-  const times = [stop.toldBrokerAt, ...delivered.map(({ sentAt }) => sentAt)].filter((at) => at !== null);
+  // A clerk goes by what the invoice prints.
+  const printed = printedAdvanceNotice(detail);
+  const times = [stop.toldBrokerAt, printed && !printed.undelivered ? printed.sentAt : null].filter(
+    (at) => at !== null,
+  );
   if (times.length === 0) {
     return {
       code: 'no_notice',

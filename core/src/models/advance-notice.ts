@@ -15,6 +15,8 @@ export const mailOutcomeFields = {
 export const advanceNoticeSchema = z.object({
   id: idSchema,
   stopId: idSchema,
+  /** The stop's broker at the time. Null if it had none yet, and in release 0.1. */
+  brokerId: orNull(idSchema),
   to: emailSchema,
   /** The other recipients. */
   cc: z
@@ -36,6 +38,8 @@ export type AdvanceNotice = z.infer<typeof advanceNoticeSchema>;
 /** One id is one email. A retry after a failure is a new notice. */
 export const advanceNoticeWriteSchema = advanceNoticeSchema.pick({ id: true, stopId: true }).extend({
   to: sendToSchema,
+  /** Given by a phone, since the stop may get another broker while the notice waits for a signal. */
+  brokerId: idSchema.nullish(),
   /** A phone's copy of a notice that the server lost. Nothing is mailed. */
   restored: advanceNoticeSchema.optional(),
 });

@@ -38,6 +38,10 @@ export function invoiceRecipients({ email, moreEmails }: InvoiceContacts): strin
   return joinAddresses(splitAddresses(joinAddresses([email, moreEmails])).slice(0, MAX_RECIPIENTS));
 }
 
+export function noticeRecipients(broker: InvoiceContacts & Pick<Broker, 'noticeEmail'>): string {
+  return broker.noticeEmail ?? invoiceRecipients(broker);
+}
+
 /** Undoes `invoiceRecipients`. */
 export function invoiceContacts(recipients: string): InvoiceContacts {
   const [email, ...others] = splitAddresses(recipients);

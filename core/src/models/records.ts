@@ -73,7 +73,11 @@ export const RECORD_TYPES = {
     ],
   }),
   attachment: recordType({ path: '/attachments', schema: attachmentSchema, ids: { stopId: 'parent' } }),
-  advanceNotice: recordType({ path: '/advance-notices', schema: advanceNoticeSchema, ids: { stopId: 'parent' } }),
+  advanceNotice: recordType({
+    path: '/advance-notices',
+    schema: advanceNoticeSchema,
+    ids: { stopId: 'parent', brokerId: 'noRecord' },
+  }),
   claim: recordType({ path: '/claims', schema: claimSchema, ids: { stopId: 'parent', brokerId: 'noRecord' } }),
   rating: recordType({
     path: '/ratings',

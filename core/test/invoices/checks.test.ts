@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { claimWeaknesses, invoiceBlockers } from '../../src';
+import { claimWeaknesses, invoiceBlockers, isBrokerTold } from '../../src';
 import { aDetail, aUser, chicago } from '../builders';
 
 const weaknesses = (detail, user = aUser({ address: '1 Main St' }), at = chicago('14:00')) =>
@@ -26,10 +26,14 @@ test('the checklist names each weakness', () => {
   expect(codes(weaknesses(detail)).slice(3)).toEqual(['edited_stamps', 'no_position', 'far_from_pin']);
 });
 
+const aNotice = (time, to = 'ap@broker.example', fields = {}) => ({
+  ...{ to, cc: [], refused: [], status: 'sent', undelivered: false, sentAt: chicago(time) },
+  ...fields,
+});
 const signed = (stopFields = {}, noticeAt = '09:20') => ({
   ...aDetail(undefined, stopFields),
   attachments: [{ kind: 'bol' }],
-  advanceNotices: noticeAt ? [{ status: 'sent', undelivered: false, sentAt: chicago(noticeAt) }] : [],
+  advanceNotices: noticeAt ? [aNotice(noticeAt)] : [],
 });
 const titles = (...args) => weaknesses(...args).map(({ title }) => title);
 
@@ -39,6 +43,11 @@ test.each([
   ['a notice an hour after free time', signed({}, '11:00'), ['Advance notice was 1 h late']],
   ["a notice past the broker's deadline", signed({ noticeLeadMin: 60 }), ['Advance notice was 20 min late']],
   ['a call in time before a late email', signed({ toldBrokerAt: chicago('09:00') }, '11:00'), []],
+  [
+    'the late notice that it prints, and not the one in time to a typo',
+    { ...signed(), advanceNotices: [aNotice('08:40', 'typo@broker.example'), aNotice('10:30')] },
+    ['Advance notice was 30 min late'],
+  ],
   ['a late call', signed({ toldBrokerAt: chicago('10:30') }, null), ['Advance notice was 30 min late']],
   ['an agreed amount with no notice', signed({ agreedCents: 15_000 }, null), []],
   ['BOL times a few minutes off', signed({ bolInAt: chicago('08:05'), bolOutAt: chicago('12:55') }), []],
@@ -50,6 +59,14 @@ test.each([
     [],
   ],
 ])('the checklist weighs %s', (_, detail, expected) => expect(titles(detail)).toEqual(expected));
+
+test.each([
+  ['its own address', 'desk@earlier.example', false],
+  ["an address of the stop's present broker", 'ap@broker.example', true],
+])('a notice for an earlier broker, sent to %s', (_, to, counts) => {
+  const detail = { ...signed(), advanceNotices: [aNotice('09:20', to, { brokerId: 'earlier' })] };
+  expect([isBrokerTold(detail), titles(detail)]).toEqual([counts, counts ? [] : ['No advance notice was sent']]);
+});
 
 test('a passed deadline counts, unless the invoice went in time', () => {
   const twoDaysOn = chicago('14:00', '2027-01-07');

@@ -1,16 +1,6 @@
-import {
-  advanceNoticeLetter,
-  floorTo,
-  invoiceRecipients,
-  MINUTE_MS,
-  recipientsSchema,
-  type Letter,
-  type StopDetail,
-} from '@detention/core';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { advanceNoticeLetter, floorTo, MINUTE_MS, type Letter, type StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { SwitchRow } from '@/components/Alerts/SwitchRow';
 import { ToldBrokerCard } from '@/components/Paperwork/ToldBrokerCard';
 import { ConfirmEmailBanner } from '@/components/Auth/ConfirmEmailBanner';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
@@ -24,13 +14,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useClockValue } from '@/components/ui/useClockValue';
-import { useSubmit } from '@/components/ui/useSubmit';
-import { useAccount, useUser } from '@/stores/hooks';
+import { useUser } from '@/stores/hooks';
 import { SentNotices } from './SentNotices';
-import { useNoticeStatus } from './useNoticeStatus';
+import { useSendNotice } from './useSendNotice';
 
 const TITLE = 'Advance notice';
-const formSchema = z.object({ to: recipientsSchema });
 
 export function AdvanceNoticeScreen({ route }: ScreenProps<'AdvanceNotice'>): ReactElement {
   return (
@@ -58,35 +46,26 @@ function Notice({ detail }: { detail: StopDetail }): ReactElement {
 
 function NoticeForm({ detail, letter }: { detail: StopDetail; letter: Letter }): ReactElement {
   const navigation = useAppNavigation();
-  const { claims } = useAccount();
-  const status = useNoticeStatus(detail);
-  const { broker } = detail;
-  const usual = broker ? (broker.noticeEmail ?? invoiceRecipients(broker)) : '';
-  const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { to: (status?.tone === 'red' && usual) || (status?.to ?? usual) },
-  });
-  const submit = useSubmit(form, async ({ to }) => {
-    await claims.sendAdvanceNotice(detail.stop.id, to);
-    form.reset({ to });
-  });
-  const isOnItsWay = !!status && status.tone !== 'red';
+  const { state, handlers } = useSendNotice(detail);
+  const { status, isDone } = state;
+  const sendLabel = status?.tone === 'red' ? 'Retry' : 'Send notice';
   return (
     <Screen
       title={TITLE}
       subtitle={stopSubtitle(detail)}
       footer={
-        isOnItsWay ? (
+        isDone ? (
           <Button label="Done" onPress={() => navigation.goBack()} />
         ) : (
-          <Button icon="paper-plane-outline" label={status ? 'Retry' : 'Send notice'} onPress={submit} />
+          <Button icon="paper-plane-outline" label={sendLabel} onPress={handlers.send} />
         )
       }
     >
       {status && <Banner icon="mail-outline" tone={status.tone} title={status.label} message={status.message} />}
       <Card>
-        <RecipientField control={form.control} />
-        {isOnItsWay && <Button kind="secondary" label="Send another notice" onPress={submit} />}
+        <RecipientField control={state.control} />
+        {state.mending && <SwitchRow icon="save-outline" {...state.mending} isLocked={false} />}
+        {isDone && <Button kind="secondary" label="Send another notice" onPress={handlers.send} />}
       </Card>
       <ConfirmEmailBanner />
       <ToldBrokerCard detail={detail} />

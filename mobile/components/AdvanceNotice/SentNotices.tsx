@@ -2,6 +2,7 @@ import {
   advanceNoticeRecipients,
   formatDateTime,
   joinAddresses,
+  noticesToBroker,
   stopTimeZone,
   type AdvanceNotice,
   type StopDetail,
@@ -13,10 +14,10 @@ import { confirm } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
 import { useAccount } from '@/stores/hooks';
 
-/** With more than one notice, lets the driver take a wrong one off the invoice. */
+/** Lets the driver take a wrong notice off the invoice. */
 export function SentNotices({ detail }: { detail: StopDetail }): ReactElement | null {
   const { claims } = useAccount();
-  if (detail.advanceNotices.length < 2) return null;
+  if (detail.advanceNotices.length === 0) return null;
 
   async function remove(notice: AdvanceNotice): Promise<void> {
     const message = 'Your invoice will not name it. An email that has left is not called back.';
@@ -24,8 +25,10 @@ export function SentNotices({ detail }: { detail: StopDetail }): ReactElement | 
       await claims.removeAdvanceNotice(notice);
   }
 
-  function fateOf({ status, sentAt }: AdvanceNotice): string {
+  function fateOf(notice: AdvanceNotice): string {
+    const { status, sentAt } = notice;
     if (status === 'failed') return 'Failed';
+    if (sentAt && !noticesToBroker(detail).includes(notice)) return 'To another broker, so not on the invoice';
     return sentAt ? formatDateTime(sentAt, stopTimeZone(detail)) : 'Queued';
   }
 

@@ -22,12 +22,12 @@ export interface NoticeStatus {
 export function useNoticeStatus(detail: StopDetail): NoticeStatus | null {
   const unsent = useUnsent(detail.stop.id);
   const { bouncesRead } = useUser();
-  const notice = latestAdvanceNotice(detail.advanceNotices);
+  const notice = latestAdvanceNotice(detail);
   if (!notice) return null;
   const to = joinAddresses(advanceNoticeRecipients(notice));
   const failure = unsent.find(({ record }) => record.id === notice.id)?.failure?.message ?? notice.failure;
   if (failure) return { to, label: 'Failed', tone: 'red', message: failure };
-  const printed = printedAdvanceNotice(detail.advanceNotices);
+  const printed = printedAdvanceNotice(detail);
   if (!notice.sentAt || !printed)
     return { to, label: 'Queued', tone: 'amber', message: notice.held ?? 'The broker has not been told yet.' };
   if (notice.undelivered) return { to, label: 'Not delivered', tone: 'amber', message: UNDELIVERED.message };

@@ -34,9 +34,7 @@ function SendForm({ detail }: { detail: StopDetail }): ReactElement {
       <Card>
         <RecipientField control={state.control} label={isRecord ? 'Carrier email' : undefined} />
         {state.usual && <Button kind="quiet" label={`Use ${state.usual}`} onPress={handlers.fillUsual} />}
-        {state.mending && (
-          <SwitchRow icon="save-outline" {...state.mending} isLocked={false} onPress={handlers.toggleMending} />
-        )}
+        {state.mending && <SwitchRow icon="save-outline" {...state.mending} isLocked={false} />}
         <Row
           icon="repeat-outline"
           title={isCorrection ? `It replaces your earlier ${isRecord ? 'record' : 'invoice'}` : 'We follow up for you'}

@@ -6,7 +6,6 @@ import {
   invoiceContacts,
   invoiceHolders,
   joinAddresses,
-  mendAddresses,
   missedRecipients,
   noticeName,
   offeredRecipients,
@@ -17,12 +16,12 @@ import {
   type StopDetail,
 } from '@detention/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { describeRefusals } from '@/components/Claims/mail-words';
 import { usePaywall } from '@/components/Paywall/usePaywall';
 import { useAppNavigation } from '@/components/routes';
+import { useAddressMending, type AddressMending } from '@/components/shared/useAddressMending';
 import { ask } from '@/components/ui/Dialog';
 import { useSubmit } from '@/components/ui/useSubmit';
 import { useAccount, useIsReachable, useUser } from '@/stores/hooks';
@@ -41,10 +40,9 @@ export interface SendInvoice {
     isReachable: boolean;
     /** The broker's saved addresses, where the field began with others. */
     usual: string | null;
-    /** The offer to save what was typed over a broker's address that was turned away. */
-    mending: { title: string; subtitle: string; isOn: boolean } | null;
+    mending: AddressMending['offer'];
   };
-  handlers: { send(): unknown; fillUsual(): void; toggleMending(): void };
+  handlers: { send(): unknown; fillUsual(): void };
 }
 
 export function useSendInvoice(detail: StopDetail): SendInvoice {
@@ -65,10 +63,8 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
 
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { to: offered } });
   const typed = recipientsSchema.safeParse(useWatch({ control: form.control, name: 'to' })).data;
-  const saved = splitAddresses(usual);
-  const isUsualWrong = !!claim && saved.some((address) => wasTurnedAway(claim, address));
-  const mend = claim && broker && typed && !user.leasedOn ? mendAddresses(claim, saved, splitAddresses(typed)) : null;
-  const [savesMend, setSavesMend] = useState(true);
+  const isUsualWrong = !!claim && splitAddresses(usual).some((address) => wasTurnedAway(claim, address));
+  const { offer, mended } = useAddressMending(broker && !user.leasedOn ? claim : null, usual, typed);
   const isRetry =
     claim?.status === 'open' &&
     claim.delivery === 'failed' &&
@@ -96,7 +92,7 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
     const withdrawEarlier = await mustTellEarlierBroker(to);
     if (withdrawEarlier === null) return;
     // First, since the invoice prints the broker's address.
-    if (mend && savesMend) await planning.saveBroker(invoiceContacts(joinAddresses(mend.mended)), broker);
+    if (mended) await planning.saveBroker(invoiceContacts(mended), broker);
     const claimId = await claims.send(stop.id, to, withdrawEarlier ? { withdrawEarlier } : {});
     navigation.popTo('ClaimDetail', { claimId });
   });
@@ -117,16 +113,11 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
       failure: claim?.failure ?? (describeRefusals(missed) || null),
       isReachable,
       usual: usual && usual !== offered && !isUsualWrong ? usual : null,
-      mending: mend && {
-        title: 'Save for this broker',
-        subtitle: `In place of ${joinAddresses(mend.dropped)}`,
-        isOn: savesMend,
-      },
+      mending: offer,
     },
     handlers: {
       send: () => gate('sendInvoice', submit, { amountCents }),
       fillUsual: () => form.setValue('to', usual, { shouldValidate: true }),
-      toggleMending: () => setSavesMend(!savesMend),
     },
   };
 }

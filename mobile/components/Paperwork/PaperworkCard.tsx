@@ -1,5 +1,6 @@
 import { ATTACHMENT_LABELS, type StopDetail } from '@detention/core';
 import type { ReactElement } from 'react';
+import { useNoticeStatus } from '@/components/AdvanceNotice/useNoticeStatus';
 import { CopyTimesButton } from '@/components/Invoice/CopyTimesButton';
 import { FileRow } from '@/components/Photos/FileRow';
 import { useAddPhotos } from '@/components/Photos/useAddPhotos';
@@ -16,6 +17,7 @@ export function PaperworkCard({ detail }: { detail: StopDetail }): ReactElement 
   const navigation = useAppNavigation();
   const { id: stopId, truckNo, trailerNo, invoiceNote } = detail.stop;
   const add = { rateCon: useAddPhotos(stopId, 'rateCon'), receipt: useAddPhotos(stopId, 'receipt') };
+  const notice = useNoticeStatus(detail);
   const papers = detail.attachments.filter(({ kind }) => kind in add);
 
   async function attach(): Promise<void> {
@@ -34,6 +36,15 @@ export function PaperworkCard({ detail }: { detail: StopDetail }): ReactElement 
         }
         onPress={() => navigation.navigate('Paperwork', { stopId })}
       />
+      {notice && (
+        <Row
+          icon="mail-outline"
+          tone={notice.tone}
+          title="Advance notice"
+          subtitle={joinWords(notice.label, notice.to)}
+          onPress={() => navigation.navigate('AdvanceNotice', { stopId })}
+        />
+      )}
       {papers.map((file) => (
         <FileRow key={file.id} file={file} />
       ))}

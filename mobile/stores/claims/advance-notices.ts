@@ -30,8 +30,8 @@ export function createAdvanceNotices({ device, outbox, profile, serverClock, sto
       stops.act(stopId, async (detail) => {
         const letter = advanceNoticeLetter(detail, profile.store.getState().user, serverClock.now());
         if ('message' in letter) throw new Refusal(letter);
-        if (isRepeat(latestAdvanceNotice(detail.advanceNotices), to)) return;
-        const request = { id: device.newId(), stopId, to };
+        if (isRepeat(latestAdvanceNotice(detail), to)) return;
+        const request = { id: device.newId(), stopId, brokerId: detail.stop.brokerId, to };
         const isRefused = (entry: OutboxEntry): boolean =>
           entry.type === 'advanceNotice' && entry.record.stopId === stopId && entry.failure !== null;
         await outbox.add(

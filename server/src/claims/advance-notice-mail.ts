@@ -2,9 +2,11 @@ import {
   advanceNoticeLetter,
   advanceNoticeRecipients,
   carrierName,
+  noticesToBroker,
   toInstant,
   withRefusal,
   type AdvanceNotice,
+  type Problem,
 } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -15,6 +17,8 @@ import { findRow } from '../rows/ownership';
 import { loadStopDetail } from '../rows/stop-detail';
 import { toUser } from '../rows/user';
 import type { AccountWrite } from '../rows/write-account';
+
+const OTHER_BROKER: Problem = { code: 'broker_changed', message: 'The stop got another broker before this left.' };
 
 export function advanceNoticeMail(context: Context, noticeId: string): Correspondent {
   async function change({ tx, revision }: AccountWrite, changes: Partial<AdvanceNotice>): Promise<void> {
@@ -33,7 +37,8 @@ export function advanceNoticeMail(context: Context, noticeId: string): Correspon
       if (!notice) return null;
       const detail = await loadStopDetail(context, tx, user.id, notice.stopId);
       const nowMs = context.clock();
-      const letter = advanceNoticeLetter(detail, toUser(user, nowMs), nowMs);
+      const isWanted = noticesToBroker(detail).some(({ id }) => id === noticeId);
+      const letter = isWanted ? advanceNoticeLetter(detail, toUser(user, nowMs), nowMs) : OTHER_BROKER;
       if ('subject' in letter) {
         const carrier = { name: carrierName(user), address: user.replyEmail };
         return { ...letterMessage(advanceNoticeRecipients(notice), letter, carrier), copyTo: user.email };

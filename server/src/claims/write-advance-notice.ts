@@ -15,7 +15,7 @@ import { countSend } from './daily-limit';
 export async function queueAdvanceNotice(
   context: Context,
   write: AccountWrite,
-  { id, stopId, to }: AdvanceNoticeWrite,
+  { id, stopId, brokerId, to }: AdvanceNoticeWrite,
 ): Promise<string | null> {
   const { tx, user, revision } = write;
   const nowMs = context.clock();
@@ -27,9 +27,10 @@ export async function queueAdvanceNotice(
   await countSend(write, 'advanceNotice', nowMs);
 
   const now = toInstant(nowMs);
+  const notice = newAdvanceNotice({ id, stopId, brokerId: brokerId ?? detail.stop.brokerId, to }, nowMs);
   const inserted = await tx
     .insert(advanceNotices)
-    .values({ ownerId: user.id, revision, ...newAdvanceNotice({ id, stopId, to }, nowMs) })
+    .values({ ownerId: user.id, revision, ...notice })
     .onConflictDoNothing()
     .returning({ id: advanceNotices.id });
   if (inserted.length === 0) throw idTaken();

@@ -89,3 +89,20 @@ it('prints the advance notice that went to the right address, at the time that i
   const [page] = await pdfPages((await driver.get(`/stops/${stopId}/invoice.pdf`)).bytes);
   expect(page.replace(/- /g, '-')).toContain(`2:05 PM CST to ${to}.`);
 });
+
+it("keeps one broker's advance notices off another's invoice, and mails none that was still waiting", async () => {
+  const { driver, stopId, to, editStop, mail, sync } = await office.aCase();
+  okBody(await driver.post('/advance-notices', { id: randomUUID(), stopId, to }));
+  await office.server.runJobs();
+  okBody(await driver.post('/advance-notices', { id: randomUUID(), stopId, to }));
+  await editStop({ brokerId: okBody(await driver.post('/brokers', aBroker({ name: 'Other Freight' }))).id });
+  await office.server.runJobs();
+
+  expect(mail()).toHaveLength(1);
+  expect((await sync()).records.advanceNotice.map(({ failure }) => failure)).toEqual(
+    expect.arrayContaining([null, 'The stop got another broker before this left.']),
+  );
+  const [page] = await pdfPages((await driver.get(`/stops/${stopId}/invoice.pdf`)).bytes);
+  expect(page).toContain('Other Freight');
+  expect(page).not.toContain('Advance notice');
+});

@@ -11,6 +11,7 @@ export const advanceNotices = pgTable(
   {
     ...syncedColumns,
     ...stopColumn,
+    brokerId: uuid(),
     to: text().notNull(),
     cc: jsonb().$type<string[]>().notNull().default([]),
     refused: jsonb().$type<AdvanceNotice['refused']>().notNull().default([]),

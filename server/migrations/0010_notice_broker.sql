@@ -1,0 +1,1 @@
+ALTER TABLE "advance_notices" ADD COLUMN "broker_id" uuid;
