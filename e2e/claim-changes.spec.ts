@@ -1,9 +1,10 @@
-import { EMPTY_SERVER, okBody, type TestDriver, type TestServer } from '@detention/server/testing';
+import { aBroker, aDetail } from '@detention/core/testing';
+import { EMPTY_SERVER, okBody, saveStop, type TestDriver, type TestServer } from '@detention/server/testing';
 import { correspondentFor } from '../server/src/background';
 import { sentInvoices } from '../server/src/db/tables/claims';
 import { writeAccount } from '../server/src/rows/write-account';
 import { smtpError } from '../server/test/mail/inbox';
-import { expect } from './support';
+import { driveApp, expect } from './support';
 import { BROKER, openClaim, sendByApi } from './support/claims';
 import { onDay, openFinishedStop, seesLine } from './support/invoicing';
 import { test } from './support/mail';
@@ -81,7 +82,14 @@ test("a changed stop's summary leads to the correction, which is a record for a 
   await app.signIn(driver);
   await app.open(`/app/stops/${stop.id}`);
   await app.tap('Preview corrected record');
-  await expect(app.button('Send corrected record')).toBeVisible();
+  await app.tap('Send corrected record');
+  await app.field('Carrier email').fill('payroll@carrier.example');
+  await app.tap('Send $225.00 record');
+  await app.sees(`Your earlier invoice went to ${BROKER}`);
+  await app.tap('Send, and tell them');
+  await app.sees('Record · $225.00');
+  await app.sees(/^Withdrawal$/);
+  await seesLine(app, 'Notices sent', '1 of 4');
 });
 
 test('a mistaken "Mark paid" is taken back, also on a withdrawn claim', async ({ app, driver, server }) => {
@@ -122,4 +130,74 @@ test('"I sent it myself" takes an earlier date, and is undone', async ({ app, dr
   await app.sees('No claims yet');
   await expect(app.testId('To invoice')).toHaveText('$225.00');
   await app.shot('undone');
+});
+
+test('a payment entered on two phones counts once, and more than was billed is pointed out', async ({
+  app,
+  browser,
+  driver,
+  server,
+}) => {
+  await sendByApi(app, server, driver);
+  const other = driveApp(await browser.newPage(), server);
+  await other.setTime(onDay(0));
+  for (const phone of [app, other]) await openClaim(phone, driver);
+  await other.setSignal(false);
+  for (const phone of [app, other]) {
+    await phone.tap('Mark paid');
+    await phone.field('Amount received').fill('150.25');
+    await phone.tap('Save payment');
+    await phone.tap('Chase the rest');
+    await seesLine(phone, 'Still open', '$74.75');
+  }
+  const answered = other.page.waitForResponse(/\/claims\//);
+  await other.setSignal(true);
+  expect(await (await answered).json()).toMatchObject({ paidCents: 15_025 });
+  await other.page.close();
+
+  await app.tap('Mark paid');
+  await app.field('Amount received').fill('150.25');
+  await app.tap('Save payment');
+  await app.tap('Yes, save it');
+  await app.sees('$75.50 more than you billed');
+  await app.shot('overpaid');
+  await app.tap('Back');
+  await app.sees('$75.50 over');
+});
+
+test("a refused notice's address is mended for the broker, and a notice is removed after Departed", async ({
+  app,
+  driver,
+  inbox,
+}) => {
+  inbox.hooks.onRecipient = (address) => address.startsWith('typo') && Promise.reject(smtpError(550, 'No such user'));
+  const detail = aDetail({ arrived: '08:00', dockIn: '08:30', completed: '09:00' });
+  await app.setTime('09:10');
+  await saveStop(driver, { ...detail, broker: aBroker({ ...detail.broker, noticeEmail: 'typo@broker.example' }) });
+  await app.signIn(driver);
+  await app.tap(/^Advance notice/);
+  await app.tap('Send notice');
+  await app.sees('550 No such user');
+  await app.setTime('09:15');
+  await app.field('Broker email').fill('desk@broker.example');
+  await app.sees('In place of typo@broker.example');
+  await app.shot('notice-mended');
+  await app.tap('Retry');
+  await app.sees('Sent 9:15 AM');
+  await expect
+    .poll(async () => okBody(await driver.get('/sync')).records.broker)
+    .toMatchObject([{ email: BROKER, noticeEmail: 'desk@broker.example' }]);
+  await app.field('Broker email').fill('night@broker.example');
+  await expect(app.button('Send notice')).toBeVisible();
+  await app.field('Broker email').fill('desk@broker.example');
+  await app.tap('Done');
+
+  await app.stamp('Departed', '13:00');
+  await app.tap(/^Advance notice Sent 9:15 AM/);
+  await app.button('Remove').last().click();
+  await app.tap('Remove notice');
+  await app.tap('Back');
+  await app.tap('Preview invoice');
+  await app.sees('No advance notice was sent');
+  await expect(app.testId('Invoice preview')).not.toContainText('desk@broker.example');
 });

@@ -51,11 +51,12 @@ export function withQueueCancelled<Facts extends ClaimFacts>(
 
 export const isNotice = ({ notice }: ClaimMail): boolean => notice !== WITHDRAWAL;
 
-/** Everyone at the standing invoice's broker to whom we mailed an invoice that is still in force. */
+/** Everyone at the standing invoice's addressee to whom we mailed an invoice that is still in force. */
 export function invoiceHolders(claim: ClaimFacts): string[] {
-  const { brokerId } = standingInvoice(claim);
+  const { brokerId, isRecord } = standingInvoice(claim);
   const serials = invoicesInForce(claim)
-    .filter((invoice) => invoice.brokerId === brokerId && firstMailOf(claim, invoice)?.status === 'sent')
+    .filter((invoice) => invoice.brokerId === brokerId && invoice.isRecord === isRecord)
+    .filter((invoice) => firstMailOf(claim, invoice)?.status === 'sent')
     .map(({ serial }) => serial);
   const mails = claim.mails.filter((mail) => serials.includes(mail.serial) && isNotice(mail) && mail.status === 'sent');
   // A follow-up that was sent again may have gone to a new address.

@@ -24,8 +24,13 @@ export interface Sending {
 }
 
 /** For each recipient, the latest other invoice that they really had. */
-function replacedInvoices(claim: Claim, { edition, brokerId, selfSent, to }: SentInvoice): SentInvoice['replaces'] {
-  const others = invoicesInForce(claim).filter((earlier) => earlier.edition !== edition);
+function replacedInvoices(
+  claim: Claim,
+  { edition, brokerId, isRecord, selfSent, to }: SentInvoice,
+): SentInvoice['replaces'] {
+  const others = invoicesInForce(claim).filter(
+    (earlier) => earlier.edition !== edition && earlier.isRecord === isRecord,
+  );
   function had(address: string, earlier: SentInvoice): boolean {
     const first = firstMailOf(claim, earlier);
     const reached = first ? reachedBy(first) : earlier.to;

@@ -7,9 +7,19 @@ import { foldText } from '../text/words';
 import { printsTheSame, readSource } from './source';
 import { standingInvoice } from './standing';
 
-/** Who gets the money, as the invoice names them. A leased-on driver's record names nobody. */
+/** Who gets the money and where, as the invoice says. A leased-on driver's record names nobody. */
 export function payeeOf(user: User): string {
-  return user.leasedOn ? '' : `${carrierName(user)}\n${user.remitTo ?? ''}`;
+  return user.leasedOn ? '' : `${carrierName(user)}\n${user.remitTo || user.address || ''}`;
+}
+
+/** An invoice that gave no address misdirects nothing once the carrier has one. */
+function isPayee(payee: string, user: User): boolean {
+  return [user, { ...user, address: null }].some((each) => foldText(payeeOf(each)) === foldText(payee));
+}
+
+/** Whether the next invoice is for others than the standing one: another broker, or the driver's own carrier. */
+export function hasOtherAddressee(claim: Claim, { stop }: StopDetail, user: User): boolean {
+  return (claim.brokerId ?? stop.brokerId) !== stop.brokerId || standingInvoice(claim).isRecord !== user.leasedOn;
 }
 
 export type Hold = 'amount' | 'payee' | 'broker';
@@ -19,7 +29,7 @@ function untrueDemand(claim: Claim, detail: StopDetail, user: User): Hold | null
   const isCancelled = stopState(stop, stamps) === 'cancelled';
   if (claim.brokerId !== null && claim.brokerId !== stop.brokerId) return 'broker';
   if (isCancelled || finalDetention(detail)?.payCents !== claim.amountCents) return 'amount';
-  return claim.payee !== null && foldText(claim.payee) !== foldText(payeeOf(user)) ? 'payee' : null;
+  return claim.payee !== null && !isPayee(claim.payee, user) ? 'payee' : null;
 }
 
 /** What has changed such that mail about the standing invoice would ask for the wrong thing. It waits meanwhile. */

@@ -10,6 +10,18 @@ function withPayment(claim: Claim, payment: Payment): Claim {
   return { ...claim, payments: payments.includes(payment) ? payments : [...payments, payment] };
 }
 
+/**
+ * Made from the amount and the day, so that one payment entered on two phones counts once.
+ * A second one just like it, entered where the first is known, gets an id of its own.
+ */
+export function newPaymentId(
+  known: readonly Payment[],
+  { cents, receivedAt }: Pick<Payment, 'cents' | 'receivedAt'>,
+): string {
+  const stem = `${receivedAt.slice(0, 10)}/${cents}/`;
+  return stem + known.filter(({ id }) => id.startsWith(stem)).length;
+}
+
 /** Each payment has its own version, so those of two phones all count, in whatever order they arrive. */
 export function withPaymentWrites(
   claim: Claim,

@@ -18,7 +18,7 @@ import {
   withWithdrawal,
 } from './mails';
 import { nextInvoice } from './next-invoice';
-import { hasInvoiceChanged, isComparable } from './outdated';
+import { hasInvoiceChanged, hasOtherAddressee, isComparable } from './outdated';
 import {
   balanceCents,
   claimRecipients,
@@ -90,24 +90,22 @@ function sendProblem(detail: StopDetail, send: ClaimSend, stopAt: string): Probl
   return beforeStopProblem({ stopAt }, send.selfSentAt, 'selfSentAt');
 }
 
-/** What a new invoice does to the claim before it: mail that has not left is dropped, and another broker is told. */
-function makeRoom(claim: Claim, { stop }: StopDetail, send: ClaimSend, nowMs: number): Claim {
-  const cleared = withQueueCancelled(
-    claim,
-    REPLACED_BEFORE_LEAVING,
-    (mail) => isNotice(mail) || claim.brokerId === stop.brokerId,
-  );
-  const mustTell = send.withdrawEarlier && claim.brokerId !== stop.brokerId;
+/** What a new invoice does to the claim before it: mail that has not left is dropped, and an earlier addressee is told. */
+function makeRoom(claim: Claim, send: ClaimSend, { detail, user, nowMs }: SendSetting): Claim {
+  const isForOthers = hasOtherAddressee(claim, detail, user);
+  const cleared = withQueueCancelled(claim, REPLACED_BEFORE_LEAVING, (mail) => isNotice(mail) || !isForOthers);
+  const mustTell = send.withdrawEarlier && isForOthers;
   return mustTell ? withWithdrawal(cleared, nowMs, splitAddresses(send.to)) : cleared;
 }
 
-function invoiced(id: string, send: ClaimSend, { detail, user, nowMs }: SendSetting): SendOutcome {
+function invoiced(id: string, send: ClaimSend, setting: SendSetting): SendOutcome {
+  const { detail, user, nowMs } = setting;
   const { stop, stamps, claim } = detail;
   const stopAt = standingStamps(stamps).arrived?.at ?? stop.createdAt;
   const problem = send.cancelled ? null : sendProblem(detail, send, stopAt);
   if (problem) return { problem };
 
-  const earlier = claim && makeRoom(claim, detail, send, nowMs);
+  const earlier = claim && makeRoom(claim, send, setting);
   const version = send.version ?? nextVersion(earlier?.version, nowMs);
   const serial = Math.max(version, (earlier?.invoices.at(-1)?.serial ?? 0) + 1);
   const to = splitAddresses(send.to);

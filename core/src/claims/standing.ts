@@ -133,3 +133,8 @@ export function balanceCents(claim: ClaimFacts): number {
 export function shortfallCents({ status, amountCents, paidCents }: Claim): number {
   return status === 'withdrawn' ? 0 : Math.max(0, amountCents - (paidCents ?? amountCents));
 }
+
+/** How much more was paid than billed, which is most often a slip. */
+export function surplusCents({ amountCents, paidCents }: Claim): number {
+  return Math.max(0, (paidCents ?? 0) - amountCents);
+}

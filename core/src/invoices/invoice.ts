@@ -54,6 +54,8 @@ export interface Invoice {
   /** The amount was agreed, and replaces the math. */
   isAgreed?: true;
   billableMin: number;
+  /** The clock stopped at Completed, and not at Departed. */
+  endsAtCompleted?: true;
   loadNo: string;
   rateConNo: string;
   truckNo?: string;
@@ -184,6 +186,7 @@ export function buildInvoice(
     amountCents: detention.payCents,
     isAgreed: stop.agreedCents ? true : undefined,
     billableMin: detention.billableMin,
+    endsAtCompleted: detention.endedBy === 'completed' || undefined,
     loadNo: stop.loadNo,
     rateConNo: stop.rateConNo,
     truckNo: stop.truckNo || undefined,

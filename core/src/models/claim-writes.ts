@@ -12,7 +12,7 @@ export const claimSendSchema = z.object({
   corrected: z.boolean().optional(),
   /** With `corrected`, sends a denied, withdrawn or release 0.1 claim's invoice again though no change shows. */
   status: z.literal('open').optional(),
-  /** If the stop now has another broker, tells the earlier one that the invoice is withdrawn. */
+  /** If the invoice is now for another broker or for the driver's carrier, withdraws it from those who had it. */
   withdrawEarlier: z.boolean().optional(),
   /** The driver closed the claim before this send left the phone. It makes the claim and mails nothing. */
   cancelled: z.boolean().optional(),

@@ -1,4 +1,4 @@
-import { formatDate, formatMoney, shortfallCents } from '@detention/core';
+import { formatDate, formatMoney, shortfallCents, surplusCents } from '@detention/core';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { joinWords, STOP_TYPE_LABELS } from '@/components/shared/stop-words';
@@ -17,6 +17,7 @@ export function ClaimCard({ claim, detail }: ListedClaim): ReactElement {
   const { status, stopType, facilityName } = claim;
   const isLost = status === 'denied' || status === 'withdrawn';
   const shortfall = shortfallCents(claim);
+  const surplus = surplusCents(claim);
   const date = formatDate(claim.stopAt ?? claim.createdAt, device.timeZone());
   const place = stopType ? `${STOP_TYPE_LABELS[stopType]} at ${facilityName}` : facilityName;
   return (
@@ -31,6 +32,7 @@ export function ClaimCard({ claim, detail }: ListedClaim): ReactElement {
         {shortfall > 0 && (
           <Tag tone="amber" label={`${formatMoney(shortfall)} ${status === 'open' ? 'open' : 'short'}`} />
         )}
+        {surplus > 0 && <Tag tone="amber" label={`${formatMoney(surplus)} over`} />}
         <Text variant="small" color="secondary">
           {progress}
         </Text>

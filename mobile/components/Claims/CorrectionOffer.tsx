@@ -4,6 +4,7 @@ import {
   hasInvoiceChanged,
   invoiceBlockers,
   neverLeft,
+  standingInvoice,
   type Claim,
   type Hold,
   type StopDetail,
@@ -22,9 +23,10 @@ interface Props {
   hold: Hold | null;
 }
 
-function describeChange(hold: Hold | null, payCents: number): string {
+function describeChange(hold: Hold | null, payCents: number, hasSwitchedLease: boolean): string {
+  if (hasSwitchedLease) return `You have switched "I'm leased on" in Profile since you sent it.`;
   if (hold === 'amount') return `The stop now comes to ${formatMoney(payCents)}.`;
-  if (hold === 'payee') return 'Your company or Remit-to has changed.';
+  if (hold === 'payee') return 'Your company, address or Remit-to has changed.';
   return hold === 'broker' ? 'The stop has another broker.' : 'It now prints something other than what was sent.';
 }
 
@@ -48,7 +50,7 @@ export function CorrectionOffer({ claim, detail, hold }: Props): ReactElement | 
     <>
       <Banner
         title={waits ? 'Notices wait for a correction' : `The ${paper} has changed`}
-        message={blocker?.message ?? describeChange(hold, payCents)}
+        message={blocker?.message ?? describeChange(hold, payCents, standingInvoice(claim).isRecord !== user.leasedOn)}
         action={{ label: blocker ? 'Review' : 'Preview', onPress: preview }}
       />
       {blocker ? (

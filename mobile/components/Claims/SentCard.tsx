@@ -27,6 +27,12 @@ function fateOf(mail: ClaimMail): string[] {
   return [joinAddresses(acceptedBy(mail)), ...mail.refused.map(({ address }) => `Not sent to ${address}`)];
 }
 
+function nameOf({ notice }: ClaimMail, { isRecord, replaces }: SentInvoice): string {
+  if (notice !== 1) return noticeName(notice);
+  if (replaces.length > 0) return isRecord ? 'Corrected record' : 'Corrected invoice';
+  return isRecord ? 'Record' : 'Invoice';
+}
+
 /** Each invoice as it went, and each mail about it with its recipients and fate. */
 export function SentCard({ claim }: { claim: Claim }): ReactElement | null {
   const navigation = useAppNavigation();
@@ -50,7 +56,7 @@ export function SentCard({ claim }: { claim: Claim }): ReactElement | null {
           {invoice.selfSent && (
             <Row
               icon="person-outline"
-              title="You sent the invoice"
+              title={`You sent the ${invoice.isRecord ? 'record' : 'invoice'}`}
               subtitle={joinWords(formatMoney(invoice.amountCents), formatDate(invoice.issuedAt, timeZone))}
               onPress={opener(invoice)}
             />
@@ -63,7 +69,7 @@ export function SentCard({ claim }: { claim: Claim }): ReactElement | null {
                 icon={mail.notice === 1 ? 'document-text-outline' : 'mail-outline'}
                 tone={mail.status === 'failed' ? 'red' : mail.status === 'queued' ? 'amber' : undefined}
                 title={joinWords(
-                  noticeName(mail.notice),
+                  nameOf(mail, invoice),
                   mail.notice !== WITHDRAWAL && formatMoney(mail.notice === 1 ? invoice.amountCents : mail.amountCents),
                 )}
                 subtitle={[formatDateTime(mail.at, timeZone), ...fateOf(mail)].join('\n')}

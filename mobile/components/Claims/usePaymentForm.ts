@@ -2,6 +2,7 @@ import {
   dollarsText,
   formatMoney,
   isTakenBack,
+  newPaymentId,
   paidCentsSchema,
   parseDollars,
   receivedCents,
@@ -41,12 +42,15 @@ export function usePaymentForm(claim: Claim, mended: Payment | undefined): Payme
   const navigation = useAppNavigation();
   const { claims, device, serverClock } = useAccount();
   const canChase = useStopDetail(claim.stopId) !== null && claim.status !== 'withdrawn' && !isTakenBack(claim);
-  // One id for the form's life, so that saving twice makes one payment.
-  const [id] = useState(() => mended?.id ?? device.newId());
+  // As the form opened, so that saving twice makes one payment.
+  const [known] = useState(claim.payments);
   const timeZone = device.timeZone();
   const nowMs = serverClock.now();
-  const othersCents = receivedCents({ payments: claim.payments.filter((payment) => payment.id !== id) });
-  const owedCents = Math.max(0, claim.amountCents - othersCents);
+  const paidBesides = (id?: string): number =>
+    receivedCents({ payments: claim.payments.filter((payment) => payment.id !== id) });
+  const owedBesides = (id?: string): number => Math.max(0, claim.amountCents - paidBesides(id));
+  const othersCents = paidBesides(mended?.id);
+  const owedCents = owedBesides(mended?.id);
   const form = useForm({
     resolver: zodResolver(
       z.object({
@@ -62,10 +66,10 @@ export function usePaymentForm(claim: Claim, mended: Payment | undefined): Payme
   const shortCents = owedCents - (parseDollars(useWatch({ control: form.control, name: 'cents' })) ?? owedCents);
 
   /** What the payment does to the claim's status. Null if the driver backs out. */
-  async function decide(cents: number): Promise<Pick<ClaimChange, 'status'> | null> {
+  async function decide(cents: number, openCents: number): Promise<Pick<ClaimChange, 'status'> | null> {
     if (cents === mended?.cents) return {};
-    if (cents > owedCents) {
-      const message = `Only ${formatMoney(owedCents)} is open on this claim.`;
+    if (cents > openCents) {
+      const message = `Only ${formatMoney(openCents)} is open on this claim.`;
       const isSure = await confirm({
         title: `Did you receive ${formatMoney(cents)}?`,
         message,
@@ -75,8 +79,8 @@ export function usePaymentForm(claim: Claim, mended: Payment | undefined): Payme
       if (!isSure) return null;
     }
     if (mended && claim.status === 'withdrawn') return {};
-    if (cents >= owedCents || !canChase) return { status: 'paid' };
-    const rest = formatMoney(owedCents - cents);
+    if (cents >= openCents || !canChase) return { status: 'paid' };
+    const rest = formatMoney(openCents - cents);
     const status = await ask({
       title: `${rest} is still open`,
       message: claim.selfSent ? undefined : `Notices that are left would ask for the ${rest}.`,
@@ -90,7 +94,8 @@ export function usePaymentForm(claim: Claim, mended: Payment | undefined): Payme
   }
 
   const save = useSubmit(form, async (payment) => {
-    const decision = await decide(payment.cents);
+    const id = mended?.id ?? newPaymentId(known, payment);
+    const decision = await decide(payment.cents, owedBesides(id));
     if (!decision) return;
     await claims.change(claim.id, { payment: { id, ...payment }, ...decision });
     navigation.goBack();
@@ -107,7 +112,7 @@ export function usePaymentForm(claim: Claim, mended: Payment | undefined): Payme
     const status = statusAfterRemoval();
     const message = `It comes off your reports.${status ? AFTER_REMOVAL[status] : ''}`;
     if (!(await confirm({ title: 'Remove this payment?', message, label: 'Remove payment', kind: 'danger' }))) return;
-    await claims.change(claim.id, { removePayment: id, status });
+    await claims.change(claim.id, { removePayment: mended?.id, status });
     form.reset();
     navigation.goBack();
   }

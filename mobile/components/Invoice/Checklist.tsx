@@ -1,7 +1,9 @@
 import { claimWeaknesses, floorTo, formatPlural, MINUTE_MS, type StopDetail } from '@detention/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAppNavigation } from '@/components/routes';
 import { joinWords } from '@/components/shared/stop-words';
+import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -11,6 +13,7 @@ import { useUser } from '@/stores/hooks';
 
 /** What a broker may hold against the claim, in one row that opens. */
 export function Checklist({ detail }: { detail: StopDetail }): ReactElement {
+  const navigation = useAppNavigation();
   const [isOpen, setOpen] = useState(false);
   const minuteMs = useClockValue((nowMs) => floorTo(nowMs, MINUTE_MS));
   const weaknesses = claimWeaknesses(detail, useUser(), minuteMs);
@@ -42,6 +45,9 @@ export function Checklist({ detail }: { detail: StopDetail }): ReactElement {
             </Text>
           </View>
         ))}
+      {isOpen && weaknesses.some(({ code }) => code === 'no_pay_address') && (
+        <Button kind="secondary" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
+      )}
     </Card>
   );
 }

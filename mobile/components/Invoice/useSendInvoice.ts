@@ -3,6 +3,7 @@ import {
   finalDetention,
   formatMoney,
   hasInvoiceChanged,
+  hasOtherAddressee,
   invoiceContacts,
   invoiceHolders,
   joinAddresses,
@@ -11,6 +12,7 @@ import {
   offeredRecipients,
   recipientsSchema,
   splitAddresses,
+  standingInvoice,
   usualRecipients,
   wasTurnedAway,
   type StopDetail,
@@ -54,6 +56,7 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
   const { stop, broker, claim } = detail;
   const amountCents = finalDetention(detail)?.payCents ?? 0;
   const hasChanged = hasInvoiceChanged(detail, user);
+  const isForOthers = !!claim && hasOtherAddressee(claim, detail, user);
   const known = offeredRecipients(detail, user);
   // With nothing else new to send, the addresses that were refused come back to be mended.
   const isRepeat = claim && !hasChanged && !claim.failure && known === joinAddresses(claimRecipients(claim));
@@ -74,13 +77,14 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
   const notice = isRetry ? claim.noticesSent + 1 : 1;
 
   /** Null if the driver backs out. */
-  async function mustTellEarlierBroker(to: string): Promise<boolean | null> {
-    if (!claim?.brokerId || claim.brokerId === stop.brokerId) return false;
+  async function mustTellEarlier(to: string): Promise<boolean | null> {
+    if (!claim || !isForOthers) return false;
     const holders = invoiceHolders(claim).filter((address) => !splitAddresses(to).includes(address));
     if (holders.length === 0) return false;
+    const { isRecord, brokerName } = standingInvoice(claim);
     return ask({
-      title: `Tell ${claim.brokerName} too?`,
-      message: `${joinAddresses(holders)} has your earlier invoice. We can say that it is withdrawn.`,
+      title: `Tell ${isRecord ? 'your carrier' : brokerName} too?`,
+      message: `Your earlier ${isRecord ? 'record' : 'invoice'} went to ${joinAddresses(holders)}. We can say that it is withdrawn.`,
       choices: [
         { value: true, label: 'Send, and tell them' },
         { value: false, label: 'Only send', kind: 'secondary' },
@@ -89,7 +93,7 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
   }
 
   const submit = useSubmit(form, async ({ to }) => {
-    const withdrawEarlier = await mustTellEarlierBroker(to);
+    const withdrawEarlier = await mustTellEarlier(to);
     if (withdrawEarlier === null) return;
     // First, since the invoice prints the broker's address.
     if (mended) await planning.saveBroker(invoiceContacts(mended), broker);
@@ -103,11 +107,7 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
         notice > 1
           ? `Send ${noticeName(notice)}`
           : `Send ${formatMoney(amountCents)} ${user.leasedOn ? 'record' : 'invoice'}`,
-      isCorrection:
-        hasChanged &&
-        !!claim?.sentAt &&
-        claim.status !== 'withdrawn' &&
-        (claim.brokerId ?? stop.brokerId) === stop.brokerId,
+      isCorrection: hasChanged && !!claim?.sentAt && claim.status !== 'withdrawn' && !isForOthers,
       isRecord: user.leasedOn,
       sendsInvoice: notice === 1,
       failure: claim?.failure ?? (describeRefusals(missed) || null),

@@ -94,6 +94,7 @@ export function claimLetter(invoice: Invoice, occasion: Occasion): Letter {
       [stopType, `${facility.name}, ${facility.place}, on ${stopDate}`],
       ['Appointment', invoice.appointment],
       ['In', stamp(STAMP_LABELS.arrived)],
+      ['Completed, where the clock ends', invoice.endsAtCompleted ? stamp(STAMP_LABELS.completed) : null],
       ['Out', stamp(STAMP_LABELS.departed)],
       [amountLabel, amount],
       ['Remit to', carrier.remitTo.join(', ')],

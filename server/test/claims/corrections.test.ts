@@ -51,6 +51,20 @@ describe('a change to what is printed', () => {
     expect(mail()).toHaveLength(1);
   });
 
+  it.each([
+    ['a corrected address to pay to', { address: '21 Depot St' }, [0]],
+    ['a corrected address beside a Remit-to', { address: '21 Depot St', remitTo: 'A Factor' }, [0, 3]],
+    ['a first address', {}, [0, 3]],
+  ])('holds the notices only if a check would go astray: %s', async (_, profile, days) => {
+    const { driver, send, mail } = await office.aCase();
+    okBody(await driver.put('/me', profile));
+    okBody(await send());
+    await office.runOn(0);
+    okBody(await driver.put('/me', { address: '12 Depot St' }));
+    await office.runOn(3);
+    expect(daysOf(mail())).toEqual(days);
+  });
+
   it('holds the notices while the payee is out of date, and lets them go when it is put back', async () => {
     const { driver, mail } = await office.aSentCase();
     okBody(await driver.put('/me', { remitTo: 'New Factor' }));
@@ -173,6 +187,18 @@ describe('"Replaces"', () => {
     expect(daysOf(theirs)).toEqual([3, 6]);
     expect([theirs[0].subject, theirs[0].text, await firstPage(theirs[0])].join()).not.toMatch(/replaces|updated/i);
     expect(mail().map(({ subject }) => subject!.slice(0, 9))).toEqual(['Detention', 'Withdrawn']);
+  });
+
+  it("says nothing to a leased-on driver's carrier, and the broker can be told not to pay", async () => {
+    const { driver, to, send, mark, mail } = await office.aSentCase();
+    okBody(await driver.put('/me', { leasedOn: true }));
+    okBody(await send({ to: `carrier-${to}`, corrected: true, withdrawEarlier: true }));
+    await office.runOn(1);
+    okBody(await mark({ status: 'withdrawn' }));
+    await office.runOn(2);
+    const subjects = (mails) => mails.map(({ subject }) => subject.split(' DP-')[0]);
+    expect(subjects(mail())).toEqual(['Detention invoice', 'Withdrawn: detention invoice']);
+    expect(subjects(office.inbox.mailTo(`carrier-${to}`))).toEqual(['Detention record', 'Withdrawn: detention record']);
   });
 
   it('says for whom it holds when only some recipients had the earlier invoice', async () => {

@@ -26,6 +26,12 @@ it('gives the times, the MC number and the payee in the first email, and asks fo
   }
 });
 
+it('gives the Completed time where the clock ends there, so that the minutes add up', async () => {
+  const [first] = await mailsOf({}, aDetail(undefined, { clockEndsAt: 'completed' }));
+  expect(first).toMatch(/for 165 min.*Completed, where the clock ends: Jan 5, 2027, 12:45:00 PM CST/s);
+  expect((await mailsOf({}))[0]).not.toContain('Completed');
+});
+
 it('names no minutes for an agreed amount', async () => {
   const [first] = await mailsOf({}, aDetail({ arrived: '08:00', departed: '08:50' }, { agreedCents: 15_000 }));
   expect(first).toContain('$150.00 as agreed.');
