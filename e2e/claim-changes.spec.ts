@@ -115,6 +115,19 @@ test('a mistaken "Mark paid" is taken back, also on a withdrawn claim', async ({
   await expect(app.button('Invoice again')).toBeVisible();
 });
 
+test('a part payment after the last notice promises no further one', async ({ app, driver, server }) => {
+  await sendByApi(app, server, driver);
+  for (const day of [3, 7, 14]) {
+    await app.setTime(onDay(day));
+    await server.runJobs();
+  }
+  await openClaim(app, driver);
+  await app.tap('Mark paid');
+  await app.field('Amount received').fill('150');
+  await app.tap('Save payment');
+  await app.sees('No notices are left to go');
+});
+
 test('"I sent it myself" takes an earlier date, and is undone', async ({ app, driver }) => {
   await openFinishedStop(app, driver);
   await app.setTime(onDay(7));

@@ -2,6 +2,7 @@ import {
   dollarsText,
   formatMoney,
   isTakenBack,
+  LAST_NOTICE,
   newPaymentId,
   paidCentsSchema,
   parseDollars,
@@ -30,6 +31,8 @@ export interface PaymentForm {
   };
   handlers: Record<'save' | 'remove', () => Promise<void>>;
 }
+
+const NO_NOTICES_LEFT = 'No notices are left to go, so you would ask the broker for it yourself.';
 
 const AFTER_REMOVAL = {
   open: ' The claim opens again, and notices that are left go out.',
@@ -81,9 +84,10 @@ export function usePaymentForm(claim: Claim, mended: Payment | undefined): Payme
     if (mended && claim.status === 'withdrawn') return {};
     if (cents >= openCents || !canChase) return { status: 'paid' };
     const rest = formatMoney(openCents - cents);
+    const hasNoticesLeft = !claim.selfSent && claim.noticesSent < LAST_NOTICE;
     const status = await ask({
       title: `${rest} is still open`,
-      message: claim.selfSent ? undefined : `Notices that are left would ask for the ${rest}.`,
+      message: hasNoticesLeft ? `Notices that are left would ask for the ${rest}.` : NO_NOTICES_LEFT,
       choices: [
         { value: 'open', label: 'Chase the rest' },
         { value: 'paid', label: 'Close as paid', kind: 'secondary' },
