@@ -214,3 +214,12 @@ test("a refused notice's address is mended for the broker, and a notice is remov
   await app.sees('No advance notice was sent');
   await expect(app.testId('Invoice preview')).not.toContainText('desk@broker.example');
 });
+
+test('a billed stop that now owes nothing leads to its claim', async ({ app, driver, server }) => {
+  const { stop } = await sendByApi(app, server, driver);
+  okBody(await driver.post('/stops', { ...stop, freeMin: 600 }));
+  await app.signIn(driver);
+  await app.open(`/app/stops/${stop.id}`);
+  await app.tap('Nothing is owed now: open the claim');
+  await expect(app.button('Withdraw the claim')).toBeVisible();
+});

@@ -22,8 +22,9 @@ function daysToPay(details: readonly StopDetail[]): string | null {
   const days = claims.flatMap(({ status, billedAt, closedAt }) =>
     status === 'paid' && billedAt && closedAt ? Math.max(0, Date.parse(closedAt) - Date.parse(billedAt)) / DAY_MS : [],
   );
-  const span = formatPlural(Math.round(median(days)), 'day');
-  const paid = days.length === 1 ? `Paid you in ${span}` : `Usually pays you in ${span} (${days.length} claims)`;
+  const usualDays = Math.round(median(days));
+  const span = usualDays === 0 ? 'within a day' : `in ${formatPlural(usualDays, 'day')}`;
+  const paid = days.length === 1 ? `Paid you ${span}` : `Usually pays you ${span} (${days.length} claims)`;
   // A quick payer who denies the rest is no good payer.
   const unpaid = (['open', 'denied'] as const).flatMap((wanted) => {
     const count = claims.filter(({ status }) => status === wanted).length;

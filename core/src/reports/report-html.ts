@@ -1,4 +1,5 @@
 import { paperDocument, paragraph, ruledTable, sectionTitle, sideBySide, type Content } from '../documents';
+import { labelledAuthority } from '../invoices/wording';
 import type { User } from '../models';
 import { formatCount, formatMoney } from '../text/format';
 import { formatDayRange, formatMonth, isoDay, type DayNumber } from '../time/days';
@@ -23,7 +24,9 @@ function reportPage(
   return paperDocument(
     title,
     paragraph(title, { size: 18, bold: true, color: 'green' }),
-    paragraph([carrier.company, carrier.name, carrier.mcNumber].filter(Boolean).join(' · '), { size: 11 }),
+    paragraph([carrier.company, carrier.name, labelledAuthority(carrier.mcNumber)].filter(Boolean).join(' · '), {
+      size: 11,
+    }),
     paragraph(`${formatDayRange(total.firstDay, total.lastDay)}, in ${timeZone} time`, { color: 'muted', above: 3 }),
     paragraph(REPORT_BASIS, { color: 'muted' }),
     sideBySide([30, figure('Billed', total.billedCents)], [70, figure('Paid', total.paidCents)]),

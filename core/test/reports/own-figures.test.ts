@@ -21,6 +21,7 @@ it('gives the days from the first invoice to payment, beside what is not paid', 
     'Usually pays you in 15 days (2 claims) · 1 claim denied',
   );
   expect(ownFigure('broker', [paid[0]])).toBe('Paid you in 10 days');
+  expect(ownFigure('broker', [claimed('paid', '2027-01-05')])).toBe('Paid you within a day');
   expect(ownFigure('broker', [claimed('open'), claimed('open')])).toBe('2 claims open');
   expect(ownFigure('broker', [aDetail()])).toBeNull();
 });

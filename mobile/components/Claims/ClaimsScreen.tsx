@@ -15,6 +15,7 @@ import { StatTile } from '@/components/ui/StatTile';
 import { TextField } from '@/components/ui/TextField';
 import type { ListedClaim } from '@/stores/claims/claim-list';
 import { useAccount, useLocalPages, useLocalQuery } from '@/stores/hooks';
+import { MOST_STOPS } from '@/stores/stops/to-invoice';
 import { ClaimCard } from './ClaimCard';
 
 const FILTERS: { value: ClaimStatus | null; label: string }[] = [
@@ -88,7 +89,8 @@ export function ClaimsScreen(): ReactElement {
 function Tiles(): ReactElement {
   const { claims } = useAccount();
   const { data: totals } = useLocalQuery(['claim totals'], claims.list.totals);
-  const toInvoiceCents = useToInvoice().reduce((sum, { amountCents }) => sum + amountCents, 0);
+  const waiting = useToInvoice();
+  const toInvoiceCents = waiting.reduce((sum, { amountCents }) => sum + amountCents, 0);
   const money = (cents: number | undefined): string => (cents === undefined ? '…' : formatMoney(cents));
   return (
     <Columns>
@@ -96,7 +98,7 @@ function Tiles(): ReactElement {
         icon="receipt-outline"
         label="To invoice"
         color={toInvoiceCents > 0 ? 'amber' : undefined}
-        value={money(toInvoiceCents)}
+        value={money(toInvoiceCents) + (waiting.length === MOST_STOPS ? '+' : '')}
       />
       <StatTile icon="hourglass-outline" label="Waiting" value={money(totals?.waitingCents)} />
       <StatTile icon="cash-outline" label="Paid this year" color="green" value={money(totals?.paidThisYearCents)} />

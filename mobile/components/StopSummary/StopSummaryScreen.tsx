@@ -146,6 +146,11 @@ function MainAction({ detail, isBillable }: { detail: StopDetail; isBillable: bo
   if (state === 'cancelled')
     return <Button label="Reopen this stop" onPress={() => planning.setCancelled(stop.id, false)} />;
   if (state !== 'departed') return <Button label="Open on Log Stop" onPress={openOnLogStop} />;
+  const { claim } = detail;
+  if (!isBillable && claim?.status === 'open') {
+    const openClaim = (): void => navigation.navigate('ClaimDetail', { claimId: claim.id }, { pop: true });
+    return <Button label="Nothing is owed now: open the claim" onPress={openClaim} />;
+  }
   if (!isBillable) return <Button label="Plan a stop" onPress={() => navigation.push('PlanStop')} />;
   // The claim's card says so too, but is out of view after a stamp further down was edited.
   const corrected = detail.claim?.sentAt && isClaimOutdated(detail, user) ? 'corrected ' : '';

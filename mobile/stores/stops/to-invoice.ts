@@ -9,7 +9,7 @@ import { touchedIds } from './touched';
 
 /** Bounds that keep the list's cost apart from the size of the history. Older stops are still under Stops. */
 const LOOK_BACK_MS = 90 * DAY_MS;
-const MOST_STOPS = 50;
+export const MOST_STOPS = 50;
 
 export interface ToInvoiceStore {
   /** The finished stops that wait for an invoice, latest deadline first. */
