@@ -16,6 +16,7 @@ const roboto = create(readFileSync(ROBOTO.normal)) as Font;
 const SCRIPTS = [
   ...['gurmukhi', 'devanagari', 'gujarati', 'bengali', 'tamil', 'telugu', 'arabic', 'hebrew'],
   ...['thai', 'lao', 'khmer', 'ethiopic', 'armenian', 'georgian'],
+  ...['kannada', 'malayalam', 'oriya', 'sinhala', 'myanmar'],
 ];
 /** Tried in this order. They come in slices of a few hundred characters, so a name loads only its own. */
 const WIDE_FAMILIES = ['noto-sans', 'noto-sans-sc', 'noto-sans-tc', 'noto-sans-jp', 'noto-sans-kr', 'noto-emoji'];

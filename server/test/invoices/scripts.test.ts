@@ -19,6 +19,12 @@ it('prints names in other scripts, and embeds their fonts only then', async () =
   expect((await print(aDetail(), { company: 'Nguyễn Петров' })).toString('latin1')).not.toContain('Noto');
 });
 
+it('prints names of South India, Sri Lanka and Myanmar', async () => {
+  const pdf = await print(aDetail(undefined, { invoiceNote: 'ಕೃಷ್ಣ\nജോസഫ്\nସୁରେଶ\nනිමල්\nအောင်' }), {});
+  for (const font of ['Kannada', 'Malayalam', 'Oriya', 'Sinhala', 'Myanmar'])
+    expect(pdf.toString('latin1')).toContain(`NotoSans${font}`);
+});
+
 /** The lines of page 1 that have Hebrew, from the top, each with its words as they stand from left to right. */
 async function hebrewLines(pdf) {
   const page = await (await getDocumentProxy(new Uint8Array(pdf))).getPage(1);
