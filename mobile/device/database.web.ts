@@ -26,7 +26,8 @@ export async function openDatabase(): Promise<SqlConnection> {
   try {
     const database = await openDatabaseAsync(DATABASE_NAME);
     // Only this tab has the file, so SQLite may keep its cache and its journal between transactions.
-    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -32000;');
+    // Each page is a call into the browser's file system, so a new file gets large ones.
+    await database.execAsync('PRAGMA page_size = 16384; PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -32000;');
     void navigator.storage.persist();
     return toConnection(database);
   } catch (cause) {

@@ -44,10 +44,17 @@ const sourceSchema: z.ZodType<InvoiceSource> = z.object({
 
 /** Brief, since it is most of a claim's size. */
 export function writeSource({ detail, user }: InvoiceSource): string {
-  const stop = briefWriter(stopSchema)(detail.stop);
-  const stamps = detail.stamps.map(briefWriter(stampSchema));
+  const { stop, facility, broker, stamps } = detail;
   return JSON.stringify({
-    detail: { ...detail, stop, stamps, claim: null, ratings: [] },
+    detail: {
+      ...detail,
+      stop: briefWriter(stopSchema)(stop),
+      facility: facility && briefWriter(facilitySchema)(facility),
+      broker: broker && briefWriter(brokerSchema)(broker),
+      stamps: stamps.map(briefWriter(stampSchema)),
+      claim: null,
+      ratings: [],
+    },
     user: briefWriter(userSchema)({ ...user, subscription: null }),
   });
 }
