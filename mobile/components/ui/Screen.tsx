@@ -2,7 +2,9 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
+  InteractionManager,
   KeyboardAvoidingView,
+  Platform,
   RefreshControl,
   ScrollView,
   useWindowDimensions,
@@ -88,6 +90,9 @@ interface ListProps<Item> extends FrameProps, Refreshable {
   onEndReached?(): void;
 }
 
+// In a browser a list waits for an idle callback before it draws more, and after a scroll Chromium may give none.
+if (Platform.OS === 'web') InteractionManager.setDeadline(50);
+
 /** About the lowest that a `ListCard` gets. */
 const CARD_HEIGHT = 96;
 /** The header and the first card, which holds a search or a note. */
@@ -114,7 +119,7 @@ export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
           initialNumToRender={screenful}
           // Small batches leave room for a tap between them.
           maxToRenderPerBatch={4}
-          windowSize={3}
+          windowSize={5}
           onEndReachedThreshold={1}
           onEndReached={onEndReached}
           ListHeaderComponent={children ? <View style={[styles.stack, styles.listHeader]}>{children}</View> : null}
