@@ -6,10 +6,18 @@ import { StopCard } from '@/components/Stops/StopCard';
 import { StopsScreen } from '@/components/Stops/StopsScreen';
 import { useAccount } from '@/stores/hooks';
 import { localPages, localQuery } from '@/stores/local-queries';
-import { inSteps } from './in-steps';
 import { loadPhotoScreen } from './LazyPhotoScreen';
 
 const SETTLED_MS = 300;
+
+/** Each step is a task of its own, so that a tap gets in between. */
+async function inSteps(steps: readonly (() => unknown)[], signal: AbortSignal): Promise<void> {
+  for (const step of steps) {
+    await new Promise((resolve) => setTimeout(resolve));
+    if (signal.aborted) return;
+    await step();
+  }
+}
 
 /** Once the first screen has settled, loads the code and the first page of the tabs that read the history. */
 export function useReadAhead(): void {
@@ -18,8 +26,10 @@ export function useReadAhead(): void {
     const steps = [
       () => queries.prefetchInfiniteQuery(localPages(...stopPages(lists))),
       () => queries.prefetchQuery(localQuery(...recentLedger(reports, hourOf(device.clock())))),
+      // To name a module is to load it.
       () => [StopsScreen, StopCard, ReportsScreen],
-      loadPhotoScreen,
+      // With no signal it fails, and is asked for again when a photo is opened.
+      () => loadPhotoScreen().catch(() => undefined),
     ];
     const timer = setTimeout(() => inSteps(steps, signal).catch(device.reportError), SETTLED_MS);
     return () => clearTimeout(timer);

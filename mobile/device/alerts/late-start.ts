@@ -1,4 +1,6 @@
-const QUEUE_DRAINED_MS = 10_000;
+import { SECOND_MS } from '@detention/core';
+
+const QUEUE_DRAINED_MS = 10 * SECOND_MS;
 const startedMs = Date.now();
 
 /** With scenes, iOS may start no JavaScript for a crossing. The report then waits until the app is next opened. */

@@ -1,8 +1,0 @@
-/** Work that nobody waits for yet. Each step is a task of its own, so a tap or an answer gets in between. */
-export async function inSteps(steps: readonly (() => unknown)[], signal?: AbortSignal): Promise<void> {
-  for (const step of steps) {
-    await new Promise((resolve) => setTimeout(resolve));
-    if (signal?.aborted) return;
-    await step();
-  }
-}
