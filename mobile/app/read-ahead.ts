@@ -6,7 +6,6 @@ import { StopCard } from '@/components/Stops/StopCard';
 import { StopsScreen } from '@/components/Stops/StopsScreen';
 import { useAccount } from '@/stores/hooks';
 import { localPages, localQuery } from '@/stores/local-queries';
-import { loadPhotoScreen } from './LazyPhotoScreen';
 
 const SETTLED_MS = 300;
 
@@ -28,8 +27,6 @@ export function useReadAhead(): void {
       () => queries.prefetchQuery(localQuery(...recentLedger(reports, hourOf(device.clock())))),
       // To name a module is to load it.
       () => [StopsScreen, StopCard, ReportsScreen],
-      // With no signal it fails, and is asked for again when a photo is opened.
-      () => loadPhotoScreen().catch(() => undefined),
     ];
     const timer = setTimeout(() => inSteps(steps, signal).catch(device.reportError), SETTLED_MS);
     return () => clearTimeout(timer);

@@ -19,6 +19,7 @@ import { InvoicePreviewScreen } from '@/components/Invoice/InvoicePreviewScreen'
 import { SendInvoiceScreen } from '@/components/Invoice/SendInvoiceScreen';
 import { PaperworkScreen } from '@/components/Paperwork/PaperworkScreen';
 import { PaywallScreen } from '@/components/Paywall/PaywallScreen';
+import { PhotoScreen } from '@/components/Photos/PhotoScreen';
 import { PlanStopScreen } from '@/components/PlanStop/PlanStopScreen';
 import { ProfileFormScreen } from '@/components/Profile/ProfileFormScreen';
 import { ProfileScreen } from '@/components/Profile/ProfileScreen';
@@ -26,7 +27,6 @@ import type { Routes } from '@/components/routes';
 import { StampScreen } from '@/components/Stamps/StampScreen';
 import { StopSummaryScreen } from '@/components/StopSummary/StopSummaryScreen';
 import { SyncScreen } from '@/components/Sync/SyncScreen';
-import { LazyPhotoScreen } from './LazyPhotoScreen';
 import { Tabs } from './Tabs';
 
 // With `getComponent` and Metro's inline requires, a screen's code first runs when the screen is opened.
@@ -77,7 +77,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="StopSummary" getComponent={() => StopSummaryScreen} />
       <Stack.Screen name="Stamp" getComponent={() => StampScreen} />
       <Stack.Screen name="Pin" getComponent={() => PinScreen} />
-      <Stack.Screen name="Photo" getComponent={() => LazyPhotoScreen} />
+      <Stack.Screen name="Photo" getComponent={() => PhotoScreen} />
       <Stack.Screen name="Paperwork" getComponent={() => PaperworkScreen} />
       <Stack.Screen name="AdvanceNotice" getComponent={() => AdvanceNoticeScreen} />
       <Stack.Screen name="InvoicePreview" getComponent={() => InvoicePreviewScreen} />
