@@ -18,6 +18,7 @@ import type { Foundation } from '../account/foundation';
 import type { PendingCheck, PinCheck } from '../stamps/pin-check';
 import { newStop } from './new-records';
 import { placeStop, type PlacedStop, type Placing } from './placing';
+import { unpinningWrites } from './sites';
 
 /** What is left out takes its default in a new record, and stays as it is in a stored one. */
 export type StopPlan = Partial<Omit<Stop, 'id' | 'versions' | 'site'>> & {
@@ -54,7 +55,7 @@ export function createPlanning(foundation: Foundation, pinCheck: PinCheck): Plan
     const check =
       isMoved && arrived ? { stopId: stop.id, stampId: arrived.id, siteBefore: presentSite(detail) } : undefined;
     if (check) await pinCheck.expect(check);
-    await outbox.add([{ type: 'stop', record: stop }]);
+    await outbox.add([{ type: 'stop', record: stop }, ...(isMoved ? unpinningWrites(detail) : [])]);
     return check;
   }
 

@@ -1,6 +1,9 @@
 import {
+  isPinSetBy,
   ownSite,
+  presentSite,
   siteAt,
+  standingStamps,
   stopState,
   stopTimeZone,
   withSite,
@@ -27,6 +30,12 @@ export function arrivalWrites(foundation: Foundation, detail: StopDetail): Write
   return readsTheSame ? [] : siteWrites(foundation, detail, site);
 }
 
+/** Goes with the driver's word that Arrived was not at this facility, and takes back a pin that it set there. */
+export function unpinningWrites({ ownPin, stamps }: StopDetail): Write[] {
+  const isUnfounded = ownPin && isPinSetBy(ownPin, standingStamps(stamps).arrived);
+  return isUnfounded ? [{ type: 'pin', record: ownPin, removes: true }] : [];
+}
+
 /** Goes with a change to a facility or its pin. Its planned stops follow it, and so does `atIt`. No other stop does. */
 export function followingWrites(
   foundation: Foundation,
@@ -34,12 +43,24 @@ export function followingWrites(
   atIt: StopDetail | null | undefined,
 ): Write[] {
   const { activeIds, details } = foundation.stops.store.getState();
-  const planned = activeIds
-    .flatMap((id) => details[id] ?? [])
-    .filter(({ stop, stamps }) => stop.id !== atIt?.stop.id && stopState(stop, stamps) === 'planned');
-  return [...planned, ...(atIt ? [atIt] : [])]
+  const isPlanned = ({ stop, stamps }: StopDetail): boolean => stopState(stop, stamps) === 'planned';
+  const others = activeIds.flatMap((id) => (id === atIt?.stop.id ? [] : (details[id] ?? []))).filter(isPlanned);
+  return [...others, ...(atIt ? [atIt] : [])]
     .filter(({ stop }) => stop.facilityId === place.facility.id)
-    .flatMap((detail) => siteWrites(foundation, detail, siteAt(detail, place)));
+    .flatMap((detail) => {
+      const site = siteAt(detail, place);
+      return isPlanned(detail) ? zoneWrites(detail, site) : siteWrites(foundation, detail, site);
+    });
+}
+
+/**
+ * A stop that looks planned here may have been stamped on another phone. So it follows only into another zone, under
+ * the lowest version, and gets the facility's pin with Arrived.
+ */
+function zoneWrites(detail: StopDetail, { timeZone }: Site): Write[] {
+  const stored = ownSite(detail.stop);
+  if (stored?.timeZone === timeZone) return [];
+  return [{ type: 'stop', record: withSite(detail, { ...(stored ?? presentSite(detail)), timeZone }, 0) }];
 }
 
 /** Goes before a facility moves or loses a pin, for the finished stops that still read their site from it. */

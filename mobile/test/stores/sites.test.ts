@@ -135,6 +135,53 @@ test('clearing a pin that Arrived set clears it, on the other phone too', async 
     expect(await account.directory.pinOf(facility.id)).toBeNull();
 });
 
+test('a facility that was picked by mistake does not keep the pin that Arrived gave it', async () => {
+  const day = await startDriving(server);
+  const [wrong, right] = [await day.addFacility({ pin: null }), await day.addFacility({ name: 'Right', pin: null })];
+  const stopId = await day.plan(wrong.id);
+  await day.stampAt(stopId, 'arrived', '08:00');
+  await day.phone.account.planning.update(stopId, { facilityId: right.id });
+  await day.phone.pass();
+  expect((await everywhere(day, stopId)).distances[0]).toMatch(/^0 ft/);
+  expect(await day.phone.account.records.list('pin')).toMatchObject([{ facilityId: right.id }]);
+});
+
+test.each([
+  ['moves the pin', { pin: JOLIET }, THREE_KM_NORTH],
+  ['gives a pinless dock a pin in another zone', { state: 'TX', pin: null }, EL_PASO],
+])('a phone that still takes a finished stop for planned, and %s, leaves it alone', async (_, fields, pin) => {
+  const day = await startDriving(server);
+  const facility = await day.addFacility(fields);
+  if (!fields.pin) day.moveTo({ lat: 32.78, lng: -96.8 });
+  const stopId = await day.plan(facility.id);
+  await day.phone.sync();
+  const other = await day.addPhone();
+  const { accessToken } = other.hardware.tokens;
+  server.setFaults(({ headers }) => headers.authorization?.endsWith(accessToken) && { drop: 'before' });
+  await day.stampAt(stopId, 'arrived', '07:00');
+  server.clock.set(chicago('13:00'));
+  await day.phone.account.corrections.setTime(stopId, 'departed', chicago('13:00'));
+  const before = await everywhere(day, stopId);
+  expect(before).toMatchObject({ distances: [expect.stringMatching(/^0 ft/), expect.anything()], payCents: 22_500 });
+
+  await other.account.directory.setPin(facility, pin);
+  server.setFaults(null);
+  await other.sync();
+  await day.phone.sync();
+  expect([await everywhere(day, stopId), printed(await other.detail(stopId))]).toEqual([before, before]);
+});
+
+test('a planned stop follows its pin into another zone at 8:00, and is stamped against that pin', async () => {
+  const day = await startDriving(server);
+  const facility = await day.addFacility({ state: 'TX', pin: null });
+  const stopId = await day.plan(facility.id);
+  await day.phone.account.directory.setPin(facility, EL_PASO);
+  expect((await everywhere(day, stopId)).appointment).toBe('Jan 5, 2027, 8:00 AM MST');
+  day.moveTo(EL_PASO);
+  await day.stampAt(stopId, 'arrived', '09:00');
+  expect((await everywhere(day, stopId)).distances).toEqual(['0 ft from the pin · GPS ±26 ft']);
+});
+
 test("nothing done to a facility, a pin or another stop changes a finished stop's times, distances or pay", async () => {
   const place = fc.constantFrom(JOLIET, THREE_KM_NORTH, EL_PASO, DENVER);
   const step = fc.record({
