@@ -69,6 +69,8 @@ export interface FileStore {
   /** A photo downsized for a printed page, from this phone or else from `remoteUrl`. Null if neither has it. */
   printableDataUri(file: StoredFile, remoteUrl: string): Promise<string | null>;
   remove(file: StoredFile): Promise<void>;
+  /** Also those that no record names, as when the app died between a photo and its row. */
+  removeAll(): Promise<void>;
   /** Removes what pickers, downloads and shared documents left behind. */
   clearCache(): Promise<void>;
 }

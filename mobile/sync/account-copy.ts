@@ -37,6 +37,11 @@ export async function filesOf(sql: Pick<SqlConnection, 'all'>, owner: string): P
   return recordsOfType(readRows(rows), 'attachment');
 }
 
+export async function isOnlyAccount(sql: Pick<SqlConnection, 'all'>, owner: string): Promise<boolean> {
+  const others = 'SELECT 1 FROM records WHERE owner != ?1 UNION ALL SELECT 1 FROM outbox WHERE owner != ?1 LIMIT 1';
+  return (await sql.all(others, [owner])).length === 0;
+}
+
 export async function removeAccountCopy(sql: SqlConnection, owner: string): Promise<void> {
   for (const table of OWNED_TABLES) await sql.run(`DELETE FROM ${table} WHERE owner = ?`, [owner]);
 }

@@ -43,6 +43,9 @@ export const files: FileStore = {
     const place = placeOf(file);
     if (place.exists) place.delete();
   },
+  async removeAll() {
+    if (folder().exists) folder().delete();
+  },
   async clearCache() {
     for (const entry of new Directory(Paths.cache).list()) {
       // The system and other libraries keep files here too. One that won't go must not spare the rest.

@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 import { toPrintableDataUri } from '../photos/jpeg';
 import type { FileStore, StoredFile } from '../ports';
 import { DOWNLOAD_LIMIT_MS, fileNameOf } from './naming';
@@ -44,6 +44,7 @@ export const files: FileStore = {
     URL.revokeObjectURL(objectUrls.get(id) ?? '');
     objectUrls.delete(id);
   },
+  removeAll: () => clear(store),
   async clearCache() {
     for (const url of objectUrls.values()) URL.revokeObjectURL(url);
     objectUrls.clear();

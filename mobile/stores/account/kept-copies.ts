@@ -7,6 +7,7 @@ import {
   countStops,
   filesOf,
   hasUnprovenWork,
+  isOnlyAccount,
   moveAccountCopy,
   overwriteFreedPages,
   removeAccountCopy,
@@ -84,7 +85,8 @@ export function createKeptCopies(device: Device, database: Database, client: Cli
     },
     async erase(owner) {
       // Files first: only the rows say which they are.
-      await Promise.all((await filesOf(database, owner)).map((file) => device.files.remove(file)));
+      if (await isOnlyAccount(database, owner)) await device.files.removeAll();
+      else await Promise.all((await filesOf(database, owner)).map((file) => device.files.remove(file)));
       await database.transaction(async (sql) => {
         await removeAccountCopy(sql, owner);
         await writeSetting(sql, THIS_PHONE, OVERWRITE_KEY, true);

@@ -77,6 +77,12 @@ describe('a kept file', () => {
     expect(await device.files.uri(PHOTO)).toBeNull();
   });
 
+  it('goes with all the others', async () => {
+    await device.files.keep(PHOTO, { ...picked('jpeg 100x100').assets[0], mime: PHOTO.mime, sizeBytes: 12 });
+    await device.files.removeAll();
+    expect(await device.files.ids()).toEqual([]);
+  });
+
   it('is fetched and downsized for printing when another phone took it, and left out with no signal', async () => {
     expect(await device.files.printableDataUri(PHOTO, '/proof/x')).toBe('data:image/jpeg;base64,jpeg 730x1095');
     File.downloadFileAsync.mockRejectedValueOnce(new Error('offline'));

@@ -4,7 +4,7 @@ import { okBody } from '@detention/server/testing';
 import { expect, test, vi } from 'vitest';
 import { createHardware } from './support/fake-device';
 import { launchOn } from './support/phone';
-import { addPhoto, openDepot } from './support/two-phones';
+import { addPhoto, openDepot, PHOTO } from './support/two-phones';
 
 const { server, setUp, goOffline, goOnline } = await openDepot();
 
@@ -32,6 +32,29 @@ test('deleting the account leaves no byte of it, and empties the cache', async (
   await phone.session.deleteAccount();
   expect([traces(), phone.session.store.getState().ending]).toEqual([[], 'deleted']);
   expect(clearCache).toHaveBeenCalled();
+});
+
+test('a photo that the app died before listing goes with the account', async () => {
+  const { phone, traces } = await aPhoneWithWork();
+  phone.hardware.files.set('with no row', PHOTO);
+  await phone.session.deleteAccount();
+  expect(traces()).toEqual([]);
+});
+
+test("deleting an account leaves another account's unsent photo on the phone", async () => {
+  const { driver, phone, stopId } = await aPhoneWithWork();
+  goOffline();
+  await addPhoto(phone, stopId);
+  await phone.session.signOut();
+  goOnline();
+  const kept = [...phone.hardware.files.keys()];
+  await phone.session.signIn(await server.signUp());
+  await addPhoto(phone, await phone.account.planning.plan({}));
+  await phone.session.deleteAccount();
+  expect([...phone.hardware.files.keys()]).toEqual(kept);
+  await phone.session.signIn(driver);
+  await phone.sync();
+  expect(okBody(await driver.get('/sync')).records.attachment).toHaveLength(2);
 });
 
 test('a deletion whose overwriting fails still ends, and is finished later', async () => {

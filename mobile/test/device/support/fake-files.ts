@@ -12,6 +12,9 @@ class Directory {
   }
   exists = true;
   create() {}
+  delete() {
+    for (const file of this.list()) file.delete();
+  }
   list() {
     return [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
   }

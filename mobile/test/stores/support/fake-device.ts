@@ -100,6 +100,7 @@ export function createFakeDevice(hardware: Hardware, isAlive: () => boolean): De
       ids: async () => [...hardware.files.keys()],
       printableDataUri: async () => null,
       remove: whileAlive(({ id }) => void hardware.files.delete(id)),
+      removeAll: whileAlive(() => hardware.files.clear()),
       clearCache: async () => picked.clear(),
     },
     documents: { outputPdf: nothing, outputCsv: nothing },
