@@ -10,6 +10,8 @@ export const FILES_ALWAYS_KEPT = 200;
 export const KEPT_FOR_MS = 60 * DAY_MS;
 
 const SWEPT_KEY = 'filesSweptAt';
+/** Removed when the server is given lost files again: however old they are, no backup has them yet. */
+export const HELD_SINCE_KEY = 'filesOnServerSince';
 /** Few enough that a tap's write fits in between. */
 const FILES_AT_ONCE = 25;
 
@@ -36,6 +38,9 @@ async function provenAmong({ database, owner }: SweepOptions, ids: string[]): Pr
 export async function sweepFiles(options: SweepOptions): Promise<void> {
   const { device, database, owner, settings } = options;
   const nowMs = device.clock();
+  const heldSinceMs = await settings.get<number>(HELD_SINCE_KEY);
+  if (heldSinceMs === null) return settings.set(HELD_SINCE_KEY, nowMs);
+  if (nowMs - heldSinceMs < KEPT_FOR_MS) return;
   if (Math.abs(nowMs - ((await settings.get<number>(SWEPT_KEY)) ?? 0)) < DAY_MS) return;
   await settings.set(SWEPT_KEY, nowMs);
   const ids = await device.files.ids();

@@ -11,6 +11,7 @@ import {
 import type { SqlConnection } from '@/device/ports';
 import { DOUBT } from './confirmed';
 import type { Database } from './database';
+import { HELD_SINCE_KEY } from './file-sweep';
 import type { Outbox, Write } from './outbox';
 import { makeRoomForResends } from './outbox-rows';
 import { PROGRESS_KEY, type Progress } from './progress';
@@ -159,6 +160,9 @@ export async function finishRecheck({ database, owner, outbox }: Copy): Promise<
   // A place from the shared directory is not the account's to send.
   const lost = readRows(rows).filter(({ type, record }) => type !== 'facility' || record.source === 'user');
   const resends = inSendingOrder(lost.map(asResend));
+  if (lost.some(({ type }) => type === 'attachment')) {
+    await database.exclusively((sql) => writeSetting(sql, owner, HELD_SINCE_KEY, null));
+  }
   for (let first = 0; first < resends.length; first += RESENDS_AT_ONCE) {
     const writes = resends.slice(first, first + RESENDS_AT_ONCE);
     await outbox.resend(writes);

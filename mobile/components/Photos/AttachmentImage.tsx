@@ -8,10 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { NoAnswer } from '@/stores/errors';
 import { useAccount } from '@/stores/hooks';
 import { useColors } from '@/styles/theme';
+import { useFileState } from './useFileState';
 
 export function AttachmentImage({ attachment, ...image }: { attachment: Attachment } & ImageProps): ReactElement {
   const { attachments } = useAccount();
   const backgroundColor = useColors().neutralTint;
+  const isMissing = useFileState(attachment) === 'Missing';
   const { data: uri, isError } = useQuery({
     queryKey: ['attachmentUri', attachment.id, attachment.uploaded],
     // Fetched here, since a query that failed is tried again when the signal returns, and an image is not.
@@ -28,7 +30,7 @@ export function AttachmentImage({ attachment, ...image }: { attachment: Attachme
     <View style={[image.style as ViewStyle, styles.missing, { backgroundColor }]}>
       <Icon name="cloud-offline-outline" size={20} color="secondary" />
       <Text variant="small" color="secondary" center>
-        Needs signal
+        {isMissing ? 'Missing' : 'Needs signal'}
       </Text>
     </View>
   );

@@ -6,6 +6,7 @@ import { joinWords } from '@/components/shared/stop-words';
 import { ask } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
 import { useAccount } from '@/stores/hooks';
+import { useFileState } from './useFileState';
 
 /** One attached file, to open or remove. */
 export function FileRow({ file }: { file: Attachment }): ReactElement {
@@ -13,6 +14,7 @@ export function FileRow({ file }: { file: Attachment }): ReactElement {
   const { attachments } = useAccount();
   const isPdf = file.mime === 'application/pdf';
   const title = attachmentLabel(file);
+  const state = useFileState(file);
 
   async function managePdf(): Promise<void> {
     const choice = await ask({
@@ -31,7 +33,7 @@ export function FileRow({ file }: { file: Attachment }): ReactElement {
     <Row
       icon={isPdf ? 'document-text-outline' : 'image-outline'}
       title={title}
-      subtitle={joinWords(isPdf ? 'PDF' : 'Picture', file.uploaded ? 'Uploaded' : 'Saved on this phone')}
+      subtitle={joinWords(isPdf ? 'PDF' : 'Picture', state)}
       onPress={isPdf ? managePdf : () => navigation.navigate('Photo', { stopId: file.stopId, attachmentId: file.id })}
     />
   );

@@ -9,6 +9,7 @@ import { ScreenFrame } from '@/components/ui/Screen';
 import { useAccount, useStopDetail } from '@/stores/hooks';
 import { makeStyles, SIZES } from '@/styles/theme';
 import { AttachmentImage } from './AttachmentImage';
+import { useFileState } from './useFileState';
 
 const MOST_ZOOM = 5;
 const DOUBLE_TAP_ZOOM = 2.5;
@@ -18,6 +19,7 @@ export function PhotoScreen({ route: { params }, navigation }: ScreenProps<'Phot
   const { attachments } = useAccount();
   const attachment = useStopDetail(params.stopId)?.attachments.find(({ id }) => id === params.attachmentId);
   const title = attachment ? attachmentLabel(attachment) : 'Photo';
+  const state = useFileState(attachment);
 
   async function remove(): Promise<void> {
     const message = 'Its link stops working on any invoice that you already sent.';
@@ -30,7 +32,7 @@ export function PhotoScreen({ route: { params }, navigation }: ScreenProps<'Phot
   return (
     <ScreenFrame
       title={title}
-      subtitle={attachment && (attachment.uploaded ? 'Uploaded' : 'Saved on this phone')}
+      subtitle={attachment && state}
       footer={<Button kind="danger" icon="trash-outline" label="Remove photo" onPress={remove} />}
     >
       <GestureHandlerRootView style={styles.stage}>

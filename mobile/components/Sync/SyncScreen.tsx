@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
 import { useAccount, useHasUnsentPurchase, useIsReachable, useSyncGap, useUnsent } from '@/stores/hooks';
+import { MissingFiles } from './MissingFiles';
 import { SyncBanner, WhenRestored } from './SyncBanner';
 import { UnsentCard } from './UnsentCard';
 
@@ -38,6 +39,7 @@ export function SyncScreen(): ReactElement {
       }
     >
       <SyncBanner />
+      <MissingFiles />
       {hasPurchase && <OutcomeBanner outcome={{ kind: 'unreported' }} />}
       {!isReachable && !gap && (
         <Card>

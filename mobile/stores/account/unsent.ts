@@ -18,11 +18,17 @@ export function isWaitingUpload(change: UnsentChange): change is UnsentChange & 
   return laneOf(change) === 'uploads' && !change.failure;
 }
 
+/** A file that a restored server has lost, and that this phone has no copy of. */
+export function isMissingFile({ failure }: UnsentChange): boolean {
+  return failure?.code === 'file_missing';
+}
+
 export interface Unsent {
   /** Sends failed changes again. */
   retry(matches: (change: UnsentChange) => boolean): Promise<void>;
   /** Gives a change up, which uncovers the server's copy. */
   discard(change: UnsentChange): Promise<void>;
+  discardMissingFiles(): Promise<void>;
   /** For a stop that another phone deleted, the files that only that phone had. Null for any other stop. */
   filesLostWith(stopId: string): Promise<Attachment[] | null>;
   /** Saves a stop that another phone deleted under new ids, with all that this phone has of it. */
@@ -43,6 +49,8 @@ export function createUnsent(foundation: Foundation): Unsent {
         await outbox.discard((entry) => familyOf(entry) === record.id && entry.type !== type);
       void sync.syncNow();
     },
+    discardMissingFiles: () => outbox.discard(isMissingFile),
+
     async filesLostWith(stopId) {
       const [detail] = (await records.isDeletedElsewhere(stopId)) ? await records.details([stopId]) : [];
       if (!detail) return null;
