@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { crossingOffer, formatStampTime, HOUR_MS, longStayWith, timeToTypeFrom } from '../src';
-import { aDetail, aStamp, chicago } from './builders';
+import { crossingOffer, formatStampTime, HOUR_MS, lateDeparture, longStayWith, timeToTypeFrom } from '../src';
+import { aDetail, aStamp, chicago, JOLIET } from './builders';
 
 const CHICAGO = 'America/Chicago';
 const ms = (time, day?) => Date.parse(chicago(time, day));
@@ -50,4 +50,24 @@ test('a crossing is offered only to its own stop, and not once a later stamp is 
     offered([], 'outside', '09:00'),
     offered([], 'inside', '07:50', 'another'),
   ]).toEqual(Array(4).fill(undefined));
+});
+
+test('a Departed is questioned when it was tapped miles down the road or after 12 hours, until its time is given', () => {
+  const detail = aDetail({ arrived: '08:00' });
+  const north = (degrees) => ({ lat: JOLIET.lat + degrees });
+  const leaving = (time, fields, arrival = {}) =>
+    lateDeparture({
+      ...detail,
+      stamps: [{ ...detail.stamps[0], ...arrival }, aStamp(detail.stop.id, 'departed', chicago(time), fields)],
+    });
+  expect(leaving('16:00', north(2))).toEqual({ meters: expect.closeTo(222_600, -3) });
+  expect(leaving('21:00', {})).toEqual({ stayMs: 13 * HOUR_MS });
+  expect([
+    leaving('16:00', north(0.05)),
+    leaving('16:00', north(2), north(2)),
+    leaving('16:00', { ...north(0.1), accuracyM: 5_000 }),
+    leaving('16:00', { lat: null, lng: null }),
+    leaving('16:00', { ...north(2), crossingConfirmedAt: chicago('18:00') }),
+    leaving('13:00', { ...north(2), originalAt: chicago('16:00') }),
+  ]).toEqual(Array(6).fill(null));
 });

@@ -55,7 +55,8 @@ function admitChange(stored: Stamp, others: readonly Stamp[], write: Stamp, time
     return { problem: { code: 'stamp_kind', field: 'kind', message: "A stamp's kind can't be changed." } };
   }
   // Only a removal or the choice of another sets a stamp aside, so no stale copy leaves a kind with none.
-  const wanted = { ...write, setAside: write.setAside && !write.removedAt ? undefined : write.setAside };
+  const wouldUnseat = write.setAside && !write.removedAt && !stored.setAside;
+  const wanted = { ...write, setAside: wouldUnseat ? undefined : write.setAside };
   const merged = mergeWrite(stored, wanted, RECORD_TYPES.stamp.editable);
   const isMoved = merged.at !== stored.at;
   const isChosen = stored.setAside && !merged.setAside;

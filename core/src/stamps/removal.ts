@@ -13,8 +13,3 @@ export function canRemove(stamp: Stamp, stamps: readonly Stamp[]): boolean {
 export function removedStamp(stamp: Stamp, nowMs: number): Stamp {
   return revise(stamp, { setAside: true, removedAt: toInstant(nowMs) }, nowMs);
 }
-
-/** True where two phones made the same stamp, and one of them is not counted. */
-export function hasRivalStamps(stamps: readonly Stamp[]): boolean {
-  return stamps.some(({ setAside, removedAt }) => setAside && removedAt === null);
-}

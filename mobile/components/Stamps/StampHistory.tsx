@@ -2,15 +2,17 @@ import {
   describePosition,
   formatDateTime,
   formatTimeNear,
+  isUndecided,
   sitePin,
   standingStamps,
   timeCaveats,
   type StampKind,
   type StopDetail,
 } from '@detention/core';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/stores/hooks';
 
@@ -46,14 +48,18 @@ export function StampHistory({ detail, kind, timeZone }: Props): ReactElement {
         </View>
       )}
       {setAside.map((other) => (
-        <Banner
-          key={other.id}
-          tone="neutral"
-          icon={other.removedAt ? 'trash-outline' : 'phone-portrait-outline'}
-          title={`${other.removedAt ? 'Removed' : other.deviceId === deviceId ? 'This phone' : 'Another phone'}: ${formatTimeNear(other.at, stamp?.at ?? other.at, timeZone)}`}
-          message={`Not counted. ${describePosition(other, sitePin(detail))}`}
-          action={{ label: 'Use it', onPress: () => corrections.choose(detail.stop.id, other.id) }}
-        />
+        <Fragment key={other.id}>
+          <Banner
+            tone="neutral"
+            icon={other.removedAt ? 'trash-outline' : 'phone-portrait-outline'}
+            title={`${other.removedAt ? 'Removed' : other.deviceId === deviceId ? 'This phone' : 'Another phone'}: ${formatTimeNear(other.at, stamp?.at ?? other.at, timeZone)}`}
+            message={`Not counted. ${describePosition(other, sitePin(detail))}`}
+            action={{ label: 'Use it', onPress: () => corrections.choose(detail.stop.id, other.id) }}
+          />
+          {isUndecided(other) && (
+            <Button kind="quiet" label="Leave it out" onPress={() => corrections.leaveOut(detail.stop.id, other.id)} />
+          )}
+        </Fragment>
       ))}
     </>
   );

@@ -18,7 +18,13 @@ function copyStamps(device: Device, stamps: Stamp[], stopId: string): Write[] {
   // Those that do not count go first, as they did.
   return [...stamps.filter((stamp) => !standing.includes(stamp)), ...standing].map((stamp) => ({
     type: 'stamp',
-    record: { ...stamp, id: device.newId(), stopId, setAside: !standing.includes(stamp), versions: FIRST_VERSIONS },
+    record: {
+      ...stamp,
+      id: device.newId(),
+      stopId,
+      setAside: !standing.includes(stamp),
+      versions: { ...FIRST_VERSIONS, ...stamp.versions },
+    },
   }));
 }
 

@@ -3,6 +3,8 @@ import {
   canRemove,
   editedStamp,
   floorTo,
+  isUndecided,
+  leftOutStamp,
   MINUTE_MS,
   revise,
   standingStamps,
@@ -27,6 +29,8 @@ export interface StampCorrections {
   remove(stopId: string, kind: StampKind): Promise<void>;
   /** Makes a stamp that was set aside or removed the one that counts. */
   choose(stopId: string, stampId: string): Promise<void>;
+  /** Agrees that a stamp which was set aside does not count, which ends the warning on every phone. */
+  leaveOut(stopId: string, stampId: string): Promise<void>;
 }
 
 export function createStampCorrections(foundation: Foundation, pinCheck: PinCheck): StampCorrections {
@@ -76,6 +80,13 @@ export function createStampCorrections(foundation: Foundation, pinCheck: PinChec
         const setAside = { ...stamp, setAside: true };
         const stamps = detail.stamps.map((each) => (each === stamp ? setAside : each));
         await save({ ...detail, stamps }, revise(setAside, { setAside: false, removedAt: null }, afterMs));
+      }),
+
+    leaveOut: (stopId, stampId) =>
+      stops.act(stopId, async ({ stamps }) => {
+        const stamp = stamps.find(({ id }) => id === stampId);
+        if (!stamp || !isUndecided(stamp)) return;
+        await outbox.add([{ type: 'stamp', record: leftOutStamp(stamp, device.clock()) }]);
       }),
   };
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, MAX_ATTACHMENT_BYTES, standingStamps } from '@detention/core';
+import { HOUR_MS, MAX_ATTACHMENT_BYTES, hasRivalStamps, standingStamps } from '@detention/core';
 import { aDetail, chicago } from '@detention/core/testing';
 import { aPhoto, saveStop, startTestServer } from '@detention/server/testing';
 import { afterAll, afterEach, describe, expect, onTestFinished, test } from 'vitest';
@@ -123,7 +123,25 @@ describe('two phones', () => {
     await phone.account.corrections.choose(stopId, mine.id);
     for (const each of [phone, other]) {
       await each.sync();
-      expect(standingStamps((await each.detail(stopId)).stamps).arrived.id).toBe(mine.id);
+      const { stamps } = await each.detail(stopId);
+      expect([standingStamps(stamps).arrived.id, hasRivalStamps(stamps)]).toEqual([mine.id, false]);
+    }
+  });
+
+  test('leaving the later stamp out ends the warning on both phones', async () => {
+    const { driver, phone, stopId } = await setUp();
+    const other = await addPhone(driver);
+    const mine = await phone.account.stamping.tap(stopId, 'arrived');
+    const theirs = await other.stamp(stopId, 'arrived');
+    await other.sync();
+    await phone.pass();
+    await phone.sync();
+    expect(hasRivalStamps((await phone.detail(stopId)).stamps)).toBe(true);
+    await phone.account.corrections.leaveOut(stopId, mine.id);
+    for (const each of [phone, other]) {
+      await each.sync();
+      const { stamps } = await each.detail(stopId);
+      expect([standingStamps(stamps).arrived.id, stamps.length, hasRivalStamps(stamps)]).toEqual([theirs.id, 2, false]);
     }
   });
 

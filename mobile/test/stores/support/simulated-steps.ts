@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { floorTo, MINUTE_MS, nextTapKind, standingStamps, toInstant, type Stamp } from '@detention/core';
+import { floorTo, isUndecided, MINUTE_MS, nextTapKind, standingStamps, toInstant, type Stamp } from '@detention/core';
 import { GOOD_FIX } from './fake-device';
 import type { Phone } from './phone';
 import type { Action } from './schedules';
@@ -70,7 +70,8 @@ export async function drive(phone: Phone, action: Action, pick: number, ledger: 
 
   const stamp = oneOf(detail.stamps);
   if (!stamp) return;
-  if (action === 'choose') return corrections.choose(stopId, stamp.id);
+  if (action === 'choose')
+    return corrections[isUndecided(stamp) && pick % 3 === 0 ? 'leaveOut' : 'choose'](stopId, stamp.id);
   if (!standingStamps(detail.stamps)[stamp.kind]) return;
   const at = toInstant(floorTo(Date.parse(stamp.at), MINUTE_MS) + ((pick % 9) - 4) * MINUTE_MS);
   return corrections.setTime(stopId, stamp.kind, at);
