@@ -5,7 +5,6 @@ import { Card } from '@/components/ui/Card';
 import { Columns, Row } from '@/components/ui/Row';
 import { useAccount, useUser } from '@/stores/hooks';
 import { AlertWarnings } from './AlertWarnings';
-import { PlanEndNotice } from './PlanEndNotice';
 import { useAlertToggles } from './useAlertToggles';
 
 const DOCK_OFFER = {
@@ -31,7 +30,6 @@ export function RemindersOffer(): ReactElement {
     : { ...DOCK_OFFER, accept: () => turnOn('reminders') };
   return (
     <>
-      <PlanEndNotice />
       <AlertWarnings />
       {hasOffer && (
         <Card>

@@ -64,7 +64,9 @@ function StampForm({ detail, kind }: { detail: StopDetail; kind: StampKind }): R
   const shownTime = toTypedTime(timeToTypeFrom(kind, detail.stamps, timeZone, device.clock()), timeZone);
   const form = useForm({ defaultValues: { at: shownTime } });
 
-  const submit = useSubmit(form, async ({ at }) => {
+  const submit = useSubmit(form, async ({ at }, changes) => {
+    // Another phone may have edited it while this form was open.
+    if (stamp && !changes.at) return navigation.goBack();
     const time = readTypedTime(at, timeZone);
     if ('error' in time) throw new Refusal({ code: 'bad_time', field: 'at', message: time.error });
     // A time that will be refused needs no question first.

@@ -1,18 +1,20 @@
 import {
   describeClockOffset,
   detentionSoFar,
+  formatDistance,
   formatSpan,
   isActive,
   lateArrivalWeakness,
-  LONG_STAY_MS,
+  lateDeparture,
   standingStamps,
-  stayMs,
   stopState,
   type StopDetail,
 } from '@detention/core';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { PlanEndNotice } from '@/components/Alerts/PlanEndNotice';
 import { useAppNavigation } from '@/components/routes';
+import { SyncFailure } from '@/components/Sync/SyncFailure';
 import { Banner } from '@/components/ui/Banner';
 import { useAccount } from '@/stores/hooks';
 
@@ -36,8 +38,11 @@ export function StopWarnings({ detail }: { detail: StopDetail }): ReactElement {
   const missing = detention && state !== 'cancelled' ? missingDetails(detail) : [];
   const { id: stopId, appointmentAt } = detail.stop;
   const departed = state === 'departed' && !detail.claim && standingStamps(detail.stamps).departed;
+  const tappedLate = departed && lateDeparture(detail);
   return (
     <>
+      <SyncFailure stopId={stopId} />
+      {isActive(state) && <PlanEndNotice />}
       {departed && appointmentAt && appointmentAt > departed.at && (
         <Banner
           icon="calendar-outline"
@@ -46,10 +51,14 @@ export function StopWarnings({ detail }: { detail: StopDetail }): ReactElement {
           action={{ label: 'Check', onPress: () => navigation.push('PlanStop', { stopId }) }}
         />
       )}
-      {departed && !departed.enteredLater && !departed.originalAt && stayMs(detail.stamps) > LONG_STAY_MS && (
+      {tappedLate && (
         <Banner
           icon="time-outline"
-          title={`On site for ${formatSpan(stayMs(detail.stamps))}?`}
+          title={
+            'meters' in tappedLate
+              ? `Departed ${formatDistance(tappedLate.meters)} from the dock?`
+              : `On site for ${formatSpan(tappedLate.stayMs)}?`
+          }
           message="If you tapped Departed late, put in the time that you left."
           action={{ label: 'Edit', onPress: () => navigation.navigate('Stamp', { stopId, kind: 'departed' }) }}
         />

@@ -77,6 +77,7 @@ function Summary({ detail }: { detail: StopDetail }): ReactElement {
           />
         </Card>
       )}
+      <StopWarnings detail={detail} />
       {nothingBillable && (
         <Banner
           tone="neutral"
@@ -86,7 +87,6 @@ function Summary({ detail }: { detail: StopDetail }): ReactElement {
         />
       )}
       <StopClaimCard detail={detail} />
-      <StopWarnings detail={detail} />
       {stamps.length > 0 && (
         <>
           <PhotosCard detail={detail} />

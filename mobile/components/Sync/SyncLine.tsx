@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/components/routes';
-import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsReachable, useSyncGap } from '@/stores/hooks';
 import { SyncBanner } from './SyncBanner';
+import { SyncFailure } from './SyncFailure';
 import { useSyncStatus } from './useSyncStatus';
 import { useUploadNote } from './useUploadNote';
 
-export function SyncLine({ stopId }: { stopId?: string }): ReactElement {
+export function SyncLine({ stopId }: { stopId?: string }): ReactElement | null {
   const navigation = useAppNavigation();
   const { label, icon, firstFailure, isSynced } = useSyncStatus(stopId);
   const isReachable = useIsReachable();
   const uploadNote = useUploadNote(stopId);
   const gap = useSyncGap();
   const open = (): void => navigation.navigate('Sync');
-  if (firstFailure)
-    return <Banner tone="red" title={label} message={firstFailure} action={{ label: 'Review', onPress: open }} />;
+  // A stop's failure leads its warnings, where a small screen has it in view.
+  if (firstFailure) return stopId ? null : <SyncFailure />;
   if (gap && gap !== 'restoring') return <SyncBanner />;
   return (
     <Touchable onPress={open} style={styles.line}>
