@@ -14,7 +14,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { PlanEndNotice } from '@/components/Alerts/PlanEndNotice';
 import { useAppNavigation } from '@/components/routes';
-import { SyncFailure } from '@/components/Sync/SyncFailure';
+import { SyncProblem } from '@/components/Sync/SyncProblem';
 import { Banner } from '@/components/ui/Banner';
 import { useAccount } from '@/stores/hooks';
 
@@ -41,7 +41,7 @@ export function StopWarnings({ detail }: { detail: StopDetail }): ReactElement {
   const tappedLate = departed && lateDeparture(detail);
   return (
     <>
-      <SyncFailure stopId={stopId} />
+      <SyncProblem stopId={stopId} />
       {isActive(state) && <PlanEndNotice />}
       {departed && appointmentAt && appointmentAt > departed.at && (
         <Banner

@@ -22,7 +22,7 @@ const AFTERWARDS = {
   who: 'You arrived',
   atGate: 'Did you tap Arrived at the gate?',
   setPin: 'Set the pin there',
-  movePin: 'That was the gate: move the pin there',
+  movePin: 'That was the gate: pin it',
 };
 
 /** `dismissal` is the answer that the dialog's way out stands for. */

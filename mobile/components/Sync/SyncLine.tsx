@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsReachable, useSyncGap } from '@/stores/hooks';
 import { SyncBanner } from './SyncBanner';
-import { SyncFailure } from './SyncFailure';
+import { SyncProblem } from './SyncProblem';
 import { useSyncStatus } from './useSyncStatus';
 import { useUploadNote } from './useUploadNote';
 
@@ -17,8 +17,8 @@ export function SyncLine({ stopId }: { stopId?: string }): ReactElement | null {
   const uploadNote = useUploadNote(stopId);
   const gap = useSyncGap();
   const open = (): void => navigation.navigate('Sync');
-  // A stop's failure leads its warnings, where a small screen has it in view.
-  if (firstFailure) return stopId ? null : <SyncFailure />;
+  // A stop's problem leads its warnings, where a small screen has it in view.
+  if (firstFailure || gap === 'needsUpdate') return stopId ? null : <SyncProblem />;
   if (gap && gap !== 'restoring') return <SyncBanner />;
   return (
     <Touchable onPress={open} style={styles.line}>
