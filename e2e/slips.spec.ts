@@ -178,3 +178,32 @@ test('a Departed that is tapped three days late passes over the missed stamps, a
   await app.sees('On site for 3 days 6 h?');
   await app.shot('late-departed');
 });
+
+test('a Departed that is tapped down the road is questioned, and a facility added later asks about Arrived', async ({
+  app,
+  driver,
+}) => {
+  const facility = aFacility({ name: 'Next Door', lat: JOLIET.lat + 0.027 });
+  okBody(await driver.post('/facilities', facility));
+  const detail = aDetail({ arrived: '08:00', dockIn: '09:00', completed: '12:00' });
+  await saveStop(driver, detail);
+  await app.signIn(driver);
+  await app.moveTo({ ...JOLIET, lat: JOLIET.lat + 2 });
+  await app.stamp('Departed', '16:00');
+  await expect(app.text('Departed 138 mi from the dock?')).toBeInViewport();
+  await app.shot('down-the-road');
+  await app.tap(/^Edit: Departed/);
+  await app.field('Departed time').fill('2027-01-05T13:00');
+  await app.tap('Save time');
+  await expect(app.testId('Detention owed')).toHaveText('$225.00');
+  await expect(app.text('from the dock?')).toBeHidden();
+
+  await app.tap('Edit details');
+  await app.tap(/^Facility/);
+  await app.tap(/^Next Door/);
+  await app.tap('Save stop');
+  await app.sees('You arrived 1.9 mi from the pin');
+  await app.shot('pin-afterwards');
+  await app.tap('That was the gate: pin it');
+  await expect(app.testId('stamp-arrived')).toContainText('0 ft from the pin');
+});

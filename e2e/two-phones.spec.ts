@@ -1,5 +1,5 @@
-import { aDetail } from '@detention/core/testing';
-import { EMPTY_SERVER, okBody, saveStop } from '@detention/server/testing';
+import { aDetail, aStamp, chicago } from '@detention/core/testing';
+import { EMPTY_SERVER, okBody, saveStop, uploadFile } from '@detention/server/testing';
 import { expect, test, type App } from './support';
 
 async function fillSignIn(app: App, { email, password }) {
@@ -33,6 +33,73 @@ test('a form saves only what its driver changed', async ({ app, page, driver }) 
   await pullOtherPhonesChange();
   await app.tap('Save profile');
   await expect.poll(held).toMatchObject({ user: { company: 'Renamed Hauling', defaultRateCents: 9900 } });
+});
+
+test('a stamp form that was open while the other phone edited it puts nothing back', async ({ app, page, driver }) => {
+  const { stamps } = await saveStop(driver, aDetail({ arrived: '06:00' }));
+  await app.signIn(driver);
+  await app.testId('stamp-arrived').click();
+  await expect(app.field('Arrived time')).toHaveValue('2027-01-05T06:00');
+  okBody(await driver.post('/stamps', { ...stamps[0], at: chicago('05:30') }));
+  await app.setSignal(true);
+  await app.sees('Jan 5, 2027, 5:30:00 AM CST');
+  await app.tap('Save time');
+  await expect(page.getByRole('tab', { name: 'Log Stop' })).toBeVisible();
+  await expect(app.testId('stamp-arrived')).toContainText('5:30 AM');
+});
+
+test("the warning about another phone's stamp ends with the driver's word, and a deleted stop is in view", async ({
+  app,
+  driver,
+}) => {
+  const { stop } = await saveStop(driver, aDetail({ arrived: '06:00' }));
+  okBody(await driver.post('/stamps', aStamp(stop.id, 'arrived', chicago('06:05'), { deviceId: crypto.randomUUID() })));
+  await app.signIn(driver);
+  await app.tap('Check: Two phones stamped this stop');
+  await app.button('Leave it out').scrollIntoViewIfNeeded();
+  await app.shot('rival-stamp');
+  await app.tap('Leave it out');
+  await app.tap('Open on Log Stop');
+  await app.sees(/^Synced$/);
+  await expect(app.text('Two phones stamped this stop')).toBeHidden();
+
+  await app.setSignal(false);
+  await app.stamp('Dock In', '07:00');
+  await driver.delete(`/stops/${stop.id}`);
+  await app.setSignal(true);
+  await expect(app.text('That stop was deleted.')).toBeVisible();
+  await app.shot('deleted-elsewhere');
+  await expect(app.text('Failed to sync')).toBeInViewport();
+});
+
+test("another phone's photo says that it needs signal, comes with it, and is named if a restore loses it", async ({
+  app,
+  page,
+  server,
+  driver,
+}) => {
+  await app.setTime('14:00');
+  const { stop } = await saveStop(driver);
+  okBody(await uploadFile(driver, { stopId: stop.id }));
+  await app.signIn(driver);
+  await app.setSignal(false);
+  await app.tab('Stops');
+  await app.tap(/^Joliet Cold Storage/);
+  await app.sees('Needs signal');
+  await app.setSignal(true);
+  await expect(app.button('BOL photo 1, uploaded').locator('img')).toHaveJSProperty('naturalWidth', 64);
+
+  const { tables } = await server.backUp();
+  await server.restore({ tables: { ...tables, attachments: [], sync_marks: [] }, files: {} });
+  await page.reload();
+  await app.sees(/^Missing$/);
+  await app.shot('missing-photo');
+  await app.tap('Review: Failed to sync');
+  await app.sees('The server has lost 1 file');
+  await app.shot('missing-files');
+  await app.tap('Go on without it');
+  await app.tap('Go on without');
+  await app.sees('Everything is synced');
 });
 
 test('a new phone that loses the signal says what is not restored, and mends itself', async ({
@@ -81,7 +148,7 @@ test('an app that the server no longer serves asks for an update, and stamps on'
     route.fulfill({ status: 426, json: { code: 'update_required', message: 'Update the app.' } }),
   );
   await app.stamp('Arrived', '07:05');
-  await app.sees('Update the app to sync');
+  await expect(app.text('Update the app to sync')).toBeInViewport();
   await app.shot('needs-update');
   await app.stamp('Dock In', '07:30');
 });

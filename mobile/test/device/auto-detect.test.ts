@@ -147,6 +147,15 @@ describe.each(['ios', 'android'] as const)('auto-detect on %s', (system) => {
     });
   });
 
+  it("leaves no byte of the dock in the zone's own file after a sign-out", async () => {
+    const { app } = await watchingAStop();
+    const hasDock = () => Buffer.from(phone.databases.get('ExpoSQLiteStorage')!.export()).includes('Joliet Cold');
+    expect(hasDock()).toBe(true);
+    await app.session.signOut();
+    await app.settle();
+    expect([hasDock(), phone.fence]).toEqual([false, null]);
+  });
+
   it('moves its one zone to the current stop', async () => {
     const { app } = await watchingAStop();
     await app.planStop({ appointmentAt: chicago('07:30') }, aFacility(FAR_AWAY));

@@ -2,7 +2,7 @@ import { toConnection } from '@/device/sql-connection';
 import { fakeSqlite } from './support/fake-storage';
 
 async function open() {
-  const database = await fakeSqlite.openDatabaseAsync('ExpoSQLiteStorage');
+  const database = await fakeSqlite.openDatabaseAsync(expect.getState().currentTestName!);
   const counts = { prepared: 0, finalized: 0 };
   const connection = toConnection({
     ...database,

@@ -3,10 +3,15 @@ import { phone } from './phone';
 
 const sqlJs = initSqlJs();
 
+async function open(name: string) {
+  const { Database } = await sqlJs;
+  if (!phone.databases.has(name)) phone.databases.set(name, new Database());
+  return phone.databases.get(name)!;
+}
+
 export const fakeSqlite = {
   async openDatabaseAsync(name: string) {
-    const { Database } = await sqlJs;
-    const database = name === 'ExpoSQLiteStorage' ? new Database() : (phone.database ??= new Database());
+    const database = await open(name);
     return {
       execAsync: async (sql: string) => void database.exec(sql),
       async prepareAsync(sql: string) {
@@ -29,10 +34,18 @@ export const fakeSqlite = {
   },
 };
 
+async function queryKeyValues(sql: string, ...params: string[]) {
+  const database = await open('ExpoSQLiteStorage');
+  database.exec('CREATE TABLE IF NOT EXISTS storage (key TEXT PRIMARY KEY NOT NULL, value TEXT)');
+  return database.exec(sql, params)[0]?.values[0][0] ?? null;
+}
+
 export const fakeKeyValueStore = {
-  getItemAsync: async (key: string) => phone.keyValues.get(key) ?? null,
-  setItemAsync: async (key: string, value: string) => void phone.keyValues.set(key, value),
-  removeItemAsync: async (key: string) => phone.keyValues.delete(key),
+  getItemAsync: (key: string) => queryKeyValues('SELECT value FROM storage WHERE key = ?', key),
+  setItemAsync: (key: string, value: string) =>
+    queryKeyValues('INSERT OR REPLACE INTO storage VALUES (?, ?)', key, value),
+  removeItemAsync: async (key: string) =>
+    !!(await queryKeyValues('DELETE FROM storage WHERE key = ? RETURNING 1', key)),
 };
 
 export const fakeSecureStore = {

@@ -60,8 +60,7 @@ const newPhone = (system: System) => ({
   bootedMs: 0,
   isLocked: false,
   keychain: new Map<string, { value: string; accessible: string }>(),
-  keyValues: new Map<string, string>(),
-  database: null as Database | null,
+  databases: new Map<string, Database>(),
 });
 
 /** One phone's operating system, which outlives the app's process. */

@@ -11,6 +11,7 @@ const ACTIONS = {
   undo: 1,
   edit: 3,
   choose: 2,
+  remove: 1,
   editStop: 2,
   photo: 2,
   deleteStop: 1,

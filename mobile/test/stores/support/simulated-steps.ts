@@ -1,5 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { floorTo, isUndecided, MINUTE_MS, nextTapKind, standingStamps, toInstant, type Stamp } from '@detention/core';
+import {
+  floorTo,
+  isUndecided,
+  MINUTE_MS,
+  nextTapKind,
+  stampsInOrder,
+  standingStamps,
+  toInstant,
+  type Stamp,
+} from '@detention/core';
 import { GOOD_FIX } from './fake-device';
 import type { Phone } from './phone';
 import type { Action } from './schedules';
@@ -56,6 +65,7 @@ export async function drive(phone: Phone, action: Action, pick: number, ledger: 
   if (action === 'tap') return tap(() => stamping.tap(stopId, nextTapKind(detail)!));
   if (action === 'checkIn') return tap(() => stamping.tap(stopId, 'checkin'));
   if (action === 'editStop') return planning.update(stopId, pick % 2 ? { loadNo: `L${pick}` } : { freeMin: pick % 3 });
+  if (action === 'remove') return corrections.remove(stopId, stampsInOrder(detail.stamps).at(-1)?.kind ?? 'arrived');
   if (action === 'cancel') return planning.setCancelled(stopId, true);
   if (action === 'invoice') return claims.send(stopId, to);
   if (action === 'advanceNotice') return claims.sendAdvanceNotice(stopId, to);
