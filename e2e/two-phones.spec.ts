@@ -94,7 +94,11 @@ test("another phone's photo says that it needs signal, comes with it, and is nam
   await page.reload();
   await app.sees(/^Missing$/);
   await app.shot('missing-photo');
-  await app.tap('Review: Failed to sync');
+  await saveStop(driver, aDetail({}));
+  await app.open();
+  await app.sees('Synced, but 1 other change failed to sync');
+  await app.shot('missing-elsewhere');
+  await app.tap(/failed to sync$/);
   await app.sees('The server has lost 1 file');
   await app.shot('missing-files');
   await app.tap('Go on without it');
