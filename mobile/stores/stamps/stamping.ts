@@ -50,7 +50,7 @@ export interface Stamping {
 }
 
 export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stamping {
-  const { device, outbox, stops, serverClock, signal } = foundation;
+  const { device, outbox, stops, serverClock, signal, onClose } = foundation;
   const store = createStore<StampingState>(() => ({ locatingIds: [], undoable: null, resting: false }));
   const unsent = (): OutboxEntry[] => outbox.store.getState().entries;
   /** The undo window may end while an undo is still being written, and must not release that stamp. */
@@ -58,6 +58,16 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
   const beganStop = new WeakSet<Stamp>();
   /** Not in the store, since to draw the buttons at rest would hold up the write. */
   let isWriting = false;
+  const keep = (): void => store.setState({ undoable: null });
+
+  // Undo takes along a stop that the stamp began, so it ends once the driver has put a photo or details into that stop.
+  onClose(
+    outbox.store.subscribe(({ entries }) => {
+      const { undoable } = store.getState();
+      if (!undoable || !beganStop.has(undoable)) return;
+      if (entries.some((entry) => !entry.heldFor && familyOf(entry) === undoable.stopId)) keep();
+    }),
+  );
 
   async function once(write: (tappedMs: number) => Promise<Stamp | null>): Promise<Stamp | null> {
     if (isWriting || store.getState().resting) return null;
@@ -153,7 +163,7 @@ export function createStamping(foundation: Foundation, pinCheck: PinCheck): Stam
         beganStop.add(stamp);
         return stamp;
       }),
-    keep: () => store.setState({ undoable: null }),
+    keep,
     async undo() {
       const { undoable } = store.getState();
       if (undoable) await takeBack(undoable);

@@ -5,6 +5,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { cancelLabel } from '@/components/Stamps/pin-question';
 import { startDriving } from './support/driving';
 import { serverCopy } from './support/server-copy';
+import { addPhoto } from './support/two-phones';
 
 const server = await startTestServer({ preload: false });
 afterAll(() => server.close());
@@ -175,4 +176,14 @@ test('Arrived at the dock of another planned stop moves there, with its time and
   expect((await serverCopy(driver)).stamp).toMatchObject([
     { stopId: otherId, at: chicago('08:00'), distanceFromPinM: 0 },
   ]);
+});
+
+test('Undo after "I\'m here now" takes no photo along', async () => {
+  const { phone, driver } = await startDriving(server);
+  const { stopId } = await phone.account.stamping.arriveNow();
+  await addPhoto(phone, stopId);
+  await phone.account.stamping.undo();
+  await phone.pass();
+  await phone.sync();
+  expect(await serverCopy(driver)).toMatchObject({ stamp: [{ stopId }], attachment: [{ stopId }] });
 });
