@@ -65,7 +65,7 @@ export function UnsentCard({ change }: { change: UnsentChange }): ReactElement {
           <Text color="red">{change.failure.message}</Text>
           <Columns>
             {lostFiles && <Button kind="secondary" label="Keep the stop" onPress={keep} />}
-            {!isDeleted && (
+            {(!isDeleted || lostFiles === null) && (
               <Button kind="secondary" label="Retry" onPress={() => unsent.retry(({ seq }) => seq === change.seq)} />
             )}
             <Button kind="danger" label="Discard" onPress={discard} />

@@ -5,6 +5,7 @@ import { familyOf } from '@/sync/rows';
 import { laneOf } from '@/sync/send-order';
 import type { Foundation } from './foundation';
 import { saveAnew } from './kept-stop';
+import { retryStrandedEvidence } from './stranded';
 
 const NOT_DELETED = { code: 'not_deleted', message: 'This stop has not been deleted.' };
 
@@ -37,6 +38,7 @@ export interface Unsent {
 
 export function createUnsent(foundation: Foundation): Unsent {
   const { device, outbox, records, stops, sync } = foundation;
+  retryStrandedEvidence(foundation);
   return {
     retry: (matches) => outbox.setFailure((entry) => entry.failure !== null && matches(entry), null),
     async discard(change) {

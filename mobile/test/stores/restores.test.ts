@@ -104,6 +104,21 @@ describe('a server that was restored from a backup', () => {
     expect([a.unsent, b.unsent, loads(held.stop), held.stamp.length]).toEqual([[], [], ['48213', 'NEW'], 5]);
   });
 
+  test('takes a stamp that it had refused for a deletion which no pull ever brought', async () => {
+    const { driver, a, stopId } = await setUp({});
+    const backup = await server.backUp();
+    server.setFaults(({ path }) => path === '/sync' && { drop: 'before' });
+    await driver.delete(`/stops/${stopId}`);
+    await a.stamp(stopId, 'arrived');
+    await a.sync();
+    expect(a.unsent).toMatchObject([{ failure: { code: 'deleted' } }]);
+    await server.restore(backup);
+    goOnline();
+    await a.sync();
+    await a.sync();
+    expect([a.unsent, (await serverCopy(driver)).stamp]).toMatchObject([[], [{ kind: 'arrived' }]]);
+  });
+
   test('is told again of a deletion', async () => {
     const { driver, a, stopId } = await setUp();
     const backup = await server.backUp();
