@@ -79,11 +79,17 @@ export async function startTestServer(options: TestServerOptions = {}) {
   if (options.preload !== false) await preloadDirectory(context);
   const app = await buildApp(context);
   const running = new Set<unknown>();
+  const handled = new WeakSet();
   app.addHook('onRequest', async (request, reply) => {
     running.add(request);
-    // A request that was cut off may never be answered, but its handler can still be at work.
-    finished(reply.raw, () => void sleep(250).then(() => running.delete(request)));
+    // A request that was cut off may never be answered, but its handler can still be at work, slowly on a busy machine.
+    finished(reply.raw, async () => {
+      await sleep(250);
+      if (handled.has(request)) await sleep(5_000, undefined, { ref: false });
+      running.delete(request);
+    });
   });
+  app.addHook('preHandler', async (request) => void handled.add(request));
   app.addHook('onSend', async (request) => void running.delete(request));
   await app.ready();
 
