@@ -26,6 +26,8 @@ export const siteSchema = z.object({
   timeZone: textSchema(60),
   /** The driver chose the zone against the map, so no pin changes it. */
   zoneChosen: z.boolean().default(false),
+  /** The zone only followed a change to the facility, on a phone that took the stop for planned. */
+  followed: z.literal(true).optional(),
 });
 export type Site = z.infer<typeof siteSchema>;
 

@@ -82,9 +82,13 @@ export function withSiteKept(detail: SitedStop): Stop | null {
 
 /** Merges field by field, but keeps the site with its facility and the dock's times on the dock's clock. */
 export function mergeStop(stored: Stop, write: Stop): Stop {
-  const merged = mergeWrite(stored, write, RECORD_TYPES.stop.editable);
+  // A stop that has been stamped meanwhile follows its facility no more.
+  const followsTooLate = write.site?.followed && stored.state !== 'planned';
+  const fields = RECORD_TYPES.stop.editable.filter((field) => field !== 'site' || !followsTooLate);
+  const merged = mergeWrite(stored, write, fields);
   if (merged === stored) return stored;
-  const site = [merged, stored, write].map(ownSite).find((each) => each?.facilityId === merged.facilityId) ?? null;
+  const sites = (followsTooLate ? [merged] : [merged, stored, write]).map(ownSite);
+  const site = sites.find((each) => each?.facilityId === merged.facilityId) ?? null;
   const times = dockTimes((field) => {
     const lead = (write.versions[field] ?? 0) - (stored.versions[field] ?? 0);
     // Both have the same time, and only the write says which zone it is in.

@@ -54,13 +54,14 @@ export function followingWrites(
 }
 
 /**
- * A stop that looks planned here may have been stamped on another phone. So it follows only into another zone, under
- * the lowest version, and gets the facility's pin with Arrived.
+ * A stop that looks planned here may have been stamped on another phone. So it follows only into another zone, in a
+ * write that gives way to stamps and to any correction, and gets the facility's pin with Arrived.
  */
 function zoneWrites(detail: StopDetail, { timeZone }: Site): Write[] {
   const stored = ownSite(detail.stop);
   if (stored?.timeZone === timeZone) return [];
-  return [{ type: 'stop', record: withSite(detail, { ...(stored ?? presentSite(detail)), timeZone }, 0) }];
+  const site: Site = { ...(stored ?? presentSite(detail)), timeZone, followed: true };
+  return [{ type: 'stop', record: withSite(detail, site, 0) }];
 }
 
 /** Goes before a facility moves or loses a pin, for the finished stops that still read their site from it. */

@@ -20,6 +20,7 @@ import { startDriving } from './support/driving';
 const server = await startTestServer({ preload: false });
 afterAll(() => server.close());
 
+const DALLAS = { lat: 32.78, lng: -96.8 };
 const EL_PASO = { lat: 31.76, lng: -106.48 };
 const DENVER = { lat: 39.74, lng: -104.99 };
 const THREE_KM_NORTH = { ...JOLIET, lat: JOLIET.lat + 0.027 };
@@ -148,11 +149,12 @@ test('a facility that was picked by mistake does not keep the pin that Arrived g
 
 test.each([
   ['moves the pin', { pin: JOLIET }, THREE_KM_NORTH],
+  ['moves the pin into another zone', { state: 'TX', pin: DALLAS }, EL_PASO],
   ['gives a pinless dock a pin in another zone', { state: 'TX', pin: null }, EL_PASO],
 ])('a phone that still takes a finished stop for planned, and %s, leaves it alone', async (_, fields, pin) => {
   const day = await startDriving(server);
   const facility = await day.addFacility(fields);
-  if (!fields.pin) day.moveTo({ lat: 32.78, lng: -96.8 });
+  day.moveTo(fields.pin ?? DALLAS);
   const stopId = await day.plan(facility.id);
   await day.phone.sync();
   const other = await day.addPhone();
