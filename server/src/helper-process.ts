@@ -37,6 +37,8 @@ export function createHelper<Task extends object, Result>(options: HelperOptions
       execArgv: ['--v8-pool-size=1', ...(extension === '.ts' ? ['--import', 'tsx'] : [])],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
+    // On Linux a priority is one thread's, and only later threads inherit it. The helper itself would set it too late.
+    if (started.pid) setPriority(started.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
     // A task in progress hears of an error by itself, and an unheard one would end the server.
     started.on('error', () => undefined).unref();
     started.channel?.unref();
@@ -92,7 +94,6 @@ export function createHelper<Task extends object, Result>(options: HelperOptions
 export function answerTasks<Task, Result>(handle: (task: Task) => Result | Promise<Result>): void {
   // Ctrl-C reaches this process too, while the server still needs it for the work in flight.
   process.on('SIGINT', () => undefined);
-  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   process.on('message', async (task: Task) => {
     const reply: Reply<Result> = await Promise.resolve(task)
       .then(handle)

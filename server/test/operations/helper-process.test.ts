@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { getPriority, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@detention/core';
@@ -54,4 +54,9 @@ it("does not keep one owner waiting behind another's pile", async () => {
   const order: string[] = [];
   await Promise.all([...'aaaab'].map((owner) => helper.run({}, owner).then(() => order.push(owner))));
   expect(order.join('')).toBe('abaaa');
+});
+
+it.runIf(process.platform === 'linux')('lowers the priority of its other threads too, where sharp works', async () => {
+  const threads = readdirSync(`/proc/${await helper.run({})}/task`).map(Number);
+  expect(getPriority(Math.max(...threads))).toBeGreaterThanOrEqual(10);
 });
