@@ -45,7 +45,7 @@ const AREAS: ((app: App, context: Context, tokens: Tokens) => void | Promise<voi
 
 export async function buildApp(context: Context): Promise<App> {
   const app = await createHttpApp(context);
-  const tokens = await createTokens(await loadAuthSecret(context.config), context.clock);
+  const tokens = createTokens(await loadAuthSecret(context.config), context.clock);
   requireSignIn(app, context, tokens);
   for (const registerArea of AREAS) void app.register(async (scope: App) => registerArea(scope, context, tokens));
   return app;

@@ -19,7 +19,7 @@ export function requireSignIn(app: App, { db }: Context, tokens: Tokens): void {
   app.addHook('onRequest', async (request) => {
     if (request.is404 || request.routeOptions.config.public) return;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token && (await tokens.verifyAccess(token));
+    const caller = token && tokens.verifyAccess(token);
     if (!caller) throw signedOut();
     request.caller = caller;
     if (request.routeOptions.config.checksSessionItself) return;

@@ -1,6 +1,6 @@
-import { createHmac, webcrypto } from 'node:crypto';
-import { MINUTE_MS, type Clock } from '@detention/core';
-import { jwtVerify, SignJWT } from 'jose';
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import { MINUTE_MS, SECOND_MS, type Clock } from '@detention/core';
+import { decodeJwt, SignJWT } from 'jose';
 import type { Caller } from '../http/types';
 
 export const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
@@ -8,31 +8,31 @@ export const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
 export interface Tokens {
   signAccess(caller: Caller): Promise<string>;
   /** Null for a token that is forged or has expired. */
-  verifyAccess(token: string): Promise<Caller | null>;
+  verifyAccess(token: string): Caller | null;
   /** Always the same for the same input, and unguessable without the secret. */
   derive(purpose: 'next refresh token' | 'reset code' | 'email code' | 'attempts', input: string): string;
 }
 
-export async function createTokens(secret: string, clock: Clock): Promise<Tokens> {
-  const mac = (text: string): Buffer => createHmac('sha256', secret).update(text).digest();
-  const key = await webcrypto.subtle.importKey('raw', mac('access token'), { name: 'HMAC', hash: 'SHA-256' }, false, [
-    'sign',
-    'verify',
-  ]);
+export function createTokens(secret: string, clock: Clock): Tokens {
+  const mac = (key: string | Buffer, text: string): Buffer => createHmac('sha256', key).update(text).digest();
+  const accessKey = mac(secret, 'access token');
   return {
     signAccess: ({ userId, sessionId }) =>
       new SignJWT({ sub: userId, sid: sessionId })
         .setProtectedHeader({ alg: 'HS256' })
         .setExpirationTime(new Date(clock() + ACCESS_TOKEN_MS))
-        .sign(key),
-    verifyAccess: (token) =>
-      jwtVerify<{ sub: string; sid: string }>(token, key, {
-        algorithms: ['HS256'],
-        currentDate: new Date(clock()),
-      }).then(
-        ({ payload }) => ({ userId: payload.sub, sessionId: payload.sid }),
-        () => null,
-      ),
-    derive: (purpose, input) => mac(`${purpose}:${input}`).toString('base64url'),
+        .sign(accessKey),
+    // Not jose's check, which runs on Node's thread pool, where a stamp would queue behind password hashes and files.
+    verifyAccess(token) {
+      const signed = token.slice(0, token.lastIndexOf('.'));
+      const [given, genuine] = [
+        Buffer.from(token),
+        Buffer.from(`${signed}.${mac(accessKey, signed).toString('base64url')}`),
+      ];
+      if (given.length !== genuine.length || !timingSafeEqual(given, genuine)) return null;
+      const { sub, sid, exp } = decodeJwt<{ sub: string; sid: string; exp: number }>(token);
+      return clock() < exp * SECOND_MS ? { userId: sub, sessionId: sid } : null;
+    },
+    derive: (purpose, input) => mac(secret, `${purpose}:${input}`).toString('base64url'),
   };
 }

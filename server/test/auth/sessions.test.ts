@@ -1,8 +1,14 @@
+import { execFileSync } from 'node:child_process';
+import { closeSync, openSync } from 'node:fs';
+import { open } from 'node:fs/promises';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, MINUTE_MS, sessionSchema } from '@detention/core';
+import { aDetail } from '@detention/core/testing';
 import { describe, expect, it } from 'vitest';
 import { defaultPasswordHasher } from '../../src/password-hasher';
 import { ACCESS_TOKEN_MS } from '../../src/auth/tokens';
-import { TEST_PASSWORD } from '../support';
+import { okBody, TEST_PASSWORD } from '../support';
 import { allRows } from '../support/inspect';
 import { sharedServer } from '../support/shared-server';
 
@@ -87,9 +93,27 @@ describe('tokens', () => {
     const [header, , signature] = accessToken.split('.');
     const otherPayload = (await server.signUp()).session.accessToken.split('.')[1];
     expect((await me(`${header}.${otherPayload}.${signature}`)).status).toBe(401);
+    const unsigned = `${Buffer.from('{"alg":"none"}').toString('base64url')}.${accessToken.split('.')[1]}.`;
+    for (const token of [unsigned, `${accessToken}A`, accessToken.slice(0, -1), 'é', '.'])
+      expect((await me(token)).status).toBe(401);
     expect((await me(accessToken)).status).toBe(200);
     server.clock.advance(ACCESS_TOKEN_MS);
     expect((await me(accessToken)).status).toBe(401);
+  });
+
+  it("lets a stamp in while password hashes or files hold all of Node's threads", async () => {
+    const driver = await server.signUp();
+    const { stop, stamps } = aDetail(undefined, { facilityId: null, brokerId: null });
+    okBody(await driver.post('/stops', stop));
+    const pipe = join(server.dataDir, 'pipe');
+    execFileSync('mkfifo', [pipe]);
+    // Each holds a thread until the pipe has a writer.
+    const readers = [1, 2, 3, 4].map(() => open(pipe));
+    const answer = await Promise.race([driver.post('/stamps', stamps[0]), sleep(20_000, null, { ref: false })]);
+    const writer = openSync(pipe, 'w');
+    for (const reader of readers) await (await reader).close();
+    closeSync(writer);
+    expect(answer?.status).toBe(200);
   });
 
   it('signs nobody out when the answer to a refresh is lost, however long ago', async () => {
