@@ -97,7 +97,7 @@ export function registerSignInRoutes(app: App, context: Context, tokens: Tokens)
       schema: { summary: 'Change the address, or name the present one to keep it', body: emailChangeSchema, response },
     },
     async ({ user, body }) => {
-      await checkOwnPassword(context, tokens, user, body.password, 'password');
+      await checkOwnPassword(context, tokens, user, [body.password], 'password');
       return toUser(await changeEmail(user, body.email), clock());
     },
   );
@@ -112,7 +112,8 @@ export function registerSignInRoutes(app: App, context: Context, tokens: Tokens)
       },
     },
     async ({ user, caller, body }, reply) => {
-      await checkOwnPassword(context, tokens, user, body.currentPassword, 'currentPassword');
+      // After an answer that was lost, the new password is already the present one.
+      await checkOwnPassword(context, tokens, user, [body.currentPassword, body.password], 'currentPassword');
       requireStrongPassword(body.password, user.email);
       const passwordHash = await context.passwords.hash(body.password);
       await writeAs(user, async (write) => {

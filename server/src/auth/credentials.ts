@@ -66,15 +66,15 @@ export async function checkOwnPassword(
   context: Context,
   tokens: Tokens,
   user: UserRow,
-  password: string,
+  candidates: string[],
   field: string,
 ): Promise<void> {
   const counter = createAttemptCounter(context, tokens);
   const limit = { subject: `password of ${user.id}`, most: 10, withinMs: LOCKOUT_MINUTES * MINUTE_MS };
   if (!(await counter.admit(limit)))
     throw tooManyRequests(`Too many wrong passwords. Wait ${LOCKOUT_MINUTES} minutes.`);
-  if (!(await context.passwords.verify(user.passwordHash, password))) {
-    throw new ApiError(403, { code: 'wrong_password', field, message: 'That is not your password.' });
+  for (const password of candidates) {
+    if (await context.passwords.verify(user.passwordHash, password)) return counter.forget([limit]);
   }
-  await counter.forget([limit]);
+  throw new ApiError(403, { code: 'wrong_password', field, message: 'That is not your password.' });
 }

@@ -31,6 +31,8 @@ it('changes the password, and ends every session but this one', async () => {
   });
   expect((await change(TEST_PASSWORD, 'letmein')).body.code).toBe('weak_password');
   okBody(await change(TEST_PASSWORD, NEW_PASSWORD));
+  // Again, as after an answer that was lost.
+  okBody(await change(TEST_PASSWORD, NEW_PASSWORD));
   expect((await driver.get('/me')).status).toBe(200);
   expect((await server.request('POST', '/auth/refresh', { refreshToken })).status).toBe(401);
   expect((await login(driver.email, TEST_PASSWORD)).status).toBe(401);
