@@ -10,6 +10,7 @@ import type { Context } from './context';
 import type { MailTopic } from './db/tables/mail';
 import { createJobRunner, type JobRunner } from './jobs';
 import { mailJobs } from './mail/jobs';
+import { plainMail } from './mail/queue';
 import type { Correspondent } from './mail/types';
 import { recountJob } from './scores/jobs';
 import { fileRemovalJob } from './storage/removals';
@@ -18,7 +19,7 @@ import { roomWarningJob } from './storage/room';
 export function correspondentFor(context: Context, topic: MailTopic): Correspondent {
   switch (topic.kind) {
     case 'plain':
-      return { compose: async () => ({ ...topic, to: [topic.to] }) };
+      return plainMail(context, topic);
     case 'advanceNotice':
       return advanceNoticeMail(context, topic.noticeId);
     case 'claimNotice':

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { emailCodes, passwordResets } from '../db/tables/auth';
 import { tooManyRequests } from '../http/errors';
 import { mailboxOf } from '../mail/mailbox';
-import { queueMail } from '../mail/queue';
+import { queueMail, unqueueMail } from '../mail/queue';
 import type { AccountWrite } from '../rows/write-account';
 import { createAttemptCounter } from './attempts';
 import type { Tokens } from './tokens';
@@ -44,8 +44,10 @@ export interface MailedCodes {
 
 /** Whatever changes the address that a code went to has to void the code. */
 export async function voidCode({ tx, user }: AccountWrite, kind: keyof typeof CODE_KINDS): Promise<void> {
-  const { table } = CODE_KINDS[kind];
+  const { table, subject } = CODE_KINDS[kind];
   await tx.delete(table).where(eq(table.ownerId, user.id));
+  // Its mail may be waiting for another try, and would then arrive as the newest.
+  await unqueueMail(tx, { ownerId: user.id, subject });
 }
 
 export function createCodes(context: Context, tokens: Tokens, kind: keyof typeof CODE_KINDS): MailedCodes {
@@ -62,17 +64,16 @@ export function createCodes(context: Context, tokens: Tokens, kind: keyof typeof
       }
     },
 
-    async mail({ tx, user }, to, purpose) {
+    async mail(write, to, purpose) {
+      const { tx, user } = write;
       const code = String(randomInt(1e8)).padStart(8, '0');
-      const fresh = { codeHash: tokens.derive(kind, code), expiresAt: toInstant(clock() + lifeMs), guesses: 0 };
-      await tx
-        .insert(table)
-        .values({ ownerId: user.id, ...fresh })
-        .onConflictDoUpdate({ target: table.ownerId, set: fresh });
+      const expiresAt = toInstant(clock() + lifeMs);
+      await voidCode(write, kind);
+      await tx.insert(table).values({ ownerId: user.id, codeHash: tokens.derive(kind, code), expiresAt, guesses: 0 });
       const text =
         `Your code is ${code}\n\nType it into Detention Pay within ${life} to ${purpose}\n\n` +
         'If you did not ask for it, do nothing, and give it to nobody.\n';
-      await queueMail(context, tx, { ownerId: user.id, to, subject, text });
+      await queueMail(context, tx, { ownerId: user.id, to, subject, text, expiresAt });
     },
 
     async matches(write, code) {

@@ -23,10 +23,14 @@ async function codeFor(email: string) {
 const confirm = async (driver: TestDriver, email = driver.email) =>
   driver.post('/me/email/confirm', { code: await codeFor(email) });
 
-const changeEmail = (driver: TestDriver, email: string, password = TEST_PASSWORD) =>
-  driver.put('/me/email', { email, password });
+/** Any earlier code has arrived by then. */
+async function changeEmail(driver: TestDriver, email: string, password = TEST_PASSWORD) {
+  await office.server.runJobs();
+  return driver.put('/me/email', { email, password });
+}
 
 async function reset(email: string, fields: object = {}) {
+  await office.server.runJobs();
   okBody(await post('/auth/forgot', { email }));
   return okBody(await post('/auth/reset', { email, code: await codeFor(email), password: NEW_PASSWORD, ...fields }));
 }
@@ -41,6 +45,7 @@ async function aDriverInDoubt(loadNo: string) {
   const driver = await office.server.signUpUnconfirmed();
   okBody(await driver.put('/me', { mcNumber: 'MC 123456 / DOT 7654321' }));
   await saveStop(driver, aDetail(undefined, { loadNo }));
+  await office.server.runJobs();
   return driver;
 }
 
@@ -67,7 +72,10 @@ describe('confirming', () => {
     await office.runOn(0);
     office.server.clock.advance(DAY_MS);
     expect((await confirm(driver)).status).toBe(400);
-    for (let ask = 0; ask < 5; ask++) okBody(await driver.post('/me/email/code'));
+    for (let ask = 0; ask < 5; ask++) {
+      okBody(await driver.post('/me/email/code'));
+      await office.server.runJobs();
+    }
     expect((await driver.post('/me/email/code')).status).toBe(429);
     expect((await confirm(driver)).status).toBe(200);
 
@@ -178,8 +186,8 @@ describe('changing the email', () => {
     const [driver, own, strangers] = [await office.server.signUpUnconfirmed(), anAddress(), anAddress()];
     okBody(await changeEmail(driver, own));
     okBody(await changeEmail(driver, strangers));
-    expect((await confirm(driver, own)).status).toBe(400);
-    expect((await confirm(driver)).status).toBe(400);
+    expect((await confirm(driver, own)).body.code).toBe('wrong_code');
+    expect((await confirm(driver)).body.code).toBe('wrong_code');
   });
 
   it('is called off by naming the present address', async () => {

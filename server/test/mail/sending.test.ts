@@ -10,7 +10,7 @@ import { openPost } from '../../src/mail/post';
 import { needsTls, smtpOptions } from '../../src/mail/smtp';
 import { openOffice } from '../claims/office';
 import { okBody, saveStop, type TestDriver } from '../support';
-import { smtpError } from './inbox';
+import { codeIn, smtpError } from './inbox';
 
 const office = openOffice();
 const anAddress = () => `${randomUUID()}@broker.example`;
@@ -89,6 +89,24 @@ describe("the operator's mistakes", () => {
     expect(notices).toMatchObject([{ status: 'queued' }]);
     office.server.clock.advance(MINUTE_MS);
     expect(await noticesOf(driver)).toMatchObject([{ status: 'sent' }]);
+  });
+
+  it('leave no replaced or expired code to be mailed once they are mended', async () => {
+    const [asksTwice, waitsLong] = [await office.server.signUp(), await office.server.signUp()];
+    await office.server.runJobs();
+    office.inbox.hooks.onSender = () => Promise.reject(smtpError(530, '5.7.0 Authentication required'));
+    for (const { email } of [waitsLong, asksTwice, asksTwice]) {
+      await office.server.request('POST', '/auth/forgot', { email });
+      await office.server.runJobs();
+      office.server.clock.advance(12 * MINUTE_MS);
+    }
+    office.inbox.hooks.onSender = () => undefined;
+    await office.server.runJobs();
+    const resets = ({ email }: TestDriver) =>
+      office.inbox.mailTo(email).filter(({ subject }) => subject?.includes('Reset'));
+    expect([resets(waitsLong).length, resets(asksTwice).length]).toEqual([0, 1]);
+    const reset = { email: asksTwice.email, code: codeIn(resets(asksTwice)), password: 'copper violin tundra biscuit' };
+    expect((await office.server.request('POST', '/auth/reset', reset)).status).toBe(200);
   });
 
   it('never send a password in clear to another host', async () => {

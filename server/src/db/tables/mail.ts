@@ -6,7 +6,7 @@ import { ownerColumn } from './users';
 
 /** A notice holds only a reference, and is worded from the state of things when it leaves. */
 export type MailTopic =
-  | { kind: 'plain'; to: string; subject: string; text: string }
+  | { kind: 'plain'; to: string; subject: string; text: string; expiresAt?: string }
   | { kind: 'advanceNotice'; noticeId: string }
   | { kind: 'claimNotice'; invoiceId: string; notice: number; attempt?: number }
   | { kind: 'claimWithdrawal'; claimId: string; serial: number; attempt: number };
