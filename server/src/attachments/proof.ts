@@ -1,4 +1,3 @@
-import { finished } from 'node:stream/promises';
 import { linkTokenSchema, type Attachment } from '@detention/core';
 import { Mutex } from 'async-mutex';
 import { eq } from 'drizzle-orm';
@@ -8,7 +7,7 @@ import type { Context } from '../context';
 import { attachments } from '../db/tables/records';
 import { createCapacity } from '../http/capacity';
 import { reportFailure } from '../http/error-handler';
-import { paced } from '../http/paced';
+import { sendPaced } from '../http/paced';
 import { sendPage } from '../http/page';
 import type { App } from '../http/types';
 import type { RowOf } from '../rows/models';
@@ -64,20 +63,16 @@ export function registerProofRoutes(app: App, context: Context): void {
     }
     const stored = await storage.open(file.storageKey);
     if (!stored) return void sendNotHere(reply);
-    void reply
-      .type(file.mime)
-      .headers({
-        'content-length': stored.sizeBytes,
-        'content-disposition': `inline; filename="${file.kind}-${file.id.slice(0, 8)}.${EXTENSIONS[file.mime]}"`,
-        // A browser's cache would keep the file past its deletion.
-        'cache-control': 'no-store',
-        // Not "sandbox" or "default-src 'none'": either can blank a browser's own PDF viewer.
-        'content-security-policy': "script-src 'none'; frame-ancestors 'self'",
-        'cross-origin-resource-policy': 'cross-origin',
-      })
-      .send(paced(stored.stream));
-    await finished(reply.raw).catch(() => undefined);
-    stored.stream.destroy();
+    void reply.type(file.mime).headers({
+      'content-length': stored.sizeBytes,
+      'content-disposition': `inline; filename="${file.kind}-${file.id.slice(0, 8)}.${EXTENSIONS[file.mime]}"`,
+      // A browser's cache would keep the file past its deletion.
+      'cache-control': 'no-store',
+      // Not "sandbox" or "default-src 'none'": either can blank a browser's own PDF viewer.
+      'content-security-policy': "script-src 'none'; frame-ancestors 'self'",
+      'cross-origin-resource-policy': 'cross-origin',
+    });
+    await sendPaced(reply, stored.chunks).finally(() => stored.close());
   }
 
   app.get(

@@ -1,18 +1,39 @@
-import { Readable } from 'node:stream';
+import type { OutgoingHttpHeaders } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
+import type { FastifyReply } from 'fastify';
 
 const oneChunkAtATime = new Mutex();
 
-async function* takingTurns(source: Readable): AsyncIterable<Buffer> {
-  for await (const chunk of source) {
-    await oneChunkAtATime.runExclusive(() => sleep(1));
-    yield chunk;
-  }
+/** Also resolves when the reader hangs up, which an answer queued behind another on its connection never hears. */
+function written({ raw, request }: FastifyReply, chunk: Uint8Array): Promise<void> {
+  return new Promise((resolve) => {
+    function done(): void {
+      request.socket.off('close', done);
+      resolve();
+    }
+    request.socket.on('close', done);
+    raw.write(chunk, done);
+  });
 }
 
 /**
- * All paced streams together pass one chunk a millisecond, about 50 MB/s. A socket takes megabytes before it
- * pushes back, so a crowd of new readers would otherwise fill every turn of the event loop, ahead of the stamps.
+ * Answers with these chunks, asking for each only once the last is written. All paced answers together pass one
+ * chunk a millisecond, about 50 MB/s. A socket takes megabytes before it pushes back, so a crowd of new readers
+ * would otherwise fill every turn of the event loop, ahead of the stamps.
  */
-export const paced = (source: Readable): Readable => Readable.from(takingTurns(source), { objectMode: false });
+export async function sendPaced(reply: FastifyReply, chunks: AsyncIterable<Uint8Array>): Promise<void> {
+  const { raw, request } = reply.hijack();
+  raw.writeHead(reply.statusCode, reply.getHeaders() as OutgoingHttpHeaders);
+  try {
+    for await (const chunk of request.method === 'HEAD' ? [] : chunks) {
+      await oneChunkAtATime.runExclusive(() => sleep(1));
+      if (request.socket.destroyed) return;
+      await written(reply, chunk);
+    }
+    raw.end();
+  } catch (error) {
+    request.log.error({ err: error }, 'a file broke off');
+    request.socket.destroy();
+  }
+}

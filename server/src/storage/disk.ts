@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { freeBytesAt } from '../data-dir';
 import type { Storage } from './types';
 
 const DRAFT = '.part';
+const CHUNK_BYTES = 64 * 1024;
 
 export function nullIfMissing(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
@@ -20,6 +21,16 @@ export async function* filesBelow(root: string, folder = ''): AsyncIterable<stri
   }
 }
 
+/** One buffer serves the whole file. A new one for each chunk costs a full garbage collection every 20 MB. */
+async function* chunksOf(file: FileHandle): AsyncIterable<Uint8Array> {
+  const buffer = Buffer.alloc(CHUNK_BYTES);
+  for (;;) {
+    const { bytesRead } = await file.read(buffer);
+    if (bytesRead === 0) return;
+    yield buffer.subarray(0, bytesRead);
+  }
+}
+
 export function diskStorage(dataDir: string): Storage {
   const root = join(dataDir, 'files');
   return {
@@ -27,7 +38,7 @@ export function diskStorage(dataDir: string): Storage {
     get: (key) => readFile(join(root, key)).catch(nullIfMissing),
     async open(key) {
       const file = await open(join(root, key)).catch(nullIfMissing);
-      return file && { sizeBytes: (await file.stat()).size, stream: file.createReadStream() };
+      return file && { sizeBytes: (await file.stat()).size, chunks: chunksOf(file), close: () => file.close() };
     },
     async *keys() {
       for await (const key of filesBelow(root)) if (!key.endsWith(DRAFT)) yield key;

@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import type { ReadableStream } from 'node:stream/web';
 import { MINUTE_MS } from '@detention/core';
 import { AwsClient } from 'aws4fetch';
@@ -59,7 +58,7 @@ export async function openS3Storage(bucketUrl: string, config: Config): Promise<
       const response = await request('GET', key, late.signal).finally(() => clearTimeout(deadline));
       if (!response) return null;
       const sizeBytes = Number(response.headers.get('content-length'));
-      return { sizeBytes, stream: Readable.fromWeb(response.body as ReadableStream) };
+      return { sizeBytes, chunks: response.body as ReadableStream<Uint8Array>, close: async () => late.abort() };
     },
     async *keys() {
       let page = await listKeys({ prefix: '' });
