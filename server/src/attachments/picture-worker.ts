@@ -1,14 +1,19 @@
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { answerTasks } from '../helper-process';
 
-export type PictureTask = { bytes: Buffer } & (
-  { work: 'check'; mostPixels: number } | { work: 'strip' } | { work: 'print'; mostBytes: number }
+export type PictureTask = { bytes: Buffer; mostBytes: number } & (
+  { work: 'check'; mostPixels: number } | { work: 'strip' } | { work: 'print' }
 );
+
+/** Null for a picture that can't be decoded, and 'unchanged' saves sending a large one back. */
+export type PictureAnswer = Buffer | 'unchanged' | null;
 
 /** An interlaced or progressive picture can't be decoded strip by strip, so all of it lies in memory at once. */
 const MOST_BYTES_DECODED = 160e6;
 /** Turning a picture holds all of it too. This is 400 dots per inch on a Letter page. */
 const MOST_PIXELS_REDRAWN = 16e6;
+/** sharp reads only the notes ahead of the pixels. More can follow them, or come with an appended picture. */
+const NOTE_MARKS = ['Exif\0\0', 'eXIf', 'Raw profile type', '<x:xmpmeta'];
 const PRINTED_SIDES = [1_600, 1_280, 1_000, 700];
 
 sharp.cache(false);
@@ -19,13 +24,26 @@ function fitsInMemory({ isProgressive, width, height, channels, format, depth }:
   return !isProgressive || width * height * channels * bytesPerSample <= MOST_BYTES_DECODED;
 }
 
-const hasNotes = ({ exif, xmp, iptc, comments }: Metadata): boolean => !!(exif ?? xmp ?? iptc ?? comments);
+const hasNotes = (bytes: Buffer, { exif, xmp, iptc, comments }: Metadata): boolean =>
+  !!(exif ?? xmp ?? iptc ?? comments) || NOTE_MARKS.some((mark) => bytes.includes(mark));
 
-/** Upright, since the turn is one of the notes that go. */
-function redraw(picture: Sharp, { format, autoOrient: { width, height } }: Metadata): Promise<Buffer> {
-  const scale = Math.min(1, Math.sqrt(MOST_PIXELS_REDRAWN / (width * height)));
-  const upright = picture.autoOrient().resize(Math.ceil(width * scale));
-  return (format === 'png' ? upright.png() : upright.jpeg({ quality: 88 })).toBuffer();
+/** Upright, since the turn is one of the notes that go. It can come out far larger than it came in. */
+async function redraw(
+  picture: Sharp,
+  facts: Metadata,
+  mostBytes: number,
+  mostPixels = MOST_PIXELS_REDRAWN,
+): Promise<Buffer> {
+  const { width, height } = facts.autoOrient;
+  const pixels = Math.min(mostPixels, width * height);
+  const upright = picture
+    .clone()
+    .autoOrient()
+    .resize(Math.ceil(width * Math.sqrt(pixels / (width * height))));
+  const drawn = await (facts.format === 'png' ? upright.png() : upright.jpeg({ quality: 88 })).toBuffer();
+  return drawn.length <= mostBytes
+    ? drawn
+    : redraw(picture, facts, mostBytes, (0.8 * pixels * mostBytes) / drawn.length);
 }
 
 async function shrink(picture: Sharp, mostBytes: number, [side, ...smaller] = PRINTED_SIDES): Promise<Buffer> {
@@ -39,14 +57,14 @@ async function shrink(picture: Sharp, mostBytes: number, [side, ...smaller] = PR
   return jpeg.length <= mostBytes || smaller.length === 0 ? jpeg : shrink(picture, mostBytes, smaller);
 }
 
-async function handle(task: PictureTask): Promise<Buffer | null> {
+async function handle(task: PictureTask): Promise<PictureAnswer> {
   const picture = sharp(task.bytes, { failOn: 'error' });
   if (task.work === 'print') return shrink(picture, task.mostBytes);
   const facts = await picture.metadata();
   if (task.work === 'check' && (facts.width * facts.height > task.mostPixels || !fitsInMemory(facts))) return null;
-  if (hasNotes(facts)) return redraw(picture, facts);
+  if (hasNotes(task.bytes, facts)) return redraw(picture, facts, task.mostBytes);
   await picture.resize(16, 16, { fit: 'fill' }).raw().toBuffer();
-  return task.bytes;
+  return 'unchanged';
 }
 
 answerTasks((task: PictureTask) => handle(task).catch(() => null));

@@ -9,7 +9,7 @@ import type { Job } from '../jobs';
 import type { AccountWrite } from '../rows/write-account';
 import { stopFolder } from '../storage/keys';
 import { removeFilesNow, scheduleRemoval } from '../storage/removals';
-import { spendAllowance } from './allowance';
+import { countedBytes, spendAllowance } from './allowance';
 
 export type PartialUpload = typeof partialUploads.$inferSelect;
 
@@ -48,7 +48,7 @@ export async function openUpload(context: Context, write: AccountWrite, file: Up
   const begun = await findUpload(tx, user.id, file.id);
   if (begun?.file.sizeBytes === file.sizeBytes && begun.stopId === file.stopId) return begun;
   if (begun) await forgetUploads(context, tx, isUpload(begun));
-  await spendAllowance(context, write, file.sizeBytes);
+  await spendAllowance(context, write, countedBytes(file.sizeBytes));
   const upload: PartialUpload = {
     id: file.id,
     ownerId: user.id,

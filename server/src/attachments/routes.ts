@@ -8,7 +8,7 @@ import type { App } from '../http/types';
 import { addDeleteRoute } from '../records/record-routes';
 import { toAttachment, type RowOf } from '../rows/models';
 import { deleteRow } from '../rows/ownership';
-import { requireAllowance, requireRoom } from './allowance';
+import { countedBytes, requireAllowance, requireRoom } from './allowance';
 import { registerPieceRoutes } from './piece-routes';
 import { forgetUploads, isUpload } from './pieces';
 import { readUpload } from './read-upload';
@@ -24,7 +24,7 @@ async function takeWholeFile(context: Context, request: FastifyRequest): Promise
   const replayed = await admitFile(context, context.db, user, upload, bytes.length);
   if (replayed) return replayed;
   await requireRoom(context);
-  await requireAllowance(context, context.db, user.id, bytes.length);
+  await requireAllowance(context, context.db, user.id, countedBytes(bytes.length));
   return storeFile(context, user.id, upload, bytes, { isCounted: false });
 }
 

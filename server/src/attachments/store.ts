@@ -14,7 +14,7 @@ import { writeAccount } from '../rows/write-account';
 import { stopFolder } from '../storage/keys';
 import { removeFilesNow, scheduleRemoval, unscheduleRemoval } from '../storage/removals';
 import { MEGABYTE } from '../storage/room';
-import { spendAllowance } from './allowance';
+import { countedBytes, spendAllowance } from './allowance';
 import { inspectFile } from './inspect-file';
 
 type AttachmentRow = RowOf<'attachment'>;
@@ -56,6 +56,8 @@ export async function storeFile(
 ): Promise<AttachmentRow> {
   const { db, clock, storage } = context;
   const { mime, kept } = await inspectFile(ownerId, bytes);
+  // A picture can grow when its EXIF is dropped.
+  const owedBytes = countedBytes(Math.max(bytes.length, kept.length)) - (isCounted ? countedBytes(bytes.length) : 0);
   const file = {
     ...upload,
     ownerId,
@@ -72,7 +74,7 @@ export async function storeFile(
     const { tx, user, revision } = write;
     const replayed = await admitFile(context, tx, user, upload, bytes.length);
     if (replayed) return replayed;
-    if (!isCounted) await spendAllowance(context, write, bytes.length);
+    if (owedBytes > 0) await spendAllowance(context, write, owedBytes);
     const [added] = await tx
       .insert(attachments)
       .values({ ...file, revision })

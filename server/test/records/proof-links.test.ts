@@ -1,5 +1,7 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
+import { connect } from 'node:net';
 import { MAX_ATTACHMENT_BYTES } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
@@ -35,7 +37,27 @@ it.each(['jpeg', 'png'] as const)('serves a %s without its EXIF, and upright', a
   await expectBareAndUpright(okBody(await uploadFile(driver, { stopId }, photo)).remoteUrl);
 });
 
-it('does the same for a picture that an earlier release stored', async () => {
+it('finds EXIF that stands behind the pixels', async () => {
+  const png = await taggedPhoto('png');
+  const [start, end] = [png.indexOf('eXIf') - 4, png.indexOf('IEND') - 4];
+  const after = start + png.readUInt32BE(start) + 12;
+  const parts = [png.subarray(0, start), png.subarray(after, end), png.subarray(start, after), png.subarray(end)];
+  // As ImageMagick writes a PNG, and as a camera appends a second picture.
+  for (const photo of [Buffer.concat(parts), Buffer.concat([await aPhoto(), await taggedPhoto('jpeg')])]) {
+    const { bytes } = await call(okBody(await uploadFile(driver, { stopId }, photo)).remoteUrl, 'GET');
+    expect([photo.includes('Home address'), bytes.includes('Home address')]).toEqual([true, false]);
+  }
+});
+
+it('keeps a picture within the limit on files when dropping its EXIF makes it grow', async () => {
+  const raw = { width: 4_000, height: 4_000, channels: 3 } as const;
+  const photo = await sharp(randomBytes(48e6), { raw }).withExif({}).jpeg({ quality: 75 }).toBuffer();
+  const { bytes } = await call(okBody(await uploadFile(driver, { stopId }, photo)).remoteUrl, 'GET');
+  expect((await sharp(bytes).metadata()).width).toBeLessThan(raw.width);
+  expect(bytes.length).toBeLessThanOrEqual(MAX_ATTACHMENT_BYTES);
+});
+
+it('strips a picture that an earlier release stored', async () => {
   const { id, remoteUrl } = okBody(await uploadFile(driver, { stopId }));
   const [row] = await server.db
     .update(attachments)
@@ -68,4 +90,17 @@ it("bounds the stalled readers of one account's links, and frees their places", 
   expect((await call(others.remoteUrl, 'GET')).status).toBe(200);
   hangUp();
   await expect.poll(async () => (await call(remoteUrl, 'GET')).bytes.length, { timeout: 20_000 }).toBe(large.length);
+});
+
+it('frees the places of requests that were queued on one connection when it hangs up', async () => {
+  const large = Buffer.concat([await aPhoto()], MAX_ATTACHMENT_BYTES);
+  const { remoteUrl } = okBody(await uploadFile(driver, { stopId }, large));
+  const { hostname, port, pathname } = new URL(remoteUrl);
+  const status = async () => (await call(remoteUrl, 'HEAD')).status;
+  const sockets = [1, 2, 3, 4, 5, 6, 7, 8].map(() => connect(Number(port), hostname));
+  for (const socket of sockets) socket.write(`GET ${pathname} HTTP/1.1\r\nHost: a\r\n\r\n`.repeat(5));
+  await expect.poll(status, { timeout: 20_000 }).toBe(429);
+  for (const socket of sockets) socket.destroy();
+  const statuses = () => Promise.all(Array.from({ length: 32 }, status));
+  await expect.poll(statuses, { timeout: 20_000 }).toEqual(Array(32).fill(200));
 });

@@ -1,8 +1,11 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { statSync } from 'node:fs';
 import { request } from 'node:http';
+import { join } from 'node:path';
 import { DAY_MS, HOUR_MS, MAX_ATTACHMENT_BYTES, MAX_PIECE_BYTES, MIN_PIECE_BYTES } from '@detention/core';
 import { aDetail } from '@detention/core/testing';
+import sharp from 'sharp';
 import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { aPhoto, call, okBody, saveStop, uploadFile, type TestDriver } from '../support';
 import { allFiles } from '../support/inspect';
@@ -116,6 +119,19 @@ describe('"later"', () => {
     okBody(await uploadFile(other, { stopId: (await saveStop(other)).stop.id }, photo));
     server.clock.advance(23 * HOUR_MS);
     expect((await uploadFile(driver, { stopId }, photo)).status).toBe(200);
+  });
+
+  it.each(['whole', 'in pieces'])('counts what is stored of a picture that grew, sent %s', async (way) => {
+    const raw = { width: 2_000, height: 2_000, channels: 3 } as const;
+    const photo = await sharp(randomBytes(12e6), { raw }).withExif({}).jpeg({ quality: 5 }).toBuffer();
+    const upload = pieceUpload(driver, { stopId }, photo);
+    if (way === 'whole') okBody(await uploadFile(driver, { stopId }, photo));
+    else okBody(await upload.begin().then(() => upload.send(0, photo.length)));
+    const { size } = statSync(join(server.dataDir, (await storedFiles())[0]!));
+    expect(size).toBeGreaterThan(1.5 * photo.length);
+    const begin = (sizeBytes: number) => pieceUpload(driver, { stopId }, Buffer.alloc(sizeBytes)).begin();
+    const left = 10 * 2 ** 20 - size;
+    expect([(await begin(left + 1)).status, (await begin(left)).status]).toEqual([429, 200]);
   });
 
   it('is not the answer for what was uploaded while the clock ran a year ahead', async () => {
