@@ -1,16 +1,17 @@
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { get, request } from 'node:http';
 import { MAX_ATTACHMENT_BYTES } from '@detention/core';
 import pg from 'pg';
 import sharp from 'sharp';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { percentile } from '../../../bench/figures';
-import { stampsToPost, timeCall } from '../../../bench/server/load';
+import { timeCall } from '../../../bench/server/load';
 import { aPhoto, okBody, saveStop, signUpAt, uploadFile, type TestDriver } from '../support';
-import { helpersOf, peakMegabytes } from './machine';
+import { helpersOf, memoryCap, peakMegabytes } from './machine';
 import { encodedUpload, postgresRig, startInstance } from './rig';
 
-const ROUNDS = 5;
+const ROUNDS = Number(process.env.ROUNDS ?? 5);
 const MEMORY_CAP_MB = 1_024;
 
 const hugePng = (progressive: boolean) =>
@@ -33,10 +34,26 @@ async function fillDirectory(url: string) {
   await client.end();
 }
 
-/** Encoded beforehand, so that the work of this process stays out of the stamps' times. */
+/** Encoded beforehand, so that all of them arrive at once. */
 async function preparedUpload(url: string, driver: TestDriver, stopId: string, bytes: Buffer) {
   const { options, body } = await encodedUpload(driver, stopId, bytes);
   return async () => (await once(request(`${url}/attachments`, options).end(body), 'response'))[0].resume().statusCode;
+}
+
+async function startStamper(url: string) {
+  const child = fork(new URL('stamper.ts', import.meta.url), [url], { execArgv: ['--import', 'tsx'] });
+  onTestFinished(() => void child.kill());
+  const ended = once(child, 'exit').then(() => Promise.reject(new Error('The stamper ended.')));
+  const answer = () => Promise.race([once(child, 'message'), ended]);
+  await answer();
+  return {
+    /** Resolves with the milliseconds that each stamp took. */
+    async time(count = Number.MAX_SAFE_INTEGER): Promise<number[]> {
+      child.send(count);
+      return (await answer())[0];
+    },
+    halt: () => child.send(0),
+  };
 }
 
 it('answers huge pictures, stalled readers and directory searches at once, in 1 GB, while stamps stay quick', async () => {
@@ -47,9 +64,12 @@ it('answers huge pictures, stalled readers and directory searches at once, in 1 
   const largeFile = Buffer.concat([await aPhoto()], MAX_ATTACHMENT_BYTES);
   const [quiet, busy, peaks] = [[], [], []] as [number[], number[], number[]];
 
+  const cap = memoryCap(MEMORY_CAP_MB);
+  if (!cap) console.log('No memory cap is set: that needs root and the memory controller of cgroup v1.');
+
   // A new server each round, since each builds its index only once.
   for (let round = 0; round < ROUNDS; round++) {
-    const { url, pid, stop } = await startInstance(settings);
+    const { url, pid, stop } = await startInstance(settings, cap?.admit);
     // Four accounts, so that no limit on one account lightens the load.
     const strangers = await Promise.all(
       [1, 2, 3, 4].map(async () => {
@@ -61,26 +81,18 @@ it('answers huge pictures, stalled readers and directory searches at once, in 1 
       }),
     );
     await timeCall(`${url}/stops/${strangers[0]!.stopId}/invoice.pdf`, strangers[0]!.driver);
-    const driver = await signUpAt(url);
-    async function stampWhile(goesOn: (count: number) => boolean, samples: number[]) {
-      for (let count = 0; goesOn(count);) {
-        for (const stamp of await stampsToPost(url, driver, 4))
-          samples.push(await timeCall(`${url}/stamps`, driver, stamp));
-        count += 4;
-      }
-    }
-    await stampWhile((count) => count < 1_000, []);
-    await stampWhile((count) => count < 1_000, quiet);
+    const stamper = await startStamper(url);
+    await stamper.time(1_000);
+    const before = await stamper.time(1_000);
 
+    const underLoad = stamper.time();
     const readers = strangers.flatMap(({ link }) => Array.from({ length: 25 }, () => get(link, { agent: false })));
-    let isLoaded = true;
-    const loads = Promise.all([
+    const [uploaded, read, searched] = await Promise.all([
       Promise.all(strangers.flatMap(({ uploads }) => uploads.map((send) => send()))),
       Promise.all(readers.map(async (reader) => (await once(reader, 'response'))[0].statusCode)),
       Promise.all(strangers.slice(1).map((each) => each.driver.get('/facilities?q=cold+storage+1234'))),
-    ]).finally(() => (isLoaded = false));
-    await stampWhile(() => isLoaded, busy);
-    const [uploaded, read, searched] = await loads;
+    ]).finally(() => stamper.halt());
+    const during = await underLoad;
     expect(uploaded).toEqual(strangers.flatMap(() => [200, 422]));
     expect(read).toEqual(Array(100).fill(200));
     for (const answer of searched) expect(okBody(answer).facilities[0].name).toContain('Cold Storage');
@@ -89,13 +101,19 @@ it('answers huge pictures, stalled readers and directory searches at once, in 1 
     console.log(`Peak MB of the server and its helpers: ${each.join(' + ')}`);
     peaks.push(each.reduce((sum, megabytes) => sum + megabytes));
     for (const reader of readers) reader.destroy();
-    await stampWhile((count) => count < 1_000, quiet);
+    const after = await stamper.time(1_000);
+    const p99s = [before, during, after].map((times) => percentile(times, 0.99).toFixed(1));
+    console.log(`Stamp p99 before, during and after: ${p99s.join(', ')} ms`);
+    quiet.push(...before, ...after);
+    busy.push(...during);
     expect(await stop()).toBe(0);
   }
 
   const [alone, beside] = [percentile(quiet, 0.99), percentile(busy, 0.99)];
   console.log(`Stamp p99: ${beside.toFixed(1)} ms over ${busy.length} under load, ${alone.toFixed(1)} ms alone`);
-  // Peaks that came at different times are added up, so no cap of this size could have been reached.
+  if (cap) console.log(`Peak under the cap: ${cap.peaks()}`);
+  expect(cap?.kills() ?? 0).toBe(0);
+  // The cap does not count pages that another process read first, such as Node's own code. This sum does.
   expect(Math.max(...peaks)).toBeLessThan(MEMORY_CAP_MB);
   expect(beside).toBeLessThanOrEqual(2 * alone);
 });

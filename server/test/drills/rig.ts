@@ -25,8 +25,8 @@ export async function postgresRig() {
   return { postgres, settings: postgresSettings(postgres.url, tempFolder()) };
 }
 
-export async function startInstance(settings: Record<string, string>) {
-  const server = await startServerProcess(BUILT_CLI, settings);
+export async function startInstance(settings: Record<string, string>, onSpawn?: (pid: number) => void) {
+  const server = await startServerProcess(BUILT_CLI, settings, onSpawn);
   onTestFinished(async () => void (await server.stop('SIGKILL')));
   return server;
 }

@@ -16,12 +16,17 @@ export const postgresSettings = (databaseUrl: string, dataDir: string) => ({
 });
 
 /** The server as an operator runs it. Rejects with what it printed if it ends before it is ready. */
-export async function startServerProcess(entry: string, settings: Record<string, string>) {
+export async function startServerProcess(
+  entry: string,
+  settings: Record<string, string>,
+  onSpawn?: (pid: number) => void,
+) {
   const child = fork(entry, [], {
     execArgv: entry.endsWith('.ts') ? ['--import', 'tsx'] : [],
     env: { PATH: process.env.PATH, PORT: '0', ...settings },
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
   });
+  onSpawn?.(child.pid!);
   let output = '';
   for (const stream of [child.stdout!, child.stderr!])
     stream.on('data', (chunk) => (output = (output + chunk).slice(-20_000)));
