@@ -1,5 +1,6 @@
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { answerTasks } from '../helper-process';
+import { withoutPngText } from './png-text';
 
 export type PictureTask = { bytes: Buffer; mostBytes: number } & (
   { work: 'check'; mostPixels: number } | { work: 'strip' } | { work: 'print' }
@@ -10,10 +11,12 @@ export type PictureAnswer = Buffer | 'unchanged' | null;
 
 /** An interlaced or progressive picture can't be decoded strip by strip, so all of it lies in memory at once. */
 const MOST_BYTES_DECODED = 160e6;
+/** A strip is as wide as the picture, so 8 rows of 8 million pixels take 7 GB. A phone's panorama just fits. */
+const MOST_WIDTH = 16_384;
 /** Turning a picture holds all of it too. This is 400 dots per inch on a Letter page. */
 const MOST_PIXELS_REDRAWN = 16e6;
 /** sharp reads only the notes ahead of the pixels. More can follow them, or come with an appended picture. */
-const NOTE_MARKS = ['Exif\0\0', 'eXIf', 'Raw profile type', '<x:xmpmeta'];
+const NOTE_MARKS = ['Exif\0\0', 'eXIf', '<x:xmpmeta'];
 const PRINTED_SIDES = [1_600, 1_280, 1_000, 700];
 
 sharp.cache(false);
@@ -24,8 +27,8 @@ function fitsInMemory({ isProgressive, width, height, channels, format, depth }:
   return !isProgressive || width * height * channels * bytesPerSample <= MOST_BYTES_DECODED;
 }
 
-const hasNotes = (bytes: Buffer, { exif, xmp, iptc, comments }: Metadata): boolean =>
-  !!(exif ?? xmp ?? iptc ?? comments) || NOTE_MARKS.some((mark) => bytes.includes(mark));
+const hasNotes = (bytes: Buffer, { exif, xmp, iptc }: Metadata): boolean =>
+  !!(exif ?? xmp ?? iptc) || NOTE_MARKS.some((mark) => bytes.includes(mark));
 
 /** Upright, since the turn is one of the notes that go. It can come out far larger than it came in. */
 async function redraw(
@@ -58,13 +61,17 @@ async function shrink(picture: Sharp, mostBytes: number, [side, ...smaller] = PR
 }
 
 async function handle(task: PictureTask): Promise<PictureAnswer> {
-  const picture = sharp(task.bytes, { failOn: 'error' });
-  if (task.work === 'print') return shrink(picture, task.mostBytes);
+  const bytes = withoutPngText(task.bytes);
+  const undrawn = bytes.length === task.bytes.length ? 'unchanged' : bytes;
+  const picture = sharp(bytes, { failOn: 'error' }).pipelineColourspace('srgb');
   const facts = await picture.metadata();
+  if (task.work === 'strip' && !hasNotes(bytes, facts)) return undrawn;
+  if (Math.max(facts.width, facts.autoOrient.width) > MOST_WIDTH) return null;
+  if (task.work === 'print') return shrink(picture, task.mostBytes);
   if (task.work === 'check' && (facts.width * facts.height > task.mostPixels || !fitsInMemory(facts))) return null;
-  if (hasNotes(task.bytes, facts)) return redraw(picture, facts, task.mostBytes);
+  if (hasNotes(bytes, facts)) return redraw(picture, facts, task.mostBytes);
   await picture.resize(16, 16, { fit: 'fill' }).raw().toBuffer();
-  return 'unchanged';
+  return undrawn;
 }
 
 answerTasks((task: PictureTask) => handle(task).catch(() => null));

@@ -49,6 +49,14 @@ it('finds EXIF that stands behind the pixels', async () => {
   }
 });
 
+it("drops a PNG's text wherever it stands, and leaves its pixels alone", async () => {
+  const png = await aPhoto('png');
+  const texts = ['tEXt', 'zTXt', 'iTXt'].map((type) => Buffer.from(`\0\0\0\x0c${type}Home address----`));
+  const photo = Buffer.concat([png.subarray(0, 33), ...texts, png.subarray(33, -12), ...texts, png.subarray(-12)]);
+  const { bytes } = await call(okBody(await uploadFile(driver, { stopId }, photo)).remoteUrl, 'GET');
+  expect(bytes).toEqual(png);
+});
+
 it('keeps a picture within the limit on files when dropping its EXIF makes it grow', async () => {
   const raw = { width: 4_000, height: 4_000, channels: 3 } as const;
   const photo = await sharp(randomBytes(48e6), { raw }).withExif({}).jpeg({ quality: 75 }).toBuffer();
@@ -74,6 +82,15 @@ it('takes no picture that would have to lie whole in a great deal of memory', as
     uploadFile(driver, { stopId }, await large.jpeg({ progressive }).toBuffer());
   expect((await upload(true)).body.code).toBe('file_damaged');
   expect((await upload(false)).status).toBe(200);
+});
+
+it('takes a long screenshot, but no picture that is as wide, stored or turned', async () => {
+  const strip = (width: number, height: number) =>
+    sharp({ create: { width, height, channels: 3, background: 'gray' } });
+  const statuses = [];
+  for (const picture of [strip(8, 16_385), strip(16_385, 8), strip(8, 16_385).withMetadata({ orientation: 6 })])
+    statuses.push((await uploadFile(driver, { stopId }, await picture.png().toBuffer())).status);
+  expect(statuses).toEqual([200, 422, 422]);
 });
 
 it("bounds the stalled readers of one account's links, and frees their places", async () => {
