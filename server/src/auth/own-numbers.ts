@@ -6,12 +6,10 @@ import type { AccountWrite } from '../rows/write-account';
 const LATEST_LOADS = 20;
 const LEAST_DIGITS = 5;
 
-const digitsOf = (text: string): string => text.replace(/\D/g, '');
+export const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
-/** Whether this is the account's MC number or one of its latest load numbers, which a stranger would not know. */
-export async function isOwnNumber({ tx, user }: AccountWrite, typed: string): Promise<boolean> {
-  const digits = digitsOf(typed);
-  if (digits.length < LEAST_DIGITS) return false;
+/** The digits of the account's MC number and latest load numbers, which a stranger would not know. */
+export async function ownNumbers({ tx, user }: AccountWrite): Promise<string[]> {
   const loads = await tx
     .select({ loadNo: stops.loadNo })
     .from(stops)
@@ -20,5 +18,5 @@ export async function isOwnNumber({ tx, user }: AccountWrite, typed: string): Pr
     .limit(LATEST_LOADS);
   // A profile may hold "MC 123456 / DOT 7654321".
   const known = [user.mcNumber ?? '', ...loads.map(({ loadNo }) => loadNo)];
-  return known.some((text) => [digitsOf(text), ...text.split(/\D+/)].includes(digits));
+  return known.flatMap((text) => [digitsOf(text), ...text.split(/\D+/)]).filter(({ length }) => length >= LEAST_DIGITS);
 }

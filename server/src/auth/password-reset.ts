@@ -14,7 +14,7 @@ import { createAttemptCounter } from './attempts';
 import { createCodes, WRONG_CODE } from './codes';
 import { findUser, signInLimits } from './credentials';
 import { createAccount } from './new-account';
-import { isOwnNumber } from './own-numbers';
+import { digitsOf, ownNumbers } from './own-numbers';
 import { requireStrongPassword } from './passwords';
 import { createSessions } from './sessions';
 import type { Tokens } from './tokens';
@@ -36,7 +36,10 @@ export function registerPasswordResetRoutes(app: App, context: Context, tokens: 
   async function isTheirs(write: AccountWrite, { password, startFresh, ownNumber }: PasswordReset): Promise<boolean> {
     const { emailStatus, wasAskedAtSignUp, passwordHash } = write.user;
     if (!sendsMail || emailStatus === 'confirmed') return true;
-    if (!startFresh && (!wasAskedAtSignUp || (await isOwnNumber(write, ownNumber ?? '')))) return true;
+    const numbers = await ownNumbers(write);
+    // An account from before there were codes never had a way to confirm, and must not be shut for lack of a number.
+    const isShown = numbers.length > 0 ? numbers.includes(digitsOf(ownNumber ?? '')) : !wasAskedAtSignUp;
+    if (isShown && !startFresh) return true;
     return passwords.verify(passwordHash, password);
   }
 

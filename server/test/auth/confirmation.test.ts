@@ -148,7 +148,14 @@ describe('an address that was never confirmed', () => {
     expect(okBody(await driver.get('/me')).emailStatus).toBe('unconfirmed');
   });
 
-  it('stays with a released account on a reset, unless it is claimed', async () => {
+  it('asks for the number of a released account too', async () => {
+    const driver = await aDriverInDoubt('LD48213');
+    await makeReleased(driver);
+    await expect(reset(driver.email)).rejects.toThrow('account_in_doubt');
+    expect((await reset(driver.email, { ownNumber: '48213' })).user.id).toBe(driver.id);
+  });
+
+  it('stays with a released account that has no number, unless it is claimed', async () => {
     const [forgetful, squatter] = [await office.server.signUp(), await office.server.signUp()];
     await Promise.all([forgetful, squatter].map(makeReleased));
     expect((await reset(forgetful.email)).user.id).toBe(forgetful.id);
