@@ -8,6 +8,7 @@ import { answerFailure, NO_SUCH_ROUTE } from './error-handler';
 import { addRateLimits, addSafeHeaders } from './guards';
 import { describeApi } from './openapi';
 import type { App } from './types';
+import { boundUnreadAnswers } from './unread-answers';
 
 const MAX_JSON_BYTES = 64 * 1024;
 
@@ -35,6 +36,7 @@ export async function createHttpApp(context: Context): Promise<App> {
   addSafeHeaders(app, context);
   refuseOldApps(app, context);
   await addRateLimits(app, context);
+  boundUnreadAnswers(app);
   await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   await describeApi(app);
   return app;

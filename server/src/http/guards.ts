@@ -34,13 +34,15 @@ export function addSafeHeaders(app: App, context: Context): void {
   });
 }
 
-/** Counts by account where there is one, because a mobile carrier puts many drivers behind one address. */
+/** The account where there is one, because a mobile carrier puts many drivers behind one address. */
+export const clientKey = (request: FastifyRequest): string =>
+  request.routeOptions.config.public ? request.ip : request.caller.userId;
+
 export async function addRateLimits(app: App, { config }: Context): Promise<void> {
   await app.register(rateLimit, {
     max: config.ACCOUNT_RATE_LIMIT,
     timeWindow: MINUTE_MS,
-    keyGenerator: (request: FastifyRequest) =>
-      request.routeOptions.config.public ? request.ip : request.caller.userId,
+    keyGenerator: clientKey,
     errorResponseBuilder: () => tooManyRequests('Too many requests. Try again in a minute.'),
   });
 }

@@ -2,20 +2,9 @@ import type { OutgoingHttpHeaders } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import type { FastifyReply } from 'fastify';
+import { untilHangUpOr } from './hang-up';
 
 const oneChunkAtATime = new Mutex();
-
-/** Also resolves when the reader hangs up, which an answer queued behind another on its connection never hears. */
-function written({ raw, request }: FastifyReply, chunk: Uint8Array): Promise<void> {
-  return new Promise((resolve) => {
-    function done(): void {
-      request.socket.off('close', done);
-      resolve();
-    }
-    request.socket.on('close', done);
-    raw.write(chunk, done);
-  });
-}
 
 /**
  * Answers with these chunks, asking for each only once the last is written. All paced answers together pass one
@@ -29,7 +18,7 @@ export async function sendPaced(reply: FastifyReply, chunks: AsyncIterable<Uint8
     for await (const chunk of request.method === 'HEAD' ? [] : chunks) {
       await oneChunkAtATime.runExclusive(() => sleep(1));
       if (request.socket.destroyed) return;
-      await written(reply, chunk);
+      await untilHangUpOr(request, (done) => raw.write(chunk, done));
     }
     raw.end();
   } catch (error) {
