@@ -37,7 +37,8 @@ export async function createHttpApp(context: Context): Promise<App> {
   refuseOldApps(app, context);
   await addRateLimits(app, context);
   boundUnreadAnswers(app);
-  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
+  // Brotli would save 2% of the app's script, and hold 12 MB for each of its readers.
+  await app.register(compress, { globalDecompression: false, encodings: ['gzip'] });
   await describeApi(app);
   return app;
 }

@@ -33,10 +33,10 @@ describe('the browser app', () => {
   });
 
   it('has its hashed files compressed and cached for good', async () => {
-    const { body, headers } = await server.request('GET', SCRIPT, undefined, { 'accept-encoding': 'br' });
+    const { body, headers } = await server.request('GET', SCRIPT, undefined, { 'accept-encoding': 'br, gzip' });
     expect(body).toBe('start();'.repeat(1_000));
     expect(Object.fromEntries(headers)).toMatchObject({
-      'content-encoding': 'br',
+      'content-encoding': 'gzip',
       'cache-control': expect.stringContaining('immutable'),
     });
   });
