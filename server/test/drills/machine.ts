@@ -2,7 +2,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmdirSync, writeFileSync } from 'node:fs';
+import { cpus } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished } from 'vitest';
 import { tempFolder } from './rig';
 
@@ -52,4 +54,12 @@ export function memoryCap(megabytes: number) {
     kills: () => Number(/oom_kill (\d+)/.exec(read('memory.oom_control'))![1]),
     peaks: () => `${peakOf('memory')} MB with the file cache, and ${peakOf('memory.kmem.tcp')} MB in sockets`,
   };
+}
+
+/** How many cores are at work during the next second. */
+export async function busyCores() {
+  const idleMs = () => cpus().reduce((sum, { times }) => sum + times.idle, 0);
+  const before = idleMs();
+  await sleep(1_000);
+  return cpus().length - (idleMs() - before) / 1_000;
 }
