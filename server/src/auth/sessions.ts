@@ -38,8 +38,8 @@ export function createSessions({ db, clock }: Context, tokens: Tokens): Sessions
     return or(eq(sessions.tokenHash, hash), eq(sessions.previousTokenHash, hash), isAhead);
   }
 
-  const toSession = async (id: string, refreshToken: string, user: UserRow): Promise<Session> => ({
-    accessToken: await tokens.signAccess({ userId: user.id, sessionId: id }),
+  const toSession = (id: string, refreshToken: string, user: UserRow): Session => ({
+    accessToken: tokens.signAccess({ userId: user.id, sessionId: id }),
     refreshToken,
     user: toUser(user, clock()),
   });
