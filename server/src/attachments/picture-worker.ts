@@ -63,8 +63,10 @@ async function shrink(picture: Sharp, mostBytes: number, [side, ...smaller] = PR
 async function handle(task: PictureTask): Promise<PictureAnswer> {
   const bytes = withoutPngText(task.bytes);
   const undrawn = bytes.length === task.bytes.length ? 'unchanged' : bytes;
-  const picture = sharp(bytes, { failOn: 'error' }).pipelineColourspace('srgb');
+  const picture = sharp(bytes, { failOn: 'error' });
   const facts = await picture.metadata();
+  // Saves memory on a 16-bit picture. On a JPEG it would stop the decoder from shrinking as it reads.
+  if (facts.depth !== 'uchar') picture.pipelineColourspace('srgb');
   if (task.work === 'strip' && !hasNotes(bytes, facts)) return undrawn;
   if (Math.max(facts.width, facts.autoOrient.width) > MOST_WIDTH) return null;
   if (task.work === 'print') return shrink(picture, task.mostBytes);
