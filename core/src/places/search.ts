@@ -58,12 +58,15 @@ const startsOf = (word: string): string[] =>
 function startsWithOneSlip(word: string, typed: string): boolean {
   let at = 0;
   while (at < typed.length && word[at] === typed[at]) at += 1;
+  const [wrong, next] = [typed[at], typed[at + 1]];
+  // Most words end here, before any text is cut.
+  if (next && word[at] !== next && word[at + 1] !== next && word[at + 1] !== wrong) return false;
   const rest = typed.slice(at + 1);
   return (
     word.startsWith(typed.slice(at), at + 1) ||
     word.startsWith(rest, at) ||
     word.startsWith(rest, at + 1) ||
-    word.startsWith(`${typed[at + 1]}${typed[at]}${typed.slice(at + 2)}`, at)
+    word.startsWith(`${next}${wrong}${typed.slice(at + 2)}`, at)
   );
 }
 
