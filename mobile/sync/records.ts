@@ -10,7 +10,7 @@ import {
 } from '@detention/core';
 import { confirmedUser } from './confirmed';
 import type { Database } from './database';
-import { familyOf, readRows, recordsOfType, type Row, type Typed } from './rows';
+import { familyOf, readRows, recordsOfType, rememberingReader, type Row, type Typed } from './rows';
 
 type Site = Pick<StopDetail, 'facility' | 'ownPin'>;
 type ListedType = 'stop' | 'broker' | 'facility' | 'pin';
@@ -45,6 +45,8 @@ export interface Records {
 }
 
 export function createRecords(database: Database, owner: string): Records {
+  const readFamilyRows = rememberingReader();
+
   async function select<Item>(rest: string, params: (string | number)[]): Promise<Item[]> {
     const rows = await database.all<Row>(`SELECT type, data, sort_key FROM latest WHERE owner = ? AND ${rest}`, [
       owner,
@@ -61,7 +63,7 @@ export function createRecords(database: Database, owner: string): Records {
       `SELECT type, data, seq, id FROM latest WHERE +owner = ?1 AND ${condition} ORDER BY seq, id`,
       [owner, JSON.stringify(ids)],
     );
-    for (const typed of readRows(rows)) {
+    for (const typed of readFamilyRows(rows)) {
       const id = familyOf(typed);
       families.set(id, [...(families.get(id) ?? []), typed]);
     }

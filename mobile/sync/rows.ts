@@ -63,6 +63,19 @@ export function readRows(rows: readonly Row[]): Typed[] {
   return rows.flatMap((row) => readRow(row) ?? []);
 }
 
+const MOST_REMEMBERED = 100;
+
+/** `readRows` for rows that come again and again. A tap reads its whole stop back, and only one row of it is new. */
+export function rememberingReader(): typeof readRows {
+  const known = new Map<string, Typed | null>();
+  return (rows) =>
+    rows.flatMap((row) => {
+      if (known.size >= MOST_REMEMBERED) known.clear();
+      if (!known.has(row.data)) known.set(row.data, readRow(row));
+      return known.get(row.data) ?? [];
+    });
+}
+
 export function recordsOfType<Type extends LocalType>(list: readonly Typed[], type: Type): LocalRecordOf<Type>[] {
   return list.filter((typed) => typed.type === type).map((typed) => typed.record as LocalRecordOf<Type>);
 }
