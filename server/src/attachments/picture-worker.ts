@@ -18,6 +18,7 @@ const MOST_PIXELS_REDRAWN = 16e6;
 /** sharp reads only the notes ahead of the pixels. More can follow them, or come with an appended picture. */
 const NOTE_MARKS = ['Exif\0\0', 'eXIf', '<x:xmpmeta'];
 const PRINTED_SIDES = [1_600, 1_280, 1_000, 700];
+const NO_LARGER = { fit: 'inside', withoutEnlargement: true } as const;
 
 sharp.cache(false);
 sharp.concurrency(1);
@@ -49,15 +50,24 @@ async function redraw(
     : redraw(picture, facts, mostBytes, (0.8 * pixels * mostBytes) / drawn.length);
 }
 
-async function shrink(picture: Sharp, mostBytes: number, [side, ...smaller] = PRINTED_SIDES): Promise<Buffer> {
-  const jpeg = await picture
-    .clone()
+async function jpegWithin(picture: Sharp, mostBytes: number, [side, ...smaller] = PRINTED_SIDES): Promise<Buffer> {
+  const jpeg = await picture.clone().resize(side, side, NO_LARGER).jpeg({ quality: 70 }).toBuffer();
+  return jpeg.length <= mostBytes || smaller.length === 0 ? jpeg : jpegWithin(picture, mostBytes, smaller);
+}
+
+/** Decodes once, however many sizes it then has to try. */
+async function shrink(picture: Sharp, mostBytes: number): Promise<Buffer> {
+  const [side] = PRINTED_SIDES;
+  const { data, info } = await picture
     .autoOrient()
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .resize(side, side, NO_LARGER)
     .flatten({ background: 'white' })
-    .jpeg({ quality: 70 })
-    .toBuffer();
-  return jpeg.length <= mostBytes || smaller.length === 0 ? jpeg : shrink(picture, mostBytes, smaller);
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return jpegWithin(
+    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } }),
+    mostBytes,
+  );
 }
 
 async function handle(task: PictureTask): Promise<PictureAnswer> {
