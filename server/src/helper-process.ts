@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { constants, getPriority, setPriority } from 'node:os';
 import { extname } from 'node:path';
 import { Mutex } from 'async-mutex';
+import { onSpareCore } from './spare-time';
 
 type Reply<Result> = { result: Result } | { failure: string };
 
@@ -81,7 +82,7 @@ export function createHelper<Task extends object, Result>(options: HelperOptions
       const turn = ownersTurns.get(owner) ?? new Mutex();
       ownersTurns.set(owner, turn);
       try {
-        return await turn.runExclusive(() => oneAtATime.runExclusive(() => runNow(task)));
+        return await turn.runExclusive(() => oneAtATime.runExclusive(() => onSpareCore(() => runNow(task))));
       } finally {
         if (!turn.isLocked()) ownersTurns.delete(owner);
       }

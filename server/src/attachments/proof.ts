@@ -1,6 +1,6 @@
 import { linkTokenSchema, type Attachment } from '@detention/core';
 import { Mutex } from 'async-mutex';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -11,6 +11,7 @@ import { sendPaced } from '../http/paced';
 import { sendPage } from '../http/page';
 import type { App } from '../http/types';
 import type { RowOf } from '../rows/models';
+import { createPace } from '../spare-time';
 import { strippedPicture } from './pictures';
 
 const EXTENSIONS: Record<Attachment['mime'], string> = {
@@ -56,11 +57,20 @@ export function registerProofRoutes(app: App, context: Context): void {
   // A reader who stalls holds a socket's buffers. One account's share is more than all of a stop's files.
   const reading = createCapacity({ perAccount: 32, inAll: 128, noun: 'downloads' });
   const oneStripAtATime = new Mutex();
+  // A crowd of readers would otherwise take every database connection.
+  const oneLookUpAtATime = new Mutex();
+  const fileByToken = db
+    .select()
+    .from(attachments)
+    .where(eq(attachments.linkToken, sql.placeholder('token')))
+    .prepare('file_by_token');
+  const pace = createPace();
 
   async function sendFile(reply: FastifyReply, file: RowOf<'attachment'>): Promise<void> {
     if (!file.isStripped && file.mime !== 'application/pdf') {
       await oneStripAtATime.runExclusive(() => stripStored(context, file.id));
     }
+    await pace();
     const stored = await storage.open(file.storageKey);
     if (!stored) return void sendNotHere(reply);
     void reply.type(file.mime).headers({
@@ -72,7 +82,7 @@ export function registerProofRoutes(app: App, context: Context): void {
       'content-security-policy': "script-src 'none'; frame-ancestors 'self'",
       'cross-origin-resource-policy': 'cross-origin',
     });
-    await sendPaced(reply, stored.chunks).finally(() => stored.close());
+    await sendPaced(reply, stored.chunks, pace).finally(() => stored.close());
   }
 
   app.get(
@@ -85,7 +95,7 @@ export function registerProofRoutes(app: App, context: Context): void {
     async ({ params: { token } }, reply) => {
       void reply.header('x-robots-tag', 'noindex, nofollow');
       const [file] = linkTokenSchema.safeParse(token).success
-        ? await db.select().from(attachments).where(eq(attachments.linkToken, token))
+        ? await oneLookUpAtATime.runExclusive(() => fileByToken.execute({ token }))
         : [];
       if (!file) return sendNotHere(reply);
       await reading(file.ownerId, () => sendFile(reply, file));

@@ -88,13 +88,14 @@ it('answers huge pictures, stalled readers and directory searches at once, in 1 
     otherWork.push(await busyCores());
     const before = await stamper.time(1_000);
 
-    const underLoad = stamper.time();
+    const [underLoad, startMs] = [stamper.time(), performance.now()];
     const readers = strangers.flatMap(({ link }) => Array.from({ length: 25 }, () => get(link, { agent: false })));
     const [uploaded, read, searched] = await Promise.all([
       Promise.all(strangers.flatMap(({ uploads }) => uploads.map((send) => send()))),
       Promise.all(readers.map(async (reader) => (await once(reader, 'response'))[0].statusCode)),
       Promise.all(strangers.slice(1).map((each) => each.driver.get('/facilities?q=cold+storage+1234'))),
     ]).finally(() => stamper.halt());
+    console.log(`The last answer came after ${((performance.now() - startMs) / 1_000).toFixed(1)} s`);
     const during = await underLoad;
     expect(uploaded).toEqual(strangers.flatMap(() => [200, 422]));
     expect(read).toEqual(Array(100).fill(200));
