@@ -33,7 +33,9 @@ export class NoAnswer extends Error {
 export function toApiError(error: unknown): unknown {
   if (!isAxiosError(error)) return error;
   const body: unknown = error.response?.data;
-  const problem = problemSchema.safeParse(body instanceof ArrayBuffer ? parseJsonBytes(body) : body).data;
+  const problem = problemSchema.safeParse(
+    typeof body === 'string' || body instanceof ArrayBuffer ? parseJson(body) : body,
+  ).data;
   const retryAfterMs = Number(error.response?.headers['retry-after']) * SECOND_MS || undefined;
   if (problem) return new Refusal(problem, error.response?.status, retryAfterMs);
   // A proxy in front of the server refuses an oversized body with a page of its own.
@@ -42,9 +44,10 @@ export function toApiError(error: unknown): unknown {
   return new NoAnswer();
 }
 
-function parseJsonBytes(bytes: ArrayBuffer): unknown {
+/** Null for anything else, such as a Wi-Fi portal's page. */
+export function parseJson(body: string | ArrayBuffer): unknown {
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(typeof body === 'string' ? body : new TextDecoder().decode(body));
   } catch {
     return null;
   }

@@ -1,6 +1,7 @@
 import { RECORD_TYPES, syncPageSchema, type RecordOf, type RecordType, type SyncQuery } from '@detention/core';
 import { z } from 'zod';
 import type { Client } from './client';
+import { parseJson } from './errors';
 
 export const NO_CONTENT = z.undefined();
 
@@ -22,15 +23,25 @@ export async function deleteRecord(client: Client, type: RecordType, id: string,
   await client({ method: 'DELETE', url: `${RECORD_TYPES[type].path}/${id}`, params }, NO_CONTENT);
 }
 
-const listSchema = z.custom<{ id: string }[]>(Array.isArray);
+const listOf = <Item>(): z.ZodType<Item[]> => z.custom<Item[]>(Array.isArray);
 
 // The envelope shows that it is the server's answer. Records are stored as they come, and parsed when they are read.
-const changesSchema = syncPageSchema.extend({
-  records: z.record(z.string(), listSchema).default({}),
-  deleted: listSchema.default([]),
-});
+const changesSchema = z
+  .string()
+  .transform((text): unknown => {
+    const lineEnd = text.indexOf('\n');
+    return { ...(parseJson(text.slice(0, lineEnd)) as object), rowsJson: text.slice(lineEnd) };
+  })
+  .pipe(
+    syncPageSchema.omit({ records: true }).extend({
+      ids: z.record(z.string(), listOf<string>()),
+      rowsJson: z.string(),
+      deleted: listOf<{ id: string }>().default([]),
+    }),
+  );
 export type Changes = z.infer<typeof changesSchema>;
 
 export function getChanges(client: Client, query: SyncQuery): Promise<Changes> {
-  return client({ url: '/sync', params: { ...query, brief: true, openFirst: true } }, changesSchema);
+  const params = { ...query, rows: true, openFirst: true };
+  return client({ url: '/sync', params, responseType: 'text' }, changesSchema);
 }

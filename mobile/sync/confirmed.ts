@@ -1,6 +1,6 @@
-import { mergeWrite, PROFILE_FIELDS, type Attachment, type Tombstone, type User } from '@detention/core';
+import { mergeWrite, PROFILE_FIELDS, writeRows, type Attachment, type Tombstone, type User } from '@detention/core';
 import type { SqlConnection } from '@/device/ports';
-import { readRows, recordsOfType, ROW_COLUMNS, ROW_FROM_JSON, rowValues, type Row, type Typed } from './rows';
+import { keysOf, readRows, recordsOfType, ROW_COLUMNS, ROW_FROM_JSON, type Row, type Typed } from './rows';
 
 /* Writes to the phone's copy of what the server holds. Each removal gives back the attachments whose files can go. */
 
@@ -11,17 +11,27 @@ export type Doubt = (typeof DOUBT)[keyof typeof DOUBT];
 const attachmentsIn = (rows: Row[]): Attachment[] => recordsOfType(readRows(rows), 'attachment');
 
 /** One statement however many there are, since each statement is a round trip to SQLite's thread. */
-export function storeConfirmed(
+export function storeRows(
   sql: SqlConnection,
   owner: string,
-  list: readonly Typed[],
+  rowsJson: string,
   doubt: Doubt | null = null,
 ): Promise<void> {
   return sql.run(
     `INSERT OR REPLACE INTO records (owner, doubt, ${ROW_COLUMNS})
      SELECT ?, ?, ${ROW_FROM_JSON} FROM json_each(?)`,
-    [owner, doubt, JSON.stringify(list.map(rowValues))],
+    [owner, doubt, rowsJson],
   );
+}
+
+export async function storeConfirmed(
+  sql: SqlConnection,
+  owner: string,
+  list: readonly Typed[],
+  doubt?: Doubt,
+): Promise<void> {
+  if (list.length > 0)
+    await storeRows(sql, owner, writeRows(list.map((typed) => [keysOf(typed), typed.record])), doubt);
 }
 
 export async function readConfirmed(

@@ -1,6 +1,6 @@
-import type { AdvanceNoticeWrite, ClaimRestore, ClaimWrite, Problem } from '@detention/core';
+import { writeRows, type AdvanceNoticeWrite, type ClaimRestore, type ClaimWrite, type Problem } from '@detention/core';
 import type { SqlConnection } from '@/device/ports';
-import { readRow, ROW_COLUMNS, ROW_FROM_JSON, rowValues, type Typed } from './rows';
+import { keysOf, readRow, ROW_COLUMNS, ROW_FROM_JSON, type Typed } from './rows';
 import { readSetting, writeSetting } from './settings';
 
 /** `record` is what screens show until the server answers, and is also what is sent unless there is a `request`. */
@@ -69,16 +69,16 @@ export async function insertEntries(
 ): Promise<OutboxEntry[]> {
   if (writes.length === 0) return [];
   const places = writes.map(placeOf);
-  const values = writes.map((write, index) => [
-    ...rowValues(write),
-    write.removes ? 1 : 0,
-    toJson(write.request),
-    places[index] ?? null,
-  ]);
+  const rowsJson = writeRows(
+    writes.map((write, index) => [
+      [...keysOf(write), write.removes ? 1 : 0, toJson(write.request), places[index] ?? null],
+      write.record,
+    ]),
+  );
   const rows = await sql.all<{ seq: number }>(
     `INSERT INTO outbox (owner, ${ROW_COLUMNS}, removes, request, seq)
-     SELECT ?, ${ROW_FROM_JSON}, value ->> 6, value ->> 7, value ->> 8 FROM json_each(?) RETURNING seq`,
-    [owner, JSON.stringify(values)],
+     SELECT ?, ${ROW_FROM_JSON}, key ->> 5, key ->> 6, key ->> 7 FROM json_each(?) RETURNING seq`,
+    [owner, rowsJson],
   );
   // SQLite returns rows in no promised order, but numbers new ones in the order given.
   const given = new Set(places);

@@ -2,6 +2,7 @@ import {
   FIRST_VERSIONS,
   mergeWrite,
   PROFILE_FIELDS,
+  recordsInRows,
   recordTypeSchema,
   SECOND_MS,
   tombstoneSchema,
@@ -11,11 +12,12 @@ import {
 } from '@detention/core';
 import { APP_VERSION, type Client } from '@/api/client';
 import { getChanges, type Changes } from '@/api/records';
-import { confirmedUser, readConfirmed, removeConfirmed, storeAnswer, storeConfirmed } from './confirmed';
+import { confirmedUser, readConfirmed, removeConfirmed, storeAnswer, storeConfirmed, storeRows } from './confirmed';
+import { lookingAhead, type Place } from './look-ahead';
 import type { Change, Write } from './outbox';
 import { PROGRESS_KEY, type Progress } from './progress';
-import { compare, finishRecheck, startRecheck, unechoed, type Copy } from './recheck';
-import { familyOf, type Typed } from './rows';
+import { compare, finishRecheck, heldAmong, startRecheck, unechoed, type Copy } from './recheck';
+import { familyOf } from './rows';
 import { laneOf } from './send-order';
 import { writeSetting, type Settings } from './settings';
 
@@ -47,18 +49,16 @@ export interface Puller {
 interface Fetched {
   page: Changes;
   acceptedUsers: number;
+  tookMs: number;
 }
 
+const isKnownType = (type: string): boolean => recordTypeSchema.safeParse(type).success;
+
 /** A newer server may send kinds of record and of deletion that this version has never heard of. */
-function knownIn(page: Changes): { pulled: Typed[]; deleted: Tombstone[]; isAll: boolean } {
-  const lists = Object.entries(page.records).filter(([, list]) => list.length > 0);
-  const known = lists.filter(([type]) => recordTypeSchema.safeParse(type).success);
+function knownIn(page: Changes): { deleted: Tombstone[]; isAll: boolean } {
   const deleted = page.deleted.flatMap((tombstone) => tombstoneSchema.safeParse(tombstone).data ?? []);
-  return {
-    pulled: known.flatMap(([type, list]) => list.map((record) => ({ type, record }) as Typed)),
-    deleted,
-    isAll: known.length === lists.length && deleted.length === page.deleted.length,
-  };
+  const areTypesKnown = Object.entries(page.ids).every(([type, ids]) => ids.length === 0 || isKnownType(type));
+  return { deleted, isAll: areTypesKnown && deleted.length === page.deleted.length };
 }
 
 function lostProfile(held: User | null, user: User): Write[] {
@@ -73,27 +73,33 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
   let acceptedUsers = 0;
   let isShown = true;
 
-  async function fetchPage({ cursor, mark }: Pick<Progress, 'cursor' | 'mark'>, renew?: boolean): Promise<Fetched> {
+  async function fetchPage({ cursor, mark }: Place, renew?: boolean): Promise<Fetched> {
     const asked = { acceptedUsers, ms: clock() };
     const page = await getChanges(client, { since: cursor, mark, renew });
-    if (Math.abs(clock() - asked.ms) < PROMPT_ANSWER_MS) onServerTime(Date.parse(page.serverTime));
-    return { page, acceptedUsers: asked.acceptedUsers };
+    const tookMs = Math.abs(clock() - asked.ms);
+    if (tookMs < PROMPT_ANSWER_MS) onServerTime(Date.parse(page.serverTime));
+    return { page, acceptedUsers: asked.acceptedUsers, tookMs };
   }
 
   async function storePage(before: Progress, { page, ...asked }: Fetched): Promise<Progress> {
-    const { pulled, deleted, isAll } = knownIn(page);
-    const held = await confirmedUser(database, owner);
+    const { deleted, isAll } = knownIn(page);
+    const ids = Object.values(page.ids).flat();
+    const [held, copies] = await Promise.all([confirmedUser(database, owner), heldAmong(options, ids)]);
     // A page that left before a purchase must not undo it.
     const hasNewUser = acceptedUsers === asked.acceptedUsers && JSON.stringify(page.user) !== JSON.stringify(held);
     if (!hasNewUser && page.cursor === before.cursor && page.mark === before.mark) return before;
 
-    const { records, resends, hasSkipped } = await compare(options, pulled, deleted);
+    // Nearly all of a first restore needs no comparing, and so is never parsed on the screen's thread.
+    const isBulk = (page.more || !isShown) && isAll && copies.length === 0;
+    const pulled = isBulk ? [] : recordsInRows(page.rowsJson).filter(({ type }) => isKnownType(type));
+    const { records, resends, hasSkipped } = await compare(options, copies, pulled, deleted);
     await outbox.resend(hasNewUser ? [...lostProfile(held, page.user), ...resends] : resends);
     if (hasNewUser) records.push({ type: 'user', record: page.user });
     const skippedBy = hasSkipped || !isAll ? APP_VERSION : before.skippedBy;
     const progress = { ...before, cursor: page.cursor, mark: page.mark, skippedBy };
     // The cursor moves in the same transaction, so a page is never half taken.
     const removedFiles = await database.transaction(async (sql) => {
+      if (isBulk) await storeRows(sql, owner, page.rowsJson);
       await storeConfirmed(sql, owner, records);
       await writeSetting(sql, owner, PROGRESS_KEY, progress);
       return removeConfirmed(sql, owner, deleted);
@@ -101,20 +107,19 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
     // Screens read again after the first page of a long pull and after its end, not after each one between.
     isShown &&= !page.more || before.cursor === 0;
     // A tombstone does not say which stop its record belonged to.
-    const families = deleted.length > 0 ? undefined : [...new Set(records.map(familyOf))];
+    const families = isBulk || deleted.length > 0 ? undefined : [...new Set(records.map(familyOf))];
     if (isShown || removedFiles.length > 0) await onChange({ removedFiles, families });
     return progress;
   }
 
   /** Another phone may have sent a lost file again, or deleted it, which ends this one's try, made or still to come. */
-  async function settleLostFiles({ records, deleted }: Changes): Promise<void> {
+  async function settleLostFiles({ ids, deleted }: Changes): Promise<void> {
     const lost = outbox.store.getState().entries.filter((entry) => entry.seq < 0 && laneOf(entry) === 'uploads');
     for (const entry of lost) {
-      const isThis = ({ id }: { id: string }): boolean => id === entry.record.id;
-      const stored =
-        records.attachment?.some(isThis) && (await readConfirmed(database, owner, entry.type, entry.record.id));
+      const { id } = entry.record;
+      const stored = ids.attachment?.includes(id) && (await readConfirmed(database, owner, entry.type, id));
       if (stored) await outbox.confirm(entry, stored);
-      else if (deleted.some(isThis)) await outbox.discard(({ seq }) => seq === entry.seq);
+      else if (deleted.some((each) => each.id === id)) await outbox.discard(({ seq }) => seq === entry.seq);
     }
   }
 
@@ -128,13 +133,13 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
     { givesWay, renews }: PullRequest,
   ): Promise<{ progress: Progress; more: boolean }> {
     let progress = from;
+    const pageAfter = lookingAhead(fetchPage);
     for (let fetching = fetchPage(progress, renews); ;) {
       const fetched = await fetching;
       const { page } = fetched;
       if (page.restarted) progress = await recheck();
-      // The next page travels while this one is stored.
-      const next = page.more && !givesWay() ? fetchPage(page) : null;
-      next?.catch(() => undefined);
+      // The next pages travel while this one is stored.
+      const next = page.more && !givesWay() ? pageAfter(fetched) : null;
       progress = await storePage(progress, fetched);
       await settleLostFiles(page);
       if (!next) return { progress, more: page.more };

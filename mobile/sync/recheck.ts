@@ -89,13 +89,21 @@ export interface Comparison {
   hasSkipped: boolean;
 }
 
-/** Holds a page against the phone's copy. On a new phone that is one query that finds nothing. */
-export async function compare({ database, owner }: Copy, pulled: Typed[], deleted: Tombstone[]): Promise<Comparison> {
-  const held = await database.all<Held>(
+export function heldAmong({ database, owner }: Copy, ids: string[]): Promise<Held[]> {
+  return database.all<Held>(
     `SELECT type, id, data, doubt, NULL AS seen FROM records WHERE +owner = ?1 AND id IN (SELECT value FROM json_each(?2))
      UNION ALL SELECT type, id, NULL, NULL, seen FROM tombstones WHERE +owner = ?1 AND id IN (SELECT value FROM json_each(?2))`,
-    [owner, JSON.stringify(pulled.map(({ record }) => record.id))],
+    [owner, JSON.stringify(ids)],
   );
+}
+
+/** Holds a page against what the phone has of its records. */
+export async function compare(
+  { database, owner }: Copy,
+  held: Held[],
+  pulled: Typed[],
+  deleted: Tombstone[],
+): Promise<Comparison> {
   const rows = new Map(held.flatMap((row) => (row.data ? [[row.type + row.id, { ...row, data: row.data }]] : [])));
   const resends: Write[] = [];
   let hasSkipped = false;

@@ -1,20 +1,19 @@
 import {
-  isActive,
-  isVoid,
   parentIdOf,
   RECORD_TYPES,
   referencedIds,
+  rowKeys,
   userSchema,
   type RecordOf,
   type RecordType,
+  type TypedRecord,
   type User,
 } from '@detention/core';
 
 export type LocalType = RecordType | 'user';
 export type LocalRecordOf<Type extends LocalType> = Type extends RecordType ? RecordOf<Type> : User;
 
-/** A record with its type, such that checking `type` narrows `record`. */
-export type Typed = { [Type in LocalType]: { type: Type; record: LocalRecordOf<Type> } }[LocalType];
+export type Typed = TypedRecord | { type: 'user'; record: User };
 
 /** The id that a record shares with all that belongs with it: its parent's, or else its own. */
 export function familyOf(typed: Typed): string {
@@ -25,23 +24,13 @@ export function referencesOf(typed: Typed): string[] {
   return typed.type === 'user' ? [] : referencedIds(typed.type, typed.record);
 }
 
-/** Only the types that screens list have one. */
-function sortKeyOf({ type, record }: Typed): string | null {
-  if (type === 'claim' && isVoid(record)) return null;
-  if (type === 'stop' || type === 'claim') return record.createdAt + record.id;
-  if (type === 'broker' || type === 'facility') return record.name.toLowerCase();
-  return type === 'pin' ? record.setAt : null;
-}
-
 export const ROW_COLUMNS = 'type, id, parent_id, sort_key, active, data';
 
-/** Reads `ROW_COLUMNS` out of a JSON list of `rowValues`. */
-export const ROW_FROM_JSON = 'value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value -> 5';
+/** Reads `ROW_COLUMNS` out of `json_each` over `writeRows`. */
+export const ROW_FROM_JSON = 'key ->> 0, key ->> 1, key ->> 2, key ->> 3, key ->> 4, value';
 
-/** The record stays an object, so that it is turned into text once, with its whole list. */
-export function rowValues(typed: Typed): unknown[] {
-  const active = typed.type === 'stop' && isActive(typed.record.state) ? 1 : null;
-  return [typed.type, typed.record.id, familyOf(typed), sortKeyOf(typed), active, typed.record];
+export function keysOf(typed: Typed): unknown[] {
+  return typed.type === 'user' ? [typed.type, typed.record.id, typed.record.id, null, null] : rowKeys(typed);
 }
 
 export interface Row {

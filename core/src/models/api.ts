@@ -51,6 +51,8 @@ export const syncQuerySchema = z.object({
   renew: z.stringbool().optional(),
   /** Leaves out each field that is null or false and has that as its default. */
   brief: z.stringbool().optional(),
+  /** Answers in two lines of JSON: the page with `ids` in place of `records`, then the brief records as rows. */
+  rows: z.stringbool().optional(),
   /** A first page that is not the last also brings the planned and open stops, which come again in their turn. */
   openFirst: z.stringbool().optional(),
 });
@@ -63,6 +65,8 @@ export const syncPageSchema = z.object({
   /** A deleted stop takes its records with it, all but its claim. */
   deleted: z.array(tombstoneSchema),
   cursor: z.int(),
+  /** Where the next page is likely to end, so that the one after it can be asked for at once. */
+  nextCursor: z.int().optional(),
   mark: idSchema.optional(),
   /** The server has lost history that the caller had seen, so this is the first page again. */
   restarted: z.boolean().optional(),

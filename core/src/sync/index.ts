@@ -1,3 +1,4 @@
 export * from './lost';
+export * from './rows';
 export * from './versions';
 export * from './work';

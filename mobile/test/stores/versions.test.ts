@@ -10,11 +10,15 @@ const { server, setUp, goOffline, goOnline } = await openDepot({ MIN_APP_VERSION
 afterEach(() => vi.restoreAllMocks());
 
 /** Plays a newer server to the phones that start from now on, by changing each page of the real one. */
-function changePages(change: (page: any) => void) {
+function changePages(change: (page: any, rows: Record<string, any>) => void) {
   const { request } = axios.Axios.prototype;
   return vi.spyOn(axios.Axios.prototype, 'request').mockImplementation(async function (this: unknown, config: any) {
     const response: any = await request.call(this, config);
-    if (config.url === '/sync') change(response.data);
+    if (config.url === '/sync') {
+      const [envelope, rows] = response.data.split('\n', 2).map((line) => JSON.parse(line));
+      change(envelope, rows);
+      response.data = `${JSON.stringify(envelope)}\n${JSON.stringify(rows)}`;
+    }
     return response;
   });
 }
@@ -32,12 +36,14 @@ test('a stored row that lacks a newer field reads with its default', async () =>
 
 test('what a newer server sends is skipped, the rest syncs, and an update fetches it again', async () => {
   const { driver, a, detail, stopId } = await setUp();
-  const newer = changePages((page) => {
+  const newer = changePages((page, rows) => {
     page.user.plan = 'fleet';
     page.deleted.push({ type: 'trailer', id: randomUUID() });
-    page.records.trailer = [{ id: randomUUID() }];
-    delete page.records.rating;
-    for (const stop of page.records.stop) stop.type = 'relay';
+    const id = randomUUID();
+    page.ids.trailer = [id];
+    rows[JSON.stringify(['trailer', id, id, null, null])] = { id };
+    delete page.ids.rating;
+    for (const record of Object.values(rows)) if (record.id === stopId) record.type = 'relay';
   });
   await a.restart();
   await driver.post('/stops', { ...detail.stop, loadNo: 'NEWER' });

@@ -38,7 +38,7 @@ export async function createHttpApp(context: Context): Promise<App> {
   await addRateLimits(app, context);
   boundUnreadAnswers(app);
   // Brotli would save 2% of the app's script, and hold 12 MB for each of its readers.
-  await app.register(compress, { globalDecompression: false, encodings: ['gzip'] });
+  await app.register(compress, { globalDecompression: false, encodings: ['gzip'], customTypes: /^text\/|json/ });
   await describeApi(app);
   return app;
 }

@@ -1,5 +1,4 @@
 import {
-  briefWriter,
   isActive,
   RECORD_TYPES,
   recordTypeSchema,
@@ -10,6 +9,7 @@ import {
 } from '@detention/core';
 import { and, desc, eq, gt, inArray, isNull, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
+import { selectMany } from '../db/select-many';
 import { facilities, stops, tombstones } from '../db/tables/records';
 import type { UserRow } from '../db/tables/users';
 import type { Db } from '../db/types';
@@ -28,31 +28,28 @@ type SourceName = keyof typeof SOURCES;
 export async function readChanges(
   { db, publicUrl }: Context,
   user: UserRow,
-  { since, brief, openFirst }: SyncQuery,
-): Promise<Pick<SyncPage, 'records' | 'deleted' | 'cursor'>> {
+  { since, openFirst }: SyncQuery,
+): Promise<Pick<SyncPage, 'records' | 'deleted' | 'cursor' | 'nextCursor'>> {
   const { cursor, changedSources } = await planPage(db, user, since);
+  const following = await planPage(db, user, cursor);
   const earlyIds = openFirst && since === 0 && cursor < user.revision ? await openStopsAndParties(db, user.id) : [];
 
   async function read<Name extends SourceName>(name: Name): Promise<(typeof SOURCES)[Name]['$inferSelect'][]> {
     if (!changedSources.includes(name)) return [];
     const table = SOURCES[name as SourceName];
     const early = and(changedBetween(name, user.id, cursor, user.revision), inArray(familyColumn(name), earlyIds));
-    const rows = await db
-      .select()
-      .from(table)
-      .where(or(changedBetween(name, user.id, since, cursor), earlyIds.length > 0 ? early : undefined))
-      .orderBy(table.revision);
+    const isWanted = or(changedBetween(name, user.id, since, cursor), earlyIds.length > 0 ? early : undefined);
+    const rows = await selectMany(db, table, isWanted, table.revision);
     return rows as (typeof SOURCES)[Name]['$inferSelect'][];
   }
 
   const lists: Partial<Record<keyof RecordLists, unknown[]>> = {};
   for (const type of recordTypeSchema.options) {
-    const list = (await read(type)).map((row) =>
+    lists[type] = (await read(type)).map((row) =>
       type === 'attachment'
         ? toAttachment(row as RowOf<'attachment'>, publicUrl)
         : toRecord(type, row as RowOf<typeof type>),
     );
-    lists[type] = brief && list.length > 0 ? list.map(briefWriter(RECORD_TYPES[type].schema)) : list;
   }
   const records = lists as RecordLists;
   for (const row of await preloadedAmong(db, [...records.stop, ...records.pin])) {
@@ -62,6 +59,7 @@ export async function readChanges(
     records,
     deleted: (await read('tombstones')).map(({ type, id, seen }) => ({ type, id, seen: seen ?? undefined })),
     cursor,
+    nextCursor: following.cursor < user.revision ? following.cursor : undefined,
   };
 }
 

@@ -1,4 +1,5 @@
 import { syncPageSchema, syncQuerySchema, toInstant, type SyncPage } from '@detention/core';
+import { z } from 'zod';
 import type { Context } from '../context';
 import { skipAnswerChecks } from '../http/create';
 import type { App } from '../http/types';
@@ -6,6 +7,7 @@ import { toUser } from '../rows/user';
 import { writeAccount } from '../rows/write-account';
 import { readChanges } from './changes';
 import { findMark, markOf } from './marks';
+import { asRows, inBrief } from './writers';
 
 export function registerSyncRoutes(app: App, context: Context): void {
   skipAnswerChecks(app);
@@ -15,17 +17,17 @@ export function registerSyncRoutes(app: App, context: Context): void {
       schema: {
         summary: "A page of the account's changes after a cursor",
         querystring: syncQuerySchema,
-        response: { 200: syncPageSchema },
+        response: { 200: z.union([syncPageSchema, z.string().describe('With `rows`')]) },
       },
     },
-    async ({ user: caller, query }): Promise<SyncPage> => {
+    async ({ user: caller, query }, reply) => {
       const { db } = context;
       const known = query.mark === undefined ? undefined : await findMark(db, caller.id, query.mark);
       // Either means that the database was restored from a backup, and the cursor counts another history.
       const restarted = (query.mark !== undefined && !known) || query.since > caller.revision;
       const user = query.renew ? await writeAccount(db, caller.id, async (write) => write.user) : caller;
       const changes = await readChanges(context, user, { ...query, since: restarted ? 0 : query.since });
-      return {
+      const page: SyncPage = {
         ...changes,
         restarted,
         mark: known?.revision === user.revision ? known.id : await markOf(db, user),
@@ -33,6 +35,8 @@ export function registerSyncRoutes(app: App, context: Context): void {
         user: toUser(user, context.clock()),
         serverTime: toInstant(context.clock()),
       };
+      if (query.rows) return reply.type('application/x-ndjson').send(asRows(page));
+      return query.brief ? inBrief(page) : page;
     },
   );
 }

@@ -1,4 +1,4 @@
-import { syncPageSchema, toInstant } from '@detention/core';
+import { recordsInRows, syncPageSchema, toInstant } from '@detention/core';
 import { aBroker, aDetail, aStop } from '@detention/core/testing';
 import { expect, it } from 'vitest';
 import { writeAccount } from '../../src/rows/write-account';
@@ -9,6 +9,11 @@ import { pullPages } from '../support/inspect';
 import { sharedServer } from '../support/shared-server';
 
 const server = sharedServer();
+
+const addBrokers = (ownerId: string, length: number) =>
+  writeAccount(server.db, ownerId, ({ tx, revision }) =>
+    tx.insert(brokers).values(Array.from({ length }, () => ({ ...aBroker(), ownerId, revision }))),
+  );
 
 it("restores every kind of record, in exactly the models' shape", async () => {
   const { driver } = await fullAccount(server);
@@ -34,6 +39,13 @@ it('pages without splitting a revision, and gives each record once', async () =>
   expect(new Set(pages.flat()).size).toBe(2400);
 });
 
+it('says where the next page will end, if yet another follows it', async () => {
+  const driver = await server.signUp();
+  for (let page = 0; page < 3; page++) await addBrokers(driver.id, 1_000);
+  const pages = await pullPages(driver);
+  expect(pages.map(({ nextCursor }) => nextCursor)).toEqual([pages[1]!.cursor, undefined, undefined]);
+});
+
 it('says the same in brief, in far fewer bytes', async () => {
   const { driver } = await fullAccount(server);
   const [whole, brief] = [(await driver.get('/sync')).body, (await driver.get('/sync?brief=true')).body];
@@ -41,12 +53,26 @@ it('says the same in brief, in far fewer bytes', async () => {
   expect(JSON.stringify(brief.records.stamp).length).toBeLessThan(JSON.stringify(whole.records.stamp).length * 0.7);
 });
 
+it('says the same as rows, compressed, under the keys that released phones file them by', async () => {
+  const driver = await server.signUp();
+  const { stop, stamps, facility, broker } = await saveStop(driver, aDetail({ arrived: '08:00' }));
+  const { records, ...envelope } = (await driver.get('/sync?brief=true')).body;
+  const { body, headers } = await driver.get('/sync?rows=true');
+  const [first, rows] = body.split('\n');
+  expect(JSON.parse(first)).toMatchObject({ ...envelope, ids: { stop: [stop.id], stamp: [stamps[0]!.id], claim: [] } });
+  expect(recordsInRows(rows).map(({ record }) => record)).toEqual(Object.values(records).flat());
+  expect(Object.keys(JSON.parse(rows)).map((keys) => JSON.parse(keys))).toEqual([
+    ['facility', facility!.id, facility!.id, 'joliet cold storage', null],
+    ['broker', broker!.id, broker!.id, 'example freight', null],
+    ['stop', stop.id, stop.id, stop.createdAt + stop.id, 1],
+    ['stamp', stamps[0]!.id, stop.id, null, null],
+  ]);
+  expect(headers.get('content-encoding')).toBe('gzip');
+});
+
 it('puts an open stop, with its stamps and parties, on the first page of a long history', async () => {
   const driver = await server.signUp();
-  await writeAccount(server.db, driver.id, async ({ tx, revision }) => {
-    const owned = { ownerId: driver.id, revision };
-    await tx.insert(brokers).values(Array.from({ length: 1_000 }, () => ({ ...aBroker(), ...owned })));
-  });
+  await addBrokers(driver.id, 1_000);
   await saveStop(driver);
   const { stop, stamps, facility, broker } = await saveStop(driver, aDetail({ arrived: '08:00' }));
   const { records, more, cursor } = (await driver.get('/sync?openFirst=true')).body;

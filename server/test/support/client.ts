@@ -25,7 +25,7 @@ export async function call(
     body: isForm || typeof body === 'string' || body instanceof Buffer ? body : JSON.stringify(body),
   });
   const bytes = Buffer.from(await response.arrayBuffer());
-  const isJson = bytes.length > 0 && response.headers.get('content-type')?.includes('json');
+  const isJson = bytes.length > 0 && response.headers.get('content-type')?.startsWith('application/json');
   return {
     status: response.status,
     headers: response.headers,

@@ -17,13 +17,16 @@ export interface Fault {
 export type FaultPicker = (request: {
   method: string;
   path: string;
+  query: URLSearchParams;
   headers: IncomingMessage['headers'];
 }) => Fault | undefined | null | false;
 
 export function withFaults(handle: RequestListener, picker: () => FaultPicker | null) {
   return async (request: IncomingMessage, response: ServerResponse) => {
     const { method = 'GET', url = '/', headers } = request;
-    const { delay, drop, refuse, retryAfter, portal } = picker()?.({ method, path: url.split('?')[0]!, headers }) || {};
+    const [path = '/', query] = url.split('?');
+    const { delay, drop, refuse, retryAfter, portal } =
+      picker()?.({ method, path, query: new URLSearchParams(query), headers }) || {};
     if (delay) await (typeof delay === 'number' ? sleep(delay) : delay);
     if (drop === 'before') return void request.socket.destroy();
     if (portal) return void response.end();
