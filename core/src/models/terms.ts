@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { formatCount } from '../text/format';
 import { orNull, textSchema } from './fields';
 
 const MAX_AMOUNT_CENTS = 10_000_000;
 
 function wholeNumber(least: number, most: number, unit: string): z.ZodInt {
-  const hint = `Enter whole ${unit} from ${least} to ${most.toLocaleString('en-US')}.`;
+  const hint = `Enter whole ${unit} from ${least} to ${formatCount(most)}.`;
   return z.int(hint).min(least, hint).max(most, hint);
 }
 
