@@ -5,9 +5,6 @@ import '@/device';
 // It notes when the app started, which tells a late zone report from a fresh one.
 import '@/device/alerts/late-start';
 import '@/app/start';
-// Every start needs these, so they load while the database opens.
-import '@detention/core';
-import '@react-navigation/native';
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 

@@ -6,6 +6,7 @@ import { ReportsScreen } from '@/components/Reports/ReportsScreen';
 import type { TabRoutes } from '@/components/routes';
 import { ScoresScreen } from '@/components/Scores/ScoresScreen';
 import { StopsScreen } from '@/components/Stops/StopsScreen';
+import { Later } from '@/components/ui/Later';
 import { TabBar, type TabLook } from '@/components/ui/TabBar';
 import { useReadAhead } from './read-ahead';
 
@@ -23,7 +24,11 @@ export function Tabs(): ReactElement {
   useReadAhead();
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} looks={LOOKS} />}
+      tabBar={(props) => (
+        <Later>
+          <TabBar {...props} looks={LOOKS} />
+        </Later>
+      )}
       detachInactiveScreens
       screenOptions={{ headerShown: false }}
     >

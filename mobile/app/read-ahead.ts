@@ -6,17 +6,9 @@ import { StopCard } from '@/components/Stops/StopCard';
 import { StopsScreen } from '@/components/Stops/StopsScreen';
 import { useAccount } from '@/stores/hooks';
 import { localPages, localQuery } from '@/stores/local-queries';
+import { inSteps } from './in-steps';
 
 const SETTLED_MS = 300;
-
-/** Each step is a task of its own, so that a tap gets in between. */
-async function inSteps(steps: readonly (() => unknown)[], signal: AbortSignal): Promise<void> {
-  for (const step of steps) {
-    await new Promise((resolve) => setTimeout(resolve));
-    if (signal.aborted) return;
-    await step();
-  }
-}
 
 /** Once the first screen has settled, loads the code and the first page of the tabs that read the history. */
 export function useReadAhead(): void {

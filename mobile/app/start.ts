@@ -4,6 +4,7 @@ import { ICON_FONT } from '@/components/ui/Icon';
 import { device } from '@/device';
 import { openSession, type SessionStore } from '@/stores/account/session';
 import { FONT_FILES } from '@/styles/typography';
+import { loadFirstScreen } from './load-ahead';
 
 let starting: Promise<SessionStore> | null = null;
 
@@ -18,4 +19,4 @@ export function start(): Promise<SessionStore> {
 }
 
 // SQLite's thread and the fonts get going before the first render, which asks again and shows any failure.
-if (AppState.currentState === 'active') start().catch(() => undefined);
+if (AppState.currentState === 'active') Promise.all([start(), loadFirstScreen()]).catch(() => undefined);

@@ -9,7 +9,8 @@ import {
   type ClaimChange,
 } from '@detention/core';
 import { useAppNavigation } from '@/components/routes';
-import { ask, confirm, type Question } from '@/components/ui/Dialog';
+import { ask, confirm } from '@/components/ui/Dialog';
+import type { Question } from '@/components/ui/QuestionCard';
 import { useAccount } from '@/stores/hooks';
 
 export type ClaimDecisions = Record<'markPaid' | 'deny' | 'reopen' | 'withdraw', () => Promise<void>>;

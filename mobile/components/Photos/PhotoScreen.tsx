@@ -1,7 +1,6 @@
 import { attachmentLabel } from '@detention/core';
-import type { ReactElement } from 'react';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Fragment, lazy, Suspense, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { ScreenProps } from '@/components/routes';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Dialog';
@@ -11,8 +10,13 @@ import { makeStyles, SIZES } from '@/styles/theme';
 import { AttachmentImage } from './AttachmentImage';
 import { useFileState } from './useFileState';
 
-const MOST_ZOOM = 5;
-const DOUBLE_TAP_ZOOM = 2.5;
+// Its libraries are over a quarter of the app's code. A browser that can't fetch them still shows the photo.
+const Zoomable = lazy<ComponentType<PropsWithChildren>>(() =>
+  import('./Zoomable').then(
+    (loaded) => ({ default: loaded.Zoomable }),
+    () => ({ default: Fragment }),
+  ),
+);
 
 export function PhotoScreen({ route: { params }, navigation }: ScreenProps<'Photo'>): ReactElement {
   const styles = useStyles();
@@ -29,53 +33,27 @@ export function PhotoScreen({ route: { params }, navigation }: ScreenProps<'Phot
     navigation.goBack();
   }
 
+  const picture = attachment && (
+    <AttachmentImage
+      attachment={attachment}
+      contentFit="contain"
+      allowDownscaling={false}
+      accessibilityLabel={title}
+      style={styles.fill}
+    />
+  );
   return (
     <ScreenFrame
       title={title}
       subtitle={attachment && state}
       footer={<Button kind="danger" icon="trash-outline" label="Remove photo" onPress={remove} />}
     >
-      <GestureHandlerRootView style={styles.stage}>
-        <Zoomable>
-          {attachment && (
-            <AttachmentImage
-              attachment={attachment}
-              contentFit="contain"
-              allowDownscaling={false}
-              accessibilityLabel={title}
-              style={styles.fill}
-            />
-          )}
-        </Zoomable>
-      </GestureHandlerRootView>
+      <View style={styles.stage}>
+        <Suspense fallback={picture}>
+          <Zoomable>{picture}</Zoomable>
+        </Suspense>
+      </View>
     </ScreenFrame>
-  );
-}
-
-function Zoomable({ children }: { children?: ReactElement }): ReactElement {
-  const styles = useStyles();
-  const scale = useSharedValue(1);
-  const offset = useSharedValue({ x: 0, y: 0 });
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MOST_ZOOM))),
-    Gesture.Pan().onChange(({ changeX, changeY }) =>
-      offset.set({ x: offset.get().x + changeX, y: offset.get().y + changeY }),
-    ),
-    Gesture.Tap()
-      .numberOfTaps(2)
-      .onEnd(() => {
-        scale.set(scale.get() > 1 ? 1 : DOUBLE_TAP_ZOOM);
-        offset.set({ x: 0, y: 0 });
-      }),
-  );
-  const zoomed = useAnimatedStyle(() => {
-    const { x, y } = scale.get() > 1 ? offset.get() : { x: 0, y: 0 };
-    return { transform: [{ translateX: x }, { translateY: y }, { scale: scale.get() }] };
-  });
-  return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View style={[styles.fill, zoomed]}>{children}</Animated.View>
-    </GestureDetector>
   );
 }
 

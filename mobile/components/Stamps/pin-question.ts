@@ -1,6 +1,6 @@
 import { formatDistance, STAMP_LABELS, stampsInOrder, US_STATES, type Stamp } from '@detention/core';
 import { facilityName } from '@/components/shared/stop-words';
-import type { Question } from '@/components/ui/Dialog';
+import type { Question } from '@/components/ui/QuestionCard';
 import type { PinAnswer, PinQuestion } from '@/stores/stamps/pin-check';
 
 /** "Cancel", or "Cancel Arrived, Check-in and Dock In" when later stamps go with it. */

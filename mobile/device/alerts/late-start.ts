@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@detention/core';
 
-const QUEUE_DRAINED_MS = 10 * SECOND_MS;
+const QUEUE_DRAINED_SECONDS = 10;
 const startedMs = Date.now();
 
 /** With scenes, iOS may start no JavaScript for a crossing. The report then waits until the app is next opened. */
 export async function mayHoldOldReports(): Promise<boolean> {
-  return Date.now() - startedMs < QUEUE_DRAINED_MS;
+  return Date.now() - startedMs < QUEUE_DRAINED_SECONDS * SECOND_MS;
 }

@@ -44,6 +44,8 @@ export type AccountView = Omit<Account, 'database' | 'outbox' | 'records' | 'cli
 export async function openAccount(options: WorkspaceOptions): Promise<Account> {
   const workspace = await openWorkspace(options);
   const [profile, stops] = await Promise.all([openProfile(workspace), openStops(workspace)]);
+  // Only now, since a write would hold up the reads that the first screen waits for.
+  workspace.serverClock.save();
   const foundation: Foundation = { ...workspace, profile, stops, toInvoice: createToInvoice(workspace, stops) };
   const pinCheck = createPinCheck(foundation);
   const crossings = createCrossings(foundation);

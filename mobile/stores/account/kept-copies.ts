@@ -41,7 +41,7 @@ export interface KeptCopies {
   overwriteIfDue(): Promise<void>;
   /** At sign-in. An earlier account with this email may have taken another address, and then keeps its work. */
   askAboutEarlier(user: Pick<User, 'id' | 'email'>): Promise<void>;
-  workFor(user: Pick<User, 'id' | 'email'>): Promise<KeptWork | null>;
+  workFor(userId: string): Promise<KeptWork | null>;
   /** Neither account may be open. */
   giveTo(userId: string, work: KeptWork): Promise<void>;
 }
@@ -54,11 +54,9 @@ export function createKeptCopies(device: Device, database: Database, client: Cli
     return getFate(client, owner, progress?.mark).catch(() => null);
   }
 
-  async function othersWithEmail({ id, email }: Pick<User, 'id' | 'email'>): Promise<string[]> {
-    const others = (await accountsOnPhone(database)).filter((owner) => owner !== id);
-    const users = await Promise.all(others.map((owner) => confirmedUser(database, owner)));
-    return others.filter((_, index) => users[index]?.email === email);
-  }
+  const othersThan = async (id: string | null): Promise<string[]> =>
+    (await accountsOnPhone(database)).filter((owner) => owner !== id);
+  const emailOf = async (owner: string): Promise<string | undefined> => (await confirmedUser(database, owner))?.email;
 
   async function fateIfErasable(owner: string): Promise<AccountFate | null> {
     const settings = createSettings(database, owner);
@@ -79,7 +77,7 @@ export function createKeptCopies(device: Device, database: Database, client: Cli
     overwriteIfDue,
     markSignedOut: (owner, isSignedOut) => createSettings(database, owner).set(SIGNED_OUT_KEY, isSignedOut || null),
     async erasable(signedInId) {
-      const owners = (await accountsOnPhone(database)).filter((owner) => owner !== signedInId);
+      const owners = await othersThan(signedInId);
       const fates = await Promise.all(owners.map(fateIfErasable));
       return owners.flatMap((owner, index) => (fates[index] ? { owner, fate: fates[index] } : []));
     },
@@ -95,13 +93,14 @@ export function createKeptCopies(device: Device, database: Database, client: Cli
       await overwriteIfDue().catch(device.reportError);
     },
     async askAboutEarlier(user) {
-      for (const owner of await othersWithEmail(user)) {
-        const fate = await fateOf(owner);
+      for (const owner of await othersThan(user.id)) {
+        const fate = (await emailOf(owner)) === user.email && (await fateOf(owner));
         if (fate) await createSettings(database, owner).set(SERVED_KEY, fate === 'stored' || null);
       }
     },
-    async workFor(user) {
-      for (const owner of await othersWithEmail(user)) {
+    async workFor(userId) {
+      for (const owner of await othersThan(userId)) {
+        if ((await emailOf(owner)) !== (await emailOf(userId))) continue;
         if (await createSettings(database, owner).get(SERVED_KEY)) continue;
         return { owner, stopCount: await countStops(database, owner) };
       }

@@ -15,7 +15,7 @@ export interface ServerClock {
   store: StoreApi<TrustedTime>;
   now(): number;
   hear(serverMs: number): void;
-  /** Puts the present on disk, for a moment that a clock turned back must never undo. */
+  /** Puts the present on disk, for a moment that a clock turned back must never undo, such as a start. */
   save(): void;
 }
 
@@ -31,7 +31,7 @@ function isOutdated(saved: TrustedTime, time: TrustedTime): boolean {
 
 export async function openServerClock(device: Device, settings: Settings, signal: AbortSignal): Promise<ServerClock> {
   let saved = (await settings.get<TrustedTime>(KEY)) ?? heardFromServer(device.clock(), device.clock());
-  let time = saved;
+  let time = advanceTrustedTime(saved, device.clock());
   const store = createStore(() => time);
 
   function now(): number {
@@ -51,8 +51,6 @@ export async function openServerClock(device: Device, settings: Settings, signal
     store.setState(time);
   }
 
-  save();
-  publish();
   const timer = setInterval(publish, TICK_MS);
   signal.addEventListener('abort', () => clearInterval(timer));
   signal.addEventListener('abort', device.onForeground(publish));

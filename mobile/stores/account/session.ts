@@ -48,7 +48,10 @@ export async function openSession(device: Device): Promise<SessionStore> {
   const database = await openDatabase(await device.openDatabase());
   const settings = createSettings(database, THIS_PHONE);
   const client = createPublicClient(device.serverUrl);
-  const identity = await openPhoneIdentity(device, database);
+  const [identity, lastUserId] = await Promise.all([
+    openPhoneIdentity(device, database),
+    settings.get<string>(USER_KEY),
+  ]);
   const copies = createKeptCopies(device, database, client);
   const store = createStore<SessionState>(() => ({ account: null, ending: null, keptWork: null }));
   /** Entering, leaving and erasing take turns. */
@@ -59,8 +62,10 @@ export async function openSession(device: Device): Promise<SessionStore> {
     lifetime = new AbortController();
     const { signal } = lifetime;
     const onSessionEnded = (ending: Ending): void => void leave(userId, ending).catch(device.reportError);
-    const account = await openAccount({ device, database, userId, deviceId: identity.id(), signal, onSessionEnded });
-    const keptWork = await copies.workFor(account.profile.store.getState().user);
+    const [account, keptWork] = await Promise.all([
+      openAccount({ device, database, userId, deviceId: identity.id(), signal, onSessionEnded }),
+      copies.workFor(userId),
+    ]);
     if (!signal.aborted) store.setState({ account, ending: null, keptWork });
   }
 
@@ -106,8 +111,7 @@ export async function openSession(device: Device): Promise<SessionStore> {
     }
   }
 
-  const userId = await settings.get<string>(USER_KEY);
-  if (userId) await turns.runExclusive(() => open(userId));
+  if (lastUserId) await turns.runExclusive(() => open(lastUserId));
   const tidyUp = (): Promise<void> => eraseWhatMayGo().catch(device.reportError);
   const stopListening = [device.onConnection(tidyUp), device.onForeground(tidyUp)];
   void tidyUp();

@@ -70,8 +70,10 @@ export async function openWorkspace({ onSessionEnded, ...given }: WorkspaceOptio
     outdateLocalQueries(queries);
   }
 
-  const serverClock = await openServerClock(device, settings, signal);
-  const outbox = await openOutbox({ database, owner: userId, onChange });
+  const [serverClock, outbox] = await Promise.all([
+    openServerClock(device, settings, signal),
+    openOutbox({ database, owner: userId, onChange }),
+  ]);
   const sync = await startSyncEngine({
     ...given,
     owner: userId,

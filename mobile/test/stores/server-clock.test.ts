@@ -6,12 +6,14 @@ const START = Date.parse('2027-01-05T14:00:00Z');
 let writes, running;
 
 /** Opens the clock on what the last run left on disk. That run dies with no chance to save. */
-function startApp() {
+async function startApp() {
   running?.abort();
   running = new AbortController();
   const device = { clock: () => Date.now(), onForeground: () => () => undefined, reportError: vi.fn() };
   const settings = { get: async () => writes.at(-1) ?? null, set: async (_key, value) => void writes.push(value) };
-  return openServerClock(device, settings, running.signal);
+  const clock = await openServerClock(device, settings, running.signal);
+  clock.save();
+  return clock;
 }
 
 beforeEach(() => {
