@@ -6,6 +6,7 @@ export * from './documents';
 export * from './invoices';
 export * from './models';
 export * from './places';
+export * from './remembering';
 export * from './reports';
 export * from './scores';
 export * from './stamps';

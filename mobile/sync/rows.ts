@@ -2,6 +2,7 @@ import {
   parentIdOf,
   RECORD_TYPES,
   referencedIds,
+  remembering,
   rowKeys,
   userSchema,
   type RecordOf,
@@ -56,13 +57,10 @@ const MOST_REMEMBERED = 100;
 
 /** `readRows` for rows that come again and again. A tap reads its whole stop back, and only one row of it is new. */
 export function rememberingReader(): typeof readRows {
-  const known = new Map<string, Typed | null>();
-  return (rows) =>
-    rows.flatMap((row) => {
-      if (known.size >= MOST_REMEMBERED) known.clear();
-      if (!known.has(row.data)) known.set(row.data, readRow(row));
-      return known.get(row.data) ?? [];
-    });
+  const readerOf = remembering(MOST_REMEMBERED, (type) =>
+    remembering(MOST_REMEMBERED, (data) => readRow({ type, data })),
+  );
+  return (rows) => rows.flatMap(({ type, data }) => readerOf(type)(data) ?? []);
 }
 
 export function recordsOfType<Type extends LocalType>(list: readonly Typed[], type: Type): LocalRecordOf<Type>[] {

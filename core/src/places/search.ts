@@ -1,4 +1,5 @@
 import type { Facility, FacilityType } from '../models';
+import { remembering } from '../remembering';
 import { typedWords } from '../text/words';
 import {
   FIRST_ROW_CODE,
@@ -16,7 +17,8 @@ import { listPlaces, type FacilityOrder } from './place-order';
 export const FACILITY_TYPE_LABELS: Record<FacilityType, string> = { dock: 'Dock', ramp: 'Ramp', port: 'Port' };
 
 const SHORTEST_MISTYPED = 4;
-const MOST_REMEMBERED = 64;
+/** A keystroke changes one word, so the others need not be looked up again. */
+const REMEMBERED = { starts: 1_000, hits: 64 };
 /** A near match is shown when it has this share of the best one's weight. */
 const NEAR_SHARE = 0.5;
 
@@ -39,16 +41,6 @@ interface Hits {
   places: number[];
   /** For every place: 0 for no match, 1 for a word's start, 2 for a whole word where that tells. */
   strength: Uint8Array;
-}
-
-/** A keystroke changes one word, so the others need not be looked up again. */
-function remembering<Answer>(lookUp: (key: string) => Answer): (key: string) => Answer {
-  const answers = new Map<string, Answer>();
-  return (key) => {
-    if (answers.size >= MOST_REMEMBERED) answers.clear();
-    if (!answers.has(key)) answers.set(key, lookUp(key));
-    return answers.get(key) as Answer;
-  };
 }
 
 const startsOf = (word: string): string[] =>
@@ -96,8 +88,12 @@ export function createFacilitySearch(indexes: readonly PlaceIndex[], order: Faci
   }
 
   const noHits = (): Hits => ({ places: [], strength: new Uint8Array(count) });
-  const isKnown = remembering((start) => indexes.some((index) => hasWordFrom(index, start)));
-  const hitsOfKnown = remembering((starts) =>
+  // Most starts that no place has are ruled out by a shorter one, which the last keystroke looked up.
+  const isKnown: (start: string) => boolean = remembering(
+    REMEMBERED.starts,
+    (start) => (start.length < 2 || isKnown(start.slice(0, -1))) && indexes.some((index) => hasWordFrom(index, start)),
+  );
+  const hitsOfKnown = remembering(REMEMBERED.hits, (starts) =>
     starts
       .split(' ')
       .filter(Boolean)
