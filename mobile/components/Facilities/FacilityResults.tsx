@@ -1,16 +1,16 @@
 import type { Facility, Position } from '@detention/core';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useScreenful } from '@/components/ui/useScreenful';
 import type { DirectoryView } from '@/stores/directory/directory';
 import type { DirectoryQueryStore } from './directory-query';
 import { FacilityCard } from './FacilityCard';
 
-const CARD_HEIGHT = 90;
 /** The header and the filters. */
 const HEIGHT_ABOVE = 240;
 const MORE_AT_ONCE = 30;
@@ -26,7 +26,7 @@ interface Props {
 /** Plain cards, one screenful of them: a recycling list would measure and draw itself again at each keystroke. */
 export function FacilityResults({ query, view, here, onChoose, onAdd }: Props): ReactElement {
   const { q, type, wantsHidden, more } = useStore(query);
-  const limit = Math.ceil((useWindowDimensions().height - HEIGHT_ABOVE) / CARD_HEIGHT) + more;
+  const limit = useScreenful(HEIGHT_ABOVE) + more;
   const { facilities, isNear } =
     wantsHidden && view.hidden.length > 0
       ? { facilities: view.hidden, isNear: false }

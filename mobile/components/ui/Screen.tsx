@@ -7,7 +7,6 @@ import {
   Platform,
   RefreshControl,
   ScrollView,
-  useWindowDimensions,
   View,
   type ScrollViewProps,
 } from 'react-native';
@@ -16,6 +15,7 @@ import { makeStyles, SIZES, useColors } from '@/styles/theme';
 import { Header, type HeaderProps } from './Header';
 import { ScrollerContext } from './reveal-error';
 import { Skeleton } from './Skeleton';
+import { useScreenful } from './useScreenful';
 
 interface FrameProps extends HeaderProps {
   /** The screen's main action, which stays in view above the keyboard. */
@@ -93,8 +93,6 @@ interface ListProps<Item> extends FrameProps, Refreshable {
 // In a browser a list waits for an idle callback before it draws more, and after a scroll Chromium may give none.
 if (Platform.OS === 'web') InteractionManager.setDeadline(50);
 
-/** About the lowest that a `ListCard` gets. */
-const CARD_HEIGHT = 96;
 /** The header and the first card, which holds a search or a note. */
 const HEIGHT_ABOVE = 180;
 
@@ -103,7 +101,7 @@ export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
   const { items, renderItem, keyOf, empty, isLoading, onEndReached, onRefresh, children, ...frame } = props;
   const styles = useStyles();
   const scrolling = useScrolling({ onRefresh }, !!frame.footer);
-  const screenful = Math.max(1, Math.ceil((useWindowDimensions().height - HEIGHT_ABOVE) / CARD_HEIGHT));
+  const screenful = useScreenful(HEIGHT_ABOVE);
   return (
     <ScreenFrame {...frame}>
       {isLoading ? (
