@@ -17,25 +17,54 @@ export * from './terms';
 export * from './user';
 
 // A named export loads its module at first use, and a start needs none of these.
-export type * from './api';
 export {
-  problemSchema,
-  passwordSchema,
+  accountFateSchema,
   credentialsSchema,
+  directoryPageSchema,
   mailedCodeSchema,
   passwordResetSchema,
-  sessionSchema,
-  accountFateSchema,
-  tombstoneSchema,
-  syncQuerySchema,
-  syncPageSchema,
-  directoryPageSchema,
-  scoresQuerySchema,
+  passwordSchema,
+  problemSchema,
   scoresPageSchema,
+  scoresQuerySchema,
+  sessionSchema,
+  syncPageSchema,
+  syncQuerySchema,
+  tombstoneSchema,
+  type AccountFate,
+  type Credentials,
+  type DirectoryPage,
+  type PasswordReset,
+  type Problem,
+  type ScoresPage,
+  type ScoresQuery,
+  type Session,
+  type SyncPage,
+  type SyncQuery,
+  type Tombstone,
 } from './api';
-export type * from './claim-writes';
-export { claimSendSchema, claimChangeSchema, claimRestoreSchema, isClaimSend } from './claim-writes';
-export type * from './sign-in';
-export { emailConfirmationSchema, emailChangeSchema, passwordChangeSchema } from './sign-in';
-export type * from './upload';
-export { MIN_PIECE_BYTES, MAX_PIECE_BYTES, uploadStartSchema, uploadStateSchema } from './upload';
+export {
+  claimChangeSchema,
+  claimRestoreSchema,
+  claimSendSchema,
+  isClaimSend,
+  type ClaimChange,
+  type ClaimRestore,
+  type ClaimSend,
+  type ClaimWrite,
+} from './claim-writes';
+export {
+  emailChangeSchema,
+  emailConfirmationSchema,
+  passwordChangeSchema,
+  type EmailConfirmation,
+  type PasswordChange,
+} from './sign-in';
+export {
+  MAX_PIECE_BYTES,
+  MIN_PIECE_BYTES,
+  uploadStartSchema,
+  uploadStateSchema,
+  type UploadStart,
+  type UploadState,
+} from './upload';
