@@ -9,6 +9,7 @@ jest.mock(
 );
 jest.mock('@/device', () => ({ device: { reportError: jest.fn() } }));
 jest.mock('@/stores/account/session', () => ({ openSession: jest.fn(async () => ({})) }));
+jest.mock('@/app/load-ahead', () => ({ loadFirstScreen: async () => undefined }));
 jest.mock('@/app/RootNavigator', () => ({
   RootNavigator({ followsLink }) {
     if (followsLink) throw new Error('The linked screen broke.');
