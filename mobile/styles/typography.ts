@@ -4,9 +4,16 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { PlayfairDisplay_700Bold } from '@expo-google-fonts/playfair-display/700Bold';
 import type { TextStyle } from 'react-native';
 
-export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, PlayfairDisplay_700Bold };
+export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+/** Only the sign-in screens have it, so a start does not wait for it. */
+export const BRAND_FONT = { PlayfairDisplay_700Bold };
 
-function type(fontFamily: keyof typeof FONT_FILES, fontSize: number, lineHeight: number, more?: TextStyle): TextStyle {
+function type(
+  fontFamily: keyof typeof FONT_FILES | keyof typeof BRAND_FONT,
+  fontSize: number,
+  lineHeight: number,
+  more?: TextStyle,
+): TextStyle {
   return { fontFamily, fontSize, lineHeight, ...more };
 }
 
