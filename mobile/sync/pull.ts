@@ -13,7 +13,7 @@ import {
 import { APP_VERSION, type Client } from '@/api/client';
 import { getChanges, type Changes } from '@/api/records';
 import { confirmedUser, readConfirmed, removeConfirmed, storeAnswer, storeConfirmed, storeRows } from './confirmed';
-import { lookingAhead, type Place } from './look-ahead';
+import { lookingAhead, type Place, type Wishes } from './look-ahead';
 import type { Change, Write } from './outbox';
 import { PROGRESS_KEY, type Progress } from './progress';
 import { compare, finishRecheck, heldAmong, startRecheck, unechoed, type Copy } from './recheck';
@@ -73,9 +73,9 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
   let acceptedUsers = 0;
   let isShown = true;
 
-  async function fetchPage({ cursor, mark }: Place, renew?: boolean): Promise<Fetched> {
+  async function fetchPage({ cursor, mark }: Place, wishes: Wishes): Promise<Fetched> {
     const asked = { acceptedUsers, ms: clock() };
-    const page = await getChanges(client, { since: cursor, mark, renew });
+    const page = await getChanges(client, { since: cursor, mark, ...wishes });
     const tookMs = Math.abs(clock() - asked.ms);
     if (tookMs < PROMPT_ANSWER_MS) onServerTime(Date.parse(page.serverTime));
     return { page, acceptedUsers: asked.acceptedUsers, tookMs };
@@ -134,7 +134,7 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
   ): Promise<{ progress: Progress; more: boolean }> {
     let progress = from;
     const pageAfter = lookingAhead(fetchPage);
-    for (let fetching = fetchPage(progress, renews); ;) {
+    for (let fetching = fetchPage(progress, { renew: renews }); ;) {
       const fetched = await fetching;
       const { page } = fetched;
       if (page.restarted) progress = await recheck();

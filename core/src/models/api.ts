@@ -53,6 +53,8 @@ export const syncQuerySchema = z.object({
   brief: z.stringbool().optional(),
   /** Answers in two lines of JSON: the page with `ids` in place of `records`, then the brief records as rows. */
   rows: z.stringbool().optional(),
+  /** About 2,500 records in place of 1,000, for a quick link. */
+  large: z.stringbool().optional(),
   /** A first page that is not the last also brings the planned and open stops, which come again in their turn. */
   openFirst: z.stringbool().optional(),
 });
@@ -65,7 +67,7 @@ export const syncPageSchema = z.object({
   /** A deleted stop takes its records with it, all but its claim. */
   deleted: z.array(tombstoneSchema),
   cursor: z.int(),
-  /** Where the next page is likely to end, so that the one after it can be asked for at once. */
+  /** Where the next page, if `large`, is likely to end, so that the one after it can be asked for at once. */
   nextCursor: z.int().optional(),
   mark: idSchema.optional(),
   /** The server has lost history that the caller had seen, so this is the first page again. */

@@ -3,14 +3,14 @@ import { lookingAhead } from '@/sync/look-ahead';
 
 function setUp() {
   const asked: string[] = [];
-  const after = lookingAhead(async ({ cursor, mark }) => {
-    asked.push(`${mark}${cursor}`);
+  const after = lookingAhead(async ({ cursor, mark }, { large }) => {
+    asked.push(`${mark}${cursor}${large ? '' : ' small'}`);
     return `${mark}${cursor}`;
   });
   return { asked, after: (page, tookMs = 100) => after({ page: { mark: 'a', ...page }, tookMs }) };
 }
 
-test('two pages travel at once, and none twice', async () => {
+test('two large pages travel at once, and none twice', async () => {
   const { asked, after } = setUp();
   expect([await after({ cursor: 10, nextCursor: 20 }), asked]).toEqual(['a10', ['a10', 'a20']]);
   expect([await after({ cursor: 20 }), asked]).toEqual(['a20', ['a10', 'a20']]);
@@ -25,8 +25,8 @@ test.each([
   expect(await after(page)).toBe(given);
 });
 
-test('a slow link carries one page at a time', async () => {
+test('a slow link carries one small page at a time', async () => {
   const { asked, after } = setUp();
   await after({ cursor: 10, nextCursor: 20 }, 8_000);
-  expect(asked).toEqual(['a10']);
+  expect(asked).toEqual(['a10 small']);
 });

@@ -30,7 +30,7 @@ test('a long restore shows the open stop after its first page, and all that it g
   const driver = await server.signUp();
   await addPageOfBrokers(driver.id);
   const unbilled = await saveStop(driver);
-  for (let page = 0; page < 2; page++) await addPageOfBrokers(driver.id);
+  for (let page = 0; page < 3; page++) await addPageOfBrokers(driver.id);
   const open = await saveStop(driver, aDetail({ arrived: '08:00' }));
 
   let goOn!: () => void;
@@ -56,7 +56,7 @@ test('a long restore shows the open stop after its first page, and all that it g
 test('a long restore leaves the same rows as a phone that synced all along', async () => {
   const { driver, a, stopId } = await setUp();
   await a.account.claims.markSelfSent(stopId);
-  for (let page = 0; page < 4; page++) {
+  for (let page = 0; page < 7; page++) {
     await addPageOfBrokers(driver.id);
     await saveStop(driver);
     await a.sync();

@@ -15,7 +15,7 @@ import type { UserRow } from '../db/tables/users';
 import type { Db } from '../db/types';
 import { RECORD_TABLES, toAttachment, toRecord, type RowOf } from '../rows/models';
 
-const SYNC_PAGE_RECORDS = 1_000;
+const PAGE_RECORDS = { usual: 1_000, large: 2_500 };
 const MOST_EARLY_STOPS = 50;
 
 const SOURCES = { ...RECORD_TABLES, tombstones };
@@ -28,10 +28,10 @@ type SourceName = keyof typeof SOURCES;
 export async function readChanges(
   { db, publicUrl }: Context,
   user: UserRow,
-  { since, openFirst }: SyncQuery,
+  { since, large, openFirst }: SyncQuery,
 ): Promise<Pick<SyncPage, 'records' | 'deleted' | 'cursor' | 'nextCursor'>> {
-  const { cursor, changedSources } = await planPage(db, user, since);
-  const following = await planPage(db, user, cursor);
+  const { cursor, changedSources } = await planPage(db, user, since, PAGE_RECORDS[large ? 'large' : 'usual']);
+  const following = await planPage(db, user, cursor, PAGE_RECORDS.large);
   const earlyIds = openFirst && since === 0 && cursor < user.revision ? await openStopsAndParties(db, user.id) : [];
 
   async function read<Name extends SourceName>(name: Name): Promise<(typeof SOURCES)[Name]['$inferSelect'][]> {
@@ -89,16 +89,17 @@ async function planPage(
   db: Db,
   user: UserRow,
   since: number,
+  size: number,
 ): Promise<{ cursor: number; changedSources: SourceName[] }> {
   if (since === user.revision) return { cursor: since, changedSources: [] };
   const firstChanges = (Object.keys(SOURCES) as SourceName[]).map(
     (name) => sql`(
       select ${name}::text as source, revision from ${SOURCES[name]}
-      where ${changedBetween(name, user.id, since, user.revision)} order by revision limit ${SYNC_PAGE_RECORDS})`,
+      where ${changedBetween(name, user.id, since, user.revision)} order by revision limit ${size})`,
   );
   const { rows } = await db.execute<{ last: string | null; sources: SourceName[] | null }>(sql`
     with changes as (${sql.join(firstChanges, sql` union all `)})
-    select (select revision::text from changes order by changes.revision offset ${SYNC_PAGE_RECORDS - 1} limit 1) as last,
+    select (select revision::text from changes order by changes.revision offset ${size - 1} limit 1) as last,
       (select array_agg(distinct source) from changes) as sources`);
   return { cursor: Number(rows[0]?.last ?? user.revision), changedSources: rows[0]?.sources ?? [] };
 }

@@ -39,11 +39,12 @@ it('pages without splitting a revision, and gives each record once', async () =>
   expect(new Set(pages.flat()).size).toBe(2400);
 });
 
-it('says where the next page will end, if yet another follows it', async () => {
+it('says where a large next page will end, if yet another follows it', async () => {
   const driver = await server.signUp();
-  for (let page = 0; page < 3; page++) await addBrokers(driver.id, 1_000);
-  const pages = await pullPages(driver);
-  expect(pages.map(({ nextCursor }) => nextCursor)).toEqual([pages[1]!.cursor, undefined, undefined]);
+  for (let page = 0; page < 5; page++) await addBrokers(driver.id, 1_000);
+  const first = (await driver.get('/sync')).body;
+  const { cursor, nextCursor, records } = (await driver.get(`/sync?since=${first.cursor}&large=true`)).body;
+  expect([cursor, nextCursor, records.broker.length]).toEqual([first.nextCursor, undefined, 3_000]);
 });
 
 it('says the same in brief, in far fewer bytes', async () => {
