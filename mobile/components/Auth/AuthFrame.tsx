@@ -22,7 +22,7 @@ export function AuthFrame({ message, children }: { message: string; children: Re
       >
         <View style={styles.brand}>
           <Image source={require('@/assets/icon.png')} style={styles.emblem} accessibilityLabel="" />
-          <Text variant={hasBrandFont ? 'brand' : 'title'} style={styles.brand} role="heading" center>
+          <Text variant={hasBrandFont ? 'brand' : 'title'} style={styles.name} role="heading" center>
             Detention Pay
           </Text>
           <Text color="secondary" center>
@@ -40,6 +40,6 @@ const useStyles = makeStyles((colors) => ({
   content: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingHorizontal: 24 },
   brand: { alignItems: 'center', gap: 6, marginBottom: 10 },
   // As high before its font has loaded as after.
-  brand: { lineHeight: TYPE.brand.lineHeight },
+  name: { lineHeight: TYPE.brand.lineHeight },
   emblem: { width: 72, height: 72, borderRadius: 18 },
 }));
