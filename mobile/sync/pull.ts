@@ -16,7 +16,7 @@ import { confirmedUser, readConfirmed, removeConfirmed, storeAnswer, storeConfir
 import { lookingAhead, type Place, type Wishes } from './look-ahead';
 import type { Change, Write } from './outbox';
 import { PROGRESS_KEY, type Progress } from './progress';
-import { compare, finishRecheck, heldAmong, startRecheck, unechoed, type Copy } from './recheck';
+import { compare, finishRecheck, heldAmong, needsComparing, startRecheck, unechoed, type Copy } from './recheck';
 import { familyOf } from './rows';
 import { laneOf } from './send-order';
 import { writeSetting, type Settings } from './settings';
@@ -90,7 +90,7 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
     if (!hasNewUser && page.cursor === before.cursor && page.mark === before.mark) return before;
 
     // Nearly all of a first restore needs no comparing, and so is never parsed on the screen's thread.
-    const isBulk = (page.more || !isShown) && isAll && copies.length === 0;
+    const isBulk = (page.more || !isShown) && isAll && !copies.some(needsComparing);
     const pulled = isBulk ? [] : recordsInRows(page.rowsJson).filter(({ type }) => isKnownType(type));
     const { records, resends, hasSkipped } = await compare(options, copies, pulled, deleted);
     await outbox.resend(hasNewUser ? [...lostProfile(held, page.user), ...resends] : resends);

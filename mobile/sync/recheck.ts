@@ -97,6 +97,14 @@ export function heldAmong({ database, owner }: Copy, ids: string[]): Promise<Hel
   );
 }
 
+/** A place from the shared directory comes again with each page that names it, and is not the account's to send. */
+const isSharedPlace = ({ type, record }: Typed): boolean => type === 'facility' && record.source !== 'user';
+
+export function needsComparing({ type, data }: Held): boolean {
+  const typed = type === 'facility' && data && readRow({ type, data });
+  return !typed || !isSharedPlace(typed);
+}
+
 /** Holds a page against what the phone has of its records. */
 export async function compare(
   { database, owner }: Copy,
@@ -165,8 +173,7 @@ export async function finishRecheck({ database, owner, outbox }: Copy): Promise<
      AND (type = 'claim' OR parent_id NOT IN (SELECT id FROM deleted_stops WHERE owner = ?1))`,
     [owner, DOUBT.recheck],
   );
-  // A place from the shared directory is not the account's to send.
-  const lost = readRows(rows).filter(({ type, record }) => type !== 'facility' || record.source === 'user');
+  const lost = readRows(rows).filter((typed) => !isSharedPlace(typed));
   const resends = inSendingOrder(lost.map(asResend));
   if (lost.some(({ type }) => type === 'attachment')) {
     await database.exclusively((sql) => writeSetting(sql, owner, HELD_SINCE_KEY, null));

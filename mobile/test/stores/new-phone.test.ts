@@ -1,7 +1,7 @@
-import { aBroker, aDetail } from '@detention/core/testing';
+import { aBroker, aDetail, aFacility, aStop } from '@detention/core/testing';
 import { okBody, saveStop } from '@detention/server/testing';
 import { expect, onTestFinished, test } from 'vitest';
-import { brokers } from '../../../server/src/db/tables/records';
+import { brokers, facilities } from '../../../server/src/db/tables/records';
 import { writeAccount } from '../../../server/src/rows/write-account';
 import { startPhone } from './support/phone';
 import { serverCopy } from './support/server-copy';
@@ -56,9 +56,11 @@ test('a long restore shows the open stop after its first page, and all that it g
 test('a long restore leaves the same rows as a phone that synced all along', async () => {
   const { driver, a, stopId } = await setUp();
   await a.account.claims.markSelfSent(stopId);
+  const shared = aFacility({ source: 'preloaded' });
+  await server.db.insert(facilities).values({ ...shared, revision: 1 });
   for (let page = 0; page < 7; page++) {
     await addPageOfBrokers(driver.id);
-    await saveStop(driver);
+    okBody(await driver.post('/stops', aStop({ facilityId: shared.id, brokerId: null })));
     await a.sync();
   }
   await saveStop(driver, aDetail({ arrived: '08:00' }));
