@@ -6,7 +6,7 @@ import { Mutex, Semaphore } from 'async-mutex';
 
 /* How bulk work stays out of the stamps' way. A low priority is not enough: a busy core finishes its time slice first. */
 
-const LONGEST_REST_MS = 8;
+const LONGEST_REST_MS = 12;
 /** For the server's thread, V8's threads and the database. */
 const KEPT_CORES = 3;
 const LONGEST_HOLD_MS = 2 * SECOND_MS;

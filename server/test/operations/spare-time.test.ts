@@ -9,7 +9,7 @@ vi.mock('node:timers/promises');
 
 it.each([
   { utilization: 0, restMs: 1 },
-  { utilization: 1, restMs: 8 },
+  { utilization: 1, restMs: 12 },
 ])('rests $restMs ms between steps at a load of $utilization', async ({ utilization, restMs }) => {
   vi.spyOn(performance, 'eventLoopUtilization').mockReturnValue({ idle: 0, active: 0, utilization });
   await createPace()();
