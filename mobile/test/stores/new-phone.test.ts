@@ -1,6 +1,7 @@
 import { aBroker, aDetail, aFacility, aStop } from '@detention/core/testing';
 import { okBody, saveStop } from '@detention/server/testing';
 import { expect, onTestFinished, test } from 'vitest';
+import { readRow } from '@/sync/rows';
 import { brokers, facilities } from '../../../server/src/db/tables/records';
 import { writeAccount } from '../../../server/src/rows/write-account';
 import { startPhone } from './support/phone';
@@ -66,7 +67,9 @@ test('a long restore leaves the same rows as a phone that synced all along', asy
   await saveStop(driver, aDetail({ arrived: '08:00' }));
   await a.sync();
   const rowsOf = ({ hardware }) =>
-    hardware.sqlite.exec('SELECT type, id, parent_id, sort_key, active, digest, data FROM records ORDER BY type, id');
+    hardware.sqlite
+      .exec('SELECT type, data, id, parent_id, sort_key, active, digest FROM records ORDER BY type, id')[0]
+      .values.map(([type, data, ...keys]) => [readRow({ type, data }), keys]);
   expect(rowsOf(await addPhone(driver))).toEqual(rowsOf(a));
 });
 
