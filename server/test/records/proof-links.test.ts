@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
-import { connect } from 'node:net';
+import { connect, type Socket } from 'node:net';
 import { MAX_ATTACHMENT_BYTES } from '@detention/core';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
@@ -114,9 +114,14 @@ it('frees the places of requests that were queued on one connection when it hang
   const { remoteUrl } = okBody(await uploadFile(driver, { stopId }, large));
   const { hostname, port, pathname } = new URL(remoteUrl);
   const status = async () => (await call(remoteUrl, 'HEAD')).status;
-  const sockets = [1, 2, 3, 4, 5, 6, 7, 8].map(() => connect(Number(port), hostname));
-  for (const socket of sockets) socket.write(`GET ${pathname} HTTP/1.1\r\nHost: a\r\n\r\n`.repeat(5));
-  await expect.poll(status, { timeout: 20_000 }).toBe(429);
+  const sockets: Socket[] = [];
+  // One connection after another, since the request that asks holds a place for a moment too.
+  function queueMore() {
+    sockets.push(connect(Number(port), hostname));
+    sockets.at(-1)!.write(`GET ${pathname} HTTP/1.1\r\nHost: a\r\n\r\n`.repeat(5));
+    return status();
+  }
+  await expect.poll(queueMore, { timeout: 20_000 }).toBe(429);
   for (const socket of sockets) socket.destroy();
   const statuses = () => Promise.all(Array.from({ length: 32 }, status));
   await expect.poll(statuses, { timeout: 20_000 }).toEqual(Array(32).fill(200));
