@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { constants, getPriority, setPriority } from 'node:os';
 import { extname } from 'node:path';
 import { Mutex } from 'async-mutex';
+import { createOwnersTurns } from './owners-turns';
 import { onSpareCore } from './spare-time';
 
 type Reply<Result> = { result: Result } | { failure: string };
@@ -28,7 +29,7 @@ export interface Helper<Task, Result> {
 export function createHelper<Task extends object, Result>(options: HelperOptions): Helper<Task, Result> {
   const extension = extname(import.meta.url);
   const oneAtATime = new Mutex();
-  const ownersTurns = new Map<string, Mutex>();
+  const inOwnersTurn = createOwnersTurns();
   let child: ChildProcess | undefined;
   let idleTimer: NodeJS.Timeout | undefined;
 
@@ -78,15 +79,8 @@ export function createHelper<Task extends object, Result>(options: HelperOptions
   }
 
   return {
-    async run(task, owner = '') {
-      const turn = ownersTurns.get(owner) ?? new Mutex();
-      ownersTurns.set(owner, turn);
-      try {
-        return await turn.runExclusive(() => oneAtATime.runExclusive(() => onSpareCore(() => runNow(task))));
-      } finally {
-        if (!turn.isLocked()) ownersTurns.delete(owner);
-      }
-    },
+    run: (task, owner = '') =>
+      inOwnersTurn(owner, () => oneAtATime.runExclusive(() => onSpareCore(() => runNow(task)))),
     end,
   };
 }
