@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@detention/core';
 
+/** Multiplied only when asked, since to read `SECOND_MS` here would load `core` before the database starts to open. */
 const QUEUE_DRAINED_SECONDS = 10;
 const startedMs = Date.now();
 
