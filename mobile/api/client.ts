@@ -1,5 +1,5 @@
 import { sessionSchema } from '@detention/core';
-import { create, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import { create, type AxiosInstance, type AxiosRequestConfig, type CreateAxiosDefaults } from 'axios';
 import type { z } from 'zod';
 import type { Tokens, TokenVault } from '@/device/ports';
 import { version } from '../package.json';
@@ -7,7 +7,12 @@ import { NoAnswer, Refusal, toApiError } from './errors';
 
 export const APP_VERSION: string = version;
 
-const TIMEOUT_MS = 20_000;
+const DEFAULTS: CreateAxiosDefaults = {
+  timeout: 20_000,
+  headers: { 'App-Version': APP_VERSION },
+  // The server sets no cookie, and a request would wait for the browser to look for one.
+  withXSRFToken: false,
+};
 
 /** Sends a request and checks the answer. Rejects with `Refusal` or `NoAnswer`. */
 export type Client = <Answer>(request: AxiosRequestConfig, answer: z.ZodType<Answer>) => Promise<Answer>;
@@ -16,7 +21,7 @@ export function createPublicClient(serverUrl: string, signal?: AbortSignal): Cli
   // Made at the first request, so that a start does not wait for the library to load.
   let http: AxiosInstance | undefined;
   return async (request, answer) => {
-    http ??= create({ baseURL: serverUrl, timeout: TIMEOUT_MS, signal, headers: { 'App-Version': APP_VERSION } });
+    http ??= create({ ...DEFAULTS, baseURL: serverUrl, signal });
     const response = await http.request(request).catch((error: unknown) => Promise.reject(toApiError(error)));
     // A Wi-Fi portal may answer an empty 200, which must not pass for the server's 204.
     const parsed = answer.safeParse(response.status === 204 ? undefined : response.data);

@@ -4,7 +4,7 @@ import { ReportsScreen } from '@/components/Reports/ReportsScreen';
 import { stopPages } from '@/components/Stops/stop-pages';
 import { StopCard } from '@/components/Stops/StopCard';
 import { StopsScreen } from '@/components/Stops/StopsScreen';
-import { useAccount } from '@/stores/hooks';
+import { useAccount, useSyncGap } from '@/stores/hooks';
 import { localPages, localQuery } from '@/stores/local-queries';
 import { inSteps } from './in-steps';
 
@@ -13,7 +13,9 @@ const SETTLED_MS = 300;
 /** Once the first screen has settled, loads the code and the first page of the tabs that read the history. */
 export function useReadAhead(): void {
   const { device, lists, queries, reports, signal } = useAccount();
+  const isRestoring = useSyncGap() === 'restoring';
   useEffect(() => {
+    if (isRestoring) return undefined;
     const steps = [
       () => queries.prefetchInfiniteQuery(localPages(...stopPages(lists))),
       () => queries.prefetchQuery(localQuery(...recentLedger(reports, hourOf(device.clock())))),
@@ -22,5 +24,5 @@ export function useReadAhead(): void {
     ];
     const timer = setTimeout(() => inSteps(steps, signal).catch(device.reportError), SETTLED_MS);
     return () => clearTimeout(timer);
-  }, [device, lists, queries, reports, signal]);
+  }, [device, isRestoring, lists, queries, reports, signal]);
 }

@@ -46,7 +46,9 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
   const uploading = createStore<Uploading>(() => null);
   const upload = createUpload(options.client, device.clock);
   const pusher: Pusher = { ...options, files: device.files, upload, uploading };
-  const { pull, acceptUser } = createPuller(options, device.clock, () => store.setState({ rechecking: true }));
+  const { pull, acceptUser } = createPuller(options, progress, device.clock, () =>
+    store.setState({ rechecking: true }),
+  );
   const isReady = (...lanes: Lane[]): boolean => nextToSend(outbox.store.getState().entries, lanes) !== undefined;
   const givesWay = (): boolean => isReady('records');
 

@@ -2,35 +2,45 @@ import { SECOND_MS, type SyncQuery } from '@detention/core';
 import type { Changes } from '@/api/records';
 import type { Progress } from './progress';
 
-/** On a slower link, two large pages at once could run out of time. */
-const QUICK_ANSWER_MS = 2 * SECOND_MS;
+/** As many pages travel at once as would take this long one after another, so that none runs out of time. */
+const IN_FLIGHT_MS = 4 * SECOND_MS;
+/** They wait in memory until their turn. */
+const MOST_AT_ONCE = 4;
 
 export type Place = Pick<Progress, 'cursor' | 'mark'>;
-export type Wishes = Pick<SyncQuery, 'renew' | 'large'>;
+export type Wishes = Pick<SyncQuery, 'renew' | 'large' | 'ahead'>;
+
+/** Where a page is expected to start. */
+interface Start<Fetched> extends Place {
+  fetching?: Promise<Fetched>;
+}
 
 interface TimedPage {
-  page: Place & Pick<Changes, 'nextCursor'>;
+  page: Place & Pick<Changes, 'nextCursors'>;
   tookMs: number;
 }
 
-/** Gives the page after a page, and meanwhile asks for the one after that. A guess is dropped once the account changes. */
+/** Gives the page after a page, and meanwhile asks for those after that. Guesses are dropped once the account changes. */
 export function lookingAhead<Fetched>(
   fetchPage: (from: Place, wishes: Wishes) => Promise<Fetched>,
 ): (last: TimedPage) => Promise<Fetched> {
-  let guess: (Place & { fetching: Promise<Fetched> }) | null = null;
+  let starts: Start<Fetched>[] = [];
 
-  function ask(from: Place, large: boolean): Promise<Fetched> {
-    const fetching = fetchPage(from, { large });
+  function ask(start: Start<Fetched>, wishes: Wishes): Promise<Fetched> {
+    start.fetching ??= fetchPage(start, wishes);
     // It may fail before anyone waits for it.
-    fetching.catch(() => undefined);
-    return fetching;
+    start.fetching.catch(() => undefined);
+    return start.fetching;
   }
 
-  return ({ page: { cursor, mark, nextCursor }, tookMs }) => {
-    const isQuick = tookMs < QUICK_ANSWER_MS;
-    const next = guess?.cursor === cursor && guess.mark === mark ? guess.fetching : ask({ cursor, mark }, isQuick);
-    const afterNext = nextCursor && isQuick ? { cursor: nextCursor, mark } : null;
-    guess = afterNext && { ...afterNext, fetching: ask(afterNext, true) };
+  return ({ page: { cursor, mark, nextCursors = [] }, tookMs }) => {
+    const atOnce = Math.min(Math.floor(IN_FLIGHT_MS / tookMs), MOST_AT_ONCE);
+    const large = atOnce > 1;
+    const [guess, ...later] = starts;
+    const isOnCourse = guess?.cursor === cursor && guess.mark === mark;
+    starts = isOnCourse ? later : nextCursors.map((next) => ({ cursor: next, mark }));
+    const next = ask(isOnCourse ? guess : { cursor, mark }, { large, ahead: large && starts.length === 0 });
+    if (large) for (const start of starts.slice(0, atOnce - 1)) void ask(start, { large });
     return next;
   };
 }

@@ -1,25 +1,14 @@
-import {
-  FIRST_VERSIONS,
-  mergeWrite,
-  PROFILE_FIELDS,
-  recordsInRows,
-  recordTypeSchema,
-  SECOND_MS,
-  tombstoneSchema,
-  type Clock,
-  type Tombstone,
-  type User,
-} from '@detention/core';
+import { SECOND_MS, type Clock, type User } from '@detention/core';
 import { APP_VERSION, type Client } from '@/api/client';
 import { getChanges, type Changes } from '@/api/records';
-import { confirmedUser, readConfirmed, removeConfirmed, storeAnswer, storeConfirmed, storeRows } from './confirmed';
+import { readConfirmed, storeAnswer } from './confirmed';
 import { lookingAhead, type Place, type Wishes } from './look-ahead';
-import type { Change, Write } from './outbox';
+import type { Change } from './outbox';
 import { PROGRESS_KEY, type Progress } from './progress';
-import { compare, finishRecheck, heldAmong, needsComparing, startRecheck, unechoed, type Copy } from './recheck';
-import { familyOf } from './rows';
+import { finishRecheck, startRecheck, unechoed, type Copy } from './recheck';
 import { laneOf } from './send-order';
-import { writeSetting, type Settings } from './settings';
+import type { Settings } from './settings';
+import { takePage } from './take-page';
 
 /** An answer that took longer, as when the app slept, says nothing about the clocks. */
 const PROMPT_ANSWER_MS = 30 * SECOND_MS;
@@ -52,24 +41,15 @@ interface Fetched {
   tookMs: number;
 }
 
-const isKnownType = (type: string): boolean => recordTypeSchema.safeParse(type).success;
-
-/** A newer server may send kinds of record and of deletion that this version has never heard of. */
-function knownIn(page: Changes): { deleted: Tombstone[]; isAll: boolean } {
-  const deleted = page.deleted.flatMap((tombstone) => tombstoneSchema.safeParse(tombstone).data ?? []);
-  const areTypesKnown = Object.entries(page.ids).every(([type, ids]) => ids.length === 0 || isKnownType(type));
-  return { deleted, isAll: areTypesKnown && deleted.length === page.deleted.length };
-}
-
-function lostProfile(held: User | null, user: User): Write[] {
-  const lost = PROFILE_FIELDS.filter((field) => held && mergeWrite(user, held, [field]) !== user);
-  if (!held || lost.length === 0) return [];
-  const versions = Object.fromEntries(lost.map((field) => [field, held.versions[field] ?? 0]));
-  return [{ type: 'user', record: { ...held, versions: { ...FIRST_VERSIONS, ...versions } } }];
-}
-
-export function createPuller(options: PullOptions, clock: Clock, onRecheck: () => void): Puller {
+export function createPuller(
+  options: PullOptions,
+  saved: Progress | null,
+  clock: Clock,
+  onRecheck: () => void,
+): Puller {
   const { database, owner, outbox, settings, client, signal, onChange, onServerTime } = options;
+  /** Null until the copy's first page has come, and where an earlier version of the app skipped something. */
+  let progress = (saved?.skippedBy ?? APP_VERSION) === APP_VERSION ? saved : null;
   let acceptedUsers = 0;
   let isShown = true;
 
@@ -81,35 +61,14 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
     return { page, acceptedUsers: asked.acceptedUsers, tookMs };
   }
 
-  async function storePage(before: Progress, { page, ...asked }: Fetched): Promise<Progress> {
-    const { deleted, isAll } = knownIn(page);
-    const ids = Object.values(page.ids).flat();
-    const [held, copies] = await Promise.all([confirmedUser(database, owner), heldAmong(options, ids)]);
-    // A page that left before a purchase must not undo it.
-    const hasNewUser = acceptedUsers === asked.acceptedUsers && JSON.stringify(page.user) !== JSON.stringify(held);
-    if (!hasNewUser && page.cursor === before.cursor && page.mark === before.mark) return before;
-
-    // Nearly all of a first restore needs no comparing, and so is never parsed on the screen's thread.
-    const isBulk = (page.more || !isShown) && isAll && !copies.some(needsComparing);
-    const pulled = isBulk ? [] : recordsInRows(page.rowsJson).filter(({ type }) => isKnownType(type));
-    const { records, resends, hasSkipped } = await compare(options, copies, pulled, deleted);
-    await outbox.resend(hasNewUser ? [...lostProfile(held, page.user), ...resends] : resends);
-    if (hasNewUser) records.push({ type: 'user', record: page.user });
-    const skippedBy = hasSkipped || !isAll ? APP_VERSION : before.skippedBy;
-    const progress = { ...before, cursor: page.cursor, mark: page.mark, skippedBy };
-    // The cursor moves in the same transaction, so a page is never half taken.
-    const removedFiles = await database.transaction(async (sql) => {
-      if (isBulk) await storeRows(sql, owner, page.rowsJson);
-      await storeConfirmed(sql, owner, records);
-      await writeSetting(sql, owner, PROGRESS_KEY, progress);
-      return removeConfirmed(sql, owner, deleted);
-    });
+  async function storePage(before: Progress, { page, ...asked }: Fetched): Promise<void> {
+    const takesUser = (): boolean => acceptedUsers === asked.acceptedUsers;
+    const taken = await takePage(options, page, { before, isOfMany: page.more || !isShown, takesUser });
+    if (!taken) return;
+    progress = taken.progress;
     // Screens read again after the first page of a long pull and after its end, not after each one between.
     isShown &&= !page.more || before.cursor === 0;
-    // A tombstone does not say which stop its record belonged to.
-    const families = isBulk || deleted.length > 0 ? undefined : [...new Set(records.map(familyOf))];
-    if (isShown || removedFiles.length > 0) await onChange({ removedFiles, families });
-    return progress;
+    if (isShown || taken.change.removedFiles?.length) await onChange(taken.change);
   }
 
   /** Another phone may have sent a lost file again, or deleted it, which ends this one's try, made or still to come. */
@@ -123,26 +82,24 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
     }
   }
 
-  function recheck(): Promise<Progress> {
+  async function recheck(): Promise<void> {
     onRecheck();
-    return startRecheck(options);
+    progress = await startRecheck(options);
   }
 
-  async function takePages(
-    from: Progress,
-    { givesWay, renews }: PullRequest,
-  ): Promise<{ progress: Progress; more: boolean }> {
-    let progress = from;
+  /** True if more remain. */
+  async function takePages({ givesWay, renews }: PullRequest): Promise<boolean> {
     const pageAfter = lookingAhead(fetchPage);
-    for (let fetching = fetchPage(progress, { renew: renews }); ;) {
+    for (let fetching = fetchPage(progress ?? { cursor: 0 }, { renew: renews, ahead: true }); ;) {
       const fetched = await fetching;
       const { page } = fetched;
-      if (page.restarted) progress = await recheck();
       // The next pages travel while this one is stored.
       const next = page.more && !givesWay() ? pageAfter(fetched) : null;
-      progress = await storePage(progress, fetched);
+      if (page.restarted) await recheck();
+      progress ??= await startRecheck(options);
+      await storePage(progress, fetched);
       await settleLostFiles(page);
-      if (!next) return { progress, more: page.more };
+      if (!next) return page.more;
       fetching = next;
     }
   }
@@ -155,14 +112,14 @@ export function createPuller(options: PullOptions, clock: Clock, onRecheck: () =
 
   return {
     async pull(request) {
-      const saved = await settings.get<Progress>(PROGRESS_KEY);
-      const progress = saved && (saved.skippedBy ?? APP_VERSION) === APP_VERSION ? saved : await startRecheck(options);
-      const answered = new Set(await unechoed(options));
-      const taken = await takePages(progress, request).finally(showAll);
-      if (taken.more) return true;
-      if (taken.progress.isRechecking) {
+      // A new phone asks before it reads anything, so that its first page travels while its first screen is drawn.
+      const answered = new Set(progress ? await unechoed(options) : []);
+      if (await takePages(request).finally(showAll)) return true;
+      if (progress?.isRechecking) {
         await finishRecheck(options);
-        await settings.set(PROGRESS_KEY, { ...taken.progress, isRechecking: false });
+        const checked = { ...progress, isRechecking: false };
+        await settings.set(PROGRESS_KEY, checked);
+        progress = checked;
       }
       if (answered.size === 0 || !(await unechoed(options)).some((key) => answered.has(key))) return false;
       await recheck();

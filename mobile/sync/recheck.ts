@@ -34,7 +34,7 @@ export interface Copy {
   outbox: Outbox;
 }
 
-const keysOf = (list: readonly Typed[]): string => JSON.stringify(list.map(({ type, record }) => [record.id, type]));
+const amongOf = (list: readonly Typed[]): string => JSON.stringify(list.map(({ type, record }) => [record.id, type]));
 const AMONG = '(id, type) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
 
 /** Claims and notices go back as a record of what happened, so that nothing is mailed again. */
@@ -74,7 +74,7 @@ export async function unechoed({ database, owner }: Copy): Promise<string[]> {
 }
 
 /** A row that the phone holds or, with no data, a deletion that it knows of. */
-interface Held {
+export interface Held {
   type: string;
   id: string;
   data: string | null;
@@ -100,9 +100,9 @@ export function heldAmong({ database, owner }: Copy, ids: string[]): Promise<Hel
 /** A place from the shared directory comes again with each page that names it, and is not the account's to send. */
 const isSharedPlace = ({ type, record }: Typed): boolean => type === 'facility' && record.source !== 'user';
 
-export function needsComparing({ type, data }: Held): boolean {
-  const typed = type === 'facility' && data && readRow({ type, data });
-  return !typed || !isSharedPlace(typed);
+/** A recheck doubts every row at its start, so a row with no doubt came with this same recheck. */
+export function needsComparing({ data, doubt }: Held, { isRechecking, skippedBy }: Progress): boolean {
+  return data === null || doubt !== null || !isRechecking || skippedBy !== undefined;
 }
 
 /** Holds a page against what the phone has of its records. */
@@ -185,7 +185,7 @@ export async function finishRecheck({ database, owner, outbox }: Copy): Promise<
       sql.run(`DELETE FROM records WHERE +owner = ? AND doubt = ? AND ${AMONG}`, [
         owner,
         DOUBT.recheck,
-        keysOf(writes),
+        amongOf(writes),
       ]),
     );
   }

@@ -53,8 +53,10 @@ export const syncQuerySchema = z.object({
   brief: z.stringbool().optional(),
   /** Answers in two lines of JSON: the page with `ids` in place of `records`, then the brief records as rows. */
   rows: z.stringbool().optional(),
-  /** About 2,500 records in place of 1,000, for a quick link. */
+  /** About 3,000 records in place of 1,000, for a quick link. */
   large: z.stringbool().optional(),
+  /** Asks for `nextCursors`. */
+  ahead: z.stringbool().optional(),
   /** A first page that is not the last also brings the planned and open stops, which come again in their turn. */
   openFirst: z.stringbool().optional(),
 });
@@ -67,8 +69,8 @@ export const syncPageSchema = z.object({
   /** A deleted stop takes its records with it, all but its claim. */
   deleted: z.array(tombstoneSchema),
   cursor: z.int(),
-  /** Where the next page, if `large`, is likely to end, so that the one after it can be asked for at once. */
-  nextCursor: z.int().optional(),
+  /** Where the next pages, if `large`, are likely to end, so that several can be asked for at once. */
+  nextCursors: z.array(z.int()).optional(),
   mark: idSchema.optional(),
   /** The server has lost history that the caller had seen, so this is the first page again. */
   restarted: z.boolean().optional(),

@@ -9,13 +9,16 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { claims } from '../db/tables/claims';
 import { mails } from '../db/tables/mail';
-import { idTaken } from '../http/errors';
+import { ApiError, idTaken } from '../http/errors';
 import { toRecord } from '../rows/models';
 import { findWritable, putRow, requireStop } from '../rows/ownership';
 import type { AccountWrite } from '../rows/write-account';
-import { saveClaim } from './save-claim';
+import { claimBytes, saveClaim } from './save-claim';
 
 /* What phones give back after the database was restored from a backup. None of it mails anything. */
+
+/** Room for a claim with every invoice that it can hold. */
+export const MOST_CLAIM_BYTES = 1024 * 1024;
 
 export async function restoreClaim({ clock }: Context, write: AccountWrite, copy: Claim): Promise<null> {
   const { tx, user } = write;
@@ -26,7 +29,12 @@ export async function restoreClaim({ clock }: Context, write: AccountWrite, copy
   if (row && row.id !== copy.id) throw idTaken();
   const stored = row ? toRecord('claim', row) : null;
   const claim = restoredClaim(stored, copy, clock());
-  if (claim !== stored) await saveClaim(write, claim, row, clock());
+  if (claim === stored) return null;
+  // Copies are merged, so the limit on a request does not bound the claim.
+  if (claimBytes(claim) > MOST_CLAIM_BYTES) {
+    throw new ApiError(413, { code: 'too_large', message: 'A claim can hold at most 1 MB.' });
+  }
+  await saveClaim(write, claim, row, clock());
   return null;
 }
 

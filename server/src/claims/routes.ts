@@ -8,14 +8,14 @@ import type { App } from '../http/types';
 import { hurryMail } from '../mail/queue';
 import { toRecord } from '../rows/models';
 import { writeAccount } from '../rows/write-account';
-import { restoreAdvanceNotice, restoreClaim } from './restore';
+import { MOST_CLAIM_BYTES, restoreAdvanceNotice, restoreClaim } from './restore';
 import { registerSentInvoiceRoute } from './sent-invoice-route';
 import { queueAdvanceNotice, removeAdvanceNotice } from './write-advance-notice';
 import { changeClaim, sendClaim } from './write-claim';
 import { claimWriteSchema } from './write-schema';
 
-/** Room for a restored claim with every invoice that it can hold. */
-const MOST_CLAIM_BYTES = 1024 * 1024;
+/** Room for a restored notice that each of its addresses refused. */
+const MOST_NOTICE_BYTES = 16 * 1024;
 
 export function registerClaimRoutes(app: App, context: Context): void {
   const { db } = context;
@@ -47,6 +47,7 @@ export function registerClaimRoutes(app: App, context: Context): void {
   app.post(
     '/advance-notices',
     {
+      bodyLimit: MOST_NOTICE_BYTES,
       schema: {
         summary: 'Tell the broker when free time ends',
         body: advanceNoticeWriteSchema,

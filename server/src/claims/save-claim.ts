@@ -18,6 +18,8 @@ export const wakeMs = (dueMs: number, nowMs: number): number => Math.min(dueMs, 
 export const noticeMailId = (invoiceId: string, notice: number, attempt = 0): string =>
   derivedUuid(attempt > 0 ? `${notice}.${attempt}` : String(notice), invoiceId);
 
+export const claimBytes = (claim: Claim): number => Buffer.byteLength(JSON.stringify(claim));
+
 export async function findClaim({ tx, user }: AccountWrite, id: string): Promise<ClaimRow | undefined> {
   const [row] = await tx
     .select()
@@ -89,7 +91,8 @@ export async function saveClaim(
       .map(({ at }) => at)
       .sort()
       .at(-1) ?? null;
-  const row = { ...claim, reached: reachedAddresses(claim), lastMailAt, ownerId: user.id, revision };
+  const derived = { reached: reachedAddresses(claim), lastMailAt, sizeBytes: claimBytes(claim) };
+  const row = { ...claim, ...derived, ownerId: user.id, revision };
   const [saved] = await tx
     .insert(claims)
     .values(row)

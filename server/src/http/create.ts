@@ -37,8 +37,14 @@ export async function createHttpApp(context: Context): Promise<App> {
   refuseOldApps(app, context);
   await addRateLimits(app, context);
   boundUnreadAnswers(app);
-  // Brotli would save 2% of the app's script, and hold 12 MB for each of its readers.
-  await app.register(compress, { globalDecompression: false, encodings: ['gzip'], customTypes: /^text\/|json/ });
+  await app.register(compress, {
+    globalDecompression: false,
+    // Brotli would save 2% of the app's script, and hold 12 MB for each of its readers.
+    encodings: ['gzip'],
+    customTypes: /^text\/|json/,
+    // Each chunk waits for a turn of the thread, which may be making the next page of a restore.
+    zlibOptions: { chunkSize: 128 * 1024 },
+  });
   await describeApi(app);
   return app;
 }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   isActive,
   RECORD_TYPES,
@@ -7,19 +8,16 @@ import {
   type SyncPage,
   type SyncQuery,
 } from '@detention/core';
-import { and, desc, eq, gt, inArray, isNull, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, or, type Column } from 'drizzle-orm';
 import type { Context } from '../context';
 import { selectMany } from '../db/select-many';
-import { facilities, stops, tombstones } from '../db/tables/records';
+import { facilities, stops } from '../db/tables/records';
 import type { UserRow } from '../db/tables/users';
 import type { Db } from '../db/types';
-import { RECORD_TABLES, toAttachment, toRecord, type RowOf } from '../rows/models';
+import { toAttachment, toRecord, type RowOf } from '../rows/models';
+import { changedBetween, pageEnd, pageEndsAfter, SOURCES, sourcesChanged, type SourceName } from './pages';
 
-const PAGE_RECORDS = { usual: 1_000, large: 2_500 };
 const MOST_EARLY_STOPS = 50;
-
-const SOURCES = { ...RECORD_TABLES, tombstones };
-type SourceName = keyof typeof SOURCES;
 
 /**
  * The changes after revision `since`, up to the revision that `user` was read at. Those are all committed, and a
@@ -28,14 +26,16 @@ type SourceName = keyof typeof SOURCES;
 export async function readChanges(
   { db, publicUrl }: Context,
   user: UserRow,
-  { since, large, openFirst }: SyncQuery,
-): Promise<Pick<SyncPage, 'records' | 'deleted' | 'cursor' | 'nextCursor'>> {
-  const { cursor, changedSources } = await planPage(db, user, since, PAGE_RECORDS[large ? 'large' : 'usual']);
-  const following = await planPage(db, user, cursor, PAGE_RECORDS.large);
+  { since, large, ahead, openFirst }: SyncQuery,
+): Promise<Pick<SyncPage, 'records' | 'deleted' | 'cursor' | 'nextCursors'>> {
+  const changedSources = await sourcesChanged(db, user, since);
+  const cursor = await pageEnd(db, user, since, large ? 'large' : 'usual');
   const earlyIds = openFirst && since === 0 && cursor < user.revision ? await openStopsAndParties(db, user.id) : [];
 
   async function read<Name extends SourceName>(name: Name): Promise<(typeof SOURCES)[Name]['$inferSelect'][]> {
     if (!changedSources.includes(name)) return [];
+    // The embedded database answers without letting go of the thread, which the last page needs to leave.
+    await nextTurn();
     const table = SOURCES[name as SourceName];
     const early = and(changedBetween(name, user.id, cursor, user.revision), inArray(familyColumn(name), earlyIds));
     const isWanted = or(changedBetween(name, user.id, since, cursor), earlyIds.length > 0 ? early : undefined);
@@ -59,7 +59,7 @@ export async function readChanges(
     records,
     deleted: (await read('tombstones')).map(({ type, id, seen }) => ({ type, id, seen: seen ?? undefined })),
     cursor,
-    nextCursor: following.cursor < user.revision ? following.cursor : undefined,
+    nextCursors: ahead ? await pageEndsAfter(db, user, cursor) : undefined,
   };
 }
 
@@ -77,31 +77,6 @@ async function openStopsAndParties(db: Db, ownerId: string): Promise<string[]> {
     .orderBy(desc(stops.revision))
     .limit(MOST_EARLY_STOPS);
   return open.flatMap((stop) => Object.values(stop).filter((id) => id !== null));
-}
-
-function changedBetween(name: SourceName, ownerId: string, after: number, upTo: number): SQL | undefined {
-  const table = SOURCES[name];
-  return and(eq(table.ownerId, ownerId), gt(table.revision, after), lte(table.revision, upTo));
-}
-
-/** Finds the revision that fills a page. A page never splits a revision, so it may run a little over. */
-async function planPage(
-  db: Db,
-  user: UserRow,
-  since: number,
-  size: number,
-): Promise<{ cursor: number; changedSources: SourceName[] }> {
-  if (since === user.revision) return { cursor: since, changedSources: [] };
-  const firstChanges = (Object.keys(SOURCES) as SourceName[]).map(
-    (name) => sql`(
-      select ${name}::text as source, revision from ${SOURCES[name]}
-      where ${changedBetween(name, user.id, since, user.revision)} order by revision limit ${size})`,
-  );
-  const { rows } = await db.execute<{ last: string | null; sources: SourceName[] | null }>(sql`
-    with changes as (${sql.join(firstChanges, sql` union all `)})
-    select (select revision::text from changes order by changes.revision offset ${size - 1} limit 1) as last,
-      (select array_agg(distinct source) from changes) as sources`);
-  return { cursor: Number(rows[0]?.last ?? user.revision), changedSources: rows[0]?.sources ?? [] };
 }
 
 async function preloadedAmong(

@@ -1,6 +1,7 @@
 import { recordListsSchema, summarized } from '@detention/core';
 import { chicago } from '@detention/core/testing';
 import { afterAll, expect, test } from 'vitest';
+import { claims } from '../../src/db/tables/claims';
 import { pdfPages, startInbox } from '../mail/inbox';
 import { okBody, RELEASED_SERVER, startTestServer, TEST_PASSWORD } from '../support';
 
@@ -62,6 +63,11 @@ test('its claims keep their history and totals', () => {
     // The second is what the next write makes of it.
     expect([claim, summarized(claim, server.clock.now())], row.load_no).toMatchObject([released, released]);
   }
+});
+
+test('its claims are weighed for the sync', async () => {
+  const sizes = (await server.db.select().from(claims)).map(({ sizeBytes }) => sizeBytes);
+  expect(Math.min(...sizes)).toBeGreaterThan(300);
 });
 
 test('its proof links still open', async () => {

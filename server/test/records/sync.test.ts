@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { recordsInRows, syncPageSchema, toInstant } from '@detention/core';
 import { aBroker, aDetail, aStop } from '@detention/core/testing';
 import { expect, it } from 'vitest';
 import { writeAccount } from '../../src/rows/write-account';
 import { brokers, stops } from '../../src/db/tables/records';
-import { saveStop } from '../support';
+import { okBody, saveStop } from '../support';
 import { fullAccount } from '../support/full-account';
 import { pullPages } from '../support/inspect';
 import { sharedServer } from '../support/shared-server';
@@ -39,12 +40,27 @@ it('pages without splitting a revision, and gives each record once', async () =>
   expect(new Set(pages.flat()).size).toBe(2400);
 });
 
-it('says where a large next page will end, if yet another follows it', async () => {
+it('says, when asked, where the large pages that follow will end', async () => {
   const driver = await server.signUp();
-  for (let page = 0; page < 5; page++) await addBrokers(driver.id, 1_000);
-  const first = (await driver.get('/sync')).body;
-  const { cursor, nextCursor, records } = (await driver.get(`/sync?since=${first.cursor}&large=true`)).body;
-  expect([cursor, nextCursor, records.broker.length]).toEqual([first.nextCursor, undefined, 3_000]);
+  for (let thousand = 0; thousand < 8; thousand++) await addBrokers(driver.id, 1_000);
+  const first = (await driver.get('/sync?ahead=true')).body;
+  const pages = [first];
+  while (pages.at(-1).more) pages.push((await driver.get(`/sync?since=${pages.at(-1).cursor}&large=true`)).body);
+  expect(pages.map(({ records }) => records.broker.length)).toEqual([1_000, 3_000, 3_000, 1_000]);
+  expect(pages.map(({ nextCursors }) => nextCursors)).toEqual([[pages[1].cursor, pages[2].cursor], ...Array(3)]);
+});
+
+it('takes few large claims to a page, and lets none grow past 1 MB', async () => {
+  const { driver } = await fullAccount(server);
+  const [claim] = (await driver.get('/sync')).body.records.claim;
+  const restore = (id: string, serial: number) => {
+    const invoices = [{ ...claim.invoices[0], serial, source: 'x'.repeat(900_000) }];
+    return driver.put(`/claims/${id}`, { restored: { ...claim, stopId: id, invoices, mails: [] } });
+  };
+  const ids = Array.from({ length: 12 }, () => randomUUID());
+  for (const id of ids) okBody(await restore(id, 1));
+  expect(await restore(ids[0]!, 2)).toMatchObject({ status: 413, body: { code: 'too_large' } });
+  expect((await pullPages(driver)).map(({ records }) => records.claim.length)).toEqual([1 + 5, 5, 2]);
 });
 
 it('says the same in brief, in far fewer bytes', async () => {

@@ -67,6 +67,8 @@ export const claims = pgTable(
     brokerName: text().notNull(),
     facilityName: text().notNull(),
     version: bigint({ mode: 'number' }).notNull(),
+    /** Roughly, as JSON. A page of the sync takes fewer large claims. */
+    sizeBytes: integer().notNull().default(0),
   },
   (table) => [
     index().on(table.ownerId, table.revision),

@@ -1,0 +1,60 @@
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { claims } from '../db/tables/claims';
+import { tombstones } from '../db/tables/records';
+import type { UserRow } from '../db/tables/users';
+import type { Db } from '../db/types';
+import { RECORD_TABLES } from '../rows/models';
+
+/* Where pages of changes end. All of it is read from indexes, but for the claims' sizes. */
+
+const PAGE_RECORDS = { usual: 1_000, large: 3_000 };
+/** A claim counts as one more record for each of these, or a page could be gigabytes. */
+const RECORD_BYTES = 4 * 1024;
+const MOST_PAGES_AHEAD = 16;
+
+export const SOURCES = { ...RECORD_TABLES, tombstones };
+export type SourceName = keyof typeof SOURCES;
+
+export function changedBetween(name: SourceName, ownerId: string, after: number, upTo: number): SQL | undefined {
+  const table = SOURCES[name];
+  return and(eq(table.ownerId, ownerId), gt(table.revision, after), lte(table.revision, upTo));
+}
+
+/** The first changes after `since` of each source. With each one's own limit, the database merges and does not sort. */
+function firstChanges(user: UserRow, since: number, most: number): SQL {
+  const selects = (Object.keys(SOURCES) as SourceName[]).map((name) => {
+    const weight = name === 'claim' ? sql`1 + ${claims.sizeBytes} / ${RECORD_BYTES}` : sql`1`;
+    return sql`(
+      select ${name}::text as source, revision, ${weight} as weight from ${SOURCES[name]}
+      where ${changedBetween(name, user.id, since, user.revision)} order by revision limit ${most})`;
+  });
+  return sql`(${sql.join(selects, sql` union all `)}) changes`;
+}
+
+export async function sourcesChanged(db: Db, user: UserRow, since: number): Promise<SourceName[]> {
+  if (since === user.revision) return [];
+  const { rows } = await db.execute<{ source: SourceName }>(sql`select source from ${firstChanges(user, since, 1)}`);
+  return rows.map(({ source }) => source);
+}
+
+/** The revision that fills a page. A page never splits a revision, so it may run a little over. */
+export async function pageEnd(db: Db, user: UserRow, since: number, size: keyof typeof PAGE_RECORDS): Promise<number> {
+  if (since === user.revision) return since;
+  const { rows } = await db.execute<{ revision: string }>(sql`
+    select revision::text from (
+      select revision, sum(weight) over (order by revision rows unbounded preceding) as taken
+      from ${firstChanges(user, since, PAGE_RECORDS[size])}
+    ) running where taken >= ${PAGE_RECORDS[size]} limit 1`);
+  return Number(rows[0]?.revision ?? user.revision);
+}
+
+/** The ends of the large pages that follow, all but the last page's. */
+export async function pageEndsAfter(db: Db, user: UserRow, cursor: number): Promise<number[]> {
+  const ends: number[] = [];
+  while (ends.length < MOST_PAGES_AHEAD) {
+    const end = await pageEnd(db, user, ends.at(-1) ?? cursor, 'large');
+    if (end === user.revision) break;
+    ends.push(end);
+  }
+  return ends;
+}
