@@ -1,5 +1,5 @@
 import { stampKindSchema } from '@detention/core';
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { Routes } from '@/components/routes';
 
 const flag = (value: string): boolean => value === 'true';
@@ -8,6 +8,8 @@ const PICKING = { pick: flag };
 /** Everything is under /app, so that no page of the browser build shares a path with the API. */
 export const LINKING: LinkingOptions<Routes> = {
   prefixes: ['detentionpay://'],
+  // The usual start names no screen, and need not wait for every pattern to be compiled.
+  getStateFromPath: (path, config) => (path === '/' ? undefined : getStateFromPath(path, config)),
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -1,19 +1,29 @@
 import { BlurView } from 'expo-blur';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { makeStyles, SIZES, useIsDark } from '@/styles/theme';
 import { Row } from './Row';
-import type { ToastContent } from './toast';
+import { useLatestToast, type ToastContent } from './toast';
 import { Touchable } from './Touchable';
 
 const CONFIG: ToastConfig = {
-  // The library would draw this one, out of sight, at each start.
+  // The library would draw this one, out of sight, before the first toast.
   success: () => null,
   frosted: ({ props, isVisible }) => isVisible && <FrostedToast {...(props as ToastContent)} />,
 };
 
-export function ToastHost(): ReactElement {
+/** Empty until the first toast, so that a start does not load the library and its animations. */
+export function ToastHost(): ReactElement | null {
+  const content = useLatestToast();
+  return content && <Toaster content={content} />;
+}
+
+function Toaster({ content }: { content: ToastContent }): ReactElement {
+  useEffect(() => {
+    const lingers = content.onPress !== undefined || content.tone === 'red';
+    Toast.show({ type: 'frosted', props: content, visibilityTime: lingers ? 8_000 : 3_500 });
+  }, [content]);
   return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 8} />;
 }
 

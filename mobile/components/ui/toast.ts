@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 import { messageOf } from '@/stores/errors';
 import type { Tone } from '@/styles/theme';
 import type { IconName } from './Icon';
@@ -13,9 +13,10 @@ export interface ToastContent {
   onPress?: () => void;
 }
 
+export const useLatestToast = create<ToastContent | null>(() => null);
+
 export function showToast(content: ToastContent): void {
-  const lingers = content.onPress !== undefined || content.tone === 'red';
-  Toast.show({ type: 'frosted', props: content, visibilityTime: lingers ? 8_000 : 3_500 });
+  useLatestToast.setState({ ...content }, true);
   AccessibilityInfo.announceForAccessibility([content.title, content.message].filter(Boolean).join('. '));
 }
 
