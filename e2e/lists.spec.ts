@@ -29,3 +29,12 @@ test('long lists scroll to their end, and a search finds an old stop', async ({ 
   await app.sees('Dock 7 Foods');
   await expect(page.getByText('Dock 59 Foods')).toBeHidden();
 });
+
+test('Stops does not ask for the invoice of a stop that the driver is not billing', async ({ app, driver }) => {
+  await saveStop(driver, aDetail(undefined, { notBilling: true }));
+  await app.setTime(chicago('14:00'));
+  await app.signIn(driver);
+  await app.tab('Stops');
+  await app.sees('Not billing');
+  await expect(app.page.getByText('To invoice')).toBeHidden();
+});

@@ -6,6 +6,7 @@ import {
   standingStamps,
   stopState,
   stopTimeZone,
+  type Stop,
   type StopDetail,
 } from '@detention/core';
 import type { ReactElement } from 'react';
@@ -15,8 +16,11 @@ import { facilityName, joinWords, loadLabel, STATE_TAGS } from '@/components/sha
 import { useSyncStatus } from '@/components/Sync/useSyncStatus';
 import { ListCard } from '@/components/ui/Card';
 import { Row, Wrap } from '@/components/ui/Row';
-import { Tag } from '@/components/ui/Tag';
+import { Tag, type TagProps } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+
+const unclaimedTag = ({ notBilling }: Stop): TagProps =>
+  notBilling ? { label: 'Not billing', tone: 'neutral' } : { label: 'To invoice', tone: 'amber' };
 
 export function StopCard({ detail }: { detail: StopDetail }): ReactElement {
   const navigation = useAppNavigation();
@@ -38,7 +42,7 @@ export function StopCard({ detail }: { detail: StopDetail }): ReactElement {
         {claim ? (
           <StopClaimTag claim={claim} detail={detail} />
         ) : (
-          <Tag {...(payCents ? { label: 'To invoice', tone: 'amber' } : STATE_TAGS[state])} />
+          <Tag {...(payCents ? unclaimedTag(stop) : STATE_TAGS[state])} />
         )}
         {!sync.isSynced && <Tag label={sync.label} tone={sync.tone} icon={sync.icon} />}
         {hasRivalStamps(stamps) && <Tag label="Two phones" tone="amber" />}
