@@ -7,6 +7,7 @@ it.each([
   `Pat Lee <${AP}>`,
   `"Lee, Pat" <AP@Broker.example>`,
   `Lee, José <${AP}>`,
+  `Pat@Broker Billing <${AP}>`,
   `mailto:${AP}`,
   `MAILTO:${AP}?subject=Detention`,
   `${AP} <mailto:${AP}>`,
@@ -17,13 +18,18 @@ it.each([
   expect([emailSchema.parse(text), recipientsSchema.parse(text)]).toEqual([AP, AP]);
 });
 
-it.each([`${AP},${PAT}`, `${AP}; Pat <${PAT}>; `, `${AP} ${PAT}`, `${AP}\n${PAT}`, `mailto:${AP},${PAT}`])(
-  'reads %j as a list, where a list is taken',
-  (text) => {
-    expect(recipientsSchema.parse(text)).toBe(`${AP}, ${PAT}`);
-    expect(emailSchema.safeParse(text).error?.issues).toMatchObject([{ message: 'Enter just one address here.' }]);
-  },
-);
+it.each([
+  `${AP},${PAT}`,
+  `${AP}; Pat <${PAT}>; `,
+  `${AP} ${PAT}`,
+  `${AP} Pat Lee <${PAT}>`,
+  `${AP} "Lee, Pat" <${PAT}>`,
+  `${AP}\n${PAT}`,
+  `mailto:${AP},${PAT}`,
+])('reads %j as a list, where a list is taken', (text) => {
+  expect(recipientsSchema.parse(text)).toBe(`${AP}, ${PAT}`);
+  expect(emailSchema.safeParse(text).error?.issues).toMatchObject([{ message: 'Enter just one address here.' }]);
+});
 
 it.each([
   ['', 'like name@example.com'],

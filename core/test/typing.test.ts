@@ -3,9 +3,12 @@ import { describe, expect, test } from 'vitest';
 import {
   dollarsText,
   emailSchema,
+  formatCount,
+  formatMinutes,
   formatMoney,
   minutesText,
   parseDollars,
+  parseMinutes,
   readTypedTime,
   toInstant,
   toTypedTime,
@@ -84,6 +87,11 @@ describe('free minutes', () => {
     for (let minutes = 0; minutes <= 600; minutes++)
       expect(typedFreeMinSchema.parse(minutesText(minutes))).toBe(minutes);
   });
+});
+
+test('minutes read back as the app prints them, with a comma for the thousands', () => {
+  for (let minutes = 0; minutes <= 10_080; minutes += 60)
+    expect([formatCount(minutes), formatMinutes(minutes)].map(parseMinutes)).toEqual([minutes, minutes]);
 });
 
 test('an email is one address whatever its case and spaces', () => {

@@ -17,12 +17,13 @@ export function parseDollars(text: string): number | null {
 const HOURS_AND_MINUTES = /^(?:(\d*[.,]?\d+)(?:h|hrs?|hours?)\.?(?:,|and|&)?)?(?:(\d+)(?:(?:m|mins?|minutes?)\.?)?)?$/;
 const CLOCK_STYLE = /^(\d{1,2}):([0-5]\d)(?:h|hrs?|hours?)?\.?$/;
 const BARE_FRACTION = /^\d*[.,]\d+$/;
+const THOUSANDS_COMMA = /(\d),(?=\d{3}(?!\d))/;
 /** Free time is at most ten hours, so a bare number up to here could be either unit. */
 const MOST_HOURS = MAX_FREE_MIN / 60;
 
-/** Minutes from "120", "120 min", "2 h", "1.5", "2:00" or "1 hr 30 min"; null for anything else. */
+/** Minutes from "120", "1,200 min", "2 h", "1.5", "2:00" or "1 hr 30 min"; null for anything else. */
 export function parseMinutes(text: string): number | null {
-  const typed = text.toLowerCase().replace(/\s/g, '');
+  const typed = text.toLowerCase().replace(THOUSANDS_COMMA, '$1').replace(/\s/g, '');
   // "1 30" could be 90 or 130.
   if (!/\d/.test(typed) || /\d\s+\d/.test(text)) return null;
   const match = CLOCK_STYLE.exec(typed) ?? HOURS_AND_MINUTES.exec(BARE_FRACTION.test(typed) ? `${typed}h` : typed);
