@@ -15,11 +15,15 @@ export function ForgotButton({ detail }: { detail: StopDetail }): ReactElement |
   const skippable = skippableKindSchema.safeParse(kind).data;
 
   const mend = async (): Promise<void> => {
+    const onPay =
+      detail.stop.clockEndsAt === 'completed'
+        ? 'Your terms stop the clock at Completed. Without that stamp, the clock runs until Departed.'
+        : 'Your pay is the same either way.';
     const answer =
       skippable &&
       (await ask({
         title: `Forgot ${label}?`,
-        message: 'Your pay is the same either way. A skipped stamp shows as "not recorded".',
+        message: `${onPay} A skipped stamp shows as "not recorded".`,
         choices: [
           { value: 'type', label: 'Type in the time' },
           { value: 'skip', label: `Skip ${label}`, kind: 'secondary' },

@@ -6,6 +6,7 @@ import {
   isActive,
   lateArrivalWeakness,
   lateDeparture,
+  stampsInOrder,
   standingStamps,
   stopState,
   type StopDetail,
@@ -79,7 +80,7 @@ export function StopWarnings({ detail }: { detail: StopDetail }): ReactElement {
           message="Stamps use it, and the invoice will say so. Turn on automatic time in Settings."
         />
       )}
-      {detail.stamps.some(({ backwardsClockAt }) => backwardsClockAt) && (
+      {stampsInOrder(detail.stamps).some(({ backwardsClockAt, originalAt }) => backwardsClockAt && !originalAt) && (
         <Banner
           icon="time-outline"
           title="The phone's clock ran backwards"

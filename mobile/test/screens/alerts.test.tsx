@@ -1,8 +1,8 @@
 import '../device/support/native-modules';
 import 'react-native-gesture-handler/jestSetup';
 import { alertId } from '@detention/core';
-import { aDetail, aUser } from '@detention/core/testing';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { aDetail, aUser, chicago } from '@detention/core/testing';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { RootNavigator } from '@/app/RootNavigator';
 import { DialogHost } from '@/components/ui/Dialog';
@@ -29,15 +29,15 @@ const press = async (role: string, name: string | RegExp) =>
 let session: SessionStore;
 
 /** The app's own screens on the native adapters, signed in with one stop on site. */
-async function openApp(beforeLaunch = (_stopId: string) => {}) {
-  const { stop, facility, broker, stamps } = aDetail({ arrived: '08:00' });
+async function openApp(beforeLaunch = (_stopId: string) => {}, detail = aDetail({ arrived: '08:00' })) {
+  const { stop, facility, broker, stamps } = detail;
   const database = await openDatabase(await device.openDatabase());
   await database.transaction((sql) =>
     storeConfirmed(sql, mockUser.id, [
       { type: 'facility', record: facility! },
       { type: 'broker', record: broker! },
       { type: 'stop', record: stop },
-      { type: 'stamp', record: stamps[0] },
+      ...stamps.map((record) => ({ type: 'stamp' as const, record })),
     ]),
   );
   beforeLaunch(stop.id);
@@ -75,4 +75,23 @@ it('opens Advance notice when a tap on the warning starts the app', async () => 
     phone.lastResponse = { notification: { request: { identifier: alertId('noticeDue', stopId) } } };
   });
   expect(await screen.findByRole('heading', { name: 'Advance notice' }, PATIENT)).toBeOnTheScreen();
+});
+
+it.each([
+  ['departed', /Your pay is the same either way/],
+  ['completed', /the clock runs until Departed/],
+] as const)('says what skipping Completed does to the pay when the clock ends at %s', async (clockEndsAt, words) => {
+  await openApp(undefined, aDetail({ arrived: '08:00', dockIn: '09:00' }, { clockEndsAt }));
+  await press('button', /Forgot to tap/);
+  expect(await screen.findByText(words, {}, PATIENT)).toBeOnTheScreen();
+  await press('button', 'Cancel');
+});
+
+it('warns of a clock that ran backwards until the driver has mended that stamp', async () => {
+  const detail = aDetail({ arrived: '08:00', dockIn: '08:00' });
+  detail.stamps[1].backwardsClockAt = chicago('07:00');
+  await openApp(undefined, detail);
+  await screen.findByText(/clock ran backwards/, {}, PATIENT);
+  await act(() => session.store.getState().account!.corrections.remove(detail.stop.id, 'dockIn'));
+  expect(screen.queryByText(/clock ran backwards/)).toBeNull();
 });
