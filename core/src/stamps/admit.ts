@@ -2,7 +2,7 @@ import { MAX_STAMP_EDITS, RECORD_TYPES, type Problem, type Stamp, type StampEdit
 import { mergeWrite, revise } from '../sync/versions';
 import { toInstant } from '../time/units';
 import { fitTypedTime, orderProblem } from './order';
-import { STAMP_LABELS, standingStamps } from './standing';
+import { chosenAt, STAMP_LABELS, standingStamps } from './standing';
 
 export const MAX_STAMPS_PER_STOP = 50;
 
@@ -42,12 +42,14 @@ function admitNew(others: readonly Stamp[], write: Stamp, time: AdmissionTime): 
   if (inFuture) return { problem: inFuture };
 
   const at = isTyped ? fitTypedTime(write.kind, write.at, others) : write.at;
-  const hasRival = write.kind in standingStamps(others);
+  const rival = standingStamps(others)[write.kind];
+  // A restored server may hear of a stamp only after the driver has chosen it.
+  const hasRival = rival !== undefined && chosenAt(write) <= chosenAt(rival);
   const problem = orderProblem(write.kind, at, others);
   // A phone checks the order before it writes, so its stamp can only clash with another phone's.
   if (problem && !hasRival && !write.removedAt && write.deviceId === null) return { problem };
   const stamp = { ...write, at, setAside: write.setAside || write.removedAt !== null || hasRival || problem !== null };
-  return { stamp, changed: [stamp] };
+  return { stamp, changed: [stamp, ...unseatedBy(stamp, others)] };
 }
 
 function admitChange(stored: Stamp, others: readonly Stamp[], write: Stamp, time: AdmissionTime): Admission {
@@ -75,8 +77,13 @@ function admitChange(stored: Stamp, others: readonly Stamp[], write: Stamp, time
     (isMoved ? futureProblem(stamp, time) : null) ??
     ((isMoved || isChosen) && !stamp.setAside ? orderProblem(stamp.kind, at, others) : null);
   if (problem) return { problem };
-  const replaced = isChosen ? others.filter((other) => other.kind === stamp.kind && !other.setAside) : [];
-  return { stamp, changed: [stamp, ...replaced.map((other) => revise(other, { setAside: true }, time.nowMs))] };
+  return { stamp, changed: [stamp, ...(isChosen ? unseatedBy(stamp, others) : [])] };
+}
+
+/** They give way as of the choice and not of its arrival, so that a later choice with no signal still wins. */
+function unseatedBy(stamp: Stamp, others: readonly Stamp[]): Stamp[] {
+  const rivals = stamp.setAside ? [] : others.filter((other) => other.kind === stamp.kind && !other.setAside);
+  return rivals.map((rival) => revise(rival, { setAside: true }, chosenAt(stamp)));
 }
 
 function joinEdits(...lists: StampEdit[][]): StampEdit[] {

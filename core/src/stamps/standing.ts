@@ -14,12 +14,14 @@ export const STAMP_LABELS: Record<StampKind, string> = {
 
 export type StandingStamps = Partial<Record<StampKind, Stamp>>;
 
+/** When the driver last decided whether this stamp counts, or 0. */
+export const chosenAt = (stamp: Stamp): number => stamp.versions.setAside ?? 0;
+
 /**
  * The stamp that counts for each kind. A phone can briefly hold two that are not set aside:
  * then the one that the driver chose last stands, else the first in the list.
  */
 export function standingStamps(stamps: readonly Stamp[]): StandingStamps {
-  const chosenAt = (stamp: Stamp): number => stamp.versions.setAside ?? 0;
   const standing: StandingStamps = {};
   for (const stamp of stamps) {
     const rival = standing[stamp.kind];

@@ -55,10 +55,14 @@ export function timeCaveats(stamp: Stamp, timeZone: string): string[] {
 
 /** The other times that the driver gave this stamp and then removed. */
 export function removalNotes(stamp: Stamp, stamps: readonly Stamp[], timeZone: string): string[] {
+  const time = (at: string): string => formatTimeNear(at, stamp.at, timeZone, { seconds: true });
   return stamps
     .filter(({ kind, removedAt }) => kind === stamp.kind && removedAt !== null)
     .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
-    .map(({ at }) => `A stamp of ${formatTimeNear(at, stamp.at, timeZone, { seconds: true })} was removed`);
+    .map(
+      ({ at, originalAt }) =>
+        `A stamp of ${time(at)}${originalAt ? `, first logged ${time(originalAt)},` : ''} was removed`,
+    );
 }
 
 /**

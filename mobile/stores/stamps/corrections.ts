@@ -1,6 +1,7 @@
 import {
   admitStamp,
   canRemove,
+  chosenAt,
   editedStamp,
   floorTo,
   isUndecided,
@@ -14,6 +15,7 @@ import {
   type StopDetail,
 } from '@detention/core';
 import { Refusal } from '@/api/errors';
+import type { Write } from '@/sync/outbox';
 import type { Foundation } from '../account/foundation';
 import { newStamp } from '../stops/new-records';
 import { arrivalWrites } from '../stops/sites';
@@ -40,7 +42,8 @@ export function createStampCorrections(foundation: Foundation, pinCheck: PinChec
     const admission = admitStamp(detail.stamps, write, { nowMs: device.clock() });
     if ('problem' in admission) throw new Refusal(admission.problem);
     if (admission.changed.length === 0) return;
-    await outbox.add([...arrivalWrites(foundation, detail), { type: 'stamp', record: admission.stamp }]);
+    const stamps = admission.changed.map((record): Write => ({ type: 'stamp', record }));
+    await outbox.add([...arrivalWrites(foundation, detail), ...stamps]);
   }
 
   return {
@@ -76,7 +79,7 @@ export function createStampCorrections(foundation: Foundation, pinCheck: PinChec
         const stamp = detail.stamps.find(({ id }) => id === stampId);
         if (!stamp) return;
         // Newer than every rival's choice, so that it also stands here before the server has answered.
-        const afterMs = Math.max(device.clock(), ...detail.stamps.map(({ versions }) => (versions.setAside ?? 0) + 1));
+        const afterMs = Math.max(device.clock(), ...detail.stamps.map((each) => chosenAt(each) + 1));
         const setAside = { ...stamp, setAside: true };
         const stamps = detail.stamps.map((each) => (each === stamp ? setAside : each));
         await save({ ...detail, stamps }, revise(setAside, { setAside: false, removedAt: null }, afterMs));

@@ -43,13 +43,18 @@ export function createAttachments({ device, outbox, stops, settings }: Foundatio
     };
     // Copied outside `act`, so that a large file never holds up a stamp.
     await device.files.keep(attachment, picked);
-    const problem = await stops.act(stopId, async ({ attachments }) => {
-      const found = attachmentProblem(kind, picked.sizeBytes, attachments);
-      if (!found) await outbox.add([{ type: 'attachment', record: attachment }]);
-      return found;
-    });
-    if (problem) await device.files.remove(attachment);
-    return problem;
+    try {
+      await stops.act(stopId, ({ attachments }) => {
+        const problem = attachmentProblem(kind, picked.sizeBytes, attachments);
+        if (problem) throw new Refusal(problem);
+        return outbox.add([{ type: 'attachment', record: attachment }]);
+      });
+      return null;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      await device.files.remove(attachment);
+      return error.problem;
+    }
   }
 
   async function keep(target: PickTarget, files: Picked[]): Promise<void> {

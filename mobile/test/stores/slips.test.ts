@@ -1,5 +1,5 @@
 import { buildInvoice, finalDetention, nextTapKind, revise, stampsInOrder } from '@detention/core';
-import { aBroker, aUser, chicago, JOLIET } from '@detention/core/testing';
+import { aBroker, aStamp, aUser, chicago, JOLIET } from '@detention/core/testing';
 import { okBody, startTestServer } from '@detention/server/testing';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { cancelLabel } from '@/components/Stamps/pin-question';
@@ -116,6 +116,73 @@ test("a removal outlasts another phone's stale edit and a restored server, and c
   await other.account.corrections.choose(stopId, early.id);
   for (const each of [other, phone]) await each.sync();
   expect(stampsInOrder((await phone.detail(stopId)).stamps).at(-1)).toMatchObject({ id: early.id, removedAt: null });
+});
+
+/** Departed at 08:00, removed, and tapped again at 13:00. */
+async function departedTwice() {
+  const day = await departedEarly();
+  const { phone, stopId, stampAt } = day;
+  const early = stampsInOrder((await phone.detail(stopId)).stamps).at(-1);
+  await phone.account.corrections.remove(stopId, 'departed');
+  const late = await stampAt(stopId, 'departed', '13:00');
+  await phone.sync();
+  server.setFaults(() => ({ drop: 'before' }));
+  onTestFinished(() => server.setFaults(null));
+  return { ...day, early, late };
+}
+
+test('of two choices made with no signal, the last stands', async () => {
+  const { phone, stopId, early, late } = await departedTwice();
+  for (const { id } of [early, late]) await phone.account.corrections.choose(stopId, id);
+  server.clock.set(chicago('14:00'));
+  server.setFaults(null);
+  await phone.sync();
+  expect(finalDetention(await phone.detail(stopId)).payCents).toBe(22_500);
+});
+
+test('a stamp that gave way to a choice does not count with no signal either', async () => {
+  const { phone, stopId, early } = await departedTwice();
+  await phone.account.corrections.choose(stopId, early.id);
+  await phone.account.corrections.remove(stopId, 'departed');
+  const offline = kindsOf(await phone.detail(stopId));
+  server.setFaults(null);
+  await phone.sync();
+  expect([offline, kindsOf(await phone.detail(stopId))]).toEqual(Array(2).fill(['arrived', 'dockIn', 'completed']));
+});
+
+test("the driver's choice between two phones' stamps outlasts a server that is restored to only the first", async () => {
+  const { phone, driver, stopId, addPhone } = await departedEarly();
+  const backup = await server.backUp();
+  server.clock.set(chicago('13:00'));
+  const late = okBody(await driver.post('/stamps', aStamp(stopId, 'departed', chicago('13:00'))));
+  await phone.sync();
+  await phone.account.corrections.choose(stopId, late.id);
+  await phone.sync();
+  await server.restore(backup);
+  await phone.sync();
+  await phone.sync();
+  for (const each of [phone, await addPhone()]) expect(finalDetention(await each.detail(stopId)).payCents).toBe(22_500);
+  expect((await serverCopy(driver)).stamp.filter(({ setAside }) => setAside)).toMatchObject([{ at: chicago('08:00') }]);
+});
+
+test('the invoice keeps the first time of a stamp that was edited and then removed', async () => {
+  const { phone, stopId, stampAt } = await departedEarly();
+  server.clock.set(chicago('13:00'));
+  await phone.account.corrections.setTime(stopId, 'departed', chicago('12:59'));
+  await phone.account.corrections.remove(stopId, 'departed');
+  await stampAt(stopId, 'departed', '13:00');
+  expect(invoiceOf(await phone.detail(stopId)).stamps[4].timeNotes).toEqual([
+    'A stamp of 12:59:00 PM CST, first logged 8:00:00 AM CST, was removed',
+  ]);
+});
+
+test('a photo leaves no file behind when its stop is deleted while the camera is open', async () => {
+  const { phone, stopId } = await departedEarly();
+  const { pickers } = phone.account.device;
+  const { pickPhotos } = pickers;
+  pickers.pickPhotos = (...asked) => phone.account.planning.remove(stopId).then(() => pickPhotos(...asked));
+  await expect(addPhoto(phone, stopId)).rejects.toThrow('deleted');
+  expect(phone.hardware.files.size).toBe(0);
 });
 
 test('the zone crossings give their times, and Departed passes over the missed stamps', async () => {

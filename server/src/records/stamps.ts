@@ -31,7 +31,7 @@ export function registerStampRoutes(app: App, context: Context): void {
     const stop = await readStampedStop(caller, record);
     const { stamp, changed, isNew } = admit(stop, sent);
     if (changed.length === 0) return stamp;
-    if (isNew && !stop.isRated && (await insertStamp(stop, stamp))) return stamp;
+    if (isNew && changed.length === 1 && !stop.isRated && (await insertStamp(stop, stamp))) return stamp;
 
     return writeAccount(db, caller.userId, async (write) => {
       const admitted = admit(await prepareStampedStop(write.tx)(caller, record), sent);
