@@ -75,11 +75,9 @@ function leaving(claim: Claim, status: ClaimStatus, nowMs: number): Claim | Prob
         (mail) => !isNotice(mail) && mail.serial === serial,
       )
     : claim;
-  const isUnpaid = status === 'open' || status === 'denied';
-  const left = isUnpaid ? withPaymentWrites(resumed, { removePayment: mistakenTotal(claim)?.id }, nowMs) : resumed;
-  if (status !== 'open') return closing(left, status, nowMs);
+  if (status !== 'open') return closing(resumed, status, nowMs);
   if (isVoid(claim)) return NEVER_SENT;
-  return isTakenBack(left) ? ALREADY_WITHDRAWN : left;
+  return isTakenBack(resumed) ? ALREADY_WITHDRAWN : resumed;
 }
 
 function withStatus(
@@ -94,7 +92,10 @@ function withStatus(
   const settled = totalCents ? withTotal(claim, totalCents, at, version, nowMs) : claim;
   if (isProblem(settled)) return settled;
   if (status === 'paid' && paymentsOf(settled).length === 0) return NO_AMOUNT;
-  const left = leaving(settled, status, nowMs);
+  // A write that names the mistaken payment itself has said that the others are right.
+  const dropsTotal = (status === 'open' || status === 'denied') && change.removePayment === undefined;
+  const removePayment = dropsTotal ? mistakenTotal(settled)?.id : undefined;
+  const left = leaving(withPaymentWrites(settled, { removePayment }, nowMs), status, nowMs);
   if (isProblem(left)) return left;
   const closedSince = (status === claim.status && claim.closedAt) || toInstant(nowMs);
   return { ...left, status, closedAt: status === 'open' ? null : (at ?? closedSince) };

@@ -193,6 +193,16 @@ describe('closing', () => {
     });
   });
 
+  it('removes only the payment that a reopening names', () => {
+    const payment = { id: 'extra', cents: 5_000, receivedAt: toInstant(day(2)) };
+    const paid = applyClaimStatus(sent, { status: 'paid', paidCents: 22_500 }, day(1));
+    const overpaid = applyClaimStatus(paid, { payment }, day(2));
+    expect(applyClaimStatus(overpaid, { status: 'open', removePayment: 'extra' }, day(3))).toMatchObject({
+      status: 'open',
+      paidCents: 22_500,
+    });
+  });
+
   it('refuses a corrected invoice on a paid claim', () => {
     const paid = applyClaimStatus(sent, { status: 'paid', paidCents: 100 }, day(1));
     const outcome = trySend(paid, { corrected: true, version: day(2) }, day(2), dearer);
