@@ -1,4 +1,5 @@
-import type { AdvanceNotice, Claim, ClaimMail, Payment } from '../models';
+import { WITHDRAWAL, type AdvanceNotice, type Claim, type ClaimMail, type Payment } from '../models';
+import { LAST_NOTICE } from './notices';
 import { isSameMail } from './standing';
 import { summarized } from './summary';
 
@@ -7,8 +8,19 @@ export const MAY_HAVE_GONE =
 
 type Facts = Pick<Claim, 'invoices' | 'mails' | 'payments'>;
 
-const isMailAhead = (copy: ClaimMail, stored?: ClaimMail): boolean =>
-  !stored || (stored.status === 'queued' && copy.status !== 'queued');
+/** Zero until a mail has left. Each address that then turns it away adds one. */
+const progressOf = ({ status, refused }: Pick<ClaimMail, 'status' | 'refused'>): number =>
+  status === 'sent' || refused.length > 0 ? 1 + refused.length : 0;
+
+function isMailAhead(copy: ClaimMail, stored?: ClaimMail): boolean {
+  if (!stored || (stored.status === 'queued' && copy.status !== 'queued')) return true;
+  // The server reads again the bounces of a mail that it knows to have left, and a phone's word would end its notices.
+  const isServersOwn = !stored.restored && progressOf(stored) > 0;
+  return !isServersOwn && progressOf(copy) > progressOf(stored);
+}
+
+/** A withdrawal comes after the notices of the invoice that it takes back. */
+const turnOf = ({ notice }: ClaimMail): number => (notice === WITHDRAWAL ? LAST_NOTICE + 1 : notice);
 
 const isPaymentAhead = (copy: Payment, stored?: Payment): boolean =>
   !stored || (!stored.removed && (copy.removed || copy.version > stored.version));
@@ -38,7 +50,7 @@ export function isClaimAhead(copy: Claim, stored: Claim): boolean {
 }
 
 export function isAdvanceNoticeAhead(copy: AdvanceNotice, stored: AdvanceNotice): boolean {
-  return copy.sentAt !== null && stored.sentAt === null;
+  return progressOf(copy) > progressOf(stored);
 }
 
 function restoredMail(mail: ClaimMail): ClaimMail {
@@ -63,7 +75,7 @@ export function restoredClaim(stored: Claim | null, copy: Claim, nowMs: number):
       ...newer,
       invoices: [...keptInvoices, ...lost.invoices].sort((a, b) => a.serial - b.serial),
       mails: [...keptMails, ...lost.mails.map(restoredMail)].sort(
-        (a, b) => a.serial - b.serial || a.notice - b.notice || a.attempt - b.attempt,
+        (a, b) => a.serial - b.serial || turnOf(a) - turnOf(b) || a.attempt - b.attempt,
       ),
       payments: [...keptPayments, ...lost.payments],
     },
