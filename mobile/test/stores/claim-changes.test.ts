@@ -225,3 +225,19 @@ it('gives a restored server back its invoices, mails and payments, and mails not
   ]);
   expect([mail().length, isClaimOutdated(...(await view()))]).toEqual([2, false]);
 });
+
+it("gives a restored server none of a deleted stop's stamps back with its claim", async () => {
+  const { stopId, detail, to, claims, planning, settle, sync, phone } = await aDriver();
+  const backup = await office.server.backUp();
+  const id = await claims.send(stopId, to);
+  await settle();
+  await claims.change(id, { payment: aPayment(22_500), status: 'paid' });
+  await settle();
+
+  await office.server.restore(backup);
+  await planning.remove(stopId);
+  for (let round = 0; round < 3; round++) await phone.sync();
+  const { records } = await sync();
+  expect([records.stop, records.claim]).toMatchObject([[], [{ paidCents: 22_500 }]]);
+  expect(JSON.stringify(records)).not.toContain(detail.stamps[0].id);
+});

@@ -2,6 +2,7 @@ import {
   isAdvanceNoticeAhead,
   restoredAdvanceNotice,
   restoredClaim,
+  withoutSources,
   type AdvanceNotice,
   type Claim,
 } from '@detention/core';
@@ -11,7 +12,7 @@ import { claims } from '../db/tables/claims';
 import { mails } from '../db/tables/mail';
 import { ApiError, idTaken } from '../http/errors';
 import { toRecord } from '../rows/models';
-import { findWritable, putRow, requireStop } from '../rows/ownership';
+import { findWritable, isDeleted, putRow, requireStop } from '../rows/ownership';
 import type { AccountWrite } from '../rows/write-account';
 import { claimBytes, saveClaim } from './save-claim';
 
@@ -28,7 +29,8 @@ export async function restoreClaim({ clock }: Context, write: AccountWrite, copy
     .where(and(eq(claims.stopId, copy.stopId), eq(claims.ownerId, user.id)));
   if (row && row.id !== copy.id) throw idTaken();
   const stored = row ? toRecord('claim', row) : null;
-  const claim = restoredClaim(stored, copy, clock());
+  const isStopDeleted = await isDeleted(tx, user.id, 'stop', copy.stopId);
+  const claim = restoredClaim(stored, isStopDeleted ? { ...copy, invoices: withoutSources(copy) } : copy, clock());
   if (claim === stored) return null;
   // Copies are merged, so the limit on a request does not bound the claim.
   if (claimBytes(claim) > MOST_CLAIM_BYTES) {
