@@ -1,7 +1,7 @@
 import { finalDetention } from '../detention/detention';
 import { invoiceBlockers, invoiceFingerprint } from '../invoices/checks';
 import { carrierName } from '../invoices/invoice';
-import type { Claim, StopDetail, User } from '../models';
+import type { Claim, SentInvoice, StopDetail, User } from '../models';
 import { stopState } from '../stamps/standing';
 import { foldText } from '../text/words';
 import { printsTheSame, readSource } from './source';
@@ -17,9 +17,9 @@ function isPayee(payee: string, user: User): boolean {
   return [user, { ...user, address: null }].some((each) => foldText(payeeOf(each)) === foldText(payee));
 }
 
-/** Whether the next invoice is for others than the standing one: another broker, or the driver's own carrier. */
-export function hasOtherAddressee(claim: Claim, { stop }: StopDetail, user: User): boolean {
-  return (claim.brokerId ?? stop.brokerId) !== stop.brokerId || standingInvoice(claim).isRecord !== user.leasedOn;
+/** Whether the next invoice is for others than `earlier` was: another broker, or the driver's own carrier. */
+export function hasOtherAddressee(earlier: SentInvoice, { stop }: StopDetail, user: User): boolean {
+  return (earlier.brokerId ?? stop.brokerId) !== stop.brokerId || earlier.isRecord !== user.leasedOn;
 }
 
 export type Hold = 'amount' | 'payee' | 'broker';

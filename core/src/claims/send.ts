@@ -1,6 +1,6 @@
 import { finalDetention } from '../detention/detention';
 import { invoiceBlockers, invoiceNumber } from '../invoices/checks';
-import type { Claim, ClaimFacts, ClaimSend, Problem, StopDetail, User } from '../models';
+import type { Claim, ClaimFacts, ClaimMail, ClaimSend, Problem, StopDetail, User } from '../models';
 import { standingStamps } from '../stamps/standing';
 import { nextVersion } from '../sync/versions';
 import { splitAddresses } from '../text/addresses';
@@ -26,8 +26,10 @@ import {
   firstMailOf,
   isUnderWayOrSent,
   isVoid,
+  latestNotice,
   neverLeft,
   standingInvoice,
+  withdrawnInvoice,
 } from './standing';
 import { summarized } from './summary';
 
@@ -92,9 +94,11 @@ function sendProblem(detail: StopDetail, send: ClaimSend, stopAt: string): Probl
 
 /** What a new invoice does to the claim before it: mail that has not left is dropped, and an earlier addressee is told. */
 function makeRoom(claim: Claim, send: ClaimSend, { detail, user, nowMs }: SendSetting): Claim {
-  const isForOthers = hasOtherAddressee(claim, detail, user);
-  const cleared = withQueueCancelled(claim, REPLACED_BEFORE_LEAVING, (mail) => isNotice(mail) || !isForOthers);
-  const mustTell = send.withdrawEarlier && isForOthers;
+  // A withdrawal that is waiting still holds for anyone but those who now get the invoice.
+  const isReplaced = (mail: ClaimMail): boolean =>
+    isNotice(mail) || !hasOtherAddressee(withdrawnInvoice(claim, mail.serial), detail, user);
+  const cleared = withQueueCancelled(claim, REPLACED_BEFORE_LEAVING, isReplaced);
+  const mustTell = send.withdrawEarlier && hasOtherAddressee(standingInvoice(claim), detail, user);
   return mustTell ? withWithdrawal(cleared, nowMs, splitAddresses(send.to)) : cleared;
 }
 
@@ -137,7 +141,7 @@ function invoiced(id: string, send: ClaimSend, setting: SendSetting): SendOutcom
 
 function retried(claim: Claim, send: ClaimSend, nowMs: number): Claim {
   const { serial } = standingInvoice(claim);
-  const notice = claim.noticesSent + 1;
+  const notice = latestNotice(claim);
   const attempt = nextAttempt(claim, serial, notice);
   const mail = queuedMail(
     { serial, notice, attempt, to: splitAddresses(send.to), amountCents: balanceCents(claim) },

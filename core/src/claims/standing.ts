@@ -67,6 +67,17 @@ export function standingInvoice(claim: ClaimFacts): SentInvoice {
   return invoicesInForce(claim).at(-1) ?? latestInvoice(claim);
 }
 
+/** The number of the standing invoice's latest notice, which is the one that a retry sends again. */
+export function latestNotice(claim: ClaimFacts): number {
+  return noticesOf(claim, standingInvoice(claim)).at(-1)?.notice ?? 1;
+}
+
+/** The invoice that the withdrawal with this serial is about. */
+export function withdrawnInvoice(claim: ClaimFacts, serial: number): SentInvoice {
+  const mailed = claim.invoices.filter((invoice) => firstMailOf(claim, invoice)?.status === 'sent');
+  return mailed.findLast((invoice) => invoice.serial <= serial) ?? latestInvoice(claim);
+}
+
 /** The broker was told not to pay, so only a new invoice can open the claim again. */
 export function isTakenBack(claim: ClaimFacts): boolean {
   const { serial } = latestInvoice(claim);

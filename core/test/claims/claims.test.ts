@@ -13,6 +13,7 @@ import {
   HOUR_MS,
   isClaimOutdated,
   isClaimSend,
+  isSameMail,
   presentInvoice,
   reachedAddresses,
   shortfallCents,
@@ -81,6 +82,41 @@ describe('the notice schedule', () => {
           expect(time - times[index]).toBeGreaterThanOrEqual(48 * HOUR_MS);
         });
       }),
+    );
+  });
+
+  it('goes on from the latest follow-up when two have bounced, and never repeats one that left', () => {
+    const bounce = (claim: Claim, index: number) =>
+      afterBounce(claim, claim.mails[index], { address: 'ap@broker.example', reason: 'Mailbox full' }, day(12));
+    let claim = send(bounce(bounce(afterNoticeSent(afterNoticeSent(sent, day(3)), day(7)), 1), 2), {}, day(12));
+    const left = [];
+    while (claim.nextNoticeAt && left.length < 10) {
+      left.push([dueNotice(claim, day(12))!.notice, claim.nextNoticeAt]);
+      claim = afterNoticeSent(claim, Date.parse(claim.nextNoticeAt));
+    }
+    expect(left).toEqual([
+      [3, toInstant(day(12))],
+      [4, toInstant(day(14))],
+    ]);
+  });
+
+  it('owes no mail that has already had its answer, however late the bounces come', () => {
+    const step = fc.oneof(fc.constantFrom('leaves', 'leaves', 'refused', 'retry'), fc.integer({ min: 1, max: 4 }));
+    fc.assert(
+      fc.property(fc.array(step, { minLength: 12, maxLength: 20 }), (steps) => {
+        let claim = sent;
+        steps.forEach((each, index) => {
+          const nowMs = day(14 + 2 * index);
+          const due = dueNotice(claim, nowMs);
+          if (due) expect(claim.mails.find((mail) => isSameMail(mail, due))?.status ?? 'queued').toBe('queued');
+          if (each === 'retry') claim = send(claim, {}, nowMs);
+          if (each === 'leaves' && due) claim = afterNoticeSent(claim, nowMs);
+          if (each === 'refused' && due) claim = afterMail(claim, due, { failure: 'Refused' }, nowMs);
+          if (claim.mails[each])
+            claim = afterBounce(claim, claim.mails[each], { address: 'ap@broker.example', reason: 'Gone' }, nowMs);
+        });
+      }),
+      { numRuns: 500 },
     );
   });
 

@@ -1,6 +1,7 @@
 import {
   failedResend,
   LAST_NOTICE,
+  latestNotice,
   missedRecipients,
   noticeName,
   noticesOf,
@@ -70,7 +71,7 @@ function MailAlerts({ claim, standing }: Omit<Props, 'detail'>): ReactElement {
   const gate = usePaywall();
   const openSend = useOpenSend(claim.stopId);
   const isReachable = useIsReachable();
-  const { delivery, failure, noticesSent } = claim;
+  const { delivery, failure } = claim;
   const send = (label: string): { label: string; onPress(): unknown } => ({
     label,
     onPress: () => openSend(claim.amountCents),
@@ -78,7 +79,7 @@ function MailAlerts({ claim, standing }: Omit<Props, 'detail'>): ReactElement {
   const notices = noticesOf(claim, standingInvoice(claim));
   const refused = missedRecipients(claim);
   const resend = failedResend(claim);
-  const nextName = noticeName(claim.sentAt ? (notices.at(-1)?.notice ?? noticesSent) : 1);
+  const nextName = noticeName(claim.sentAt ? latestNotice(claim) : 1);
   const uploadNote = useUploadNote(claim.stopId);
   const online =
     standing.isUnsent && uploadNote ? `It waits for its files.\n${uploadNote}` : 'The broker does not have it yet.';

@@ -7,6 +7,7 @@ import {
   invoiceContacts,
   invoiceHolders,
   joinAddresses,
+  latestNotice,
   missedRecipients,
   noticeName,
   offeredRecipients,
@@ -56,7 +57,7 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
   const { stop, broker, claim } = detail;
   const amountCents = finalDetention(detail)?.payCents ?? 0;
   const hasChanged = hasInvoiceChanged(detail, user);
-  const isForOthers = !!claim && hasOtherAddressee(claim, detail, user);
+  const isForOthers = !!claim && hasOtherAddressee(standingInvoice(claim), detail, user);
   const known = offeredRecipients(detail, user);
   // With nothing else new to send, the addresses that were refused come back to be mended.
   const isRepeat = claim && !hasChanged && !claim.failure && known === joinAddresses(claimRecipients(claim));
@@ -74,7 +75,7 @@ export function useSendInvoice(detail: StopDetail): SendInvoice {
     !hasChanged &&
     !claim.undelivered &&
     typed === joinAddresses(claimRecipients(claim));
-  const notice = isRetry ? claim.noticesSent + 1 : 1;
+  const notice = isRetry ? latestNotice(claim) : 1;
 
   /** Null if the driver backs out. */
   async function mustTellEarlier(to: string): Promise<boolean | null> {

@@ -1,4 +1,4 @@
-import { carrierName, firstMailOf, latestInvoice, WITHDRAWAL } from '@detention/core';
+import { carrierName, WITHDRAWAL, withdrawnInvoice } from '@detention/core';
 import type { Context } from '../context';
 import type { MailTopic } from '../db/tables/mail';
 import { letterMessage } from '../mail/letter';
@@ -19,10 +19,7 @@ export function withdrawalMail(
       return row && { row, key: { serial, notice: WITHDRAWAL, attempt } };
     },
     async word({ tx, user }, claim, { to }) {
-      const theirs =
-        claim.invoices.findLast(
-          (invoice) => invoice.serial <= serial && firstMailOf(claim, invoice)?.status === 'sent',
-        ) ?? latestInvoice(claim);
+      const theirs = withdrawnInvoice(claim, serial);
       const sent = await findSentInvoice(tx, user.id, claim.stopId, theirs.serial);
       const carrier = { name: carrierName(user), address: user.replyEmail };
       return {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toInstant } from '@detention/core';
 import { aBroker, aDetail, chicago } from '@detention/core/testing';
 import { describe, expect, it } from 'vitest';
-import { pdfPages } from '../mail/inbox';
+import { pdfPages, smtpError } from '../mail/inbox';
 import { okBody } from '../support';
 import { day, DAY_0, daysOf, firstPage, openOffice } from './office';
 
@@ -187,6 +187,39 @@ describe('"Replaces"', () => {
     expect(daysOf(theirs)).toEqual([3, 6]);
     expect([theirs[0].subject, theirs[0].text, await firstPage(theirs[0])].join()).not.toMatch(/replaces|updated/i);
     expect(mail().map(({ subject }) => subject!.slice(0, 9))).toEqual(['Detention', 'Withdrawn']);
+  });
+
+  /** Billed to a second broker, while the first one's mail server puts its withdrawal off. */
+  async function aMovedCase() {
+    const moved = await office.aSentCase();
+    const other = okBody(
+      await moved.driver.post('/brokers', aBroker({ name: 'Other Freight', email: `${randomUUID()}@other.example` })),
+    );
+    office.inbox.hooks.onRecipient = (address) => {
+      if (address === moved.to) throw smtpError(451, 'Try later');
+    };
+    await moved.editStop({ brokerId: other.id });
+    okBody(await moved.send({ to: other.email, corrected: true, withdrawEarlier: true }));
+    await office.runOn(0);
+    office.inbox.hooks.onRecipient = () => undefined;
+    return { ...moved, other };
+  }
+  const openings = (mails) => mails.map(({ subject }) => subject.split(' ')[0]);
+
+  it("still tells the first broker when the second one's invoice is corrected meanwhile", async () => {
+    const { send, editStop, mail, other } = await aMovedCase();
+    await editStop({ brokerId: other.id, rateCents: 10_000 });
+    okBody(await send({ to: other.email, corrected: true }));
+    await office.runOn(1);
+    expect(openings(mail())).toEqual(['Detention', 'Withdrawn:']);
+  });
+
+  it('sends no withdrawal after the invoice that has gone back to the first broker', async () => {
+    const { detail, send, editStop, mail } = await aMovedCase();
+    await editStop({ brokerId: detail.stop.brokerId });
+    okBody(await send({ corrected: true }));
+    for (const days of [0, 1]) await office.runOn(days);
+    expect(openings(mail())).toEqual(['Detention', 'Updated']);
   });
 
   it("says nothing to a leased-on driver's carrier, and the broker can be told not to pay", async () => {
