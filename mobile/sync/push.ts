@@ -57,8 +57,15 @@ async function send(pusher: Pusher, entry: OutboxEntry): Promise<Typed | null> {
   return { type: entry.type, record: answer ?? entry.record } as Typed;
 }
 
-function missedItsStop(entry: OutboxEntry, stopId: string): boolean {
-  return entry.type === 'attachment' && entry.failure?.code === 'not_found' && entry.record.stopId === stopId;
+/** Whether an entry was refused only because a restored server had not yet been given back what it now has. */
+function cameTooSoon({ seq, type, record, failure }: OutboxEntry, answer: Typed | null): boolean {
+  // Files go beside the records, so one can miss its stop.
+  if (type === 'attachment' && answer?.type === 'stop')
+    return failure?.code === 'not_found' && record.stopId === answer.record.id;
+  // An edited stamp can pass the old time of the next one.
+  if (type === 'stamp' && answer?.type === 'stamp')
+    return seq < 0 && failure?.code === 'stamp_order' && record.stopId === answer.record.stopId;
+  return false;
 }
 
 async function settle(pusher: Pusher, entry: OutboxEntry): Promise<void> {
@@ -68,8 +75,7 @@ async function settle(pusher: Pusher, entry: OutboxEntry): Promise<void> {
     const answer = await send(pusher, entry);
     await outbox.confirm(entry, answer);
     pusher.onAnswer(entry, answer);
-    // Files go beside the records, so one can miss a stop that a restored server was still to get back.
-    if (answer?.type === 'stop') await outbox.setFailure((each) => missedItsStop(each, entry.record.id), null);
+    await outbox.setFailure((each) => cameTooSoon(each, answer), null);
   } catch (error) {
     if (!isFinalRefusal(error)) throw error;
     if (!entry.removes || !STAYS.includes(error.problem.code)) return outbox.setFailure(isThis, error.problem);

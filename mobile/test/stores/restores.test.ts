@@ -35,6 +35,23 @@ describe('a server that was restored from a backup', () => {
     expect(okBody(await driver.get('/me')).company).toBe('Renamed Hauling');
   });
 
+  test.each([
+    { way: 'later', edits: { departed: '13:40', completed: '13:30', dockIn: '13:20' } },
+    { way: 'earlier', edits: { dockIn: '08:10', completed: '08:20', departed: '08:30' } },
+  ])('takes back edits that moved stamps $way, past where the next one was', async ({ edits }) => {
+    const { driver, a, stopId } = await setUp();
+    const backup = await server.backUp();
+    for (const [kind, time] of Object.entries(edits)) await a.account.corrections.setTime(stopId, kind, chicago(time));
+    await a.sync();
+    await server.restore(backup);
+    await a.sync();
+    const held = standingStamps((await serverCopy(driver)).stamp);
+    expect([a.unsent, Object.keys(edits).map((kind) => held[kind].at)]).toEqual([
+      [],
+      Object.values(edits).map((time) => chicago(time)),
+    ]);
+  });
+
   test("is noticed after a second phone's writes have counted past the first one's cursor", async () => {
     const { driver, a, b } = await setUp();
     const backup = await server.backUp();
