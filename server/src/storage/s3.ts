@@ -38,6 +38,9 @@ export async function openS3Storage(bucketUrl: string, config: Config): Promise<
   /** One page of them. Our keys hold nothing that XML would escape. */
   async function listKeys(filter: { prefix: string } | { 'start-after': string }): Promise<string[]> {
     const listing = String(await send('GET', `?list-type=2&${new URLSearchParams(filter)}`));
+    // A folder's address stores and serves files too, but deletions and backups would find none in it.
+    if (!listing.includes('<ListBucketResult'))
+      throw new Error('this is not the address of a bucket. Name no folder in it');
     return listing.match(/(?<=<Key>)[^<]+/g) ?? [];
   }
 
