@@ -55,12 +55,13 @@ async function load(tx: Db, storage: Storage, path: string, { migratedTo, sequen
   await applyMigrations(tx, migrations.slice(applied));
 }
 
-/** What fell due after the backup may have left or been settled since. A day lets the drivers' phones say so. */
-async function putOffMissedMail(tx: Db): Promise<void> {
+/** Since the backup, a mail may have left or its claim been paid. A day lets the drivers' phones say so. */
+async function holdMail(tx: Db): Promise<void> {
+  const inADay = sql`now() + interval '1 day'`;
   await tx
     .update(mails)
-    .set({ dueAt: sql`now() + interval '1 day'` })
-    .where(and(lte(mails.dueAt, sql`now()`), sql`${mails.topic} ->> 'kind' != 'plain'`));
+    .set({ dueAt: inADay })
+    .where(and(lte(mails.dueAt, inADay), sql`${mails.topic} ->> 'kind' != 'plain'`));
 }
 
 /** Only into an empty database, which stays empty if it fails: a restore never destroys anything. */
@@ -75,7 +76,7 @@ export async function restoreBackup(config: Config, log: Logger, path: string): 
         throw new OperatorError(`This database is already in use, and a restore replaces nothing. Set ${remedy}.`);
       }
       await load(tx, storage, path, manifest);
-      await putOffMissedMail(tx);
+      await holdMail(tx);
       if (config.AUTH_SECRET !== manifest.authSecret) {
         await writeDurably(authSecretPath(config), Buffer.from(manifest.authSecret));
       }

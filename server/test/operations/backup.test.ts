@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { HOUR_MS, toInstant } from '@detention/core';
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -12,6 +13,7 @@ import { writeBackup } from '../../src/backup/write';
 import { openDatabase } from '../../src/db/open';
 import type { Db } from '../../src/db/types';
 import { readConfig, type Config } from '../../src/settings/config';
+import { diskStorage } from '../../src/storage/disk';
 import { RELEASED_SERVER, startTestServer } from '../support';
 import { createDatabase } from '../support/database';
 import { allRows } from '../support/inspect';
@@ -64,7 +66,8 @@ describe("an archive of the first release's tables", { timeout: 240_000 }, () =>
   let archive: string;
   beforeAll(async () => {
     const [mail] = RELEASED_SERVER.tables.mails!;
-    const mails = ['2020-01-01', '2999-01-01'].map((due_at) => ({ ...mail, id: randomUUID(), due_at }));
+    const dueAts = ['2020-01-01', toInstant(Date.now() + HOUR_MS), '2999-01-01'];
+    const mails = dueAts.map((due_at) => ({ ...mail, id: randomUUID(), due_at }));
     const { files } = RELEASED_SERVER;
     const tables = { ...RELEASED_SERVER.tables, mails };
     archive = await archiveOf('released.tar.gz', {
@@ -87,21 +90,23 @@ describe("an archive of the first release's tables", { timeout: 240_000 }, () =>
     const upgradedCopy = await describeAll(upgraded.db, upgraded.dataDir);
     expect(await inDatabase(first, (db) => describeAll(db, first.DATA_DIR))).toEqual({
       ...upgradedCopy,
-      rowCounts: { ...upgradedCopy.rowCounts, mails: 2 },
+      rowCounts: { ...upgradedCopy.rowCounts, mails: 3 },
     });
     expect(readFileSync(join(first.DATA_DIR, 'auth-secret'), 'utf8')).toBe(SECRET);
   });
 
-  it('gives phones a day to say that a notice which fell due since has left', async () => {
+  it('gives phones a day to say that a notice has left, or that its claim is paid', async () => {
     const hoursAhead = 'select round(extract(epoch from due_at - now()) / 3600)::int as hours from mails order by 1';
     const { rows } = await inDatabase(first, (db) => db.execute<{ hours: number }>(sql.raw(hoursAhead)));
-    expect(rows.map(({ hours }) => Math.min(hours, 1_000))).toEqual([24, 1_000]);
+    expect(rows.map(({ hours }) => Math.min(hours, 1_000))).toEqual([24, 24, 1_000]);
   });
 
   it('is saved again while in use, with every row, file and sequence', async () => {
     const [path, second] = [join(folder, 'live.tar.gz'), await newPlace('second')];
     const rows = await inDatabase(first, async (db) => {
       await db.execute(sql`insert into file_removals select n, now() from generate_series(1, 1200) n`);
+      // The next restore would hold these again.
+      await db.execute(sql`delete from mails where due_at < now() + interval '2 days'`);
       await writeBackup(first, log, path);
       return allRows(db);
     });
@@ -112,6 +117,14 @@ describe("an archive of the first release's tables", { timeout: 240_000 }, () =>
       expect((await takeSnapshot(db, second.DATA_DIR)).files).toEqual(RELEASED_SERVER.files);
       expect(await count(db, "select nextval('google_turns')")).toBeGreaterThan(41);
     });
+  });
+
+  it('is not saved again by settings that lead to the database but to none of its files', async () => {
+    const [path, elsewhere] = [join(folder, 'fileless.tar.gz'), embeddedAt('elsewhere')];
+    cpSync(join(first.DATA_DIR, 'database'), join(elsewhere.DATA_DIR, 'database'), { recursive: true });
+    await diskStorage(elsewhere.DATA_DIR).put("another/server's/file", Buffer.from('stray'));
+    await expect(writeBackup(elsewhere, log, path)).rejects.toThrow(`files are not in ${elsewhere.DATA_DIR}`);
+    expect(existsSync(path)).toBe(false);
   });
 
   it('is refused before anything is written when it is cut, changed, foreign or from a newer release', async () => {
