@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@detention/core';
-import { eq, ne } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne } from 'drizzle-orm';
 import type { Context } from '../context';
+import { emailCodes } from '../db/tables/auth';
 import { users } from '../db/tables/users';
 import type { Job } from '../jobs';
 import { RECOUNT_JOB } from '../scores/jobs';
@@ -13,10 +14,17 @@ export function mailStandingJob({ db, config, jobAlarms }: Context): Job {
     everyMs: HOUR_MS,
     async run() {
       await db.update(users).set({ bouncesRead }).where(ne(users.bouncesRead, bouncesRead));
+      const isOutOfLine = eq(users.emailStatus, config.SMTP_URL ? 'unasked' : 'unconfirmed');
+      // A code that went to `pendingEmail` would otherwise confirm the present address.
+      const owners = db
+        .select({ id: users.id })
+        .from(users)
+        .where(and(isOutOfLine, isNotNull(users.pendingEmail)));
+      await db.delete(emailCodes).where(inArray(emailCodes.ownerId, owners));
       await db
         .update(users)
         .set({ emailStatus: config.SMTP_URL ? 'unconfirmed' : 'unasked', pendingEmail: null, needsRecount: true })
-        .where(eq(users.emailStatus, config.SMTP_URL ? 'unasked' : 'unconfirmed'));
+        .where(isOutOfLine);
       jobAlarms.emit(RECOUNT_JOB);
     },
   };

@@ -3,6 +3,7 @@ import { DAY_MS } from '@detention/core';
 import { aDetail } from '@detention/core/testing';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { mailStandingJob } from '../../src/account/mail-standing';
 import { users } from '../../src/db/tables/users';
 import { openOffice } from '../claims/office';
 import { codeIn } from '../mail/inbox';
@@ -195,6 +196,16 @@ describe('changing the email', () => {
     okBody(await changeEmail(driver, strangers));
     expect((await confirm(driver, own)).body.code).toBe('wrong_code');
     expect((await confirm(driver)).body.code).toBe('wrong_code');
+  });
+
+  it('does not confirm the present address with its code when the server stops sending mail', async () => {
+    const [driver, own] = [await office.server.signUpUnconfirmed(), anAddress()];
+    okBody(await changeEmail(driver, own));
+    const code = await codeFor(own);
+    const { context } = office.server;
+    await mailStandingJob({ ...context, config: { ...context.config, SMTP_URL: undefined } }).run(AbortSignal.any([]));
+    await office.server.runJobs();
+    expect((await driver.post('/me/email/confirm', { code })).body.code).toBe('wrong_code');
   });
 
   it('is called off by naming the present address', async () => {
