@@ -35,8 +35,8 @@ export function useResumeWithPro(): void {
   const { isPro } = useEntitlement();
   const isFocused = useIsFocused();
 
-  // Closing the Paywall drops the action, so that a later purchase does not set it off.
-  useEffect(() => navigation.addListener('beforeRemove', () => void replaceWaitingAction(null)), [navigation]);
+  // The action goes with the Paywall, also when the session ends, so that a later purchase does not set it off.
+  useEffect(() => () => void replaceWaitingAction(null), []);
 
   useEffect(() => {
     if (!isPro || !isFocused) return;

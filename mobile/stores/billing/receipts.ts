@@ -21,7 +21,9 @@ export interface Receipts {
 export function createReceipts({ device, client, settings, sync, signal, onClose }: Foundation): Receipts {
   const store: Receipts['store'] = createStore(() => ({ unreported: [] as Receipt[] }));
   const unreported = (): Receipt[] => store.getState().unreported;
-  let wantsRecheck = false;
+  // Counted, so that one wanted while another is under way is not taken as done.
+  const rechecks = { wanted: 0, done: 0 };
+  const wantsRecheck = (): boolean => rechecks.done < rechecks.wanted;
   // One report at a time, so that an older answer never lands on a newer one.
   const reporting = new Mutex();
   const loaded = reporting.runExclusive(() =>
@@ -58,18 +60,19 @@ export function createReceipts({ device, client, settings, sync, signal, onClose
     reporting
       .runExclusive(async () => {
         await send(unreported());
+        const { wanted } = rechecks;
         // A store that can't be reached is no fault of ours, and is asked again after the next sync.
-        const held = wantsRecheck && (await device.billing.entitlement().catch(() => null));
+        const held = wantsRecheck() && (await device.billing.entitlement().catch(() => null));
         if (!held) return;
         await send(held);
-        wantsRecheck = false;
+        rechecks.done = wanted;
       })
       .catch(leaveForLater);
 
   // Each sync round ends with a change to this store, which lends its backoff and its triggers.
   onClose(
     sync.store.subscribe(({ reachable }) => {
-      if (reachable && (wantsRecheck || unreported().length > 0)) void catchUp();
+      if (reachable && (wantsRecheck() || unreported().length > 0)) void catchUp();
     }),
   );
 
@@ -83,7 +86,7 @@ export function createReceipts({ device, client, settings, sync, signal, onClose
     },
     report: (receipts) => reporting.runExclusive(() => send([...unreported(), ...receipts])),
     async recheck() {
-      wantsRecheck = true;
+      rechecks.wanted += 1;
       await catchUp();
     },
   };

@@ -108,6 +108,18 @@ describe('the Paywall', () => {
     await getPro();
     expect(send).not.toHaveBeenCalled();
   });
+
+  test('drops the action when the session ends under it', async () => {
+    const { send } = openApp();
+    await tap('Send');
+    await find('button', 'Subscribe and send');
+    screen.unmount();
+    const { getPro } = openApp();
+    await tap('See Pro');
+    await find('button', 'Subscribe');
+    await getPro();
+    expect(send).not.toHaveBeenCalled();
+  });
 });
 
 describe('the plan card', () => {

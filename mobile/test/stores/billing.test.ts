@@ -81,6 +81,20 @@ describe('with a store', () => {
     await eventually(isPro).toBe(true);
   });
 
+  test('a purchase that is approved while the store is being asked is asked for again', async () => {
+    const { billing } = phone.account;
+    await billing.recheck();
+    let again;
+    appStore.entitlement = vi.fn(appStore.entitlement).mockImplementationOnce(async () => {
+      await appStore.charge(driver.id);
+      again = billing.recheck();
+      return [];
+    });
+    await billing.recheck();
+    await again;
+    expect(isPro()).toBe(true);
+  });
+
   test('no money is taken offline, or by a store that the server does not accept', async () => {
     const { billing } = phone.account;
     goOffline();
