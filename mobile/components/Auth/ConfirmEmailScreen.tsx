@@ -14,14 +14,16 @@ import { useAccount, useUser } from '@/stores/hooks';
 import { MAILED_CODE_INPUT } from './mailed-code';
 
 export function ConfirmEmailScreen({ navigation }: ScreenProps<'ConfirmEmail'>): ReactElement {
-  const { signIn } = useAccount();
+  const { signIn, profile } = useAccount();
   const { email, pendingEmail } = useUser();
   const form = useForm({ resolver: zodResolver(emailConfirmationSchema), defaultValues: { code: '' } });
   const submit = useSubmit(
     form,
     async (confirmation) => {
       await signIn.confirmEmail(confirmation);
-      showToast({ title: 'Your email is confirmed' });
+      // With no change waiting, as after a server restore, any code is taken as a repeat.
+      const message = `You sign in with ${profile.store.getState().user.email}`;
+      showToast({ title: 'Your email is confirmed', message });
       navigation.goBack();
     },
     { guardsLeaving: false },

@@ -72,6 +72,13 @@ export function ProfileFormScreen({ route, navigation }: ScreenProps<'ProfileSet
     if (!isSetup) navigation.goBack();
   });
 
+  async function switchLeasedOn(): Promise<void> {
+    // An error in the field that goes out of sight would stop the form, with nothing to show why.
+    const leaving = leasedOn ? 'carrierEmail' : 'remitTo';
+    if (!(await form.trigger(leaving))) form.resetField(leaving);
+    form.setValue('leasedOn', !leasedOn, { shouldDirty: true });
+  }
+
   return (
     <Screen
       title={isSetup ? 'Set up your profile' : 'Edit profile'}
@@ -103,7 +110,7 @@ export function ProfileFormScreen({ route, navigation }: ScreenProps<'ProfileSet
           subtitle="Makes a record for your carrier to bill from, not an invoice."
           isOn={leasedOn}
           isLocked={false}
-          onPress={() => form.setValue('leasedOn', !leasedOn, { shouldDirty: true })}
+          onPress={switchLeasedOn}
         />
         <FormText control={control} name="mcNumber" label="MC or DOT number (optional)" {...CODE_INPUT} />
         <FormText
