@@ -52,7 +52,7 @@ export const PRIVACY: LegalText = {
     ],
     'Deleting it': [
       'Your records stay until you delete them. Deleting a stop removes its stamps and files; the totals of its claim stay for your tax report.',
-      'Deleting your account removes your records, files and pending notices, and takes your ratings and claims out of the scores. Mail that was already sent stays with its recipient.',
+      'Deleting your account removes your records, files and pending notices, and takes your ratings and claims out of the scores. Mail that was already sent stays with its recipient, and our backups hold your records until those expire.',
       'A store purchase’s number and dates are kept with no link to you, so that it can be restored and a refunded one cannot be used again.',
     ],
   },
