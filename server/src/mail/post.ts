@@ -1,10 +1,10 @@
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport, type NodemailerError, type SendMailOptions } from 'nodemailer';
 import type { Context } from '../context';
 import type { MailRow } from '../db/tables/mail';
 import type { Config } from '../settings/config';
-import { writeDurably } from '../storage/disk';
+import { nullIfMissing, writeDurably } from '../storage/disk';
 import { REPORT_HEADER } from './delivery-report';
 import { headerText } from './header-text';
 import { isRefusedForGood, refusalReason, smtpOptions } from './smtp';
@@ -101,7 +101,6 @@ export function openPost(context: Context): Post {
 /** Removes what was written to files for a deleted account. */
 export async function removeFiledMail(config: Config, ownerId: string): Promise<void> {
   const folder = filedMailFolder(config);
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  const names = (await readdir(folder)).filter((name) => name.startsWith(ownerId));
+  const names = ((await readdir(folder).catch(nullIfMissing)) ?? []).filter((name) => name.startsWith(ownerId));
   await Promise.all(names.map((name) => rm(join(folder, name), { force: true })));
 }
