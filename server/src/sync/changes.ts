@@ -15,7 +15,7 @@ import { facilities, stops } from '../db/tables/records';
 import type { UserRow } from '../db/tables/users';
 import type { Db } from '../db/types';
 import { toAttachment, toRecord, type RowOf } from '../rows/models';
-import { changedBetween, pageEnd, pageEndsAfter, SOURCES, sourcesChanged, type SourceName } from './pages';
+import { changedBetween, pageEndsAfter, planPage, SOURCES, type SourceName } from './pages';
 
 const MOST_EARLY_STOPS = 50;
 
@@ -28,8 +28,7 @@ export async function readChanges(
   user: UserRow,
   { since, large, ahead, openFirst }: SyncQuery,
 ): Promise<Pick<SyncPage, 'records' | 'deleted' | 'cursor' | 'nextCursors'>> {
-  const changedSources = await sourcesChanged(db, user, since);
-  const cursor = await pageEnd(db, user, since, large ? 'large' : 'usual');
+  const { cursor, changedSources } = await planPage(db, user, since, large ? 'large' : 'usual');
   const earlyIds = openFirst && since === 0 && cursor < user.revision ? await openStopsAndParties(db, user.id) : [];
 
   async function read<Name extends SourceName>(name: Name): Promise<(typeof SOURCES)[Name]['$inferSelect'][]> {

@@ -31,28 +31,35 @@ function firstChanges(user: UserRow, since: number, most: number): SQL {
   return sql`(${sql.join(selects, sql` union all `)}) changes`;
 }
 
-export async function sourcesChanged(db: Db, user: UserRow, since: number): Promise<SourceName[]> {
-  if (since === user.revision) return [];
-  const { rows } = await db.execute<{ source: SourceName }>(sql`select source from ${firstChanges(user, since, 1)}`);
-  return rows.map(({ source }) => source);
+type PageSize = keyof typeof PAGE_RECORDS;
+
+interface PagePlan {
+  cursor: number;
+  /** Those that have any change after the page's start. */
+  changedSources: SourceName[];
 }
 
-/** The revision that fills a page. A page never splits a revision, so it may run a little over. */
-export async function pageEnd(db: Db, user: UserRow, since: number, size: keyof typeof PAGE_RECORDS): Promise<number> {
-  if (since === user.revision) return since;
-  const { rows } = await db.execute<{ revision: string }>(sql`
-    select revision::text from (
-      select revision, sum(weight) over (order by revision rows unbounded preceding) as taken
-      from ${firstChanges(user, since, PAGE_RECORDS[size])}
-    ) running where taken >= ${PAGE_RECORDS[size]} limit 1`);
-  return Number(rows[0]?.revision ?? user.revision);
+/** Ends at the revision that fills the page. A page never splits a revision, so it may run a little over. */
+export async function planPage(db: Db, user: UserRow, since: number, size: PageSize): Promise<PagePlan> {
+  if (since === user.revision) return { cursor: since, changedSources: [] };
+  const most = PAGE_RECORDS[size];
+  const { rows } = await db.execute<{ last: string | null; sources: SourceName[] | null }>(sql`
+    select (min(revision) filter (where taken >= ${most}))::text as last, array_agg(distinct source) as sources
+    from (
+      select source, revision, sum(weight) over (order by revision rows unbounded preceding) as taken
+      from ${firstChanges(user, since, most)} order by revision limit ${most}
+    ) running`);
+  const { last, sources } = rows[0] ?? {};
+  // What fills a page says nothing of the changes behind it.
+  if (last) return { cursor: Number(last), changedSources: Object.keys(SOURCES) as SourceName[] };
+  return { cursor: user.revision, changedSources: sources ?? [] };
 }
 
 /** The ends of the large pages that follow, all but the last page's. */
 export async function pageEndsAfter(db: Db, user: UserRow, cursor: number): Promise<number[]> {
   const ends: number[] = [];
   while (ends.length < MOST_PAGES_AHEAD) {
-    const end = await pageEnd(db, user, ends.at(-1) ?? cursor, 'large');
+    const { cursor: end } = await planPage(db, user, ends.at(-1) ?? cursor, 'large');
     if (end === user.revision) break;
     ends.push(end);
   }
