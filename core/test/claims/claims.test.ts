@@ -1,130 +1,35 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
-  advanceNoticeLetter,
   afterBounce,
-  afterMail,
-  applyClaimChange,
   applyClaimSend,
-  areNoticesPaused,
-  DAY_MS,
   dueNotice,
   finalDetention,
-  HOUR_MS,
   isClaimOutdated,
   isClaimSend,
-  isSameMail,
   presentInvoice,
   reachedAddresses,
   shortfallCents,
   toInstant,
   type Claim,
-  type ClaimChange,
-  type ClaimSend,
   type ClaimWrite,
-  type Problem,
   type StopDetail,
 } from '../../src';
-import { aDetail, aUser, chicago } from '../builders';
-
-const DAY_0 = Date.parse(chicago('14:00'));
-const day = (days: number) => DAY_0 + days * DAY_MS;
-const detail = aDetail();
-const dearer = { ...detail, stop: { ...detail.stop, rateCents: 10_000 } };
-const user = aUser();
-const id = detail.stop.id;
-
-const trySend = (claim: Claim | null, fields: Partial<ClaimSend> = {}, nowMs = DAY_0, stop: StopDetail = detail) =>
-  applyClaimSend(id, { stopId: id, to: 'ap@broker.example', ...fields }, { detail: { ...stop, claim }, user, nowMs });
-
-const afterNoticeSent = (claim: Claim, nowMs: number) =>
-  afterMail(claim, dueNotice(claim, nowMs)!, { undelivered: false }, nowMs);
-const afterNoticeFailed = (claim: Claim, failure: string) =>
-  afterMail(claim, dueNotice(claim, DAY_0)!, { failure }, DAY_0);
-
-function applyClaimStatus(claim: Claim, change: ClaimChange, nowMs: number) {
-  const outcome = applyClaimChange(claim, change, nowMs);
-  return 'claim' in outcome ? outcome.claim : claim;
-}
-
-function send(...args: Parameters<typeof trySend>) {
-  const outcome = trySend(...args);
-  if ('problem' in outcome) throw new Error(outcome.problem.code);
-  return outcome.claim;
-}
-
-const sent = afterNoticeSent(send(null), DAY_0);
-
-describe('the notice schedule', () => {
-  it('falls on days 3, 7 and 14 after notice 1 really left, and then ends', () => {
-    let claim = afterNoticeSent(send(null, {}, day(-2)), DAY_0);
-    const dates = [];
-    while (claim.nextNoticeAt) {
-      dates.push(claim.nextNoticeAt);
-      claim = afterNoticeSent(claim, Date.parse(claim.nextNoticeAt));
-    }
-    expect(dates).toEqual([3, 7, 14].map((days) => toInstant(day(days))));
-    expect(claim.noticesSent).toBe(4);
-  });
-
-  it('never sends early, closer than 48 hours or more than four times, whenever the server is up', () => {
-    fc.assert(
-      fc.property(fc.array(fc.integer({ min: 1, max: 500 }), { maxLength: 40 }), (gapsInHours) => {
-        let [claim, nowMs] = [sent, DAY_0];
-        for (const hours of gapsInHours) {
-          nowMs += hours * HOUR_MS;
-          if (dueNotice(claim, nowMs)?.dueMs === nowMs) claim = afterNoticeSent(claim, nowMs);
-        }
-        const times = claim.history.map(({ sentAt }) => Date.parse(sentAt));
-        expect(times.length).toBeLessThanOrEqual(4);
-        times.slice(1).forEach((time, index) => {
-          expect(time).toBeGreaterThanOrEqual(day([3, 7, 14][index]));
-          expect(time - times[index]).toBeGreaterThanOrEqual(48 * HOUR_MS);
-        });
-      }),
-    );
-  });
-
-  it('goes on from the latest follow-up when two have bounced, and never repeats one that left', () => {
-    const bounce = (claim: Claim, index: number) =>
-      afterBounce(claim, claim.mails[index], { address: 'ap@broker.example', reason: 'Mailbox full' }, day(12));
-    let claim = send(bounce(bounce(afterNoticeSent(afterNoticeSent(sent, day(3)), day(7)), 1), 2), {}, day(12));
-    const left = [];
-    while (claim.nextNoticeAt && left.length < 10) {
-      left.push([dueNotice(claim, day(12))!.notice, claim.nextNoticeAt]);
-      claim = afterNoticeSent(claim, Date.parse(claim.nextNoticeAt));
-    }
-    expect(left).toEqual([
-      [3, toInstant(day(12))],
-      [4, toInstant(day(14))],
-    ]);
-  });
-
-  it('owes no mail that has already had its answer, however late the bounces come', () => {
-    const step = fc.oneof(fc.constantFrom('leaves', 'leaves', 'refused', 'retry'), fc.integer({ min: 1, max: 4 }));
-    fc.assert(
-      fc.property(fc.array(step, { minLength: 12, maxLength: 20 }), (steps) => {
-        let claim = sent;
-        steps.forEach((each, index) => {
-          const nowMs = day(14 + 2 * index);
-          const due = dueNotice(claim, nowMs);
-          if (due) expect(claim.mails.find((mail) => isSameMail(mail, due))?.status ?? 'queued').toBe('queued');
-          if (each === 'retry') claim = send(claim, {}, nowMs);
-          if (each === 'leaves' && due) claim = afterNoticeSent(claim, nowMs);
-          if (each === 'refused' && due) claim = afterMail(claim, due, { failure: 'Refused' }, nowMs);
-          if (claim.mails[each])
-            claim = afterBounce(claim, claim.mails[each], { address: 'ap@broker.example', reason: 'Gone' }, nowMs);
-        });
-      }),
-      { numRuns: 500 },
-    );
-  });
-
-  it('pauses follow-ups without Pro, but not a first notice that was already accepted', () => {
-    expect([areNoticesPaused(sent, true), areNoticesPaused(sent, false)]).toEqual([false, true]);
-    expect(areNoticesPaused(send(null), false)).toBe(false);
-  });
-});
+import { aDetail, chicago } from '../builders';
+import {
+  afterNoticeFailed,
+  afterNoticeSent,
+  applyClaimStatus,
+  day,
+  DAY_0,
+  dearer,
+  detail,
+  id,
+  send,
+  sent,
+  trySend,
+  user,
+} from './a-claim';
 
 describe('sending', () => {
   it('takes the amount from the stamps, and refuses another', () => {
@@ -290,25 +195,5 @@ describe('any run of writes and deliveries', () => {
         });
       }),
     );
-  });
-});
-
-describe('the advance notice', () => {
-  const waiting = aDetail({ arrived: '07:40' });
-
-  it('says when free time ends, or that it has, and at what rate', () => {
-    const opening = (time: string) => JSON.stringify(advanceNoticeLetter(waiting, aUser(), Date.parse(chicago(time))));
-    expect(opening('09:30')).toContain('Free time ends Jan 5, 2027, 10:00 AM CST');
-    expect(opening('10:30')).toContain('Free time ended Jan 5, 2027, 10:00 AM CST');
-    expect(opening('09:30')).toContain('$75.00 an hour');
-  });
-
-  it('needs Arrived and confirmed terms', () => {
-    const stops = [waiting, aDetail({}), aDetail({ arrived: '08:00' }, { termsConfirmed: false })];
-    expect(stops.map((stop) => (advanceNoticeLetter(stop, aUser(), DAY_0) as Problem).code)).toEqual([
-      undefined,
-      'not_arrived',
-      'terms_unconfirmed',
-    ]);
   });
 });

@@ -218,3 +218,13 @@ describe('one email', () => {
     expect((await claim()).noticesSent).toBe(1);
   });
 });
+
+it("recovers the schedule when the server's clock jumps a year and back", async () => {
+  const { driver, mail, claim } = await office.aSentCase();
+  await office.server.grantPro(driver, day(1_000));
+  await office.runOn(365);
+  await office.runOn(1);
+  expect(await claim()).toMatchObject({ noticesSent: 2, nextNoticeAt: toInstant(day(7)) });
+  for (const days of [6, 7, 14]) await office.runOn(days);
+  expect(daysOf(mail())).toEqual([0, 365, 7, 14]);
+});
