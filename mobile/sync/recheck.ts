@@ -34,7 +34,8 @@ export interface Copy {
   outbox: Outbox;
 }
 
-const amongOf = (list: readonly Typed[]): string => JSON.stringify(list.map(({ type, record }) => [record.id, type]));
+const idsAndTypes = (list: readonly Typed[]): string =>
+  JSON.stringify(list.map(({ type, record }) => [record.id, type]));
 const AMONG = '(id, type) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
 
 /** Claims and notices go back as a record of what happened, so that nothing is mailed again. */
@@ -185,7 +186,7 @@ export async function finishRecheck({ database, owner, outbox }: Copy): Promise<
       sql.run(`DELETE FROM records WHERE +owner = ? AND doubt = ? AND ${AMONG}`, [
         owner,
         DOUBT.recheck,
-        amongOf(writes),
+        idsAndTypes(writes),
       ]),
     );
   }

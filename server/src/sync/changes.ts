@@ -33,7 +33,7 @@ export async function readChanges(
 
   async function read<Name extends SourceName>(name: Name): Promise<(typeof SOURCES)[Name]['$inferSelect'][]> {
     if (!changedSources.includes(name)) return [];
-    // The embedded database answers without letting go of the thread, which the last page needs to leave.
+    // The embedded database answers without letting go of the thread, which the page before needs to get sent.
     await nextTurn();
     const table = SOURCES[name as SourceName];
     const early = and(changedBetween(name, user.id, cursor, user.revision), inArray(familyColumn(name), earlyIds));

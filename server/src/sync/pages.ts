@@ -35,7 +35,7 @@ type PageSize = keyof typeof PAGE_RECORDS;
 
 interface PagePlan {
   cursor: number;
-  /** Those that have any change after the page's start. */
+  /** Any other has no change after the page's start. */
   changedSources: SourceName[];
 }
 
