@@ -42,8 +42,6 @@ export async function createHttpApp(context: Context): Promise<App> {
     // Brotli would save 2% of the app's script, and hold 12 MB for each of its readers.
     encodings: ['gzip'],
     customTypes: /^text\/|json/,
-    // Each chunk waits for a turn of the thread, which may be making the next page of a restore.
-    zlibOptions: { chunkSize: 128 * 1024 },
   });
   await describeApi(app);
   return app;

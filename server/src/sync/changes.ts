@@ -15,7 +15,7 @@ import { facilities, stops } from '../db/tables/records';
 import type { UserRow } from '../db/tables/users';
 import type { Db } from '../db/types';
 import { toAttachment, toRecord, type RowOf } from '../rows/models';
-import { changedBetween, pageEndsAfter, planPage, SOURCES, type SourceName } from './pages';
+import { changedBetween, planPage, SOURCES, type SourceName } from './pages';
 
 const MOST_EARLY_STOPS = 50;
 
@@ -26,19 +26,20 @@ const MOST_EARLY_STOPS = 50;
 export async function readChanges(
   { db, publicUrl }: Context,
   user: UserRow,
-  { since, large, ahead, openFirst }: SyncQuery,
+  query: SyncQuery,
 ): Promise<Pick<SyncPage, 'records' | 'deleted' | 'cursor' | 'nextCursors'>> {
-  const { cursor, changedSources } = await planPage(db, user, since, large ? 'large' : 'usual');
+  const { since, openFirst } = query;
+  const { cursor, nextCursors, changedSources } = await planPage(db, user, query);
   const earlyIds = openFirst && since === 0 && cursor < user.revision ? await openStopsAndParties(db, user.id) : [];
 
   async function read<Name extends SourceName>(name: Name): Promise<(typeof SOURCES)[Name]['$inferSelect'][]> {
-    if (!changedSources.includes(name)) return [];
-    // The embedded database answers without letting go of the thread, which the page before needs to get sent.
-    await nextTurn();
+    if (!changedSources.has(name) && earlyIds.length === 0) return [];
     const table = SOURCES[name as SourceName];
     const early = and(changedBetween(name, user.id, cursor, user.revision), inArray(familyColumn(name), earlyIds));
     const isWanted = or(changedBetween(name, user.id, since, cursor), earlyIds.length > 0 ? early : undefined);
     const rows = await selectMany(db, table, isWanted, table.revision);
+    // The embedded database answers without letting go of the thread, which the page before needs to get sent.
+    await nextTurn();
     return rows as (typeof SOURCES)[Name]['$inferSelect'][];
   }
 
@@ -58,7 +59,7 @@ export async function readChanges(
     records,
     deleted: (await read('tombstones')).map(({ type, id, seen }) => ({ type, id, seen: seen ?? undefined })),
     cursor,
-    nextCursors: ahead ? await pageEndsAfter(db, user, cursor) : undefined,
+    nextCursors,
   };
 }
 

@@ -1,3 +1,4 @@
+import type { SyncPage, SyncQuery } from '@detention/core';
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import { claims } from '../db/tables/claims';
 import { tombstones } from '../db/tables/records';
@@ -7,7 +8,7 @@ import { RECORD_TABLES } from '../rows/models';
 
 /* Where pages of changes end. All of it is read from indexes, but for the claims' sizes. */
 
-const PAGE_RECORDS = { usual: 1_000, large: 3_000 };
+const PAGE_RECORDS = { usual: 1_000, large: 4_000 };
 /** A claim counts as one more record for each of these, or a page could be gigabytes. */
 const RECORD_BYTES = 4 * 1024;
 const MOST_PAGES_AHEAD = 16;
@@ -20,48 +21,58 @@ export function changedBetween(name: SourceName, ownerId: string, after: number,
   return and(eq(table.ownerId, ownerId), gt(table.revision, after), lte(table.revision, upTo));
 }
 
-/** The first changes after `since` of each source. With each one's own limit, the database merges and does not sort. */
-function firstChanges(user: UserRow, since: number, most: number): SQL {
+interface Change {
+  source: SourceName;
+  revision: number;
+  /** How many records it counts as. */
+  weight: number;
+}
+
+/** Each source's first changes after `since`, in the order of their revisions. */
+async function firstChanges(db: Db, user: UserRow, since: number, most: number): Promise<Change[]> {
   const selects = (Object.keys(SOURCES) as SourceName[]).map((name) => {
-    const weight = name === 'claim' ? sql`1 + ${claims.sizeBytes} / ${RECORD_BYTES}` : sql`1`;
-    return sql`(
-      select ${name}::text as source, revision, ${weight} as weight from ${SOURCES[name]}
-      where ${changedBetween(name, user.id, since, user.revision)} order by revision limit ${most})`;
+    const weights = name === 'claim' ? sql`json_agg(1 + ${claims.sizeBytes} / ${RECORD_BYTES})` : sql`null::json`;
+    return sql`select ${name}::text as source, json_agg(revision) as revisions, ${weights} as weights from (
+      select * from ${SOURCES[name]} where ${changedBetween(name, user.id, since, user.revision)}
+      order by revision limit ${most}) as ${SOURCES[name]}`;
   });
-  return sql`(${sql.join(selects, sql` union all `)}) changes`;
+  const { rows } = await db.execute<{ source: SourceName; revisions: number[] | null; weights: number[] | null }>(
+    sql.join(selects, sql` union all `),
+  );
+  return rows
+    .flatMap(({ source, revisions, weights }) =>
+      (revisions ?? []).map((revision, at) => ({ source, revision, weight: weights?.[at] ?? 1 })),
+    )
+    .sort((a, b) => a.revision - b.revision);
 }
 
-type PageSize = keyof typeof PAGE_RECORDS;
-
-interface PagePlan {
-  cursor: number;
-  /** Any other has no change after the page's start. */
-  changedSources: SourceName[];
-}
-
-/** Ends at the revision that fills the page. A page never splits a revision, so it may run a little over. */
-export async function planPage(db: Db, user: UserRow, since: number, size: PageSize): Promise<PagePlan> {
-  if (since === user.revision) return { cursor: since, changedSources: [] };
-  const most = PAGE_RECORDS[size];
-  const { rows } = await db.execute<{ last: string | null; sources: SourceName[] | null }>(sql`
-    select (min(revision) filter (where taken >= ${most}))::text as last, array_agg(distinct source) as sources
-    from (
-      select source, revision, sum(weight) over (order by revision rows unbounded preceding) as taken
-      from ${firstChanges(user, since, most)} order by revision limit ${most}
-    ) running`);
-  const { last, sources } = rows[0] ?? {};
-  // What fills a page says nothing of the changes behind it.
-  if (last) return { cursor: Number(last), changedSources: Object.keys(SOURCES) as SourceName[] };
-  return { cursor: user.revision, changedSources: sources ?? [] };
-}
-
-/** The ends of the large pages that follow, all but the last page's. */
-export async function pageEndsAfter(db: Db, user: UserRow, cursor: number): Promise<number[]> {
+/** The revisions that fill a first page and the large ones after it. A page never splits a revision, so it may run over. */
+function pageEnds(changes: Change[], firstRecords: number): number[] {
   const ends: number[] = [];
-  while (ends.length < MOST_PAGES_AHEAD) {
-    const { cursor: end } = await planPage(db, user, ends.at(-1) ?? cursor, 'large');
-    if (end === user.revision) break;
-    ends.push(end);
+  let room = firstRecords;
+  for (const { revision, weight } of changes) {
+    if (revision !== ends.at(-1)) room -= weight;
+    if (room > 0) continue;
+    ends.push(revision);
+    room = PAGE_RECORDS.large;
   }
   return ends;
+}
+
+interface PagePlan extends Pick<SyncPage, 'cursor' | 'nextCursors'> {
+  /** Any other has no change in the page. */
+  changedSources: Set<SourceName>;
+}
+
+export async function planPage(db: Db, user: UserRow, { since, large, ahead }: SyncQuery): Promise<PagePlan> {
+  const records = PAGE_RECORDS[large ? 'large' : 'usual'];
+  const most = records + (ahead ? MOST_PAGES_AHEAD * PAGE_RECORDS.large : 0);
+  const changes = since < user.revision ? await firstChanges(db, user, since, most) : [];
+  // Further on, a source that was cut off at `most` would be missing.
+  const [cursor = user.revision, ...later] = pageEnds(changes.slice(0, most), records);
+  return {
+    cursor,
+    nextCursors: ahead ? later.filter((end) => end < user.revision).slice(0, MOST_PAGES_AHEAD) : undefined,
+    changedSources: new Set(changes.filter(({ revision }) => revision <= cursor).map(({ source }) => source)),
+  };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { UserRow } from '../db/tables/users';
 import { skipAnswerChecks } from '../http/create';
+import { gzipWhole } from '../http/gzip-whole';
 import type { App } from '../http/types';
 import { createOwnersTurns } from '../owners-turns';
 import { toUser } from '../rows/user';
@@ -36,6 +37,7 @@ export function registerSyncRoutes(app: App, context: Context): void {
   app.get(
     '/sync',
     {
+      onSend: gzipWhole,
       schema: {
         summary: "A page of the account's changes after a cursor",
         querystring: syncQuerySchema,

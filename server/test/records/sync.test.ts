@@ -42,12 +42,38 @@ it('pages without splitting a revision, and gives each record once', async () =>
 
 it('says, when asked, where the large pages that follow will end', async () => {
   const driver = await server.signUp();
-  for (let thousand = 0; thousand < 8; thousand++) await addBrokers(driver.id, 1_000);
+  for (let thousand = 0; thousand < 10; thousand++) await addBrokers(driver.id, 1_000);
   const first = (await driver.get('/sync?ahead=true')).body;
   const pages = [first];
   while (pages.at(-1).more) pages.push((await driver.get(`/sync?since=${pages.at(-1).cursor}&large=true`)).body);
-  expect(pages.map(({ records }) => records.broker.length)).toEqual([1_000, 3_000, 3_000, 1_000]);
+  expect(pages.map(({ records }) => records.broker.length)).toEqual([1_000, 4_000, 4_000, 1_000]);
   expect(pages.map(({ nextCursors }) => nextCursors)).toEqual([[pages[1].cursor, pages[2].cursor], ...Array(3)]);
+});
+
+it('leaves out no kind of record that shares the revision which fills a page', async () => {
+  const driver = await server.signUp();
+  await writeAccount(server.db, driver.id, async ({ tx, revision }) => {
+    const owned = { ownerId: driver.id, revision };
+    await tx.insert(brokers).values(Array.from({ length: 1_200 }, () => ({ ...aBroker(), ...owned })));
+    await tx.insert(stops).values({ ...aStop(), ...owned });
+  });
+  await addBrokers(driver.id, 1);
+  const counts = (await pullPages(driver)).map(({ records }) => [records.broker.length, records.stop.length]);
+  expect(counts).toEqual([
+    [1_200, 1],
+    [1, 0],
+  ]);
+});
+
+it.each([
+  ['gzip, br', 'gzip'],
+  ['br;q=1, gzip;q=0.5', 'gzip'],
+  ['identity', null],
+])('gives a long page to a client that takes "%s"', async (accepted, encoding) => {
+  const driver = await server.signUp();
+  await addBrokers(driver.id, 900);
+  const { headers, body } = await driver.request('GET', '/sync', undefined, { 'accept-encoding': accepted });
+  expect([headers.get('content-encoding'), body.records.broker.length]).toEqual([encoding, 900]);
 });
 
 it('takes few large claims to a page, and lets none grow past 1 MB', async () => {
