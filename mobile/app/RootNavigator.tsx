@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { AlertsHost } from '@/components/Alerts/AlertsHost';
 import type { Routes } from '@/components/routes';
@@ -9,6 +9,7 @@ import { SyncPrompts } from '@/components/Sync/SyncPrompts';
 import { AccountContext, useAccount, useSession, useUser } from '@/stores/hooks';
 import { useColors, useIsDark } from '@/styles/theme';
 import { LINKING } from './links';
+import { loadForSignIn } from './load-ahead';
 import { MainStack, SetupStack, SignedOutStack } from './stacks';
 
 const AT_LOG_STOP: InitialState = { routes: [{ name: 'Tabs' }] };
@@ -18,13 +19,7 @@ const AT_PLAN_STOP: InitialState = { index: 1, routes: [{ name: 'Tabs' }, { name
 export function RootNavigator({ followsLink }: { followsLink: boolean }): ReactElement {
   const account = useStore(useSession().store, (state) => state.account);
   const [accountAtLaunch] = useState(account);
-  if (!account) {
-    return (
-      <Navigation>
-        <SignedOutStack />
-      </Navigation>
-    );
-  }
+  if (!account) return <SignedOut />;
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={account.queries}>
@@ -32,6 +27,15 @@ export function RootNavigator({ followsLink }: { followsLink: boolean }): ReactE
         <SyncPrompts />
       </QueryClientProvider>
     </AccountContext>
+  );
+}
+
+function SignedOut(): ReactElement {
+  useEffect(() => void loadForSignIn(), []);
+  return (
+    <Navigation>
+      <SignedOutStack />
+    </Navigation>
   );
 }
 

@@ -1,20 +1,26 @@
 import { RECORD_TYPES } from '@detention/core';
+import { BottomTabView } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
+import { NativeStackView } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { Axios } from 'axios';
 import { z } from 'zod';
+import { getChanges } from '@/api/records';
 import { LiveTotals } from '@/components/LogStop/LiveTotals';
 import { LogStopScreen } from '@/components/LogStop/LogStopScreen';
 import { StampButton } from '@/components/LogStop/StampButton';
 import { StampSteps } from '@/components/LogStop/StampSteps';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { openAccount } from '@/stores/account/account';
+import { startSyncEngine } from '@/sync/engine';
 import { inSteps } from './in-steps';
 import { MainStack } from './stacks';
 import { Tabs } from './Tabs';
 
 /**
- * Loads Log Stop's code while the database opens; to name a module is to load it. The rules take longest and so
- * come last, since SQLite's thread needs a few turns of this one before it can get on by itself.
+ * Loads Log Stop's code while the database opens; to name a module is to load it. SQLite's thread needs a few turns
+ * of this one to get going, then starts up by itself while the rules load, and then answers between the small steps.
  */
 export const loadFirstScreen = (): Promise<void> =>
   inSteps([
@@ -22,8 +28,14 @@ export const loadFirstScreen = (): Promise<void> =>
     () => MainStack,
     () => Tabs,
     () => LogStopScreen,
-    () => [Screen, Header, LiveTotals, StampSteps, StampButton],
-    () => QueryClientProvider,
     () => z.string,
     () => RECORD_TYPES,
+    () => NativeStackView,
+    () => BottomTabView,
+    () => [Screen, Header, LiveTotals, StampSteps, StampButton],
+    () => QueryClientProvider,
+    () => openAccount,
   ]);
+
+/** Loads what a sign-in and its restore begin with, while the driver types. */
+export const loadForSignIn = (): Promise<void> => inSteps([() => Axios, () => getChanges, () => startSyncEngine]);
