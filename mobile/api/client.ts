@@ -22,9 +22,11 @@ export function createPublicClient(serverUrl: string, signal?: AbortSignal): Cli
   let http: AxiosInstance | undefined;
   return async (request, answer) => {
     http ??= create({ ...DEFAULTS, baseURL: serverUrl, signal });
-    const response = await http.request(request).catch((error: unknown) => Promise.reject(toApiError(error)));
+    const response = await http
+      .request(request)
+      .catch(async (error: unknown) => Promise.reject(await toApiError(error)));
     // A Wi-Fi portal may answer an empty 200, which must not pass for the server's 204.
-    const parsed = answer.safeParse(response.status === 204 ? undefined : response.data);
+    const parsed = await answer.safeParseAsync(response.status === 204 ? undefined : response.data);
     if (!parsed.success) throw new NoAnswer();
     return parsed.data;
   };

@@ -30,9 +30,10 @@ export class NoAnswer extends Error {
 }
 
 /** Only a body in the API's own shape is the server's word: truck-stop Wi-Fi answers with a sign-in page. */
-export function toApiError(error: unknown): unknown {
+export async function toApiError(error: unknown): Promise<unknown> {
   if (!isAxiosError(error)) return error;
-  const body: unknown = error.response?.data;
+  const data: unknown = error.response?.data;
+  const body = data instanceof Blob ? await data.text().catch(() => null) : data;
   const problem = problemSchema.safeParse(
     typeof body === 'string' || body instanceof ArrayBuffer ? parseJson(body) : body,
   ).data;

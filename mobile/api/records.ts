@@ -2,6 +2,7 @@ import { RECORD_TYPES, syncPageSchema, type RecordOf, type RecordType, type Sync
 import { z } from 'zod';
 import type { Client } from './client';
 import { parseJson } from './errors';
+import { TWO_LINES_AS, twoLinesSchema, type TwoLines } from './two-lines';
 
 export const NO_CONTENT = z.undefined();
 
@@ -26,16 +27,12 @@ export async function deleteRecord(client: Client, type: RecordType, id: string,
 const listOf = <Item>(): z.ZodType<Item[]> => z.custom<Item[]>(Array.isArray);
 
 // The envelope shows that it is the server's answer. Records are stored as they come, and parsed when they are read.
-const changesSchema = z
-  .string()
-  .transform((text): unknown => {
-    const lineEnd = text.indexOf('\n');
-    return { ...(parseJson(text.slice(0, lineEnd)) as object), rowsJson: text.slice(lineEnd) };
-  })
+const changesSchema = twoLinesSchema
+  .transform((lines): unknown => ({ ...(parseJson(lines.first) as object), lines }))
   .pipe(
     syncPageSchema.omit({ records: true }).extend({
       ids: z.record(z.string(), listOf<string>()),
-      rowsJson: z.string(),
+      lines: z.custom<TwoLines>(),
       deleted: listOf<{ id: string }>().default([]),
     }),
   );
@@ -43,5 +40,5 @@ export type Changes = z.infer<typeof changesSchema>;
 
 export function getChanges(client: Client, query: SyncQuery): Promise<Changes> {
   const params = { ...query, rows: true, openFirst: true };
-  return client({ url: '/sync', params, responseType: 'text' }, changesSchema);
+  return client({ url: '/sync', params, responseType: TWO_LINES_AS }, changesSchema);
 }

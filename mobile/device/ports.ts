@@ -2,12 +2,14 @@ import type { Attachment, Clock, LocationIssue, Problem } from '@detention/core'
 import type { Billing } from './billing/port';
 import type { Geofence, Notifier, Permissions } from './alerts/ports';
 
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 /** One SQLite connection. Callers serialize their own transactions. */
 export interface SqlConnection {
   exec(sql: string): Promise<void>;
   run(sql: string, params: SqlValue[]): Promise<void>;
+  /** As `run`, and says how many rows it wrote. */
+  write(sql: string, params: SqlValue[]): Promise<number>;
   all<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
 }
 

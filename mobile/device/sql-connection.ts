@@ -19,21 +19,27 @@ export function toConnection(database: SQLiteDatabase): SqlConnection {
     await oldest[1].finalizeAsync();
   }
 
-  async function all<Row>(sql: string, params: SqlValue[]): Promise<Row[]> {
+  async function execute<Row>(sql: string, params: SqlValue[]): Promise<{ rows: Row[]; changes: number }> {
     const kept = idle.get(sql);
     idle.delete(sql);
     const statement = kept ?? (await database.prepareAsync(sql));
-    let rows: Row[];
+    let outcome: { rows: Row[]; changes: number };
     try {
+      const result = await statement.executeAsync<Row>(params);
       // Read to its end, which is what commits a write and lets go of the file.
-      rows = await (await statement.executeAsync<Row>(params)).getAllAsync();
+      outcome = { rows: await result.getAllAsync(), changes: result.changes };
     } catch (error) {
       await statement.finalizeAsync();
       throw error;
     }
     await keep(sql, statement);
-    return rows;
+    return outcome;
   }
 
-  return { exec: (sql) => database.execAsync(sql), run: async (sql, params) => void (await all(sql, params)), all };
+  return {
+    exec: (sql) => database.execAsync(sql),
+    run: async (sql, params) => void (await execute(sql, params)),
+    write: async (sql, params) => (await execute(sql, params)).changes,
+    all: async <Row>(sql: string, params: SqlValue[]) => (await execute<Row>(sql, params)).rows,
+  };
 }

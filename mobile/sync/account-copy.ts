@@ -1,12 +1,20 @@
-import type { Attachment } from '@detention/core';
+import type { Attachment, User } from '@detention/core';
 import type { SqlConnection } from '@/device/ports';
-import { PROGRESS_KEY } from './progress';
+import { confirmedUser, storeAnswer } from './confirmed';
+import { PROGRESS_KEY, type Progress } from './progress';
 import { readRows, recordsOfType, type Row } from './rows';
 import { THIS_PHONE, writeSetting } from './settings';
 
 /* What is done to all that the phone holds of one account. */
 
 const OWNED_TABLES = ['records', 'outbox', 'tombstones', 'deleted_stops', 'settings'];
+
+/** Takes the account from a sign-in's answer. A phone that has never held it has nothing to compare with the server. */
+export async function storeSignedIn(sql: SqlConnection, user: User): Promise<void> {
+  const isFirst = !(await confirmedUser(sql, user.id));
+  if (isFirst) await writeSetting(sql, user.id, PROGRESS_KEY, { cursor: 0, isRechecking: false } satisfies Progress);
+  await storeAnswer(sql, user.id, { type: 'user', record: user });
+}
 
 export async function accountsOnPhone(sql: Pick<SqlConnection, 'all'>): Promise<string[]> {
   const rows = await sql.all<{ owner: string }>('SELECT DISTINCT owner FROM settings WHERE owner != ?', [THIS_PHONE]);

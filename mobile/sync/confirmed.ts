@@ -1,5 +1,5 @@
 import { mergeWrite, PROFILE_FIELDS, writeRows, type Attachment, type Tombstone, type User } from '@detention/core';
-import type { SqlConnection } from '@/device/ports';
+import type { SqlConnection, SqlValue } from '@/device/ports';
 import { keysOf, readRows, recordsOfType, ROW_COLUMNS, ROW_FROM_JSON, type Row, type Typed } from './rows';
 
 /* Writes to the phone's copy of what the server holds. Each removal gives back the attachments whose files can go. */
@@ -11,27 +11,27 @@ export type Doubt = (typeof DOUBT)[keyof typeof DOUBT];
 const attachmentsIn = (rows: Row[]): Attachment[] => recordsOfType(readRows(rows), 'attachment');
 
 /** One statement however many there are, since each statement is a round trip to SQLite's thread. */
-export function storeRows(
-  sql: SqlConnection,
-  owner: string,
-  rowsJson: string,
-  doubt: Doubt | null = null,
-): Promise<void> {
-  return sql.run(
-    `INSERT OR REPLACE INTO records (owner, doubt, ${ROW_COLUMNS})
-     SELECT ?, ?, ${ROW_FROM_JSON} FROM json_each(?)`,
-    [owner, doubt, rowsJson],
-  );
-}
-
 export async function storeConfirmed(
   sql: SqlConnection,
   owner: string,
   list: readonly Typed[],
-  doubt?: Doubt,
+  doubt: Doubt | null = null,
 ): Promise<void> {
-  if (list.length > 0)
-    await storeRows(sql, owner, writeRows(list.map((typed) => [keysOf(typed), typed.record])), doubt);
+  if (list.length === 0) return;
+  await sql.run(
+    `INSERT OR REPLACE INTO records (owner, doubt, ${ROW_COLUMNS}) SELECT ?, ?, ${ROW_FROM_JSON} FROM json_each(?)`,
+    [owner, doubt, writeRows(list.map((typed) => [keysOf(typed), typed.record]))],
+  );
+}
+
+/** Stores the pulled rows that leave nothing to compare, as the phone has no other word on them. Says how many. */
+export function storeUndisputed(sql: SqlConnection, owner: string, rowsJson: SqlValue): Promise<number> {
+  return sql.write(
+    `INSERT INTO records (owner, ${ROW_COLUMNS}) SELECT ?1, ${ROW_FROM_JSON} FROM json_each(CAST(?2 AS TEXT))
+     WHERE key ->> 1 NOT IN (SELECT id FROM tombstones)
+     ON CONFLICT DO UPDATE SET doubt = NULL WHERE data = excluded.data`,
+    [owner, rowsJson],
+  );
 }
 
 export async function readConfirmed(

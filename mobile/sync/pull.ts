@@ -12,6 +12,8 @@ import { takePage } from './take-page';
 
 /** An answer that took longer, as when the app slept, says nothing about the clocks. */
 const PROMPT_ANSWER_MS = 30 * SECOND_MS;
+/** In a long pull, to save the cursor after each page would add a fifth to its time. */
+const SAVE_EVERY_MS = 3 * SECOND_MS;
 
 export interface PullOptions extends Copy {
   settings: Settings;
@@ -52,6 +54,7 @@ export function createPuller(
   let progress = (saved?.skippedBy ?? APP_VERSION) === APP_VERSION ? saved : null;
   let acceptedUsers = 0;
   let isShown = true;
+  let savedAtMs = clock();
 
   async function fetchPage({ cursor, mark }: Place, wishes: Wishes): Promise<Fetched> {
     const asked = { acceptedUsers, ms: clock() };
@@ -63,8 +66,10 @@ export function createPuller(
 
   async function storePage(before: Progress, { page, ...asked }: Fetched): Promise<void> {
     const takesUser = (): boolean => acceptedUsers === asked.acceptedUsers;
-    const taken = await takePage(options, page, { before, isOfMany: page.more || !isShown, takesUser });
+    const isSaveDue = Math.abs(clock() - savedAtMs) >= SAVE_EVERY_MS;
+    const taken = await takePage(options, page, { before, isOfMany: page.more || !isShown, isSaveDue, takesUser });
     if (!taken) return;
+    if (taken.isSaved) savedAtMs = clock();
     progress = taken.progress;
     // Screens read again after the first page of a long pull and after its end, not after each one between.
     isShown &&= !page.more || before.cursor === 0;
@@ -113,7 +118,7 @@ export function createPuller(
   return {
     async pull(request) {
       // A new phone asks before it reads anything, so that its first page travels while its first screen is drawn.
-      const answered = new Set(progress ? await unechoed(options) : []);
+      const answered = new Set(progress?.mark ? await unechoed(options) : []);
       if (await takePages(request).finally(showAll)) return true;
       if (progress?.isRechecking) {
         await finishRecheck(options);

@@ -8,7 +8,6 @@ import {
   type RecordType,
   type Tombstone,
 } from '@detention/core';
-import type { SqlConnection } from '@/device/ports';
 import { DOUBT } from './confirmed';
 import type { Database } from './database';
 import { HELD_SINCE_KEY } from './file-sweep';
@@ -75,7 +74,7 @@ export async function unechoed({ database, owner }: Copy): Promise<string[]> {
 }
 
 /** A row that the phone holds or, with no data, a deletion that it knows of. */
-export interface Held {
+interface Held {
   type: string;
   id: string;
   data: string | null;
@@ -90,29 +89,21 @@ export interface Comparison {
   hasSkipped: boolean;
 }
 
-export function heldAmong({ database, owner }: Copy, ids: string[]): Promise<Held[]> {
+async function heldAmong({ database, owner }: Copy, pulled: Typed[]): Promise<Held[]> {
+  if (pulled.length === 0) return [];
   return database.all<Held>(
     `SELECT type, id, data, doubt, NULL AS seen FROM records WHERE +owner = ?1 AND id IN (SELECT value FROM json_each(?2))
      UNION ALL SELECT type, id, NULL, NULL, seen FROM tombstones WHERE +owner = ?1 AND id IN (SELECT value FROM json_each(?2))`,
-    [owner, JSON.stringify(ids)],
+    [owner, JSON.stringify(pulled.map(({ record }) => record.id))],
   );
 }
 
 /** A place from the shared directory comes again with each page that names it, and is not the account's to send. */
 const isSharedPlace = ({ type, record }: Typed): boolean => type === 'facility' && record.source !== 'user';
 
-/** A recheck doubts every row at its start, so a row with no doubt came with this same recheck. */
-export function needsComparing({ data, doubt }: Held, { isRechecking, skippedBy }: Progress): boolean {
-  return data === null || doubt !== null || !isRechecking || skippedBy !== undefined;
-}
-
 /** Holds a page against what the phone has of its records. */
-export async function compare(
-  { database, owner }: Copy,
-  held: Held[],
-  pulled: Typed[],
-  deleted: Tombstone[],
-): Promise<Comparison> {
+export async function compare(copy: Copy, pulled: Typed[], deleted: Tombstone[]): Promise<Comparison> {
+  const held = await heldAmong(copy, pulled);
   const rows = new Map(held.flatMap((row) => (row.data ? [[row.type + row.id, { ...row, data: row.data }]] : [])));
   const resends: Write[] = [];
   let hasSkipped = false;
@@ -124,11 +115,11 @@ export async function compare(
     const theirs = readRow({ type: typed.type, data });
     hasSkipped ||= !theirs;
     if (!theirs) return ours;
-    const [copy, stored] = [ours.record, theirs.record] as RecordOf<RecordType>[];
-    if (row.doubt && copy && stored && isAhead(typed.type as RecordType, copy, stored)) resends.push(asResend(ours));
+    const [kept, stored] = [ours.record, theirs.record] as RecordOf<RecordType>[];
+    if (row.doubt && kept && stored && isAhead(typed.type as RecordType, kept, stored)) resends.push(asResend(ours));
     return typed;
   });
-  const redone = [...lostDeletions(held, pulled), ...(await unseenWork(database, owner, deleted))];
+  const redone = [...lostDeletions(held, pulled), ...(await unseenWork(copy, deleted))];
   return { records, resends: [...inSendingOrder(resends), ...redone], hasSkipped };
 }
 
@@ -142,10 +133,10 @@ function lostDeletions(held: Held[], pulled: Typed[]): Write[] {
 }
 
 /** Work that the server had lost when another phone deleted its stop. The refusal lets the driver keep the stop. */
-async function unseenWork(sql: Pick<SqlConnection, 'all'>, owner: string, deleted: Tombstone[]): Promise<Write[]> {
+async function unseenWork({ database, owner }: Copy, deleted: Tombstone[]): Promise<Write[]> {
   const seenByStop = new Map(deleted.flatMap(({ id, seen }) => (seen ? [[id, seen]] : [])));
   if (seenByStop.size === 0) return [];
-  const rows = await sql.all<Row>(
+  const rows = await database.all<Row>(
     "SELECT type, data FROM records WHERE +owner = ? AND type != 'claim' AND parent_id IN (SELECT value FROM json_each(?))",
     [owner, JSON.stringify([...seenByStop.keys()])],
   );

@@ -28,7 +28,7 @@ export function referencesOf(typed: Typed): string[] {
 export const ROW_COLUMNS = 'type, id, parent_id, sort_key, active, data';
 
 /** Reads `ROW_COLUMNS` out of `json_each` over `writeRows`. */
-export const ROW_FROM_JSON = 'key ->> 0, key ->> 1, key ->> 2, key ->> 3, key ->> 4, value';
+export const ROW_FROM_JSON = "key ->> '$[0]', key ->> '$[1]', key ->> '$[2]', key ->> '$[3]', key ->> '$[4]', value";
 
 export function keysOf(typed: Typed): unknown[] {
   return typed.type === 'user' ? [typed.type, typed.record.id, typed.record.id, null, null] : rowKeys(typed);

@@ -10,10 +10,10 @@ import {
 } from '@detention/core';
 import { APP_VERSION } from '@/api/client';
 import type { Changes } from '@/api/records';
-import { confirmedUser, removeConfirmed, storeConfirmed, storeRows } from './confirmed';
+import { confirmedUser, removeConfirmed, storeConfirmed, storeUndisputed } from './confirmed';
 import type { Change, Write } from './outbox';
 import { PROGRESS_KEY, type Progress } from './progress';
-import { compare, heldAmong, needsComparing, type Comparison, type Copy, type Held } from './recheck';
+import { compare, type Copy } from './recheck';
 import { familyOf } from './rows';
 import { writeSetting } from './settings';
 
@@ -23,17 +23,16 @@ interface Circumstances {
   before: Progress;
   /** The page is one of several, so screens need not hear which stops it changed. */
   isOfMany: boolean;
+  /** False while the saved cursor is recent, so that little would be fetched again if the app were killed. */
+  isSaveDue: boolean;
   /** False for a page that left before a purchase, which it must not undo. */
   takesUser(): boolean;
 }
 
 interface TakenPage {
   progress: Progress;
+  isSaved: boolean;
   change: Change;
-}
-
-interface Intake extends Comparison, Pick<Change, 'families'> {
-  unparsedRows?: string;
 }
 
 const isKnownType = (type: string): boolean => recordTypeSchema.safeParse(type).success;
@@ -52,48 +51,49 @@ function lostProfile(held: User | null, user: User): Write[] {
   return [{ type: 'user', record: { ...held, versions: { ...FIRST_VERSIONS, ...versions } } }];
 }
 
-/** Nearly all of a first restore needs no comparing, and so is never parsed on the screen's thread. */
-async function unparsed(copy: Copy, { rowsJson }: Changes, deleted: Tombstone[]): Promise<Intake> {
-  return { ...(await compare(copy, [], [], deleted)), unparsedRows: rowsJson };
-}
-
-async function compared(copy: Copy, { rowsJson }: Changes, deleted: Tombstone[], held: Held[]): Promise<Intake> {
-  const pulled = recordsInRows(rowsJson).filter(({ type }) => isKnownType(type));
-  const comparison = await compare(copy, held, pulled, deleted);
-  // A tombstone does not say which stop its record belonged to.
-  return { ...comparison, families: deleted.length > 0 ? undefined : [...new Set(comparison.records.map(familyOf))] };
+/** Nearly all of a restore is stored so, and is never parsed on the screen's thread. False if some of it is left. */
+function storeUnparsed({ database, owner }: Copy, { lines, ids, mark }: Changes, before: Progress): Promise<boolean> {
+  return database.exclusively(async (sql) => {
+    // First, or a server that then lost these rows would go unnoticed.
+    if (mark !== before.mark) await writeSetting(sql, owner, PROGRESS_KEY, { ...before, mark });
+    const count = Object.values(ids).reduce((sum, list) => sum + list.length, 0);
+    return (await storeUndisputed(sql, owner, lines.second)) === count;
+  });
 }
 
 /** Null for a page that brings nothing new. */
 export async function takePage(
   copy: Copy,
   page: Changes,
-  { before, isOfMany, takesUser }: Circumstances,
+  { before, isOfMany, isSaveDue, takesUser }: Circumstances,
 ): Promise<TakenPage | null> {
   const { database, owner, outbox } = copy;
   const { deleted, isAll } = knownIn(page);
-  const ids = Object.values(page.ids).flat();
-  const [heldUser, held] = await Promise.all([confirmedUser(database, owner), heldAmong(copy, ids)]);
+  const moved = { ...before, cursor: page.cursor, mark: page.mark };
+  const isStored = isOfMany && isAll && (await storeUnparsed(copy, page, before));
+  if (isStored && page.more && deleted.length === 0 && !isSaveDue)
+    return { progress: moved, isSaved: false, change: {} };
+
+  const pulled = isStored ? [] : recordsInRows(page.lines.secondAsText()).filter(({ type }) => isKnownType(type));
+  const [heldUser, { records, resends, hasSkipped }] = await Promise.all([
+    confirmedUser(database, owner),
+    compare(copy, pulled, deleted),
+  ]);
   const hasNewUser = takesUser() && JSON.stringify(page.user) !== JSON.stringify(heldUser);
   if (!hasNewUser && page.cursor === before.cursor && page.mark === before.mark) return null;
-
-  const isBulk = isOfMany && isAll && !held.some((row) => needsComparing(row, before));
-  const intake = await (isBulk ? unparsed(copy, page, deleted) : compared(copy, page, deleted, held));
-  const { records, resends, hasSkipped, families, unparsedRows } = intake;
   if (hasNewUser) {
     resends.unshift(...lostProfile(heldUser, page.user));
     records.push({ type: 'user', record: page.user });
-    families?.push(owner);
   }
   await outbox.resend(resends);
-  const skippedBy = hasSkipped || !isAll ? APP_VERSION : before.skippedBy;
-  const progress = { ...before, cursor: page.cursor, mark: page.mark, skippedBy };
-  // The cursor moves in the same transaction, so a page is never half taken.
+  const progress = { ...moved, skippedBy: hasSkipped || !isAll ? APP_VERSION : before.skippedBy };
+  // The cursor moves with the last of the page, so one that is half taken comes again.
   const removedFiles = await database.transaction(async (sql) => {
-    if (unparsedRows) await storeRows(sql, owner, unparsedRows);
     await storeConfirmed(sql, owner, records);
     await writeSetting(sql, owner, PROGRESS_KEY, progress);
     return removeConfirmed(sql, owner, deleted);
   });
-  return { progress, change: { removedFiles, families } };
+  // A tombstone does not say which stop its record belonged to.
+  const families = isStored || deleted.length > 0 ? undefined : [...new Set(records.map(familyOf))];
+  return { progress, isSaved: true, change: { removedFiles, families } };
 }

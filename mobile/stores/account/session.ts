@@ -5,11 +5,12 @@ import * as auth from '@/api/auth';
 import { createPublicClient } from '@/api/client';
 import { deleteAccount } from '@/api/me';
 import type { Device } from '@/device/ports';
-import { storeAnswer } from '@/sync/confirmed';
+import { storeSignedIn } from '@/sync/account-copy';
 import { openDatabase } from '@/sync/database';
 import { RESTORED_KEY } from '@/sync/engine';
 import { createSettings, THIS_PHONE, writeSetting } from '@/sync/settings';
 import { openAccount, type Account } from './account';
+import { waitForOpenStops } from './first-page';
 import { createKeptCopies, type KeptWork } from './kept-copies';
 import { requireStrongPassword } from './password-strength';
 import { openPhoneIdentity } from './this-phone';
@@ -58,7 +59,7 @@ export async function openSession(device: Device): Promise<SessionStore> {
   const turns = new Mutex();
   let lifetime = new AbortController();
 
-  async function open(userId: string): Promise<void> {
+  async function open(userId: string, beforeShowing?: (account: Account) => Promise<void>): Promise<void> {
     lifetime = new AbortController();
     const { signal } = lifetime;
     const onSessionEnded = (ending: Ending): void => void leave(userId, ending).catch(device.reportError);
@@ -66,6 +67,7 @@ export async function openSession(device: Device): Promise<SessionStore> {
       openAccount({ device, database, userId, deviceId: identity.id(), signal, onSessionEnded }),
       copies.workFor(userId),
     ]);
+    await beforeShowing?.(account);
     if (!signal.aborted) store.setState({ account, ending: null, keptWork });
   }
 
@@ -76,12 +78,12 @@ export async function openSession(device: Device): Promise<SessionStore> {
       await device.vault.write({ userId: user.id, accessToken, refreshToken });
       await copies.markSignedOut(user.id, false);
       await database.transaction(async (sql) => {
-        await storeAnswer(sql, user.id, { type: 'user', record: user });
+        await storeSignedIn(sql, user);
         await writeSetting(sql, THIS_PHONE, USER_KEY, user.id);
         // A new account has nothing to restore, even if the signal goes before its first pull.
         if (isNew) await writeSetting(sql, user.id, RESTORED_KEY, true);
       });
-      await open(user.id);
+      await open(user.id, waitForOpenStops);
     });
 
   /** Only a deletion erases at once. A server that has lost the session may have lost the work too. */

@@ -50,6 +50,7 @@ export function createFakeDevice(hardware: Hardware, isAlive: () => boolean): De
   const connection: SqlConnection = {
     exec: statement((sql) => void sqlite.exec(sql)),
     run: statement((sql, params) => void sqlite.run(sql, params)),
+    write: statement((sql, params) => sqlite.run(sql, params).getRowsModified()),
     all: statement((sql, params) => {
       const [{ columns, values } = { columns: [], values: [] }] = sqlite.exec(sql, params);
       return values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
