@@ -103,10 +103,17 @@ function withStatus(
 
 /** The parts of a change that the claim's own version guards. */
 function withDecisions(claim: Claim, change: ClaimChange, version: number, nowMs: number): Claim | Problem {
-  const { status, payBy = claim.payBy, selfSentAt } = change;
-  const dated = selfSentAt === undefined ? claim : withSelfSentAt(claim, selfSentAt, nowMs);
-  if (isProblem(dated)) return dated;
-  return status ? withStatus({ ...dated, payBy }, status, change, version, nowMs) : { ...dated, payBy };
+  const { status, selfSentAt, serial } = change;
+  const isUndone = claim.invoices.some((invoice) => invoice.serial === serial && invoice.undone);
+  const dated = selfSentAt === undefined || isUndone ? claim : withSelfSentAt(claim, selfSentAt, nowMs);
+  return status && !isProblem(dated) ? withStatus(dated, status, change, version, nowMs) : dated;
+}
+
+function withApproval(claim: Claim, { payBy, version }: ClaimChange, nowMs: number): Claim {
+  const held = claim.approvalVersion ?? undefined;
+  const isRepeat = version === undefined ? payBy === claim.payBy : held !== undefined && version <= held;
+  if (payBy === undefined || isRepeat) return claim;
+  return { ...claim, payBy, approvalVersion: version ?? nextVersion(held, nowMs) };
 }
 
 const factsText = ({ status, closedAt, payBy, invoices, mails, payments }: Claim): string =>
@@ -116,13 +123,13 @@ const factsText = ({ status, closedAt, payBy, invoices, mails, payments }: Claim
 export function applyClaimChange(claim: Claim, change: ClaimChange, nowMs: number): ChangeOutcome {
   const problem = dateProblem(claim, change, nowMs);
   if (problem) return { problem };
-  const paid = withPaymentWrites(claim, change, nowMs);
+  const noted = withApproval(withPaymentWrites(claim, change, nowMs), change, nowMs);
   const isReplay = change.version !== undefined && change.version <= claim.version;
-  const decides = [change.status, change.payBy, change.selfSentAt].some((field) => field !== undefined);
-  if (isReplay || !decides) return { claim: paid === claim ? claim : summarized(paid, nowMs) };
+  const decides = change.status !== undefined || change.selfSentAt !== undefined;
+  if (isReplay || !decides) return { claim: noted === claim ? claim : summarized(noted, nowMs) };
 
   const version = change.version ?? nextVersion(claim.version, nowMs);
-  const decided = withDecisions(paid, change, version, nowMs);
+  const decided = withDecisions(noted, change, version, nowMs);
   if (isProblem(decided)) return { problem: decided };
   const changed = summarized({ ...decided, version }, nowMs);
   // A newer version is kept even so, to outrank an older write that is still on its way.

@@ -44,9 +44,16 @@ function lostFacts(copy: Facts, { invoices, mails, payments }: Facts): Facts {
   };
 }
 
+const isApprovalAhead = (copy: Claim, stored: Claim): boolean =>
+  (copy.approvalVersion ?? 0) > (stored.approvalVersion ?? 0);
+
 /** Whether a phone's copy holds something that the server's has lost. */
 export function isClaimAhead(copy: Claim, stored: Claim): boolean {
-  return copy.version > stored.version || Object.values(lostFacts(copy, stored)).some(({ length }) => length > 0);
+  return (
+    copy.version > stored.version ||
+    isApprovalAhead(copy, stored) ||
+    Object.values(lostFacts(copy, stored)).some(({ length }) => length > 0)
+  );
 }
 
 export function isAdvanceNoticeAhead(copy: AdvanceNotice, stored: AdvanceNotice): boolean {
@@ -63,6 +70,7 @@ export function restoredClaim(stored: Claim | null, copy: Claim, nowMs: number):
   const kept: Facts = stored ?? { invoices: [], mails: [], payments: [] };
   const lost = lostFacts(copy, kept);
   const newer = stored && stored.version >= copy.version ? stored : copy;
+  const { payBy, approvalVersion } = [stored ?? copy, copy].find((each) => isApprovalAhead(each, newer)) ?? newer;
   // Only a self-sent invoice changes once it is made.
   const keptInvoices = kept.invoices.map(
     (invoice) =>
@@ -73,6 +81,8 @@ export function restoredClaim(stored: Claim | null, copy: Claim, nowMs: number):
   return summarized(
     {
       ...newer,
+      payBy,
+      approvalVersion,
       invoices: [...keptInvoices, ...lost.invoices].sort((a, b) => a.serial - b.serial),
       mails: [...keptMails, ...lost.mails.map(restoredMail)].sort(
         (a, b) => a.serial - b.serial || turnOf(a) - turnOf(b) || a.attempt - b.attempt,

@@ -126,6 +126,9 @@ function invoiced(id: string, send: ClaimSend, setting: SendSetting): SendOutcom
     status: 'open',
     closedAt: null,
     payBy: isStillApproved ? earlier.payBy : null,
+    // An approval of the earlier amount or broker may still be on its way.
+    approvalVersion:
+      earlier && (isStillApproved ? earlier.approvalVersion : Math.max(version, earlier.approvalVersion ?? 0)),
     invoices: [...(earlier?.invoices ?? []), invoice],
     mails: earlier?.mails ?? [],
     payments: earlier?.payments ?? [],
@@ -150,7 +153,7 @@ function retried(claim: Claim, send: ClaimSend, nowMs: number): Claim {
   return summarized({ ...withMail(claim, mail), version: send.version ?? nextVersion(claim.version, nowMs) }, nowMs);
 }
 
-/** A correction that waited for a signal gives way to a later invoice or close, but not to the likes of an approval. */
+/** A correction that waited for a signal gives way to a later invoice or close, but not to the likes of a reopening. */
 function isOvertaken(claim: Claim, { version, corrected }: ClaimSend, hasChanged: boolean): boolean {
   if (version === undefined || version > claim.version) return false;
   return !corrected || !hasChanged || claim.status !== 'open' || claim.invoices.some(({ serial }) => serial >= version);

@@ -36,6 +36,8 @@ export const claimChangeSchema = z
     payBy: instantSchema.nullish(),
     /** Dates "I sent it myself" again. Null undoes it. */
     selfSentAt: instantSchema.nullish(),
+    /** The invoice that `selfSentAt` is meant for. Once that is undone, the one before it is left alone. */
+    serial: z.int().optional(),
     version: versionSchema.optional(),
   })
   .refine(
@@ -49,7 +51,7 @@ export type ClaimChange = z.infer<typeof claimChangeSchema>;
 export const claimRestoreSchema = z.object({ restored: claimSchema });
 export type ClaimRestore = z.infer<typeof claimRestoreSchema>;
 
-/** A write whose version is not above the claim's is a replay. A payment is weighed by its own version. */
+/** A write whose version is not above the claim's is a replay. A payment and an approval are weighed by their own. */
 export type ClaimWrite = ClaimSend | ClaimChange;
 
 export function isClaimSend(write: ClaimWrite | ClaimRestore): write is ClaimSend {

@@ -50,6 +50,8 @@ const factsSchema = z.object({
   closedAt: instantSchema.nullable(),
   /** The broker approved it, to be paid by this moment. */
   payBy: orNull(instantSchema),
+  /** Guards `payBy` alone, so that an approval and a close from two phones both count. */
+  approvalVersion: orNull(versionSchema),
   invoices: z.array(sentInvoiceSchema).default([]),
   mails: z.array(claimMailSchema).default([]),
   payments: z.array(paymentSchema).default([]),

@@ -56,3 +56,12 @@ it('knows after a restore that the broker last heard of a withdrawal', () => {
   const withdrawn = delivered(claimOf(applyClaimChange(sent, { status: 'withdrawn' }, NOW)));
   expect(lastHeardWithdrawal(restoredClaim(sent, withdrawn, NOW), [to])).toBe(true);
 });
+
+it("gives back one phone's approval and another's later denial, whichever comes first", () => {
+  const payBy = toInstant(NOW + 1_000);
+  const approved = claimOf(applyClaimChange(sent, { payBy }, NOW + 1));
+  const denied = claimOf(applyClaimChange(sent, { status: 'denied' }, NOW + 2));
+  const both = restoredClaim(restoredClaim(sent, approved, NOW), denied, NOW);
+  expect(both).toMatchObject({ payBy, status: 'denied' });
+  expect(restoredClaim(restoredClaim(sent, denied, NOW), approved, NOW)).toEqual(both);
+});

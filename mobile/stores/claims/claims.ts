@@ -4,6 +4,7 @@ import {
   finalDetention,
   isComparable,
   isNotice,
+  latestInvoice,
   nextVersion,
   REPLACED_BEFORE_LEAVING,
   summarized,
@@ -99,9 +100,15 @@ export function createClaims(foundation: Foundation): Claims {
     const claim = await requireClaim(claimId);
     const nowMs = serverClock.now();
     const closes = change.status !== undefined && change.status !== 'open';
-    const seen = Math.max(claim.version, ...claim.payments.map(({ version }) => version));
+    const seen = Math.max(claim.version, claim.approvalVersion ?? 0, ...claim.payments.map(({ version }) => version));
+    const serial = change.selfSentAt === undefined ? undefined : latestInvoice(claim).serial;
     // Dated here, since the server may hear of it days later.
-    const request = { ...(closes && { closedAt: toInstant(nowMs) }), ...change, version: nextVersion(seen, nowMs) };
+    const request = {
+      ...(closes && { closedAt: toInstant(nowMs) }),
+      ...change,
+      serial,
+      version: nextVersion(seen, nowMs),
+    };
     const outcome = applyClaimChange(claim, request, nowMs);
     if ('problem' in outcome) throw new Refusal(outcome.problem);
     const overtaken = closes ? queue.undecided(claimId) : [];

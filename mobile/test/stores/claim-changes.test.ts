@@ -143,6 +143,57 @@ it('sends a correction though the other phone approved the claim while it waited
   expect(mail().map(amountsIn)).toEqual([['$225.00'], ['$300.00']]);
 });
 
+describe('of two phones, one with no signal', () => {
+  const APPROVAL = { payBy: toInstant(day(30)) };
+
+  it.each([
+    [{ status: 'denied' }, APPROVAL],
+    [{ status: 'paid', paidCents: 22_500 }, APPROVAL],
+    [APPROVAL, { selfSentAt: toInstant(DAY_0 - 60_000) }],
+  ])('its %o counts beside the later %o of the other', async (early, late) => {
+    const { stopId, claims, newPhone, settle } = await aDriver();
+    const id = await claims.markSelfSent(stopId);
+    const other = await newPhone();
+    await settle();
+    loseSignal();
+    await claims.change(id, early);
+    office.server.clock.advance(60_000);
+    await other.account.claims.change(id, late);
+    office.server.setFaults(null);
+    await other.sync();
+    expect(await settle()).toMatchObject({ ...early, ...APPROVAL });
+  });
+
+  it("its approval does not hold the notices of the other's later invoice for more", async () => {
+    const { stopId, to, claims, newPhone, settle } = await aDriver();
+    const id = await claims.send(stopId, to);
+    const other = await newPhone();
+    await settle();
+    loseSignal();
+    await claims.change(id, APPROVAL);
+    office.server.clock.advance(60_000);
+    await other.account.planning.update(stopId, { rateCents: 10_000 });
+    await other.account.claims.send(stopId, to);
+    office.server.setFaults(null);
+    await other.sync();
+    expect(await settle()).toMatchObject({ amountCents: 30_000, payBy: null });
+  });
+
+  it('both undo the same "I sent it myself", and the one before it stands', async () => {
+    const { stopId, claims, planning, newPhone, settle } = await aDriver();
+    const id = await claims.markSelfSent(stopId);
+    await planning.update(stopId, { rateCents: 10_000 });
+    await claims.markSelfSent(stopId);
+    const other = await newPhone();
+    await settle();
+    loseSignal();
+    await claims.change(id, { selfSentAt: null });
+    office.server.clock.advance(60_000);
+    await other.account.claims.change(id, { selfSentAt: null });
+    expect(await settle()).toMatchObject({ status: 'open', amountCents: 22_500 });
+  });
+});
+
 it('mails one advance notice for a double tap, and another a little later', async () => {
   const { stopId, to, claims, settle, mail } = await aDriver();
   await Promise.all([claims.sendAdvanceNotice(stopId, to), claims.sendAdvanceNotice(stopId, to)]);

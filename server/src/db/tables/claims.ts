@@ -56,6 +56,7 @@ export const claims = pgTable(
     mails: jsonb().$type<Claim['mails']>().notNull().default([]),
     payments: jsonb().$type<Claim['payments']>().notNull().default([]),
     payBy: instant(),
+    approvalVersion: bigint({ mode: 'number' }),
     payee: text(),
     /** `reachedAddresses`, for the scores. */
     reached: text().array().notNull().default([]),

@@ -13,3 +13,6 @@ export const syncMarks = pgTable(
 
 /** The only thing on which a phone erases an account. It holds a hash of the id, and so names nobody. */
 export const deletedAccounts = pgTable('deleted_accounts', { idHash: text().primaryKey() });
+
+/** One row, which names the table and the transaction that it was written in. See `holdMailIfCopied`. */
+export const origin = pgTable('origin', { writtenAs: text().primaryKey() });
