@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { addDeleteCommand } from './account/command';
 import { addBackupCommands } from './backup/command';
 import { openContext, type Context } from './context';
 import { addImportCommand } from './directory/command';
@@ -21,6 +22,7 @@ program
   .action(() => withContext(serve));
 addImportCommand(program, withContext);
 addBackupCommands(program);
+addDeleteCommand(program, withContext);
 
 try {
   await program.parseAsync();

@@ -23,6 +23,9 @@ export interface Context {
   close(): Promise<void>;
 }
 
+/** For a command: opens the database by the operator's settings, and closes it afterwards. */
+export type WithContext = (work: (context: Context) => Promise<void>) => Promise<void>;
+
 export type ContextParts = Partial<Pick<Context, 'clock' | 'log' | 'passwords'> & { database: Database }>;
 
 export async function openContext(config: Config, parts: ContextParts = {}): Promise<Context> {

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { SECOND_MS } from '@detention/core';
 import { buildApp } from './app';
 import { backgroundJobs } from './background';
+import { holdMailIfCopied } from './backup/mail-hold';
 import type { Context } from './context';
 import { exitIfHung } from './db/watchdog';
 import { preloadDirectory } from './directory/preload';
@@ -16,6 +17,7 @@ export async function serve(context: Context): Promise<void> {
   // The listeners stay, because under npm one Ctrl-C arrives twice.
   const stopRequested = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   if (!config.DATABASE_URL) exitIfHung(HANG_LIMIT_MS);
+  await holdMailIfCopied(context);
   await preloadDirectory(context);
   const app = await buildApp(context);
   await app.ready();

@@ -15,6 +15,8 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     await recordDeletion(tx, userId);
     await scheduleRemoval(tx, userId, context.clock());
   });
+  // A restore would bring it back, and only the log would then tell.
+  context.log.warn({ account: userId }, 'account deleted');
   await removeFilesNow(context, userId);
   await removeFiledMail(context.config, userId);
 }

@@ -1,8 +1,7 @@
-import { and, lte, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { authSecretPath } from '../auth/secret';
 import { openDatabase } from '../db/open';
-import { mails } from '../db/tables/mail';
 import type { Db } from '../db/types';
 import { OperatorError } from '../operator-error';
 import type { Config } from '../settings/config';
@@ -10,6 +9,7 @@ import { writeDurably } from '../storage/disk';
 import { openStorage } from '../storage/open';
 import type { Storage } from '../storage/types';
 import { MANIFEST, manifestSchema, readArchive, type Manifest } from './archive';
+import { holdMail } from './mail-hold';
 import { applyMigrations, insertPage, knownMigrations, setSequences, tableNames, withoutForeignKeys } from './tables';
 
 const TABLE_PAGE = /^tables\/([^/]+)\/\d+\.json$/;
@@ -53,15 +53,6 @@ async function load(tx: Db, storage: Storage, path: string, { migratedTo, sequen
   });
   await setSequences(tx, sequences);
   await applyMigrations(tx, migrations.slice(applied));
-}
-
-/** Since the backup, a mail may have left or its claim been paid. A day lets the drivers' phones say so. */
-async function holdMail(tx: Db): Promise<void> {
-  const inADay = sql`now() + interval '1 day'`;
-  await tx
-    .update(mails)
-    .set({ dueAt: inADay })
-    .where(and(lte(mails.dueAt, inADay), sql`${mails.topic} ->> 'kind' != 'plain'`));
 }
 
 /** Only into an empty database, which stays empty if it fails: a restore never destroys anything. */

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { formatCount } from '@detention/core';
 import type { Command } from 'commander';
-import type { Context } from '../context';
+import type { WithContext } from '../context';
 import { OperatorError } from '../operator-error';
 import { importPlaces, type RowOutcome } from './import/import-places';
 import { readPlaces } from './import/read-places';
@@ -34,11 +34,7 @@ function report(outcomes: RowOutcome[]): string {
   return [...lines, `${totals.join(', ')}.`].join('\n');
 }
 
-/** `withContext` opens the database by the operator's settings, and closes it afterwards. */
-export function addImportCommand(
-  program: Command,
-  withContext: (work: (context: Context) => Promise<void>) => Promise<void>,
-): void {
+export function addImportCommand(program: Command, withContext: WithContext): void {
   program
     .command('import')
     .description('add the facilities in a CSV or GeoJSON file to the shared directory')
