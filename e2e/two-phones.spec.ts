@@ -1,5 +1,6 @@
+import { HOUR_MS } from '@detention/core';
 import { aDetail, aStamp, chicago } from '@detention/core/testing';
-import { EMPTY_SERVER, okBody, saveStop, uploadFile } from '@detention/server/testing';
+import { addBrokers, EMPTY_SERVER, okBody, saveStop, uploadFile } from '@detention/server/testing';
 import { expect, test, type App } from './support';
 
 async function fillSignIn(app: App, { email, password }) {
@@ -124,6 +125,23 @@ test('a new phone that loses the signal says what is not restored, and mends its
   await app.shot('not-restored-stops');
   server.setFaults(null);
   await app.sees('Joliet Cold Storage');
+});
+
+test('a new phone takes a history of several pages, though its token runs out between them', async ({
+  app,
+  server,
+  driver,
+}) => {
+  const oldest = await saveStop(driver, aDetail(undefined, { loadNo: 'ÅÑ-1' }));
+  for (let page = 0; page < 2; page++) await addBrokers(server, driver.id, 1_000);
+  await saveStop(driver, aDetail({ arrived: '06:00' }, { loadNo: 'OPEN-2' }));
+  await addBrokers(server, driver.id, 1);
+  let pagesAsked = 0;
+  server.setFaults(({ path }) => void (path === '/sync' && ++pagesAsked === 2 && server.clock.advance(HOUR_MS)));
+  await app.signIn(driver);
+  await app.sees(/OPEN-2/);
+  await app.tab('Stops');
+  await app.sees(new RegExp(oldest.stop.loadNo));
 });
 
 test('an emptied server signs the phone out, and a new sign-up gets its work', async ({ app, server, driver }) => {

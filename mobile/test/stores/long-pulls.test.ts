@@ -1,20 +1,15 @@
-import { aBroker, aDetail, aFacility, aStop, chicago } from '@detention/core/testing';
-import { okBody, saveStop } from '@detention/server/testing';
+import { aDetail, aFacility, aStop, chicago } from '@detention/core/testing';
+import { addBrokers, okBody, saveStop } from '@detention/server/testing';
 import { expect, onTestFinished, test } from 'vitest';
 import { readRow } from '@/sync/rows';
-import { brokers, facilities } from '../../../server/src/db/tables/records';
-import { writeAccount } from '../../../server/src/rows/write-account';
+import { facilities } from '../../../server/src/db/tables/records';
 import { startPhone } from './support/phone';
 import { serverCopy } from './support/server-copy';
 import { openDepot } from './support/two-phones';
 
 const { server, setUp, addPhone, goOnline } = await openDepot();
 
-const addPageOfBrokers = (ownerId: string) =>
-  writeAccount(server.db, ownerId, ({ tx, revision }) =>
-    tx.insert(brokers).values(Array.from({ length: 1_000 }, () => ({ ...aBroker(), ownerId, revision }))),
-  );
-
+const addPageOfBrokers = (ownerId: string) => addBrokers(server, ownerId, 1_000);
 const dropLaterPages = () =>
   server.setFaults(({ path, query }) => path === '/sync' && query.get('since') !== '0' && { drop: 'before' });
 

@@ -4,17 +4,12 @@ import { aBroker, aDetail, aStop } from '@detention/core/testing';
 import { expect, it } from 'vitest';
 import { writeAccount } from '../../src/rows/write-account';
 import { brokers, stops } from '../../src/db/tables/records';
-import { okBody, saveStop } from '../support';
+import { addBrokers, okBody, saveStop } from '../support';
 import { fullAccount } from '../support/full-account';
 import { pullPages } from '../support/inspect';
 import { sharedServer } from '../support/shared-server';
 
 const server = sharedServer();
-
-const addBrokers = (ownerId: string, length: number) =>
-  writeAccount(server.db, ownerId, ({ tx, revision }) =>
-    tx.insert(brokers).values(Array.from({ length }, () => ({ ...aBroker(), ownerId, revision }))),
-  );
 
 it("restores every kind of record, in exactly the models' shape", async () => {
   const { driver } = await fullAccount(server);
@@ -42,7 +37,7 @@ it('pages without splitting a revision, and gives each record once', async () =>
 
 it('says, when asked, where the large pages that follow will end', async () => {
   const driver = await server.signUp();
-  for (let thousand = 0; thousand < 10; thousand++) await addBrokers(driver.id, 1_000);
+  for (let thousand = 0; thousand < 10; thousand++) await addBrokers(server, driver.id, 1_000);
   const first = (await driver.get('/sync?ahead=true')).body;
   const pages = [first];
   while (pages.at(-1).more) pages.push((await driver.get(`/sync?since=${pages.at(-1).cursor}&large=true`)).body);
@@ -57,7 +52,7 @@ it('leaves out no kind of record that shares the revision which fills a page', a
     await tx.insert(brokers).values(Array.from({ length: 1_200 }, () => ({ ...aBroker(), ...owned })));
     await tx.insert(stops).values({ ...aStop(), ...owned });
   });
-  await addBrokers(driver.id, 1);
+  await addBrokers(server, driver.id, 1);
   const counts = (await pullPages(driver)).map(({ records }) => [records.broker.length, records.stop.length]);
   expect(counts).toEqual([
     [1_200, 1],
@@ -71,7 +66,7 @@ it.each([
   ['identity', null],
 ])('gives a long page to a client that takes "%s"', async (accepted, encoding) => {
   const driver = await server.signUp();
-  await addBrokers(driver.id, 900);
+  await addBrokers(server, driver.id, 900);
   const { headers, body } = await driver.request('GET', '/sync', undefined, { 'accept-encoding': accepted });
   expect([headers.get('content-encoding'), body.records.broker.length]).toEqual([encoding, 900]);
 });
@@ -115,7 +110,7 @@ it('says the same as rows, compressed, under the keys that released phones file 
 
 it('puts an open stop, with its stamps and parties, on the first page of a long history', async () => {
   const driver = await server.signUp();
-  await addBrokers(driver.id, 1_000);
+  await addBrokers(server, driver.id, 1_000);
   await saveStop(driver);
   const { stop, stamps, facility, broker } = await saveStop(driver, aDetail({ arrived: '08:00' }));
   const { records, more, cursor } = (await driver.get('/sync?openFirst=true')).body;

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { StopDetail } from '@detention/core';
-import { aDetail } from '@detention/core/testing';
+import { aBroker, aDetail } from '@detention/core/testing';
 import sharp from 'sharp';
+import { brokers } from '../../src/db/tables/records';
+import type { Db } from '../../src/db/types';
+import { writeAccount } from '../../src/rows/write-account';
 import { okBody, type TestDriver } from './client';
 
 /** Posts a stop with its facility, broker and stamps: by default the $225.00 example. */
@@ -24,3 +27,9 @@ export async function uploadFile(driver: TestDriver, fields: Record<string, stri
   form.append('file', new Blob([bytes ?? (await aPhoto())]), 'upload');
   return driver.post('/attachments', form);
 }
+
+/** All in one revision, and so on one page of the sync. */
+export const addBrokers = ({ db }: { db: Db }, ownerId: string, length: number) =>
+  writeAccount(db, ownerId, ({ tx, revision }) =>
+    tx.insert(brokers).values(Array.from({ length }, () => ({ ...aBroker(), ownerId, revision }))),
+  );
