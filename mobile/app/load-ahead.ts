@@ -5,7 +5,6 @@ import { NativeStackView } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Axios } from 'axios';
 import { z } from 'zod';
-import { getChanges } from '@/api/records';
 import { LiveTotals } from '@/components/LogStop/LiveTotals';
 import { LogStopScreen } from '@/components/LogStop/LogStopScreen';
 import { StampButton } from '@/components/LogStop/StampButton';
@@ -13,7 +12,6 @@ import { StampSteps } from '@/components/LogStop/StampSteps';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { openAccount } from '@/stores/account/account';
-import { startSyncEngine } from '@/sync/engine';
 import { inSteps } from './in-steps';
 import { MainStack } from './stacks';
 import { Tabs } from './Tabs';
@@ -37,5 +35,5 @@ export const loadFirstScreen = (): Promise<void> =>
     () => openAccount,
   ]);
 
-/** Loads what a sign-in and its restore begin with, while the driver types. */
-export const loadForSignIn = (): Promise<void> => inSteps([() => Axios, () => getChanges, () => startSyncEngine]);
+/** Loads the HTTP library while the driver types. */
+export const loadForSignIn = (): Promise<void> => inSteps([() => Axios]);
