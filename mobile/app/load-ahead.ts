@@ -1,4 +1,4 @@
-import { RECORD_TYPES } from '@detention/core';
+import { RECORD_TYPES, sessionSchema, syncPageSchema } from '@detention/core';
 import { BottomTabView } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { NativeStackView } from '@react-navigation/native-stack';
@@ -35,5 +35,6 @@ export const loadFirstScreen = (): Promise<void> =>
     () => openAccount,
   ]);
 
-/** Loads the HTTP library while the driver types. */
-export const loadForSignIn = (): Promise<void> => inSteps([() => Axios]);
+/** While the driver types, loads what a sign-in needs. A schema's first use takes longest, whatever it is given. */
+export const loadForSignIn = (): Promise<void> =>
+  inSteps([() => Axios, () => sessionSchema.safeParse({ user: {} }), () => syncPageSchema.safeParse({})]);

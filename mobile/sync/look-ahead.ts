@@ -8,7 +8,7 @@ const IN_FLIGHT_MS = 4 * SECOND_MS;
 const MOST_AT_ONCE = 4;
 
 export type Place = Pick<Progress, 'cursor' | 'mark'>;
-export type Wishes = Pick<SyncQuery, 'renew' | 'large' | 'ahead'>;
+export type Wishes = Pick<SyncQuery, 'renew' | 'large' | 'ahead' | 'until'>;
 
 /** Where a page is expected to start. */
 interface Start<Fetched> extends Place {
@@ -39,8 +39,11 @@ export function lookingAhead<Fetched>(
     const [guess, ...later] = starts;
     const isOnCourse = guess?.cursor === cursor && guess.mark === mark;
     starts = isOnCourse ? later : nextCursors.map((next) => ({ cursor: next, mark }));
-    const next = ask(isOnCourse ? guess : { cursor, mark }, { large, ahead: large && starts.length === 0 });
-    if (large) for (const start of starts.slice(0, atOnce - 1)) void ask(start, { large });
+    const ahead = large && starts.length === 0;
+    const next = ask(isOnCourse ? guess : { cursor, mark }, { large, ahead, until: starts[0]?.cursor });
+    for (const [at, start] of starts.slice(0, large ? atOnce - 1 : 0).entries()) {
+      void ask(start, { large, until: starts[at + 1]?.cursor });
+    }
     return next;
   };
 }

@@ -53,10 +53,12 @@ export const syncQuerySchema = z.object({
   brief: z.stringbool().optional(),
   /** Answers in two lines of JSON: the page with `ids` in place of `records`, then the brief records as rows. */
   rows: z.stringbool().optional(),
-  /** About 3,000 records in place of 1,000, for a quick link. */
+  /** About 4,000 records in place of 1,000, for a quick link. */
   large: z.stringbool().optional(),
   /** Asks for `nextCursors`. */
   ahead: z.stringbool().optional(),
+  /** One of `nextCursors`. The page ends there at the latest, which saves the server a search for its end. */
+  until: z.coerce.number().int().min(0).optional(),
   /** A first page that is not the last also brings the planned and open stops, which come again in their turn. */
   openFirst: z.stringbool().optional(),
 });

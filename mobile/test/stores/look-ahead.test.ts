@@ -18,6 +18,17 @@ test('four large pages travel at once, none twice, and the last asks what follow
   expect(asked.slice(4)).toEqual(['a50', 'a60 ahead']);
 });
 
+test('each page is asked for up to where the next is guessed to start', () => {
+  const spans: unknown[] = [];
+  const after = lookingAhead(async ({ cursor }, { until }) => spans.push([cursor, until]));
+  void after({ page: { cursor: 10, nextCursors: [20, 30] }, tookMs: 100 });
+  expect(spans).toEqual([
+    [10, 20],
+    [20, 30],
+    [30, undefined],
+  ]);
+});
+
 test.each([
   { page: { cursor: 21 }, given: 'a21' },
   { page: { cursor: 20, mark: 'b' }, given: 'b20' },

@@ -28,12 +28,12 @@ interface Change {
   weight: number;
 }
 
-/** Each source's first changes after `since`, in the order of their revisions. */
-async function firstChanges(db: Db, user: UserRow, since: number, most: number): Promise<Change[]> {
+/** Each source's first changes between two revisions, in the order of their revisions. */
+async function firstChanges(db: Db, ownerId: string, after: number, upTo: number, most: number): Promise<Change[]> {
   const selects = (Object.keys(SOURCES) as SourceName[]).map((name) => {
     const weights = name === 'claim' ? sql`json_agg(1 + ${claims.sizeBytes} / ${RECORD_BYTES})` : sql`null::json`;
     return sql`select ${name}::text as source, json_agg(revision) as revisions, ${weights} as weights from (
-      select * from ${SOURCES[name]} where ${changedBetween(name, user.id, since, user.revision)}
+      select * from ${SOURCES[name]} where ${changedBetween(name, ownerId, after, upTo)}
       order by revision limit ${most}) as ${SOURCES[name]}`;
   });
   const { rows } = await db.execute<{ source: SourceName; revisions: number[] | null; weights: number[] | null }>(
@@ -64,12 +64,17 @@ interface PagePlan extends Pick<SyncPage, 'cursor' | 'nextCursors'> {
   changedSources: Set<SourceName>;
 }
 
-export async function planPage(db: Db, user: UserRow, { since, large, ahead }: SyncQuery): Promise<PagePlan> {
+export async function planPage(
+  db: Db,
+  user: UserRow,
+  { since, until = 0, large, ahead }: SyncQuery,
+): Promise<PagePlan> {
   const records = PAGE_RECORDS[large ? 'large' : 'usual'];
   const most = records + (ahead ? MOST_PAGES_AHEAD * PAGE_RECORDS.large : 0);
-  const changes = since < user.revision ? await firstChanges(db, user, since, most) : [];
+  const upTo = until > since ? Math.min(until, user.revision) : user.revision;
+  const changes = since < upTo ? await firstChanges(db, user.id, since, upTo, most) : [];
   // Further on, a source that was cut off at `most` would be missing.
-  const [cursor = user.revision, ...later] = pageEnds(changes.slice(0, most), records);
+  const [cursor = upTo, ...later] = pageEnds(changes.slice(0, most), records);
   return {
     cursor,
     nextCursors: ahead ? later.filter((end) => end < user.revision).slice(0, MOST_PAGES_AHEAD) : undefined,

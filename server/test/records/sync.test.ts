@@ -45,6 +45,18 @@ it('says, when asked, where the large pages that follow will end', async () => {
   expect(pages.map(({ nextCursors }) => nextCursors)).toEqual([[pages[1].cursor, pages[2].cursor], ...Array(3)]);
 });
 
+it('ends a page at `until`, unless it is full before that or would be empty', async () => {
+  const driver = await server.signUp();
+  for (const length of [10, 20, 1_000, 40]) await addBrokers(server, driver.id, length);
+  const { cursor: full } = (await driver.get('/sync')).body;
+  const pageUntil = async (until: number) => {
+    const { records, cursor, more } = (await driver.get(`/sync?until=${until}`)).body;
+    return [records.broker.length, cursor, more];
+  };
+  expect(await pageUntil(full - 1)).toEqual([30, full - 1, true]);
+  for (const until of [0, full + 1, 1e9]) expect(await pageUntil(until)).toEqual([1_030, full, true]);
+});
+
 it('leaves out no kind of record that shares the revision which fills a page', async () => {
   const driver = await server.signUp();
   await writeAccount(server.db, driver.id, async ({ tx, revision }) => {
