@@ -12,7 +12,7 @@ import { takePage } from './take-page';
 
 /** An answer that took longer, as when the app slept, says nothing about the clocks. */
 const PROMPT_ANSWER_MS = 30 * SECOND_MS;
-/** In a long pull, to save the cursor after each page would add a fifth to its time. */
+/** In a long pull, to save the cursor after each page would cost a second commit a page. */
 const SAVE_EVERY_MS = 3 * SECOND_MS;
 
 export interface PullOptions extends Copy {
@@ -50,7 +50,7 @@ export function createPuller(
   onRecheck: () => void,
 ): Puller {
   const { database, owner, outbox, settings, client, signal, onChange, onServerTime } = options;
-  /** Null until the copy's first page has come, and where an earlier version of the app skipped something. */
+  /** Null for a copy that has to be compared whole, as when an earlier version of the app skipped something. */
   let progress = (saved?.skippedBy ?? APP_VERSION) === APP_VERSION ? saved : null;
   let acceptedUsers = 0;
   let isShown = true;
@@ -117,7 +117,7 @@ export function createPuller(
 
   return {
     async pull(request) {
-      // A new phone asks before it reads anything, so that its first page travels while its first screen is drawn.
+      // A new phone asks before it reads anything, since its sign-in is waiting for the first page.
       const answered = new Set(progress?.mark ? await unechoed(options) : []);
       if (await takePages(request).finally(showAll)) return true;
       if (progress?.isRechecking) {
